@@ -1,0 +1,13 @@
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: "react-native-worklets/jest/resolver",
+  testMatch: [
+    "<rootDir>/{app,components,constants,hooks,plugins,services,widgets}/**/*.test.{ts,tsx}",
+    "<rootDir>/*.test.ts",
+  ],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  setupFilesAfterEnv: ["<rootDir>/test/support/seed-property-tests.ts", "<rootDir>/test/support/jest-setup.ts"],
+});
+
+module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 60_000 };
