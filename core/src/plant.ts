@@ -1,0 +1,141 @@
+import { z } from "zod";
+
+import { getCalendarDate } from "./calendar";
+import { HOUR_MS, MAX_PLANT_NAME_LENGTH } from "./limits";
+import type { Instant } from "./scalars";
+import { extendStreak, getLiveStreakDays, type Streak } from "./streak";
+import { createNameSchema } from "./text";
+
+export const MAX_HEALTH = 100;
+export const MIN_HEALTHY_HEALTH = 40;
+export const HEALTH_PER_NOTE = 15;
+export const GROWTH_POINTS_PER_NOTE = 10;
+export const FIRST_NOTE_BONUS_POINTS = 10;
+
+export const PLANT_STAGES = ["seed", "sprout", "young", "blooming", "tree"] as const;
+export type PlantStage = (typeof PLANT_STAGES)[number];
+
+export const PLANT_STATES = ["healthy", "thirsty", "wilted"] as const;
+export type PlantState = (typeof PLANT_STATES)[number];
+
+export const STAGE_THRESHOLDS: Record<PlantStage, number> = {
+  seed: 0,
+  sprout: 50,
+  young: 200,
+  blooming: 500,
+  tree: 1000,
+};
+
+/** `updatedAt` is the instant at which `health` took its value. */
+export type PlantHealth = { health: number; updatedAt: Instant };
+
+export type Plant = PlantHealth & {
+  name: string | null;
+  growthPoints: number;
+  stage: PlantStage;
+  state: PlantState;
+  streakDays: number;
+  lastNoteAt: Instant | null;
+};
+
+export type PlantMember = { id: string; timeZone: string };
+
+export type MemberActivity = {
+  /** This member's own last note. */
+  lastSentAt: Instant | null;
+  /** Counts the notes of both partners, in this member's calendar. */
+  streak: Streak;
+};
+
+/** The state that the server stores. */
+export type StoredPlant = Pick<Plant, "name" | "health" | "updatedAt" | "growthPoints" | "lastNoteAt"> & {
+  activityByMemberId: Record<string, MemberActivity>;
+};
+
+export type StageProgress = { nextStage: PlantStage; remainingPoints: number; fraction: number };
+
+export const plantNameSchema = createNameSchema(MAX_PLANT_NAME_LENGTH, "Enter a name");
+export const updatePlantSchema = z.strictObject({ name: plantNameSchema.nullable() });
+
+export function createStoredPlant(now: Date): StoredPlant {
+  return {
+    name: null,
+    health: MAX_HEALTH,
+    updatedAt: now.toISOString(),
+    growthPoints: 0,
+    lastNoteAt: null,
+    activityByMemberId: {},
+  };
+}
+
+export function getPlantStage(growthPoints: number): PlantStage {
+  return PLANT_STAGES.findLast((stage) => growthPoints >= STAGE_THRESHOLDS[stage]) ?? "seed";
+}
+
+export function getPlantState(health: number): PlantState {
+  if (health >= MIN_HEALTHY_HEALTH) return "healthy";
+  return health > 0 ? "thirsty" : "wilted";
+}
+
+/** Returns null at the last stage. */
+export function getStageProgress(growthPoints: number): StageProgress | null {
+  const nextStage = PLANT_STAGES.find((stage) => growthPoints < STAGE_THRESHOLDS[stage]);
+  if (!nextStage) return null;
+  const startPoints = STAGE_THRESHOLDS[getPlantStage(growthPoints)];
+  const endPoints = STAGE_THRESHOLDS[nextStage];
+  return {
+    nextStage,
+    remainingPoints: endPoints - growthPoints,
+    fraction: (growthPoints - startPoints) / (endPoints - startPoints),
+  };
+}
+
+/** Advances `updatedAt` by whole hours only, so repeated application equals a single application. */
+export function applyDecay<T extends PlantHealth>(plant: T, now: Date): T & { state: PlantState } {
+  const updatedAtMs = Date.parse(plant.updatedAt);
+  const elapsedHours = Math.max(0, Math.floor((now.getTime() - updatedAtMs) / HOUR_MS));
+  const lostHealth = Math.min(plant.health, elapsedHours);
+  const health = plant.health - lostHealth;
+  return {
+    ...plant,
+    health,
+    state: getPlantState(health),
+    updatedAt: new Date(updatedAtMs + lostHealth * HOUR_MS).toISOString(),
+  };
+}
+
+/** Returns the instant at which decay takes health below the healthy range; in the past once it has. */
+export function getThirstyAt({ health, updatedAt }: PlantHealth): Date {
+  return new Date(Date.parse(updatedAt) + (health - MIN_HEALTHY_HEALTH + 1) * HOUR_MS);
+}
+
+function isFirstNoteOfDay(lastSentAt: Instant | null, now: Date, timeZone: string): boolean {
+  return lastSentAt === null || getCalendarDate(new Date(lastSentAt), timeZone) < getCalendarDate(now, timeZone);
+}
+
+export function applyNote(plant: StoredPlant, sender: PlantMember, recipient: PlantMember, now: Date): StoredPlant {
+  const sentAt = now.toISOString();
+  const getLastSentAt = ({ id }: PlantMember): Instant | null => plant.activityByMemberId[id]?.lastSentAt ?? null;
+  const getStreak = ({ id, timeZone }: PlantMember): Streak =>
+    extendStreak(plant.activityByMemberId[id]?.streak, getCalendarDate(now, timeZone));
+  const bonusPoints = isFirstNoteOfDay(getLastSentAt(sender), now, sender.timeZone) ? FIRST_NOTE_BONUS_POINTS : 0;
+  return {
+    name: plant.name,
+    health: Math.min(MAX_HEALTH, applyDecay(plant, now).health + HEALTH_PER_NOTE),
+    updatedAt: sentAt,
+    growthPoints: plant.growthPoints + GROWTH_POINTS_PER_NOTE + bonusPoints,
+    lastNoteAt: sentAt,
+    activityByMemberId: {
+      [sender.id]: { lastSentAt: sentAt, streak: getStreak(sender) },
+      [recipient.id]: { lastSentAt: getLastSentAt(recipient), streak: getStreak(recipient) },
+    },
+  };
+}
+
+export function evaluatePlant(storedPlant: StoredPlant, members: readonly PlantMember[], now: Date): Plant {
+  const { activityByMemberId, ...plant } = applyDecay(storedPlant, now);
+  const streaks = members.map(({ id, timeZone }) =>
+    getLiveStreakDays(activityByMemberId[id]?.streak, getCalendarDate(now, timeZone)),
+  );
+  return { ...plant, stage: getPlantStage(plant.growthPoints), streakDays: Math.max(0, ...streaks) };
+}

@@ -1,0 +1,38 @@
+import { countGraphemes } from "unicode-segmenter/grapheme";
+import { z } from "zod";
+
+import { MAX_CODE_UNITS_PER_GRAPHEME } from "./limits";
+
+/** NUL and unpaired surrogates, neither of which PostgreSQL can store. */
+const UNSTORABLE_PATTERN = /[\0\p{Surrogate}]/u;
+const LINE_BREAK_PATTERN = /[\r\n\t\u2028\u2029]+/g;
+const VISIBLE_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\p{Control}]/u;
+
+export { countGraphemes };
+
+/** The UTF-16 bound is checked first, so an oversized `text` is never segmented. */
+export function isWithinLength(text: string, maxLength: number): boolean {
+  if (text.length <= maxLength) return true;
+  return text.length <= maxLength * MAX_CODE_UNITS_PER_GRAPHEME && countGraphemes(text) <= maxLength;
+}
+
+export function isBlank(text: string): boolean {
+  return !VISIBLE_PATTERN.test(text);
+}
+
+export function getUtf8ByteLength(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Accepts 0 to `maxLength` grapheme clusters. Forms display these messages beside the field. */
+export function createTextSchema(maxLength: number, baseSchema: z.ZodString = z.string()): z.ZodString {
+  return baseSchema
+    .refine((text) => isWithinLength(text, maxLength), { message: `Use at most ${maxLength} characters`, abort: true })
+    .refine((text) => !UNSTORABLE_PATTERN.test(text), "Remove the unsupported character");
+}
+
+/** Accepts a non-blank name or title; trims it and replaces pasted line breaks with a space. */
+export function createNameSchema(maxLength: number, blankMessage: string): z.ZodString {
+  const singleLineSchema = z.string().overwrite((text) => text.trim().replace(LINE_BREAK_PATTERN, " "));
+  return createTextSchema(maxLength, singleLineSchema).refine((text) => !isBlank(text), blankMessage);
+}
