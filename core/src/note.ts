@@ -89,6 +89,7 @@ export const listNotesQuerySchema = z
     message: "Cannot be combined with since",
   });
 
+export const mediaParametersSchema = z.object({ key: opaqueStringSchema });
 export const mediaQuerySchema = z.object({ width: z.coerce.number().pipe(z.literal(VARIANT_WIDTHS)).optional() });
 
 /** `[x, y]`, each normalised to 0–1. */

@@ -7,6 +7,7 @@ export type Instant = string;
 export type CalendarDate = string;
 
 export const idSchema = z.uuid().toLowerCase();
+export const idParametersSchema = z.object({ id: idSchema });
 
 export const colorSchema = z.string().regex(/^#[0-9a-fA-F]{6}$/, "Expected a colour in #RRGGBB format");
 

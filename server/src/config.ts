@@ -1,0 +1,116 @@
+import type { Offer } from "@lovesprig/core";
+import path from "node:path";
+import { z } from "zod";
+
+const DEFAULT_COUPLE_QUOTA_BYTES = 20 * 1024 ** 3;
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: "Expected an http:// or https:// URL" });
+const integerSchema = z.coerce.number().int();
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string("Required").regex(/^postgres(ql)?:\/\//, "Expected a postgres:// URL"),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: integerSchema.min(0).max(65_535).default(4000),
+  LOG_LEVEL: z.enum(["trace", "debug", "info", "warn", "error", "fatal", "silent"]).default("info"),
+  LOVESPRIG_MEDIA_DIRECTORY: z.string().default("./data/media"),
+  LOVESPRIG_S3_ENDPOINT: httpUrlSchema.optional(),
+  LOVESPRIG_S3_BUCKET: z.string().optional(),
+  LOVESPRIG_COUPLE_QUOTA_BYTES: integerSchema.positive().default(DEFAULT_COUPLE_QUOTA_BYTES),
+  LOVESPRIG_REGISTRATION_OPEN: z.stringbool().default(true),
+  LOVESPRIG_TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
+  LOVESPRIG_RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
+  LOVESPRIG_BILLING_SECRET: z
+    .string()
+    .overwrite((secret) => secret.replace(/^whsec_/, ""))
+    .pipe(z.base64("Expected base64").min(1))
+    .optional(),
+  LOVESPRIG_BILLING_PRICE_LABEL: z.string().optional(),
+  LOVESPRIG_BILLING_CHECKOUT_URL: httpUrlSchema.optional(),
+  LOVESPRIG_BILLING_MANAGE_URL: httpUrlSchema.optional(),
+  AWS_REGION: z.string().default("us-east-1"),
+  AWS_ACCESS_KEY_ID: z.string().optional(),
+  AWS_SECRET_ACCESS_KEY: z.string().optional(),
+  AWS_SESSION_TOKEN: z.string().optional(),
+});
+
+type Variables = z.infer<typeof environmentSchema>;
+
+export type S3Config = {
+  endpoint: string;
+  bucket: string;
+  region: string;
+  credentials: { accessKeyId: string; secretAccessKey: string; sessionToken?: string };
+};
+
+export type Config = {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  logLevel: Variables["LOG_LEVEL"];
+  mediaDirectory: string;
+  /** Null selects `mediaDirectory`. */
+  s3: S3Config | null;
+  coupleQuotaBytes: number;
+  isRegistrationOpen: boolean;
+  trustedProxyCount: number;
+  rateLimitMultiplier: number;
+  /** Both URLs may contain a `{userId}` placeholder. */
+  billing: { secret: string | null; offer: Offer | null; manageUrl: string | null };
+};
+
+export class ConfigError extends Error {}
+
+function requireVariable(variables: Variables, name: keyof Variables, purpose: string): string {
+  if (variables[name] === undefined) throw new ConfigError(`${name}: Required for ${purpose}`);
+  return String(variables[name]);
+}
+
+function parseS3Config(variables: Variables): S3Config | null {
+  if (!variables.LOVESPRIG_S3_ENDPOINT && !variables.LOVESPRIG_S3_BUCKET) return null;
+  const purpose = "the S3 media store";
+  return {
+    endpoint: requireVariable(variables, "LOVESPRIG_S3_ENDPOINT", purpose),
+    bucket: requireVariable(variables, "LOVESPRIG_S3_BUCKET", purpose),
+    region: variables.AWS_REGION,
+    credentials: {
+      accessKeyId: requireVariable(variables, "AWS_ACCESS_KEY_ID", purpose),
+      secretAccessKey: requireVariable(variables, "AWS_SECRET_ACCESS_KEY", purpose),
+      sessionToken: variables.AWS_SESSION_TOKEN,
+    },
+  };
+}
+
+function parseOffer(variables: Variables): Offer | null {
+  if (!variables.LOVESPRIG_BILLING_PRICE_LABEL && !variables.LOVESPRIG_BILLING_CHECKOUT_URL) return null;
+  const purpose = "a billing offer";
+  // Without the secret, a purchase could never activate premium.
+  requireVariable(variables, "LOVESPRIG_BILLING_SECRET", purpose);
+  return {
+    priceLabel: requireVariable(variables, "LOVESPRIG_BILLING_PRICE_LABEL", purpose),
+    checkoutUrl: requireVariable(variables, "LOVESPRIG_BILLING_CHECKOUT_URL", purpose),
+  };
+}
+
+/** Treats an empty string as unset. Throws a `ConfigError` that names the variable and omits its value. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data: variables, error } = environmentSchema.safeParse(Object.fromEntries(entries));
+  if (error) throw new ConfigError(error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`).join("; "));
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    logLevel: variables.LOG_LEVEL,
+    mediaDirectory: path.resolve(variables.LOVESPRIG_MEDIA_DIRECTORY),
+    s3: parseS3Config(variables),
+    coupleQuotaBytes: variables.LOVESPRIG_COUPLE_QUOTA_BYTES,
+    isRegistrationOpen: variables.LOVESPRIG_REGISTRATION_OPEN,
+    trustedProxyCount: variables.LOVESPRIG_TRUSTED_PROXY_COUNT,
+    rateLimitMultiplier: variables.LOVESPRIG_RATE_LIMIT_MULTIPLIER,
+    billing: {
+      secret: variables.LOVESPRIG_BILLING_SECRET ?? null,
+      offer: parseOffer(variables),
+      manageUrl: variables.LOVESPRIG_BILLING_MANAGE_URL ?? null,
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+
+import type { Config } from "../config";
+import type { MediaStore } from "./media/store";
+import type { RateLimiters } from "./rate-limits";
+
+/** The source of domain time. Rate limits, webhook timestamps and timers use real time. */
+export type Clock = { getNow(): Date };
+
+export const systemClock: Clock = { getNow: () => new Date() };
+
+/** The dependencies and in-process state of one server instance. */
+export type Context = {
+  config: Config;
+  pool: Pool;
+  mediaStore: MediaStore;
+  clock: Clock;
+  logger: Logger;
+  rateLimiters: RateLimiters;
+  /** Variant loads in progress, by file name. */
+  pendingVariants: Map<string, Promise<Buffer>>;
+};

@@ -1,0 +1,111 @@
+import {
+  type Couple,
+  FREE_WIDGET_STYLE,
+  getUtcOffsetMinutes,
+  isPremiumActive,
+  type Profile,
+  type StoredPlant,
+  type WidgetStyle,
+} from "@lovesprig/core";
+
+import { queryRow, queryRows, runTransaction, type Transaction } from "../db";
+import type { Context } from "./context";
+import { ApiError, createNotPairedError } from "./errors";
+import { publishEvents } from "./realtime/notifications";
+import { type Account, isPaired, lockUsers, type Member, type StoredCouple } from "./users";
+
+type Premium = Pick<Couple, "premiumUntil" | "premiumPayerId">;
+
+export type LockedCouple = { plant: StoredPlant; revision: number; lastNoteOrdinal: number; widgetStyle: WidgetStyle };
+
+/** Returns the active subscription that ends last. The inviter's wins a tie, so both members see one payer. */
+function getPremium({ user, couple, premiumUntil: ownPremiumUntil }: Member, now: Date): Premium {
+  let premium: Premium = { premiumUntil: null, premiumPayerId: null };
+  for (const memberId of couple.memberIds) {
+    const premiumUntil = memberId === user.id ? ownPremiumUntil : couple.partnerPremiumUntil;
+    if (isPremiumActive(premiumUntil, new Date(premium.premiumUntil ?? now))) {
+      premium = { premiumUntil, premiumPayerId: memberId };
+    }
+  }
+  return premium;
+}
+
+export function hasPremium(member: Member, now: Date): boolean {
+  return getPremium(member, now).premiumUntil !== null;
+}
+
+export function serializeCouple(member: Member, now: Date): Couple {
+  const { id, memberIds, partner, widgetStyle, createdAt } = member.couple;
+  const premium = getPremium(member, now);
+  return {
+    id,
+    memberIds,
+    partner: { ...partner, utcOffsetMinutes: getUtcOffsetMinutes(now, partner.timeZone) },
+    ...premium,
+    widgetStyle: premium.premiumUntil ? widgetStyle : FREE_WIDGET_STYLE,
+    status: "active",
+    createdAt,
+  };
+}
+
+export function getProfile(account: Account, now: Date): Profile {
+  return { user: account.user, couple: isPaired(account) ? serializeCouple(account, now) : null };
+}
+
+/** Throws `NOT_PAIRED` if the couple has dissolved since the request was authenticated. */
+export async function assertCoupleActive({ pool }: Context, { couple }: Member): Promise<void> {
+  const row = await queryRow(pool, "SELECT FROM couples WHERE id = $1 AND dissolved_at IS NULL", [couple.id]);
+  if (!row) throw createNotPairedError();
+}
+
+/**
+ * Runs a transaction under the couple's row lock, which serialises every write to the couple's data.
+ * Throws `NOT_PAIRED` if the couple has dissolved since the request was authenticated.
+ */
+export function runCoupleTransaction<Result>(
+  { pool }: Context,
+  member: Member,
+  run: (transaction: Transaction, couple: LockedCouple) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(pool, async (transaction) => {
+    const couple = await queryRow<LockedCouple>(
+      transaction,
+      `SELECT plant, revision, last_note_ordinal AS "lastNoteOrdinal", widget_style AS "widgetStyle"
+       FROM couples WHERE id = $1 AND dissolved_at IS NULL FOR NO KEY UPDATE`,
+      [member.couple.id],
+    );
+    if (!couple) throw createNotPairedError();
+    return run(transaction, couple);
+  });
+}
+
+export async function setWidgetStyle(context: Context, member: Member, widgetStyle: WidgetStyle): Promise<Couple> {
+  const { couple } = member;
+  const now = context.clock.getNow();
+  if (widgetStyle !== FREE_WIDGET_STYLE && !hasPremium(member, now)) {
+    throw new ApiError("PREMIUM_REQUIRED", "This widget style needs Premium");
+  }
+  await runCoupleTransaction(context, member, async (transaction, previous) => {
+    if (previous.widgetStyle === widgetStyle) return;
+    await queryRows(transaction, "UPDATE couples SET widget_style = $2 WHERE id = $1", [couple.id, widgetStyle]);
+    await publishEvents(transaction, couple, [{ type: "couple.updated" }], { pushToPartner: true });
+  });
+  return serializeCouple({ ...member, couple: { ...couple, widgetStyle } }, now);
+}
+
+/** Has no effect on a couple that is already dissolved. */
+export async function dissolveCouple(transaction: Transaction, couple: StoredCouple, now: Date): Promise<void> {
+  const row = await queryRow(
+    transaction,
+    "UPDATE couples SET dissolved_at = $2 WHERE id = $1 AND dissolved_at IS NULL RETURNING 1",
+    [couple.id, now],
+  );
+  if (!row) return;
+  await lockUsers(transaction, couple.memberIds);
+  await queryRows(transaction, "UPDATE users SET couple_id = NULL WHERE couple_id = $1", [couple.id]);
+  await publishEvents(transaction, couple, [{ type: "couple.dissolved" }], { pushToPartner: true });
+}
+
+export async function unpairAccount({ pool, clock }: Context, { couple }: Account): Promise<void> {
+  if (couple) await runTransaction(pool, (transaction) => dissolveCouple(transaction, couple, clock.getNow()));
+}

@@ -1,0 +1,52 @@
+import { ERROR_STATUS_BY_CODE, type ErrorBody, type ErrorCode, FIXED_ERROR_MESSAGES } from "@lovesprig/core";
+import type { Logger } from "pino";
+
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(code: ErrorCode, message: string, options: ErrorOptions & { retryAfterSeconds?: number } = {}) {
+    super(message, options);
+    this.code = code;
+    this.status = ERROR_STATUS_BY_CODE[code];
+    this.retryAfterSeconds = options.retryAfterSeconds;
+  }
+
+  toJSON(): ErrorBody {
+    return { code: this.code, message: this.message };
+  }
+}
+
+export function createFixedError(code: keyof typeof FIXED_ERROR_MESSAGES): ApiError {
+  return new ApiError(code, FIXED_ERROR_MESSAGES[code]);
+}
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError("UNAUTHORIZED", "The token is missing or revoked");
+}
+
+export function createNotPairedError(): ApiError {
+  return new ApiError("NOT_PAIRED", "You are not paired with anyone");
+}
+
+export function createNotFoundError(resourceName: string): ApiError {
+  return new ApiError("NOT_FOUND", `${resourceName} not found`);
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Returns the loggable fields of `error`. Others hold user data, such as pg's `detail` and body-parser's `body`. */
+export function describeError(error: unknown): object | undefined {
+  if (!(error instanceof Error)) return undefined;
+  return { code: (error as NodeJS.ErrnoException).code, stack: error.stack, cause: describeError(error.cause) };
+}
+
+/** Logs `error` if the server is at fault, and returns the error to send to the client. */
+export function reportError(logger: Logger, error: unknown): ApiError {
+  const apiError = error instanceof ApiError ? error : new ApiError("INTERNAL_ERROR", "Internal server error");
+  if (apiError.status >= 500) logger.error({ error: describeError(error) }, "Request failed");
+  return apiError;
+}

@@ -1,0 +1,36 @@
+import { once } from "node:events";
+import { Readable, type Writable } from "node:stream";
+import { finished } from "node:stream/promises";
+import { ZipFile } from "yazl";
+
+type EntryOptions = { mtime: Date; compress: boolean };
+
+/** Streams a ZIP archive to `destination` one entry at a time, no faster than `destination` drains. */
+export class ZipWriter {
+  private readonly zipFile = new ZipFile();
+  private readonly abortController = new AbortController();
+  private currentSource = Readable.from([]);
+
+  constructor(private readonly destination: Writable) {
+    if (destination.destroyed) this.abortController.abort();
+    destination.once("close", () => this.abortController.abort());
+    this.zipFile.on("error", (error) => destination.destroy(error));
+    this.zipFile.outputStream.pipe(destination);
+  }
+
+  /** Rejects if `content` throws or `destination` closes. */
+  async writeEntry(name: string, content: Buffer | AsyncIterable<string>, options: EntryOptions): Promise<void> {
+    const { signal } = this.abortController;
+    signal.throwIfAborted();
+    this.currentSource = Readable.from(content, { objectMode: false });
+    // yazl retains every entry's callback, so the callback must not capture `content`.
+    this.zipFile.addReadStreamLazy(name, options, (callback) => callback(null, this.currentSource));
+    await finished(this.currentSource, { signal });
+    if (this.destination.writableNeedDrain) await once(this.destination, "drain", { signal });
+  }
+
+  /** Writes the central directory and ends `destination`. */
+  end(): void {
+    this.zipFile.end();
+  }
+}

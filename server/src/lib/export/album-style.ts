@@ -1,0 +1,35 @@
+export const ALBUM_STYLE = `
+:root {
+  color-scheme: light dark;
+  --background: #fff7f5; --surface: #ffffff; --tint: #fce6ec;
+  --text: #3a2c33; --muted: #6f5e66; --primary: #b5365f; --leaf: #2b7457;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #1e171b; --surface: #2b2127; --tint: #432833;
+    --text: #f7ecef; --muted: #c2afb7; --primary: #f29ab6; --leaf: #7fd0a8;
+  }
+}
+* { box-sizing: border-box; margin: 0; }
+body {
+  background: linear-gradient(var(--tint), var(--background) 340px) no-repeat var(--background);
+  color: var(--text); font: 16px/1.45 Nunito, ui-rounded, system-ui, sans-serif; overflow-wrap: anywhere;
+}
+header, footer { padding: 48px 20px 8px; text-align: center; }
+footer { padding-bottom: 40px; font-size: 14px; }
+header p, footer, time { color: var(--muted); }
+main { max-width: 1080px; margin: auto; padding: 0 20px; }
+h1 { font-size: clamp(30px, 6vw, 48px); font-weight: 800; line-height: 1.15; margin: 8px 0; }
+h1 span, a, .heart { color: var(--primary); }
+h2 { font-size: 22px; font-weight: 800; margin: 36px 0 14px; }
+ul { display: grid; gap: 16px; grid-template-columns: repeat(auto-fill, minmax(min(220px, 45%), 1fr)); padding: 0; }
+li { list-style: none; background: var(--surface); border: 1px solid var(--tint); border-radius: 22px; overflow: hidden; }
+.dates li, figcaption { padding: 12px 16px 14px; }
+time { display: block; font-size: 13px; }
+img { display: block; width: 100%; height: auto; border-bottom: 1px solid var(--tint); }
+figcaption p { margin-top: 6px; font-size: 15px; white-space: pre-wrap; }
+figcaption a { display: inline-block; margin-top: 6px; font-size: 13px; font-weight: 700; }
+.heart { float: right; }
+.empty { padding: 48px 0; text-align: center; color: var(--muted); }
+@media print { li { break-inside: avoid; } h2 { break-after: avoid; } }
+`;

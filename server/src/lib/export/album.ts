@@ -1,0 +1,84 @@
+import { type Milestone, RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "@lovesprig/core";
+
+import { ALBUM_STYLE } from "./album-style";
+import type { ExportedNote, ExportSource } from "./source";
+
+const LOCALE = "en-GB";
+
+const LOGO = `<svg width="56" height="56" viewBox="0 0 56 56" aria-hidden="true">
+<path d="M28 36C10 26 6 15 13 9c6-4 13 0 15 7 2-7 9-11 15-7 7 6 3 17-15 27z" fill="var(--primary)"/>
+<path d="M28 36c0 6-1 10-4 15" fill="none" stroke="var(--leaf)" stroke-width="3" stroke-linecap="round"/></svg>`;
+
+/** Escapes `text` for element content and quoted attribute values. */
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function formatDate(date: Date | string, timeZone: string): string {
+  return new Date(date).toLocaleDateString(LOCALE, { dateStyle: "long", timeZone });
+}
+
+function renderHeader({ member: { user, couple } }: ExportSource): string {
+  const ownName = escapeHtml(user.displayName);
+  const partnerName = escapeHtml(couple.partner.displayName);
+  return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta http-equiv="Content-Security-Policy" content="script-src 'none'">
+<title>${ownName} &amp; ${partnerName} · Lovesprig</title>
+<style>${ALBUM_STYLE}</style>
+</head>
+<body>
+<header>${LOGO}
+<h1><bdi>${ownName}</bdi> <span>&amp;</span> <bdi>${partnerName}</bdi></h1>
+<p>Our notes since ${formatDate(couple.createdAt, user.timeZone)}</p>
+</header>
+<main>
+`;
+}
+
+function renderMilestones(milestones: Milestone[]): string {
+  // `new Date` reads a calendar date as midnight UTC.
+  const items = milestones.map(
+    ({ title, date }) =>
+      `<li><strong dir="auto">${escapeHtml(title)}</strong><time datetime="${date}">${formatDate(date, "UTC")}</time></li>`,
+  );
+  return `<h2>Our dates</h2>\n<ul class="dates">${items.join("\n")}</ul>\n`;
+}
+
+function renderNote(note: ExportedNote, senderName: string, timeLabel: string): string {
+  const altText = note.description ?? `${note.kind === "photo" ? "Photo" : "Drawing"} from ${senderName}`;
+  return `<li><figure>
+<a href="${note.renderFile}"><img src="${note.renderFile}" alt="${escapeHtml(altText)}"
+width="${RENDER_WIDTH_PX}" height="${RENDER_HEIGHT_PX}" loading="lazy"></a>
+<figcaption>${note.liked ? '<span class="heart" role="img" aria-label="Hearted">♥</span>' : ""}
+<strong dir="auto">${escapeHtml(senderName)}</strong><time datetime="${note.createdAt}">${timeLabel}</time>
+${note.texts.map(({ text }) => `<p dir="auto">${escapeHtml(text)}</p>`).join("")}
+${note.imageFile ? `<a href="${note.imageFile}">Original photo</a>` : ""}</figcaption>
+</figure></li>
+`;
+}
+
+/** Yields a page that needs only the archive's images. Times are in the exporting member's zone. */
+export async function* renderAlbum(source: ExportSource): AsyncIterable<string> {
+  const { user, couple } = source.member;
+  const { timeZone } = user;
+  const monthFormat = new Intl.DateTimeFormat(LOCALE, { month: "long", year: "numeric", timeZone });
+  const timeFormat = new Intl.DateTimeFormat(LOCALE, { dateStyle: "medium", timeStyle: "short", timeZone });
+
+  yield renderHeader(source);
+  if (source.milestones.length > 0) yield renderMilestones(source.milestones);
+  let currentMonth: string | null = null;
+  for await (const note of source.readNotes()) {
+    const createdAt = new Date(note.createdAt);
+    const month = monthFormat.format(createdAt);
+    if (month !== currentMonth) yield `${currentMonth ? "</ul>\n" : ""}<h2>${month}</h2>\n<ul>\n`;
+    currentMonth = month;
+    const sender = note.senderId === user.id ? user : couple.partner;
+    yield renderNote(note, sender.displayName, timeFormat.format(createdAt));
+  }
+  yield currentMonth ? "</ul>\n" : '<p class="empty">No notes yet</p>\n';
+  yield `</main>\n<footer>Saved from Lovesprig on ${formatDate(source.exportedAt, timeZone)}</footer>\n</body>\n</html>\n`;
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from "node:crypto";
+import fs from "node:fs/promises";
+import path from "node:path";
+
+import type { MediaStore } from "./store";
+
+/** Names start with a UUID, so this gives 256 subdirectories. */
+const SHARD_PREFIX_LENGTH = 2;
+const PRIVATE_FILE_MODE = 0o600;
+const PRIVATE_DIRECTORY_MODE = 0o700;
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code !== "ENOENT") throw error;
+  return null;
+}
+
+async function syncDirectory(directory: string): Promise<void> {
+  const handle = await fs.open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+async function ensureDirectory(directory: string): Promise<void> {
+  const createdPath = await fs.mkdir(directory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
+  if (createdPath) await syncDirectory(path.dirname(createdPath));
+}
+
+export async function createDirectoryStore(rootDirectory: string): Promise<MediaStore> {
+  const temporaryDirectory = path.join(rootDirectory, "tmp");
+  const getFilePath = (name: string): string => path.join(rootDirectory, name.slice(0, SHARD_PREFIX_LENGTH), name);
+  await ensureDirectory(rootDirectory);
+  await fs.access(rootDirectory, fs.constants.W_OK);
+
+  return {
+    async writeFile(name, bytes) {
+      const filePath = getFilePath(name);
+      const temporaryPath = path.join(temporaryDirectory, randomUUID());
+      await Promise.all([ensureDirectory(temporaryDirectory), ensureDirectory(path.dirname(filePath))]);
+      try {
+        await fs.writeFile(temporaryPath, bytes, { mode: PRIVATE_FILE_MODE, flush: true });
+        await fs.rename(temporaryPath, filePath);
+      } catch (error) {
+        await fs.rm(temporaryPath, { force: true });
+        throw error;
+      }
+      await syncDirectory(path.dirname(filePath));
+    },
+
+    readFile: (name) => fs.readFile(getFilePath(name)).catch(ignoreMissingFile),
+
+    async removeFiles(names) {
+      // A missing root is an outage. Reporting success would leave the files behind when it returns.
+      await fs.access(rootDirectory);
+      await Promise.all(names.map((name) => fs.unlink(getFilePath(name)).catch(ignoreMissingFile)));
+    },
+
+    async removeIncompleteWrites(startedBefore) {
+      for (const name of (await fs.readdir(temporaryDirectory).catch(ignoreMissingFile)) ?? []) {
+        const temporaryPath = path.join(temporaryDirectory, name);
+        const stats = await fs.stat(temporaryPath).catch(ignoreMissingFile);
+        if (stats && stats.mtime < startedBefore) await fs.rm(temporaryPath, { force: true });
+      }
+    },
+  };
+}

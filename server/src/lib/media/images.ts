@@ -1,0 +1,83 @@
+import {
+  MAX_MEDIA_SIDE_PX,
+  MEDIA_CONTENT_TYPES,
+  type MediaContentType,
+  RENDER_WIDTH_PX,
+  THUMBNAIL_WIDTH_PX,
+  type VariantWidth,
+} from "@lovesprig/core";
+import sharp, { type Metadata, type Sharp, type WebpOptions } from "sharp";
+
+import { ApiError } from "../errors";
+import { isJpeg, isPng, stripJpegMetadata, stripPngMetadata } from "./metadata";
+
+const UPRIGHT_ORIENTATION = 1;
+const ROTATED_JPEG_QUALITY = 90;
+
+const FORMAT_BY_CONTENT_TYPE = {
+  "image/png": { hasSignature: isPng, stripMetadata: stripPngMetadata },
+  "image/jpeg": { hasSignature: isJpeg, stripMetadata: stripJpegMetadata },
+};
+
+/** The full-size variant is encoded while the recipient waits, so it trades compression for speed. */
+const WEBP_OPTIONS_BY_WIDTH: Record<VariantWidth, WebpOptions> = {
+  [THUMBNAIL_WIDTH_PX]: { quality: 65, effort: 4 },
+  [RENDER_WIDTH_PX]: { quality: 80, effort: 2 },
+};
+
+// Each image is processed once, so the libvips operation cache would only retain memory.
+sharp.cache(false);
+
+/** An ICC profile starts with its own size, and has the signature "acsp" at offset 36. */
+function hasColorProfile({ icc }: Metadata): boolean {
+  return icc?.toString("latin1", 36, 40) === "acsp" && icc.readUInt32BE(0) === icc.length;
+}
+
+/** sharp converts a profiled 8-bit image to sRGB by itself, but leaves a 16-bit one in Display P3. */
+function openAsSrgb(bytes: Buffer, { space, hasProfile }: Metadata): Sharp {
+  const image = sharp(bytes);
+  return space === "rgb16" && hasProfile ? image.withIccProfile("srgb", { attach: false }) : image;
+}
+
+async function normalizeImage(body: Buffer, contentType: MediaContentType): Promise<Buffer> {
+  const metadata = await sharp(body, { limitInputPixels: false }).metadata();
+  const { width, height, orientation = UPRIGHT_ORIENTATION } = metadata;
+  if (Math.max(width, height) > MAX_MEDIA_SIDE_PX) {
+    throw new ApiError("PAYLOAD_TOO_LARGE", `body: Expected an image of at most ${MAX_MEDIA_SIDE_PX} px a side`);
+  }
+  if (orientation !== UPRIGHT_ORIENTATION) {
+    // sharp writes no metadata, and `force: false` keeps the input format.
+    return openAsSrgb(body, metadata).autoOrient().jpeg({ quality: ROTATED_JPEG_QUALITY, force: false }).toBuffer();
+  }
+  const bytes = FORMAT_BY_CONTENT_TYPE[contentType].stripMetadata(body, hasColorProfile(metadata));
+  // Both formats decode sequentially, so reading the last pixel decodes every row without retaining any.
+  await sharp(bytes, { ignoreIcc: true })
+    .extract({ left: width - 1, top: height - 1, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  return bytes;
+}
+
+/** Decodes all of `body`, and returns it upright and without metadata. Only rotation re-encodes it. */
+export async function sanitizeImage(
+  body: Buffer,
+  declaredType: string | null,
+): Promise<{ bytes: Buffer; contentType: MediaContentType }> {
+  const contentType = MEDIA_CONTENT_TYPES.find((type) => type === declaredType);
+  // The signature is checked first, so that no other libvips decoder ever receives an upload.
+  if (!contentType || !FORMAT_BY_CONTENT_TYPE[contentType].hasSignature(body)) {
+    throw new ApiError("INVALID_IMAGE", "body: Expected a PNG or JPEG image that matches Content-Type");
+  }
+  try {
+    return { bytes: await normalizeImage(body, contentType), contentType };
+  } catch (error) {
+    throw error instanceof ApiError ? error : new ApiError("INVALID_IMAGE", "The image is damaged or incomplete");
+  }
+}
+
+export async function encodeVariant(original: Buffer, width: VariantWidth): Promise<Buffer> {
+  return openAsSrgb(original, await sharp(original).metadata())
+    .resize({ width, withoutEnlargement: true })
+    .webp(WEBP_OPTIONS_BY_WIDTH[width])
+    .toBuffer();
+}

@@ -1,0 +1,67 @@
+import type { Note, NoteReaction } from "@lovesprig/core";
+
+import { queryRows } from "../db";
+import type { Context } from "./context";
+import { runCoupleTransaction } from "./couples";
+import { ApiError, createNotFoundError } from "./errors";
+import { attemptFileRemoval, queueFileRemoval } from "./media/removals";
+import { assertNoteUnlocked, findNoteRow } from "./notes";
+import { publishEvents } from "./realtime/notifications";
+import type { Member } from "./users";
+
+const INCREMENT_REVISION = "UPDATE couples SET revision = revision + 1 WHERE id = $1 RETURNING revision";
+
+const UPDATE_REACTION = `
+  WITH couple AS (${INCREMENT_REVISION})
+  UPDATE notes SET seen_at = $3, liked = $4, revision = (SELECT revision FROM couple) WHERE id = $2`;
+
+const REPLACE_WITH_TOMBSTONE = `
+  WITH couple AS (${INCREMENT_REVISION}), previous_tombstone AS (
+    SELECT tombstone_ordinal FROM notes
+    WHERE couple_id = $1 AND deleted_at IS NOT NULL AND created_at < $3 ORDER BY created_at DESC LIMIT 1
+  ), later_tombstones AS (
+    UPDATE notes SET tombstone_ordinal = tombstone_ordinal + 1
+    WHERE couple_id = $1 AND deleted_at IS NOT NULL AND created_at > $3
+  )
+  UPDATE notes SET deleted_at = $4, revision = (SELECT revision FROM couple),
+    tombstone_ordinal = coalesce((SELECT tombstone_ordinal FROM previous_tombstone), 0) + 1,
+    kind = NULL, strokes = NULL, texts = NULL, image_key = NULL, render_key = NULL,
+    background_style = NULL, description = NULL, seen_at = NULL, liked = false
+  WHERE id = $2`;
+
+export function reactToNote(context: Context, member: Member, noteId: string, reaction: NoteReaction): Promise<Note> {
+  const { user, couple } = member;
+  return runCoupleTransaction(context, member, async (transaction) => {
+    const now = context.clock.getNow();
+    const previous = await findNoteRow(transaction, couple.id, noteId);
+    if (!previous || previous.deletedAt !== null) throw createNotFoundError("Note");
+    if (previous.senderId === user.id) throw new ApiError("NOT_RECIPIENT", "Only the recipient can react to a note");
+    await assertNoteUnlocked(transaction, member, previous, now);
+
+    const seenAt = previous.seenAt ?? (reaction.seen ? now.toISOString() : null);
+    const liked = reaction.liked ?? previous.liked;
+    if (seenAt === previous.seenAt && liked === previous.liked) return previous;
+
+    const note = { ...previous, seenAt, liked };
+    await queryRows(transaction, UPDATE_REACTION, [couple.id, noteId, seenAt, liked]);
+    await publishEvents(transaction, couple, [{ type: "note.updated", note }]);
+    return note;
+  });
+}
+
+/** The sender can delete a note of any age. The plant keeps what the note gave it. */
+export async function deleteNote(context: Context, member: Member, noteId: string): Promise<void> {
+  const { user, couple } = member;
+  const mediaKeys = await runCoupleTransaction(context, member, async (transaction) => {
+    const note = await findNoteRow(transaction, couple.id, noteId);
+    const isSender = note?.senderId === user.id;
+    if (!note || (note.deletedAt && !isSender)) throw createNotFoundError("Note");
+    if (!isSender) throw new ApiError("NOT_SENDER", "Only the sender can delete a note");
+    if (note.deletedAt) return [];
+
+    await queryRows(transaction, REPLACE_WITH_TOMBSTONE, [couple.id, noteId, note.createdAt, context.clock.getNow()]);
+    await publishEvents(transaction, couple, [{ type: "note.deleted", noteId }], { pushToPartner: true });
+    return queueFileRemoval(transaction, "note_id = $1", [noteId]);
+  });
+  await attemptFileRemoval(context, mediaKeys);
+}

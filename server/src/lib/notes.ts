@@ -1,0 +1,85 @@
+import {
+  FREE_HISTORY_DAYS,
+  getFreeHistoryStart,
+  type Instant,
+  type Note,
+  type NoteWithStrokes,
+  type Tombstone,
+} from "@lovesprig/core";
+
+import { type Queryable, queryRow } from "../db";
+import type { Context } from "./context";
+import { hasPremium } from "./couples";
+import { ApiError, createNotFoundError } from "./errors";
+import type { Account, Member } from "./users";
+
+/** Formats in SQL, so that a note has the same form as a row and as JSON. */
+function formatInstantSql(column: string): string {
+  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+export const NOTE_COLUMNS = `
+  id, couple_id AS "coupleId", sender_id AS "senderId", kind, texts, image_key AS "imageKey",
+  render_key AS "renderKey", background_style AS "backgroundStyle", description,
+  ${formatInstantSql("seen_at")} AS "seenAt", liked, ${formatInstantSql("created_at")} AS "createdAt",
+  ${formatInstantSql("deleted_at")} AS "deletedAt"`;
+
+export type NoteRow = Note | (Tombstone & Pick<Note, "senderId" | "createdAt">);
+
+export function serializeNote(row: NoteRow): Note | Tombstone {
+  return row.deletedAt === null ? row : { id: row.id, deletedAt: row.deletedAt };
+}
+
+/** Notes created before the returned instant are locked. With premium it is the epoch. */
+export function getHistoryStart(member: Member, now: Date): Instant {
+  return (hasPremium(member, now) ? new Date(0) : getFreeHistoryStart(now)).toISOString();
+}
+
+export function findNoteRow(database: Queryable, coupleId: string, noteId: string): Promise<NoteRow | null> {
+  return queryRow(database, `SELECT ${NOTE_COLUMNS} FROM notes WHERE id = $1 AND couple_id = $2`, [noteId, coupleId]);
+}
+
+export function findNoteWithStrokes(
+  database: Queryable,
+  coupleId: string,
+  noteId: string,
+): Promise<NoteWithStrokes | null> {
+  return queryRow(
+    database,
+    `SELECT ${NOTE_COLUMNS}, strokes FROM notes WHERE id = $1 AND couple_id = $2 AND deleted_at IS NULL`,
+    [noteId, coupleId],
+  );
+}
+
+export async function findLatestPartnerNote(database: Queryable, { couple }: Account): Promise<Note | null> {
+  if (!couple) return null;
+  return queryRow<Note>(
+    database,
+    `SELECT ${NOTE_COLUMNS} FROM notes
+     WHERE sender_id = $2 AND couple_id = $1 AND deleted_at IS NULL ORDER BY created_at DESC LIMIT 1`,
+    [couple.id, couple.partner.id],
+  );
+}
+
+/** Throws `PREMIUM_REQUIRED` for a note beyond the free history, unless it is the partner's latest. */
+export async function assertNoteUnlocked(
+  database: Queryable,
+  member: Member,
+  note: Pick<Note, "id" | "createdAt">,
+  now: Date,
+): Promise<void> {
+  if (note.createdAt >= getHistoryStart(member, now)) return;
+  if ((await findLatestPartnerNote(database, member))?.id === note.id) return;
+  throw new ApiError("PREMIUM_REQUIRED", `Notes older than ${FREE_HISTORY_DAYS} days need Premium`);
+}
+
+export async function getNoteWithStrokes(
+  { pool, clock }: Context,
+  member: Member,
+  noteId: string,
+): Promise<NoteWithStrokes> {
+  const note = await findNoteWithStrokes(pool, member.couple.id, noteId);
+  if (!note) throw createNotFoundError("Note");
+  await assertNoteUnlocked(pool, member, note, clock.getNow());
+  return note;
+}

@@ -1,0 +1,84 @@
+import { type ErrorCode, HOUR_MS, MINUTE_MS, SECOND_MS } from "@lovesprig/core";
+import type { Pool } from "pg";
+import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+
+import { queryRows, rethrowDatabaseError } from "../db";
+import { ApiError, hasErrorCode } from "./errors";
+import { hashSecret } from "./secrets";
+
+const FAILURE_WINDOW_MS = 15 * MINUTE_MS;
+
+const RATE_LIMITS = {
+  pairingFailuresByUser: { maxCount: 10, windowMs: FAILURE_WINDOW_MS },
+  pairingFailuresByAddress: { maxCount: 30, windowMs: FAILURE_WINDOW_MS },
+  credentialFailuresByUsernameAndAddress: { maxCount: 10, windowMs: FAILURE_WINDOW_MS },
+  credentialFailuresByAddress: { maxCount: 100, windowMs: FAILURE_WINDOW_MS },
+  accountsByAddress: { maxCount: 20, windowMs: HOUR_MS },
+  uploadsByUser: { maxCount: 600, windowMs: HOUR_MS },
+  exportsByUser: { maxCount: 5, windowMs: HOUR_MS },
+};
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+export type RateLimiters = Record<RateLimitName, RateLimiterPostgres>;
+
+type Refund = () => Promise<void>;
+
+export function createRateLimiters(pool: Pool, multiplier: number): RateLimiters {
+  const entries = Object.entries(RATE_LIMITS).map(([name, { maxCount, windowMs }]) => [
+    name,
+    new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: "pool",
+      tableName: "rate_limits",
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: Math.max(1, Math.round(maxCount * multiplier)),
+      duration: windowMs / SECOND_MS,
+    }),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+/** Counts one attempt by `subject`, or throws `RATE_LIMITED`. The returned function takes the attempt off the count. */
+export async function reserveAttempt(limiter: RateLimiterPostgres, subject: string): Promise<Refund> {
+  const key = hashSecret(subject);
+  // `consume` rejects with its result when the limit is exceeded.
+  const { consumedPoints, msBeforeNext } = await limiter
+    .consume(key)
+    .catch((rejection: unknown) => (rejection instanceof RateLimiterRes ? rejection : rethrowDatabaseError(rejection)));
+  const windowEndMs = Date.now() + msBeforeNext;
+  const refundAttempt: Refund = async () => {
+    // A late refund would credit the next window. A failed one only leaves the attempt counted.
+    if (Date.now() < windowEndMs) await limiter.reward(key).catch(() => {});
+  };
+  if (consumedPoints <= limiter.points) return refundAttempt;
+  await refundAttempt();
+  const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / SECOND_MS));
+  throw new ApiError("RATE_LIMITED", "Too many attempts, try again later", { retryAfterSeconds });
+}
+
+/**
+ * Runs `attempt`, and counts it against every limit only if it throws one of `failureCodes`.
+ * The attempt is reserved first and refunded afterwards, so parallel requests cannot exceed a limit.
+ */
+export async function limitFailures<Result>(
+  limits: [limiter: RateLimiterPostgres, subject: string][],
+  failureCodes: ErrorCode[],
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  let refunds: Refund[] = [];
+  try {
+    for (const [limiter, subject] of limits) refunds.push(await reserveAttempt(limiter, subject));
+    return await attempt();
+  } catch (error) {
+    if (hasErrorCode(error, ...failureCodes)) refunds = [];
+    throw error;
+  } finally {
+    await Promise.all(refunds.map((refundAttempt) => refundAttempt()));
+  }
+}
+
+export async function deleteExpiredRateLimits({ pool }: { pool: Pool }): Promise<void> {
+  await queryRows(pool, "DELETE FROM rate_limits WHERE expire < $1", [Date.now()]);
+}

@@ -1,0 +1,53 @@
+import type { RealtimeEvent } from "@lovesprig/core";
+
+import { queryRows, type Transaction } from "../../db";
+
+export const NOTIFICATION_CHANNEL = "lovesprig_events";
+/** PostgreSQL refuses a NOTIFY payload of this size or more. */
+const PAYLOAD_LIMIT_BYTES = 8000;
+
+/** Replaces an event whose note does not fit in a payload. The receiving instance loads the note. */
+export type NoteReference = {
+  type: "note.reference";
+  eventType: "note.created" | "note.updated";
+  coupleId: string;
+  noteId: string;
+};
+
+export type Delivery = { userIds: string[]; events: (RealtimeEvent | NoteReference)[]; pushUserId: string | null };
+export type Revocation = { userId: string; tokenHash: string };
+export type Notification = ({ kind: "delivery" } & Delivery) | ({ kind: "revocation" } & Revocation);
+
+type Recipients = { memberIds: string[]; partner: { id: string } };
+
+function replaceNoteWithReference(event: RealtimeEvent): RealtimeEvent | NoteReference {
+  if (!("note" in event)) return event;
+  return { type: "note.reference", eventType: event.type, coupleId: event.note.coupleId, noteId: event.note.id };
+}
+
+/** Sends `events` to both members' sockets on every instance, if and when `transaction` commits. */
+export async function publishEvents(
+  transaction: Transaction,
+  { memberIds, partner }: Recipients,
+  events: RealtimeEvent[],
+  { pushToPartner = false } = {},
+): Promise<void> {
+  const pushUserId = pushToPartner ? partner.id : null;
+  const notification: Notification = { kind: "delivery", userIds: memberIds, events, pushUserId };
+  let payload = JSON.stringify(notification);
+  if (Buffer.byteLength(payload) >= PAYLOAD_LIMIT_BYTES) {
+    payload = JSON.stringify({ ...notification, events: events.map(replaceNoteWithReference) });
+  }
+  await queryRows(transaction, "SELECT pg_notify($1, $2)", [NOTIFICATION_CHANNEL, payload]);
+}
+
+/** Closes the sockets of the given tokens on every instance, if and when `transaction` commits. */
+export async function publishRevocations(transaction: Transaction, revocations: Revocation[]): Promise<void> {
+  const payloads = revocations.map((revocation) =>
+    JSON.stringify({ kind: "revocation", ...revocation } satisfies Notification),
+  );
+  await queryRows(transaction, "SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload", [
+    NOTIFICATION_CHANNEL,
+    payloads,
+  ]);
+}

@@ -1,0 +1,18 @@
+import { getCalendarDate, MINUTE_MS } from "@lovesprig/core";
+import { Router } from "express";
+
+import type { Context } from "../lib/context";
+import { writeArchive } from "../lib/export/archive";
+import { getMember } from "../middleware/authentication";
+import { createUserRateLimit } from "../middleware/user-rate-limit";
+
+const STALLED_DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
+
+export function createExportRouter(context: Context): Router {
+  return Router().get("/", createUserRateLimit(context, "exportsByUser"), async (_request, response) => {
+    const member = getMember(response);
+    response.setTimeout(STALLED_DOWNLOAD_TIMEOUT_MS);
+    response.attachment(`lovesprig-${getCalendarDate(context.clock.getNow(), member.user.timeZone)}.zip`);
+    await writeArchive(context, member, response);
+  });
+}

@@ -1,0 +1,103 @@
+import { MINUTE_MS, SECOND_MS } from "@lovesprig/core";
+import type { RequestHandler } from "express";
+import { once } from "node:events";
+import http from "node:http";
+import { type AddressInfo, isIPv6 } from "node:net";
+import { type Logger, pino } from "pino";
+
+import { createApp } from "./app";
+import type { Config } from "./config";
+import { createPool } from "./db";
+import { type Clock, type Context, systemClock } from "./lib/context";
+import { startMaintenanceLoop } from "./lib/maintenance";
+import { createDirectoryStore } from "./lib/media/directory-store";
+import { createS3Store } from "./lib/media/s3-store";
+import type { MediaStore } from "./lib/media/store";
+import { createRateLimiters } from "./lib/rate-limits";
+import { RealtimeHub } from "./lib/realtime/RealtimeHub";
+import { readBearerToken } from "./middleware/authentication";
+import { applyMigrations } from "./migrate";
+import { createUpgradeHandler, type SocketTokenReader } from "./ws";
+
+/** Longer than the 60 s default of common reverse proxies, so that the proxy closes an idle connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+/** Admits a 3 MiB upload at 42 kbit/s. */
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
+const IDLE_CONNECTION_POLL_MS = 50;
+
+export type ServerOptions = {
+  config: Config;
+  clock?: Clock;
+  logger?: Logger;
+  mediaStore?: MediaStore;
+  /** Mounted before everything else. */
+  middleware?: RequestHandler[];
+  /** Replaces the `Authorization` header reader for WebSocket handshakes. */
+  readSocketToken?: SocketTokenReader;
+};
+
+export type RunningServer = {
+  port: number;
+  url: string;
+  context: Context;
+  /** Waits for requests and background loops, then releases every resource. Idempotent. */
+  stop(): Promise<void>;
+};
+
+async function createContext({ config, clock, logger, mediaStore }: ServerOptions): Promise<Context> {
+  const pool = createPool(config.databaseUrl);
+  return {
+    config,
+    pool,
+    clock: clock ?? systemClock,
+    logger: logger ?? pino({ level: config.logLevel }),
+    mediaStore:
+      mediaStore ?? (await (config.s3 ? createS3Store(config.s3) : createDirectoryStore(config.mediaDirectory))),
+    rateLimiters: createRateLimiters(pool, config.rateLimitMultiplier),
+    pendingVariants: new Map(),
+  };
+}
+
+async function drainRequests(httpServer: http.Server): Promise<void> {
+  // `close` ends only the keep-alive connections that are idle when it is called.
+  const pollTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
+  const deadlineTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await new Promise((resolve) => httpServer.close(resolve));
+  clearInterval(pollTimer);
+  clearTimeout(deadlineTimer);
+}
+
+/** Applies pending migrations, then listens. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { config, middleware = [], readSocketToken = readBearerToken } = options;
+  const context = await createContext(options);
+  const hub = new RealtimeHub(context);
+  const httpServer = http
+    .createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS })
+    .on("request", createApp(context, hub, middleware))
+    .on("upgrade", createUpgradeHandler(context, hub, readSocketToken));
+
+  try {
+    await applyMigrations(config.databaseUrl, context.logger);
+    await hub.start();
+    await once(httpServer.listen(config.port, config.host), "listening");
+  } catch (error) {
+    await Promise.all([hub.stop(), context.pool.end()]);
+    throw error;
+  }
+
+  const stopMaintenanceLoop = startMaintenanceLoop(context);
+  const { port } = httpServer.address() as AddressInfo;
+  const url = `http://${isIPv6(config.host) ? `[${config.host}]` : config.host}:${port}`;
+  context.logger.info({ url }, "Listening");
+
+  async function stopServer(): Promise<void> {
+    await Promise.all([drainRequests(httpServer), hub.stop(), stopMaintenanceLoop()]);
+    await context.pool.end();
+    context.logger.info("Stopped");
+  }
+
+  let shutdown: Promise<void> | undefined;
+  return { port, url, context, stop: () => (shutdown ??= stopServer()) };
+}

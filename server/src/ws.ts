@@ -1,0 +1,59 @@
+import { PUSH_PATH, REALTIME_PATH } from "@lovesprig/core";
+import { type IncomingMessage, STATUS_CODES } from "node:http";
+import type { Duplex } from "node:stream";
+import { WebSocketServer } from "ws";
+
+import type { Context } from "./lib/context";
+import { type ApiError, createNotFoundError, createUnauthorizedError, reportError } from "./lib/errors";
+import type { SocketChannel } from "./lib/realtime/ClientConnection";
+import type { RealtimeHub } from "./lib/realtime/RealtimeHub";
+
+/** Clients send only control frames. */
+const MAX_INCOMING_PAYLOAD_BYTES = 1024;
+
+const CHANNEL_BY_PATH = new Map<string | undefined, SocketChannel>([
+  [REALTIME_PATH, "realtime"],
+  [PUSH_PATH, "push"],
+]);
+
+export type SocketTokenReader = (request: IncomingMessage) => string | null | undefined;
+
+function rejectHandshake(socket: Duplex, error: ApiError): void {
+  const body = JSON.stringify(error);
+  const lines = [
+    `HTTP/1.1 ${error.status} ${STATUS_CODES[error.status]}`,
+    "Connection: close",
+    "Cache-Control: no-store",
+    "Content-Type: application/json",
+    `Content-Length: ${Buffer.byteLength(body)}`,
+    "",
+    body,
+  ];
+  socket.end(lines.join("\r\n"), () => socket.destroy());
+}
+
+/** Declared at module scope, so that a long-lived socket retains no closure over its handshake request. */
+function destroySocket(this: Duplex): void {
+  this.destroy();
+}
+
+export function createUpgradeHandler(
+  context: Context,
+  hub: RealtimeHub,
+  readToken: SocketTokenReader,
+): (request: IncomingMessage, socket: Duplex, head: Buffer) => Promise<void> {
+  const server = new WebSocketServer({ noServer: true, clientTracking: false, maxPayload: MAX_INCOMING_PAYLOAD_BYTES });
+
+  return async (request, socket, head) => {
+    socket.on("error", destroySocket);
+    try {
+      const channel = CHANNEL_BY_PATH.get(request.url?.split("?")[0]);
+      if (!channel) throw createNotFoundError("Route");
+      const token = readToken(request);
+      if (!token) throw createUnauthorizedError();
+      await hub.acceptSocket(channel, token, (onOpen) => server.handleUpgrade(request, socket, head, onOpen));
+    } catch (error) {
+      rejectHandshake(socket, reportError(context.logger, error));
+    }
+  };
+}
