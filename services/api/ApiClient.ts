@@ -1,0 +1,174 @@
+import {
+  type AccountResponse,
+  type BillingStatus,
+  type ChangePasswordRequest,
+  type Couple,
+  type CreateAccountRequest,
+  type CreateMilestoneRequest,
+  type CreateNoteRequest,
+  type CreateNoteResponse,
+  type Invite,
+  MAX_PAGE_SIZE,
+  type MediaContentType,
+  type Milestone,
+  type MilestoneFields,
+  MINUTE_MS,
+  type Note,
+  type NoteChanges,
+  type NotePage,
+  type NoteReaction,
+  type NoteWithStrokes,
+  type PairResponse,
+  type Plant,
+  type Profile,
+  type RecoverAccountRequest,
+  type SessionResponse,
+  type SignInRequest,
+  type UpdateUserRequest,
+  type User,
+  type VariantWidth,
+  type WidgetStyle,
+} from "@lovesprig/core";
+
+import type { Bytes } from "@/services/platform";
+
+import { HttpClient } from "./HttpClient";
+
+const DOWNLOAD_OPTIONS = { timeoutMs: 2 * MINUTE_MS };
+
+/** One method per route. Each resolves to the response body. */
+export class ApiClient extends HttpClient {
+  getHealth(): Promise<{ service: string }> {
+    return this.sendRequest("GET", "/health");
+  }
+
+  createAccount(json: CreateAccountRequest): Promise<AccountResponse> {
+    return this.sendRequest("POST", "/auth/account", { json });
+  }
+
+  createSession(json: SignInRequest): Promise<SessionResponse> {
+    return this.sendRequest("POST", "/auth/session", { json });
+  }
+
+  recoverAccount(json: RecoverAccountRequest): Promise<SessionResponse> {
+    return this.sendRequest("POST", "/auth/recovery", { json });
+  }
+
+  deleteSession(): Promise<void> {
+    return this.sendRequest("DELETE", "/auth/session");
+  }
+
+  getProfile(): Promise<Profile> {
+    return this.sendRequest("GET", "/me");
+  }
+
+  updateUser(json: UpdateUserRequest): Promise<{ user: User }> {
+    return this.sendRequest("PATCH", "/me", { json });
+  }
+
+  changePassword(json: ChangePasswordRequest): Promise<void> {
+    return this.sendRequest("PUT", "/me/password", { json });
+  }
+
+  replaceRecoveryKey(password: string): Promise<{ recoveryKey: string }> {
+    return this.sendRequest("POST", "/me/recovery-key", { json: { password } });
+  }
+
+  setPushToken(pushToken: string | null): Promise<void> {
+    return this.sendRequest("PUT", "/me/push-token", { json: { pushToken } });
+  }
+
+  createWidgetToken(): Promise<{ widgetToken: string }> {
+    return this.sendRequest("POST", "/me/widget-token");
+  }
+
+  deleteAccount(): Promise<void> {
+    return this.sendRequest("DELETE", "/account");
+  }
+
+  createInvite(): Promise<{ invite: Invite }> {
+    return this.sendRequest("POST", "/invites");
+  }
+
+  redeemInvite(code: string): Promise<PairResponse> {
+    return this.sendRequest("POST", "/pair", { json: { code } });
+  }
+
+  setWidgetStyle(widgetStyle: WidgetStyle): Promise<{ couple: Couple }> {
+    return this.sendRequest("PATCH", "/couple", { json: { widgetStyle } });
+  }
+
+  dissolveCouple(): Promise<void> {
+    return this.sendRequest("POST", "/unpair");
+  }
+
+  uploadMedia(bytes: Bytes, contentType: MediaContentType): Promise<{ key: string }> {
+    return this.sendRequest("POST", "/media", { media: { bytes, contentType } });
+  }
+
+  downloadMedia(key: string, width?: VariantWidth): Promise<Bytes> {
+    const path = `/media/${key}${width ? `?width=${width}` : ""}`;
+    return this.sendRequest(
+      "GET",
+      path,
+      DOWNLOAD_OPTIONS,
+      async (response) => new Uint8Array(await response.arrayBuffer()),
+    );
+  }
+
+  createNote(json: CreateNoteRequest): Promise<CreateNoteResponse> {
+    return this.sendRequest("POST", "/notes", { json });
+  }
+
+  listNotes(pageToken?: string | null): Promise<NotePage> {
+    return this.sendRequest("GET", `/notes?limit=${MAX_PAGE_SIZE}${pageToken ? `&pageToken=${pageToken}` : ""}`);
+  }
+
+  listNoteChanges(syncCursor: string): Promise<NoteChanges> {
+    return this.sendRequest("GET", `/notes?limit=${MAX_PAGE_SIZE}&since=${syncCursor}`);
+  }
+
+  getLatestNote(): Promise<{ note: Note | null }> {
+    return this.sendRequest("GET", "/notes/latest");
+  }
+
+  getNote(noteId: string): Promise<{ note: NoteWithStrokes }> {
+    return this.sendRequest("GET", `/notes/${noteId}`, DOWNLOAD_OPTIONS);
+  }
+
+  updateNote(noteId: string, json: NoteReaction): Promise<{ note: Note }> {
+    return this.sendRequest("PATCH", `/notes/${noteId}`, { json });
+  }
+
+  deleteNote(noteId: string): Promise<void> {
+    return this.sendRequest("DELETE", `/notes/${noteId}`);
+  }
+
+  getPlant(): Promise<{ plant: Plant }> {
+    return this.sendRequest("GET", "/plant");
+  }
+
+  setPlantName(name: string | null): Promise<{ plant: Plant }> {
+    return this.sendRequest("PUT", "/plant", { json: { name } });
+  }
+
+  listMilestones(): Promise<{ milestones: Milestone[] }> {
+    return this.sendRequest("GET", "/milestones");
+  }
+
+  createMilestone(json: CreateMilestoneRequest): Promise<{ milestone: Milestone }> {
+    return this.sendRequest("POST", "/milestones", { json });
+  }
+
+  updateMilestone(milestoneId: string, json: MilestoneFields): Promise<{ milestone: Milestone }> {
+    return this.sendRequest("PUT", `/milestones/${milestoneId}`, { json });
+  }
+
+  deleteMilestone(milestoneId: string): Promise<void> {
+    return this.sendRequest("DELETE", `/milestones/${milestoneId}`);
+  }
+
+  getBillingStatus(): Promise<BillingStatus> {
+    return this.sendRequest("GET", "/billing/status");
+  }
+}

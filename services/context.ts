@@ -1,0 +1,94 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import type { Session } from "./account/session";
+import { ApiClient } from "./api/ApiClient";
+import { Store } from "./async/Store";
+import { CoupleScopeManager } from "./couple/CoupleScopeManager";
+import type { Platform, WidgetSnapshot } from "./platform";
+import { PersistedStore } from "./storage/PersistedStore";
+import { DEFAULT_PREFERENCES, type Preferences } from "./storage/preferences";
+import { STORAGE_KEYS } from "./storage/storage-keys";
+import { DeviceCache } from "./sync/DeviceCache";
+import { reportTimeZone } from "./sync/report-time-zone";
+import { SIGNED_OUT_SNAPSHOT } from "./widgets/widget-snapshot";
+
+/** The state that the services share. */
+export type ServiceContext = {
+  platform: Platform;
+  /** Sends requests as the signed-in user. */
+  api: ApiClient;
+  queryClient: QueryClient;
+  cache: DeviceCache;
+  coupleScopes: CoupleScopeManager;
+  /** The address that the next sign-in uses. */
+  serverUrl: PersistedStore<string | null>;
+  session: PersistedStore<Session | null>;
+  /** True from a 401 until the next sign-in. */
+  isSessionRevoked: Store<boolean>;
+  preferences: PersistedStore<Preferences>;
+  widgetSnapshot: PersistedStore<WidgetSnapshot>;
+  /** Loads the stored state once. A failure, such as a locked keychain, deletes nothing, and the next call tries again. */
+  restoreState: () => Promise<void>;
+};
+
+async function restoreStoredState({
+  serverUrl,
+  session,
+  preferences,
+  widgetSnapshot,
+  cache,
+  coupleScopes,
+}: ServiceContext): Promise<void> {
+  await Promise.all([serverUrl, session, preferences, widgetSnapshot].map((store) => store.restoreValue()));
+  await cache.restoreData(session.getValue()?.userId ?? null);
+  const { profile } = cache.getData();
+  if (profile) await coupleScopes.switchScope(profile);
+  // Completes a sign-out that a crash interrupted.
+  if (!session.getValue()) await Promise.all([coupleScopes.suspendScope(), preferences.resetValue()]);
+}
+
+export function createServiceContext(platform: Platform): ServiceContext {
+  const { storage } = platform;
+  // Requests fail at once while offline, instead of being paused by react-query.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+  const serverUrl = new PersistedStore(storage, STORAGE_KEYS.serverUrl, platform.defaultServerUrl);
+  const session = new PersistedStore<Session | null>(platform.secureStorage, STORAGE_KEYS.session, null);
+  const preferences = new PersistedStore(storage, STORAGE_KEYS.preferences, DEFAULT_PREFERENCES);
+  const isSessionRevoked = new Store(false);
+  const api = new ApiClient({
+    fetch: platform.fetch,
+    getEndpoint: session.getValue,
+    onUnauthorized: () => isSessionRevoked.setValue(true),
+  });
+
+  function updateReachabilityUrl(): void {
+    const url = session.getValue()?.serverUrl ?? serverUrl.getValue();
+    if (url) platform.connectivity.setServerUrl(url);
+  }
+  serverUrl.subscribe(updateReachabilityUrl);
+
+  let restoration: Promise<void> | null = null;
+  const context: ServiceContext = {
+    platform,
+    api,
+    queryClient,
+    serverUrl,
+    session,
+    isSessionRevoked,
+    preferences,
+    cache: new DeviceCache(queryClient, storage),
+    coupleScopes: new CoupleScopeManager({ platform, api, reportTimeZone: () => reportTimeZone(context) }),
+    widgetSnapshot: new PersistedStore(storage, STORAGE_KEYS.widgetSnapshot, SIGNED_OUT_SNAPSHOT),
+    restoreState: () =>
+      (restoration ??= restoreStoredState(context).then(updateReachabilityUrl, (error: unknown) => {
+        restoration = null;
+        throw error;
+      })),
+  };
+  return context;
+}

@@ -1,0 +1,63 @@
+import type { NoteContent, NoteKind } from "@lovesprig/core";
+
+import { SerialQueue } from "@/services/async/SerialQueue";
+import type { Bytes, FileStorage } from "@/services/platform";
+
+export type Draft = NoteContent & {
+  /** Returned by `savePhoto`; null for a drawing. */
+  photoPath: string | null;
+};
+
+function getDirectory(kind: NoteKind): string {
+  return `drafts/${kind}`;
+}
+
+function getDraftPath(kind: NoteKind): string {
+  return `${getDirectory(kind)}/draft.json`;
+}
+
+/** Stores one draft per note kind. */
+export class DraftStore {
+  private readonly queue = new SerialQueue();
+  private readonly unsavedDrafts = new Map<NoteKind, Draft>();
+
+  constructor(
+    private readonly files: FileStorage,
+    private readonly createUuid: () => string,
+  ) {}
+
+  loadDraft(kind: NoteKind): Promise<Draft | null> {
+    return this.queue.runTask(
+      async () => JSON.parse((await this.files.readText(getDraftPath(kind))) ?? "null") as Draft | null,
+    );
+  }
+
+  /** Of the drafts passed during a write, only the last is written. */
+  saveDraft(draft: Draft): Promise<void> {
+    this.unsavedDrafts.set(draft.kind, draft);
+    return this.queue.runTask(async () => {
+      if (this.unsavedDrafts.get(draft.kind) !== draft) return;
+      this.unsavedDrafts.delete(draft.kind);
+      await this.files.writeFile(getDraftPath(draft.kind), JSON.stringify(draft));
+    });
+  }
+
+  /** Resolves to the `photoPath`. Each photo gets a new path, because image components cache by URI. */
+  savePhoto(jpegBytes: Bytes): Promise<string> {
+    const photoPath = `${getDirectory("photo")}/${this.createUuid()}.jpg`;
+    return this.queue.runTask(() => this.files.writeFile(photoPath, jpegBytes)).then(() => photoPath);
+  }
+
+  getPhotoUri(photoPath: string): Promise<string | null> {
+    return this.files.getFileUri(photoPath);
+  }
+
+  readPhoto(photoPath: string): Promise<Bytes | null> {
+    return this.files.readBytes(photoPath);
+  }
+
+  /** Also deletes every photo saved for the draft. */
+  deleteDraft(kind: NoteKind): Promise<void> {
+    return this.queue.runTask(() => this.files.deletePath(getDirectory(kind)));
+  }
+}

@@ -1,0 +1,73 @@
+import { type Note, RENDER_WIDTH_PX, THUMBNAIL_WIDTH_PX } from "@lovesprig/core";
+
+import type { ApiClient } from "@/services/api/ApiClient";
+import { CancellationError } from "@/services/api/errors";
+import type { Bytes, FileStorage } from "@/services/platform";
+
+const VARIANTS = {
+  thumbnail: { fileName: "thumbnail.webp", width: THUMBNAIL_WIDTH_PX },
+  full: { fileName: "full.webp", width: RENDER_WIDTH_PX },
+  // The share sheet shows this file name.
+  original: { fileName: "Lovesprig note.png", width: undefined },
+} as const;
+
+export type ImageVariant = keyof typeof VARIANTS;
+export type NoteReference = Pick<Note, "id" | "renderKey">;
+
+function getDirectory(noteId: string): string {
+  return `images/${noteId}`;
+}
+
+function getImagePath(noteId: string, variant: ImageVariant): string {
+  return `${getDirectory(noteId)}/${VARIANTS[variant].fileName}`;
+}
+
+/** Stores renders as files per note, so that they work offline and can be deleted with their note. */
+export class NoteImageCache {
+  private readonly requestByPath = new Map<string, Promise<string>>();
+  private readonly deletedNoteIds = new Set<string>();
+
+  constructor(
+    private readonly files: FileStorage,
+    private readonly api: ApiClient,
+  ) {}
+
+  /** Downloads the image unless it is cached. Concurrent calls share one download. */
+  getImageUri(note: NoteReference, variant: ImageVariant): Promise<string> {
+    const path = getImagePath(note.id, variant);
+    const request =
+      this.requestByPath.get(path) ?? this.loadImage(note, variant).finally(() => this.requestByPath.delete(path));
+    this.requestByPath.set(path, request);
+    return request;
+  }
+
+  getCachedImageUri(noteId: string, variant: ImageVariant): Promise<string | null> {
+    return this.files.getFileUri(getImagePath(noteId, variant));
+  }
+
+  async readImage(note: NoteReference, variant: ImageVariant): Promise<Bytes> {
+    await this.getImageUri(note, variant);
+    return requireImage(await this.files.readBytes(getImagePath(note.id, variant)), note);
+  }
+
+  deleteImages(noteId: string): Promise<void> {
+    this.deletedNoteIds.add(noteId);
+    return this.files.deletePath(getDirectory(noteId));
+  }
+
+  private async loadImage(note: NoteReference, variant: ImageVariant): Promise<string> {
+    const cachedUri = await this.getCachedImageUri(note.id, variant);
+    if (cachedUri) return cachedUri;
+    await this.files.writeFile(
+      getImagePath(note.id, variant),
+      await this.api.downloadMedia(note.renderKey, VARIANTS[variant].width),
+    );
+    if (this.deletedNoteIds.has(note.id)) await this.deleteImages(note.id);
+    return requireImage(await this.getCachedImageUri(note.id, variant), note);
+  }
+}
+
+function requireImage<T>(image: T | null, note: NoteReference): T {
+  if (image === null) throw new CancellationError(`The image of note ${note.id} was deleted while loading`);
+  return image;
+}

@@ -1,0 +1,50 @@
+import { formatAppLink } from "@/services/app-links";
+import type { ServiceContext } from "@/services/context";
+
+const IDENTIFIER_PREFIX = "note:";
+const EPOCH = new Date(0).toISOString();
+
+/** Raises one notification per new note from the partner. It names the sender and never holds the note's content. */
+export async function notifyOfNewNotes({ platform, cache, preferences }: ServiceContext): Promise<void> {
+  const { notifications, lifecycle } = platform;
+  const { profile, feed } = cache.getData();
+  const { notifiedThrough } = preferences.getValue();
+  if (!profile || (profile.couple && !feed)) return;
+  // Notes that exist at sign-in are not new.
+  if (notifiedThrough === null)
+    return preferences.updateFields({ notifiedThrough: feed?.notes[0]?.createdAt ?? EPOCH });
+
+  const { user, couple } = profile;
+  if (!couple || !feed) return;
+  const newNotes = feed.notes
+    .filter(({ senderId, createdAt }) => senderId !== user.id && createdAt > notifiedThrough)
+    .reverse();
+  if (newNotes.length === 0) return;
+  const shouldNotify = user.notifyNotes && !lifecycle.isForeground() && (await notifications.getPermission()).isGranted;
+  for (const note of newNotes) {
+    if (shouldNotify && note.seenAt === null) {
+      await notifications.showNotification({
+        identifier: IDENTIFIER_PREFIX + note.id,
+        channel: "notes",
+        title: `${couple.partner.displayName} sent you a note`,
+        body: "Tap to open it",
+        url: formatAppLink({ target: "note", noteId: note.id }),
+      });
+    }
+    // Sign-out resets the value to null, possibly during this run.
+    await preferences.updateValue((value) =>
+      value.notifiedThrough === null ? value : { ...value, notifiedThrough: note.createdAt },
+    );
+  }
+}
+
+/** Dismisses the notifications of seen and deleted notes, and all notifications once there is no couple. */
+export async function dismissStaleNotifications({ platform: { notifications }, cache }: ServiceContext): Promise<void> {
+  const { profile, feed } = cache.getData();
+  const isStale = (identifier: string): boolean =>
+    !profile?.couple ||
+    (identifier.startsWith(IDENTIFIER_PREFIX) &&
+      !feed?.notes.some(({ id, seenAt }) => IDENTIFIER_PREFIX + id === identifier && seenAt === null));
+  for (const identifier of (await notifications.listPresentedIdentifiers()).filter(isStale))
+    await notifications.dismissNotification(identifier);
+}

@@ -1,0 +1,32 @@
+import { PUSH_PATH } from "@lovesprig/core";
+
+import { getSocketAddress } from "@/services/api/server-url";
+import type { ServiceContext } from "@/services/context";
+
+/** Keeps the server's push token in step with the notification permission, which is requested once, after pairing. */
+export async function registerPushToken({ platform, api, session, cache, preferences }: ServiceContext): Promise<void> {
+  const activeSession = session.getValue();
+  if (!activeSession || !cache.getData().profile?.couple) return;
+  const shouldPrompt = platform.lifecycle.isForeground() && !preferences.getValue().hasRequestedNotifications;
+  const canRegister = shouldPrompt || (await platform.notifications.getPermission()).isGranted;
+  const pushToken = canRegister ? (activeSession.pushToken ?? (await platform.push.registerDevice())) : null;
+  if (session.getValue()?.token !== activeSession.token) return;
+  if (shouldPrompt) await preferences.updateFields({ hasRequestedNotifications: true });
+  if (pushToken === activeSession.pushToken) return;
+  await api.setPushToken(pushToken);
+  await session.updateFields({ pushToken });
+}
+
+export function applyBackgroundSettings({ platform, session, cache, preferences }: ServiceContext): Promise<void> {
+  const activeSession = session.getValue();
+  const isPaired = Boolean(cache.getData().profile?.couple);
+  return platform.background.applySettings({
+    // An unpaired inviter needs it too: the partner may join and write while the app is closed.
+    isPeriodicSyncEnabled: activeSession !== null,
+    pushAddress:
+      isPaired && activeSession?.pushToken
+        ? getSocketAddress(activeSession.serverUrl, PUSH_PATH, activeSession.pushToken)
+        : null,
+    isInstantDeliveryEnabled: preferences.getValue().isInstantDeliveryEnabled === true,
+  });
+}

@@ -1,0 +1,138 @@
+import type { Instant, Stroke } from "@lovesprig/core";
+
+import { reportUnexpectedError } from "@/services/api/errors";
+import { SerialQueue } from "@/services/async/SerialQueue";
+import { Store } from "@/services/async/Store";
+import type { Draft, DraftStore } from "@/services/couple/DraftStore";
+import type { ScopedStorage } from "@/services/couple/ScopedStorage";
+import type { Bytes } from "@/services/platform";
+import { readJsonItem, writeJsonItem } from "@/services/storage/json-storage";
+
+import type { OutboxEntry } from "./outbox-entry";
+
+const KEY_PREFIX = "outbox.";
+const DIRECTORY = "outbox";
+
+export type EntryImageName = "render.png" | "photo.jpg";
+
+function getFilePath(entryId: string, fileName: EntryImageName | "strokes.json"): string {
+  return `${DIRECTORY}/${entryId}/${fileName}`;
+}
+
+function requireFile<T>(content: T | null, path: string): T {
+  if (content === null) throw new Error(`File ${path} does not exist`);
+  return content;
+}
+
+/**
+ * Durable outbox entries: one small item each, with strokes and images as files, because Android cannot read
+ * an AsyncStorage row over 2 MB. The item is written after the files and removed before them.
+ */
+export class OutboxStore {
+  /** In sending order. */
+  readonly entries = new Store<readonly OutboxEntry[]>([]);
+  private readonly queue = new SerialQueue();
+
+  constructor(
+    private readonly storage: ScopedStorage,
+    private readonly drafts: DraftStore,
+  ) {}
+
+  /** Also completes an addition or a removal that a crash interrupted. */
+  async restoreEntries(): Promise<void> {
+    const { items, documentFiles } = this.storage;
+    const keys = (await items.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    const storedEntries = await Promise.all(keys.map((key) => readJsonItem<OutboxEntry>(items, key)));
+    const entries = await Promise.all(
+      storedEntries.filter((entry) => entry !== null).map((entry) => this.deleteSourceDraft(entry)),
+    );
+    for (const entryId of await documentFiles.listDirectory(DIRECTORY)) {
+      if (!keys.includes(KEY_PREFIX + entryId)) await documentFiles.deletePath(`${DIRECTORY}/${entryId}`);
+    }
+    this.entries.setValue(
+      entries
+        .map((entry): OutboxEntry =>
+          entry.deliveryState === "uploading" ? { ...entry, deliveryState: "queued" } : entry,
+        )
+        .sort((left, right) => left.sequenceNumber - right.sequenceNumber),
+    );
+  }
+
+  /** Moves `draft` into the outbox. If this rejects, nothing was queued and the draft is intact. */
+  addEntry(id: string, draft: Draft, renderBytes: Bytes, queuedAt: Instant): Promise<void> {
+    const { kind, strokes, texts, backgroundStyle, description, photoPath } = draft;
+    const { documentFiles } = this.storage;
+    return this.queue.runTask(async () => {
+      const photoBytes = photoPath === null ? null : requireFile(await this.drafts.readPhoto(photoPath), photoPath);
+      await Promise.all([
+        documentFiles.writeFile(getFilePath(id, "strokes.json"), JSON.stringify(strokes)),
+        documentFiles.writeFile(getFilePath(id, "render.png"), renderBytes),
+        photoBytes && documentFiles.writeFile(getFilePath(id, "photo.jpg"), photoBytes),
+      ]);
+      const entry: OutboxEntry = {
+        id,
+        kind,
+        texts,
+        backgroundStyle,
+        description,
+        queuedAt,
+        sequenceNumber: (this.entries.getValue().at(-1)?.sequenceNumber ?? 0) + 1,
+        retryWindowStart: queuedAt,
+        deliveryState: "queued",
+        failureReason: null,
+        renderKey: null,
+        imageKey: null,
+        hasDraft: true,
+      };
+      await this.writeEntry(entry);
+      // The note is now durable. Reporting a failure from here on would make the user send it twice.
+      await this.deleteSourceDraft(entry).catch(reportUnexpectedError);
+      this.entries.setValue([...this.entries.getValue(), { ...entry, hasDraft: false }]);
+    });
+  }
+
+  /** Has no effect on a removed entry. A failed write is tolerated: delivery is idempotent, and must work on a full disk. */
+  updateEntry(entryId: string, changes: Partial<OutboxEntry>): Promise<void> {
+    return this.queue.runTask(async () => {
+      const entries = this.entries.getValue().map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry));
+      const updatedEntry = entries.find(({ id }) => id === entryId);
+      if (!updatedEntry) return;
+      await this.writeEntry(updatedEntry).catch(reportUnexpectedError);
+      this.entries.setValue(entries);
+    });
+  }
+
+  removeEntry(entryId: string): Promise<void> {
+    return this.queue.runTask(async () => {
+      await this.storage.items.removeItem(KEY_PREFIX + entryId);
+      this.entries.setValue(this.entries.getValue().filter(({ id }) => id !== entryId));
+      await this.storage.documentFiles.deletePath(`${DIRECTORY}/${entryId}`);
+    });
+  }
+
+  async readStrokes(entryId: string): Promise<Stroke[]> {
+    const path = getFilePath(entryId, "strokes.json");
+    return JSON.parse(requireFile(await this.storage.documentFiles.readText(path), path)) as Stroke[];
+  }
+
+  async readImage(entryId: string, fileName: EntryImageName): Promise<Bytes> {
+    const path = getFilePath(entryId, fileName);
+    return requireFile(await this.storage.documentFiles.readBytes(path), path);
+  }
+
+  getRenderUri(entryId: string): Promise<string | null> {
+    return this.storage.documentFiles.getFileUri(getFilePath(entryId, "render.png"));
+  }
+
+  private writeEntry(entry: OutboxEntry): Promise<void> {
+    return writeJsonItem(this.storage.items, KEY_PREFIX + entry.id, entry);
+  }
+
+  private async deleteSourceDraft(entry: OutboxEntry): Promise<OutboxEntry> {
+    if (!entry.hasDraft) return entry;
+    await this.drafts.deleteDraft(entry.kind);
+    const updatedEntry = { ...entry, hasDraft: false };
+    await this.writeEntry(updatedEntry);
+    return updatedEntry;
+  }
+}

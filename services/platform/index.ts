@@ -1,0 +1,45 @@
+import type { ApiClient } from "@/services/api/ApiClient";
+
+import type { Billing } from "./billing";
+import type { Clock, DatePicker, Lifecycle, Links, PhotoPermissions, Sharing } from "./device";
+import type { Connectivity, Fetch, OpenSocket } from "./network";
+import type { Notifications } from "./notifications";
+import type { BackgroundExecution, PushService } from "./push";
+import type { EnumerableStorage, FileStorage, KeyValueStorage, TemporaryFiles } from "./storage";
+import type { Widgets } from "./widgets";
+
+export type * from "./billing";
+export type * from "./device";
+export type * from "./network";
+export type * from "./notifications";
+export type * from "./push";
+export type * from "./storage";
+export type * from "./widgets";
+
+/** Everything that an entry point passes to `createServices`. */
+export interface Platform {
+  /** Null when the build has none; Sign-in then asks for an address. */
+  defaultServerUrl: string | null;
+  allowsHttpServer: boolean;
+  createUuid: () => string;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  connectivity: Connectivity;
+  fetch: Fetch;
+  openSocket: OpenSocket;
+  storage: EnumerableStorage;
+  secureStorage: KeyValueStorage;
+  documentFiles: FileStorage;
+  /** The system can purge these files at any time. */
+  cacheFiles: FileStorage;
+  temporaryFiles: TemporaryFiles;
+  notifications: Notifications;
+  push: PushService;
+  background: BackgroundExecution;
+  widgets: Widgets;
+  createBilling: (api: ApiClient) => Billing;
+  links: Links;
+  photoPermissions: PhotoPermissions;
+  sharing: Sharing;
+  DatePicker: DatePicker;
+}

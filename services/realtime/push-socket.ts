@@ -1,0 +1,15 @@
+import { PUSH_HEARTBEAT_INTERVAL_MS, type PushEvent } from "@lovesprig/core";
+
+import type { Socket, SocketAddress } from "@/services/platform";
+
+import { openReconnectingSocket, type SocketPlatform } from "./reconnecting-socket";
+
+/** Holds `/ws/push`. `onPush` also runs on each connection, because the server does not queue pushes. */
+export function openPushSocket(platform: SocketPlatform, address: SocketAddress, onPush: () => void): Socket {
+  return openReconnectingSocket<PushEvent>(platform, {
+    address,
+    heartbeatIntervalMs: PUSH_HEARTBEAT_INTERVAL_MS,
+    onReady: onPush,
+    onEvent: onPush,
+  });
+}

@@ -1,0 +1,47 @@
+import { SerialQueue } from "@/services/async/SerialQueue";
+import { type ReadableStore, Store, type Unsubscribe } from "@/services/async/Store";
+import type { KeyValueStorage } from "@/services/platform";
+
+import { readJsonItem, writeJsonItem } from "./json-storage";
+
+/** An observable value stored as one JSON item. A change is published only after it is written. */
+export class PersistedStore<T> implements ReadableStore<T> {
+  private readonly store: Store<T>;
+  private readonly queue = new SerialQueue();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly key: string,
+    private readonly defaultValue: T,
+  ) {
+    this.store = new Store(defaultValue);
+  }
+
+  readonly getValue = (): T => this.store.getValue();
+
+  readonly subscribe = (listener: () => void): Unsubscribe => this.store.subscribe(listener);
+
+  restoreValue(): Promise<void> {
+    return this.queue.runTask(async () =>
+      this.store.setValue((await readJsonItem<T>(this.storage, this.key)) ?? this.defaultValue),
+    );
+  }
+
+  updateValue(update: (value: T) => T): Promise<void> {
+    return this.queue.runTask(async () => {
+      const value = update(this.getValue());
+      if (JSON.stringify(value) === JSON.stringify(this.getValue())) return;
+      await writeJsonItem(this.storage, this.key, value === this.defaultValue ? null : value);
+      this.store.setValue(value);
+    });
+  }
+
+  /** Has no effect while the value is null. */
+  updateFields(fields: Partial<NonNullable<T>>): Promise<void> {
+    return this.updateValue((value) => value && { ...value, ...fields });
+  }
+
+  resetValue(): Promise<void> {
+    return this.updateValue(() => this.defaultValue);
+  }
+}

@@ -1,0 +1,30 @@
+import type { Instant } from "@lovesprig/core";
+
+/** Per-device state of the signed-in user. Sign-out resets it. */
+export type Preferences = {
+  widgetMilestoneId: string | null;
+  hasSeenWidgetOffer: boolean;
+  hasRequestedNotifications: boolean;
+  /** Null until the user has answered. */
+  isInstantDeliveryEnabled: boolean | null;
+  /** True from a dissolution that this device did not request until the next pairing. */
+  hasDissolutionNotice: boolean;
+  /** The zone that this device last sent, so that two devices in different zones do not overwrite each other in a loop. */
+  reportedTimeZone: string | null;
+  /** `createdAt` of the newest note considered for a notification; null until the first sync. */
+  notifiedThrough: Instant | null;
+  scheduledPlantReminderAt: Instant | null;
+  lastPlantReminderAt: Instant | null;
+};
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  widgetMilestoneId: null,
+  hasSeenWidgetOffer: false,
+  hasRequestedNotifications: false,
+  isInstantDeliveryEnabled: null,
+  hasDissolutionNotice: false,
+  reportedTimeZone: null,
+  notifiedThrough: null,
+  scheduledPlantReminderAt: null,
+  lastPlantReminderAt: null,
+};

@@ -1,0 +1,9 @@
+/** The `v1` segment is the format version. A release that changes a stored shape must migrate it. */
+export const STORAGE_KEYS = {
+  session: "lovesprig.v1.session",
+  serverUrl: "lovesprig.v1.serverUrl",
+  preferences: "lovesprig.v1.preferences",
+  cache: "lovesprig.v1.cache",
+  widgetSnapshot: "lovesprig.v1.widgetSnapshot",
+  couplePrefix: "lovesprig.v1.couple.",
+} as const;

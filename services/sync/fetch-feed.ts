@@ -1,0 +1,56 @@
+import { type Couple, isTombstone, type NoteChanges } from "@lovesprig/core";
+
+import type { ApiClient } from "@/services/api/ApiClient";
+import { hasErrorCode } from "@/services/api/errors";
+
+import { appendPage, applyChanges, createFeed, type NoteFeed } from "./note-feed";
+
+export type FeedUpdate = { feed: NoteFeed; deletedNoteIds: string[] };
+
+/** Resolves to null when the server rejects `syncCursor`, as it does after a restore from backup. */
+async function fetchAllChanges(api: ApiClient, syncCursor: string): Promise<NoteChanges | null> {
+  let changes: NoteChanges = { notes: [], syncCursor, hasMore: true };
+  try {
+    while (changes.hasMore) {
+      const page = await api.listNoteChanges(changes.syncCursor);
+      changes = { ...page, notes: changes.notes.concat(page.notes) };
+    }
+    return changes;
+  } catch (error) {
+    if (hasErrorCode(error, "VALIDATION_FAILED")) return null;
+    throw error;
+  }
+}
+
+export function isFeedCurrentForPremium(feed: NoteFeed | null, couple: Couple): feed is NoteFeed {
+  return feed?.hasPremium === (couple.premiumUntil !== null);
+}
+
+/** Catches up even before a reload, because only catch-up reports which cached notes were deleted. */
+export async function fetchFeedUpdate(
+  api: ApiClient,
+  cachedFeed: NoteFeed | null,
+  couple: Couple,
+  shouldReload: boolean,
+): Promise<FeedUpdate> {
+  const changes = cachedFeed && (await fetchAllChanges(api, cachedFeed.syncCursor));
+  let feed =
+    changes && !shouldReload && isFeedCurrentForPremium(cachedFeed, couple) ? applyChanges(cachedFeed, changes) : null;
+  // An emptied window no longer has a start, so it cannot be kept gapless.
+  if (!feed || (feed.notes.length === 0 && feed.hasOlderNotes))
+    feed = createFeed(await api.listNotes(), couple.premiumUntil !== null);
+  const latestNote =
+    feed.notes.find(({ senderId }) => senderId === couple.partner.id) ?? (await api.getLatestNote()).note;
+  return {
+    feed: JSON.stringify(latestNote) === JSON.stringify(feed.latestNote) ? feed : { ...feed, latestNote },
+    deletedNoteIds: changes?.notes.filter(isTombstone).map(({ id }) => id) ?? [],
+  };
+}
+
+/** Pages until the window grows: a truncated feed first passes the pages that it already holds. */
+export async function fetchOlderNotes(api: ApiClient, cachedFeed: NoteFeed): Promise<NoteFeed> {
+  let feed = cachedFeed;
+  while (feed.hasOlderNotes && feed.notes.length === cachedFeed.notes.length)
+    feed = appendPage(feed, await api.listNotes(feed.nextPageToken));
+  return feed;
+}

@@ -1,0 +1,81 @@
+import {
+  getUtf8ByteLength,
+  isTombstone,
+  type Note,
+  type NoteChanges,
+  type NotePage,
+  type Tombstone,
+} from "@lovesprig/core";
+
+/** A gapless window of the couple's newest notes, stored together with the cursor that it is current to. */
+export type NoteFeed = {
+  /** Newest first. */
+  notes: Note[];
+  /** The partner's latest note, which may be older than the window. */
+  latestNote: Note | null;
+  syncCursor: string;
+  hasOlderNotes: boolean;
+  /** Null while `hasOlderNotes` is true means that paging restarts from the first page. */
+  nextPageToken: string | null;
+  lockedNoteCount: number;
+  /** Whether the couple had premium when the window was loaded. */
+  hasPremium: boolean;
+};
+
+function mergeNotes(notes: readonly Note[], changes: readonly (Note | Tombstone)[]): Note[] {
+  const noteById = new Map(notes.map((note) => [note.id, note]));
+  for (const change of changes) {
+    if (isTombstone(change)) noteById.delete(change.id);
+    else noteById.set(change.id, change);
+  }
+  return [...noteById.values()].sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1));
+}
+
+export function createFeed(
+  { notes, syncCursor, nextPageToken, lockedNoteCount }: NotePage,
+  hasPremium: boolean,
+): NoteFeed {
+  return {
+    notes,
+    latestNote: null,
+    syncCursor,
+    hasOlderNotes: nextPageToken !== null,
+    nextPageToken,
+    lockedNoteCount,
+    hasPremium,
+  };
+}
+
+/** Ignores a change to a note older than the window: adding it would leave a gap, and paging loads its current state. */
+export function applyChanges(feed: NoteFeed, { notes: changes, syncCursor }: NoteChanges): NoteFeed {
+  if (changes.length === 0) return syncCursor === feed.syncCursor ? feed : { ...feed, syncCursor };
+  const windowStart = (feed.hasOlderNotes && feed.notes.at(-1)?.createdAt) || "";
+  const notes = mergeNotes(
+    feed.notes,
+    changes.filter((change) => isTombstone(change) || change.createdAt >= windowStart),
+  );
+  return { ...feed, notes, syncCursor };
+}
+
+/** Keeps the feed's cursor, and takes only notes older than the window: newer ones arrive through catch-up. */
+export function appendPage(feed: NoteFeed, { notes, nextPageToken }: NotePage): NoteFeed {
+  const windowStart = feed.notes.at(-1)?.createdAt;
+  const olderNotes = notes.filter(({ createdAt }) => windowStart === undefined || createdAt <= windowStart);
+  return { ...feed, notes: mergeNotes(feed.notes, olderNotes), hasOlderNotes: nextPageToken !== null, nextPageToken };
+}
+
+const byteCountByNote = new WeakMap<Note, number>();
+
+/** Keeps the newest notes whose JSON fits in `maxBytes`. */
+export function truncateFeed(feed: NoteFeed, maxBytes: number): NoteFeed {
+  let totalBytes = 0;
+  const endIndex = feed.notes.findIndex((note) => {
+    const byteCount = byteCountByNote.get(note) ?? getUtf8ByteLength(`${JSON.stringify(note)},`);
+    byteCountByNote.set(note, byteCount);
+    totalBytes += byteCount;
+    return totalBytes > maxBytes;
+  });
+  return endIndex === -1
+    ? feed
+    : { ...feed, notes: feed.notes.slice(0, endIndex), hasOlderNotes: true, nextPageToken: null };
+}

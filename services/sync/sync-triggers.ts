@@ -1,0 +1,26 @@
+import type { Unsubscribe } from "@/services/async/Store";
+import type { ServiceContext } from "@/services/context";
+import { startRealtime } from "@/services/realtime/realtime";
+
+import type { SyncService } from "./SyncService";
+
+/** Subscribes `sync` to everything that can make the device's state stale. */
+export function startSyncTriggers(context: ServiceContext, sync: SyncService): Unsubscribe {
+  const { platform, coupleScopes, preferences } = context;
+  const { lifecycle, connectivity, clock, push } = platform;
+  const unsubscribers = [
+    startRealtime(context, sync),
+    lifecycle.subscribe(() => void (lifecycle.isForeground() && sync.resumeDelivery())),
+    connectivity.subscribe(() => void (connectivity.isOnline() && sync.resumeDelivery())),
+    clock.subscribe(() => void sync.syncDevice()),
+    preferences.subscribe(() => void sync.applyEffects()),
+    push.onReceive(() => sync.runBackgroundSync()),
+    // The profile is included because a rejected note can mean that the couple has ended.
+    coupleScopes.subscribe(() =>
+      coupleScopes
+        .getValue()
+        ?.outbox.completionCount.subscribe(() => void sync.syncDevice(["profile", "feed", "plant"])),
+    ),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,73 @@
+import {
+  countDaysBetween,
+  FREE_WIDGET_STYLE,
+  getCalendarDate,
+  type Note,
+  selectWidgetMilestone,
+} from "@lovesprig/core";
+
+import type { ServiceContext } from "@/services/context";
+import type { WidgetSnapshot } from "@/services/platform";
+
+const IMAGE_DIRECTORY = "widget";
+
+function getImagePath(noteId: string): string {
+  return `${IMAGE_DIRECTORY}/${noteId}.webp`;
+}
+
+/** Derives the widget snapshot from the cache, stores it with its image, and passes it to the home screen. */
+export class WidgetPublisher {
+  private publishedSnapshot: WidgetSnapshot | null = null;
+
+  constructor(private readonly context: ServiceContext) {}
+
+  async updateWidgets(): Promise<void> {
+    const { platform, cache, coupleScopes, widgetSnapshot } = this.context;
+    // Publishing before the download removes a deleted note even if the next image cannot be loaded.
+    await this.publishSnapshot(widgetSnapshot.getValue().noteId);
+    const latestNote = cache.getData().feed?.latestNote;
+    const images = coupleScopes.getValue()?.images;
+    if (!latestNote || !images || latestNote.id === widgetSnapshot.getValue().noteId) return;
+    // The image is copied because the system can purge the cache directory.
+    await platform.documentFiles.writeFile(getImagePath(latestNote.id), await images.readImage(latestNote, "full"));
+    await this.publishSnapshot(latestNote.id);
+  }
+
+  /** `noteId` is a note whose image is stored. It is left out if the cache no longer holds it. */
+  private async publishSnapshot(noteId: string | null): Promise<void> {
+    const { platform, cache, widgetSnapshot } = this.context;
+    const { feed } = cache.getData();
+    const note = feed?.latestNote?.id === noteId ? feed.latestNote : feed?.notes.find(({ id }) => id === noteId);
+    await widgetSnapshot.updateValue(() => this.createSnapshot(note));
+    const snapshot = widgetSnapshot.getValue();
+    // iOS budgets widget reloads, so an unchanged snapshot is not published again.
+    if (snapshot !== this.publishedSnapshot) await platform.widgets.updateWidgets(snapshot);
+    this.publishedSnapshot = snapshot;
+    for (const fileName of await platform.documentFiles.listDirectory(IMAGE_DIRECTORY)) {
+      const path = `${IMAGE_DIRECTORY}/${fileName}`;
+      if (path !== snapshot.latestImagePath) await platform.documentFiles.deletePath(path);
+    }
+  }
+
+  private createSnapshot(note: Note | undefined): WidgetSnapshot {
+    const {
+      platform: { clock },
+      cache,
+      preferences,
+    } = this.context;
+    const { profile, milestones } = cache.getData();
+    const couple = profile?.couple;
+    const milestone = selectWidgetMilestone(milestones ?? [], preferences.getValue().widgetMilestoneId);
+    return {
+      accountState: couple ? "paired" : profile ? "unpaired" : "signedOut",
+      style: couple?.widgetStyle ?? FREE_WIDGET_STYLE,
+      senderName: couple?.partner.displayName ?? null,
+      noteId: note?.id ?? null,
+      latestImagePath: note ? getImagePath(note.id) : null,
+      receivedAt: note?.createdAt ?? null,
+      nextMilestoneTitle: milestone?.title ?? null,
+      milestoneDate: milestone?.date ?? null,
+      daysCount: milestone && countDaysBetween(milestone.date, getCalendarDate(clock.getNow(), clock.getTimeZone())),
+    };
+  }
+}
