@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Home: undefined;
+  History: undefined;
+  Garden: undefined;
+  Dates: undefined;
+};
+
+export type StackRoutes = {
+  // Signed out
+  SignIn: undefined;
+
+  // Signed in
+  ProfileLoading: undefined;
+  Pairing: undefined;
+  Settings: undefined;
+  Paywall: undefined;
+
+  // Paired
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Canvas: undefined;
+  Photo: undefined;
+  /** A null `noteId` opens the partner's latest note. */
+  NoteViewer: { noteId: string | null };
+  /** Without `milestoneId`, the form adds a milestone. */
+  MilestoneForm: { milestoneId: string } | undefined;
+  WidgetGuide: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types `useNavigation`.
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,116 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import { createStylesHook } from "@/hooks/use-theme";
+
+import { Button } from "./button";
+import { ErrorMessage } from "./error-message";
+import { IconCircle, type IconName } from "./icon";
+import { Text } from "./text";
+
+type DialogProps = {
+  title: string;
+  message?: string;
+  /** Leave it out when the dialog has a text field, to keep room for the keyboard. */
+  icon?: IconName;
+  isDestructive?: boolean;
+  /** Also called for Android's back button. */
+  onClose: () => void;
+  children?: ReactNode;
+};
+
+/** Shown while mounted. iOS cannot present two at once, so change one dialog's content instead of opening another. */
+export function Dialog({ title, message, icon, isDestructive, onClose, children }: DialogProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const padding = { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.scrollContent, padding]}
+        >
+          <View style={styles.dialog}>
+            <View style={styles.summary}>
+              {icon && <IconCircle name={icon} color={isDestructive ? "danger" : "primary"} />}
+              <Text variant="title" role="heading" align="center">
+                {title}
+              </Text>
+              {message !== undefined && (
+                <Text color="textMuted" align="center">
+                  {message}
+                </Text>
+              )}
+            </View>
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+type ConfirmDialogProps = DialogProps & {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isPending?: boolean;
+  error?: string | null;
+  onConfirm: () => unknown;
+};
+
+/** A dialog with a confirm and a cancel button below `children`. */
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isPending,
+  error,
+  onConfirm,
+  children,
+  ...props
+}: ConfirmDialogProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Dialog {...props} onClose={() => !isPending && props.onClose()}>
+      {children}
+      {error ? <ErrorMessage message={error} /> : null}
+      <View style={styles.actions}>
+        <Button
+          label={confirmLabel}
+          variant={props.isDestructive ? "danger" : "primary"}
+          isLoading={isPending}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel} variant="text" disabled={isPending} onPress={props.onClose} />
+      </View>
+    </Dialog>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrollContent: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: SPACING.lg },
+  dialog: {
+    width: "100%",
+    maxWidth: SIZES.dialogWidth,
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+    borderRadius: RADII.dialog,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  summary: { alignItems: "center", gap: SPACING.sm },
+  actions: { gap: SPACING.xs, marginBottom: -SPACING.md },
+}));

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+
+import { Button, type ButtonProps } from "./button";
+import { Card } from "./card";
+import { IconCircle, type IconName } from "./icon";
+import { Text } from "./text";
+
+type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function EmptyState({ icon, title, message, action, style }: EmptyStateProps): ReactNode {
+  return (
+    <Card style={[styles.card, style]}>
+      <IconCircle name={icon} />
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.xxl,
+  },
+  action: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xl },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
+
+import { IconButton } from "./button";
+import { Text } from "./text";
+
+type HeaderProps = { title: string; subtitle?: string; left?: ReactNode; right?: ReactNode };
+
+export function Header({ title, subtitle, left, right }: HeaderProps): ReactNode {
+  const textProps = { align: "center", numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{left}</View>
+      <View style={styles.titles}>
+        <Text variant="heading" role="heading" {...textProps}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted" {...textProps}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.side, styles.rightSide]}>{right}</View>
+    </View>
+  );
+}
+
+export function BackButton(): ReactNode {
+  const navigation = useNavigation();
+  return <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+export function CloseButton(): ReactNode {
+  const navigation = useNavigation();
+  return <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />;
+}
+
+const styles = StyleSheet.create({
+  header: {
+    height: SIZES.header,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+  },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: SIZES.touchTarget, flexDirection: "row", alignItems: "center" },
+  rightSide: { justifyContent: "flex-end" },
+  titles: { flexShrink: 1 },
+});
