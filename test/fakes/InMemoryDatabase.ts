@@ -1,0 +1,242 @@
+import {
+  applyNote,
+  type Couple,
+  type CreateNoteRequest,
+  createStoredPlant,
+  ERROR_STATUS_BY_CODE,
+  type ErrorCode,
+  evaluatePlant,
+  FIXED_ERROR_MESSAGES,
+  FREE_WIDGET_STYLE,
+  getFreeHistoryStart,
+  getUtcOffsetMinutes,
+  type Invite,
+  isPremiumActive,
+  isTombstone,
+  type Milestone,
+  type Note,
+  type Offer,
+  type RealtimeEvent,
+  type StoredPlant,
+  type Stroke,
+  type Subscription,
+  type Tombstone,
+  type User,
+  type WidgetStyle,
+} from "@lovesprig/core";
+import { randomUUID } from "node:crypto";
+
+import { ApiError } from "@/services/api/errors";
+import type { Bytes } from "@/services/platform";
+
+export type NoteRecord = { note: Note | Tombstone; senderId: string; strokes: Stroke[]; revision: number };
+
+export type CoupleRecord = {
+  id: string;
+  members: [User, User];
+  createdAt: string;
+  widgetStyle: WidgetStyle;
+  revision: number;
+  plant: StoredPlant;
+  /** In creation order. */
+  notes: Map<string, NoteRecord>;
+  milestones: Map<string, Milestone>;
+};
+
+export function throwApiError(code: ErrorCode): never {
+  const messages: Partial<Record<ErrorCode, string>> = FIXED_ERROR_MESSAGES;
+  throw new ApiError(ERROR_STATUS_BY_CODE[code], { code, message: messages[code] ?? code });
+}
+
+/** The state and domain operations of the in-memory server. Tests also call these to act as the partner. */
+export class InMemoryDatabase {
+  readonly usersByUsername = new Map<string, User>();
+  readonly sessionsByToken = new Map<string, { user: User; pushToken: string | null }>();
+  readonly invitesByCreator = new Map<User, Invite>();
+  readonly mediaByKey = new Map<string, { bytes: Bytes; coupleId: string; isClaimed: boolean }>();
+  readonly subscriptionsByUserId = new Map<string, Subscription>();
+  offer: Offer | null = { priceLabel: "$2.99 a month", checkoutUrl: "https://billing.example/checkout" };
+  private readonly couplesById = new Map<string, CoupleRecord>();
+
+  constructor(readonly publishEvent: (members: readonly User[], event: RealtimeEvent, actor?: User) => void) {}
+
+  findOrCreateUser(username: string): User {
+    const user = this.usersByUsername.get(username) ?? {
+      id: randomUUID(),
+      username,
+      displayName: username.charAt(0).toUpperCase() + username.slice(1),
+      timeZone: "UTC",
+      coupleId: null,
+      notifyNotes: true,
+      notifyDates: true,
+      notifyPlant: true,
+      createdAt: new Date().toISOString(),
+    };
+    this.usersByUsername.set(username, user);
+    return user;
+  }
+
+  createSession(user: User) {
+    const token = randomUUID();
+    this.sessionsByToken.set(token, { user, pushToken: null });
+    return { token, user };
+  }
+
+  revokeSessions(user: User, retainedToken?: string) {
+    for (const [token, session] of this.sessionsByToken) {
+      if (session.user === user && token !== retainedToken) this.sessionsByToken.delete(token);
+    }
+  }
+
+  createCouple(...members: [User, User]) {
+    const id = randomUUID();
+    const now = new Date();
+    this.couplesById.set(id, {
+      id,
+      members,
+      createdAt: now.toISOString(),
+      widgetStyle: FREE_WIDGET_STYLE,
+      revision: 0,
+      plant: createStoredPlant(now),
+      notes: new Map(),
+      milestones: new Map(),
+    });
+    for (const member of members) {
+      member.coupleId = id;
+      this.invitesByCreator.delete(member);
+    }
+    this.publishEvent(members, { type: "couple.created" });
+  }
+
+  dissolveCouple(user: User) {
+    if (!user.coupleId) return;
+    const { members } = this.getCoupleRecord(user);
+    for (const member of members) member.coupleId = null;
+    this.publishEvent(members, { type: "couple.dissolved" }, user);
+  }
+
+  getCoupleRecord(user: User): CoupleRecord {
+    return this.couplesById.get(user.coupleId ?? "") ?? throwApiError("NOT_PAIRED");
+  }
+
+  getPartner(user: User): User {
+    const [first, second] = this.getCoupleRecord(user).members;
+    return first === user ? second : first;
+  }
+
+  getCouple(user: User): Couple {
+    const { id, members, createdAt, widgetStyle } = this.getCoupleRecord(user);
+    const { id: partnerId, displayName, timeZone } = this.getPartner(user);
+    const getPremiumUntil = (member: User) => this.subscriptionsByUserId.get(member.id)?.premiumUntil ?? null;
+    const payer = members.find((member) => isPremiumActive(getPremiumUntil(member), new Date()));
+    return {
+      id,
+      createdAt,
+      memberIds: [members[0].id, members[1].id],
+      partner: { id: partnerId, displayName, timeZone, utcOffsetMinutes: getUtcOffsetMinutes(new Date(), timeZone) },
+      premiumUntil: payer ? getPremiumUntil(payer) : null,
+      premiumPayerId: payer?.id ?? null,
+      widgetStyle: payer ? widgetStyle : FREE_WIDGET_STYLE,
+      status: "active",
+    };
+  }
+
+  publishToCouple(user: User, event: RealtimeEvent) {
+    if (user.coupleId) this.publishEvent(this.getCoupleRecord(user).members, event, user);
+  }
+
+  setSubscription(user: User, premiumUntil: string, willRenew = true) {
+    this.subscriptionsByUserId.set(user.id, { premiumUntil, willRenew, manageUrl: "https://billing.example/manage" });
+    this.publishToCouple(user, { type: "couple.updated" });
+  }
+
+  getPlant(user: User) {
+    const { plant, members } = this.getCoupleRecord(user);
+    return evaluatePlant(plant, members, new Date());
+  }
+
+  storeMedia(user: User, bytes: Bytes) {
+    const key = randomUUID();
+    this.mediaByKey.set(key, { bytes, coupleId: this.getCoupleRecord(user).id, isClaimed: false });
+    return key;
+  }
+
+  /** Stores a note without validation. Missing fields describe a small drawing. */
+  createNote(sender: User, fields: Partial<CreateNoteRequest & Pick<Note, "createdAt">> = {}): Note {
+    const couple = this.getCoupleRecord(sender);
+    const {
+      id = randomUUID(),
+      strokes = [{ color: "#E5322D", width: 12, points: [[0.5, 0.5]] }],
+      ...overrides
+    } = fields;
+    const note: Note = {
+      id,
+      coupleId: couple.id,
+      senderId: sender.id,
+      kind: "drawing",
+      texts: [],
+      imageKey: null,
+      renderKey: fields.renderKey ?? this.storeMedia(sender, new Uint8Array(Buffer.from(`render of ${id}`))),
+      backgroundStyle: "plain",
+      description: null,
+      seenAt: null,
+      liked: false,
+      createdAt: new Date(Math.max(Date.now(), new Date(couple.plant.lastNoteAt ?? 0).getTime() + 1)).toISOString(),
+      deletedAt: null,
+      ...overrides,
+    };
+    couple.notes.set(id, { note, senderId: sender.id, strokes, revision: ++couple.revision });
+    couple.plant = applyNote(couple.plant, sender, this.getPartner(sender), new Date(note.createdAt));
+    this.publishToCouple(sender, { type: "note.created", note });
+    this.publishToCouple(sender, { type: "plant.updated", plant: this.getPlant(sender) });
+    return note;
+  }
+
+  getNoteRecord(user: User, noteId: string): NoteRecord {
+    return this.getCoupleRecord(user).notes.get(noteId) ?? throwApiError("NOT_FOUND");
+  }
+
+  replaceNote(user: User, note: Note | Tombstone) {
+    Object.assign(this.getNoteRecord(user, note.id), { note, revision: ++this.getCoupleRecord(user).revision });
+    this.publishToCouple(
+      user,
+      isTombstone(note) ? { type: "note.deleted", noteId: note.id } : { type: "note.updated", note },
+    );
+  }
+
+  deleteNote(user: User, noteId: string) {
+    this.replaceNote(user, { id: noteId, deletedAt: new Date().toISOString() });
+  }
+
+  /** Newest first, locked notes included. */
+  listNotes(user: User): Note[] {
+    return [...this.getCoupleRecord(user).notes.values()]
+      .flatMap(({ note }) => (isTombstone(note) ? [] : [note]))
+      .reverse();
+  }
+
+  /** Notes created before the returned instant are locked. */
+  getHistoryStart(user: User) {
+    return this.getCouple(user).premiumUntil ? "" : getFreeHistoryStart(new Date()).toISOString();
+  }
+
+  saveMilestone(user: User, fields: Pick<Milestone, "title" | "date"> & Partial<Milestone>): Milestone {
+    const couple = this.getCoupleRecord(user);
+    const milestone = {
+      id: randomUUID(),
+      remindYearly: false,
+      coupleId: couple.id,
+      createdBy: user.id,
+      createdAt: new Date().toISOString(),
+      ...fields,
+    };
+    couple.milestones.set(milestone.id, milestone);
+    this.publishToCouple(user, { type: "milestones.updated" });
+    return milestone;
+  }
+
+  deleteMilestone(user: User, milestoneId: string) {
+    this.getCoupleRecord(user).milestones.delete(milestoneId);
+    this.publishToCouple(user, { type: "milestones.updated" });
+  }
+}
