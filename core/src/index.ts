@@ -11,4 +11,8 @@ export * from "./plant";
 export * from "./premium";
 export * from "./scalars";
 export * from "./streak";
+export * from "./stroke-eraser";
+export * from "./stroke-path";
+export * from "./stroke-points";
+export * from "./stroke-size";
 export * from "./text";

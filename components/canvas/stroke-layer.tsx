@@ -1,0 +1,35 @@
+import { formatStrokePath, memoizeByStroke, RENDER_HEIGHT_PX, RENDER_WIDTH_PX, type Stroke } from "@lovesprig/core";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+export const INK_PATH_PROPS = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
+
+type SvgLayerProps = { children: ReactNode };
+
+/**
+ * Fills the note, with coordinates in render pixels. On a phone each layer is one bitmap that any change redraws
+ * completely, so content that changes every frame gets a layer of its own, and nothing else does.
+ */
+export function SvgLayer({ children }: SvgLayerProps): ReactNode {
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${RENDER_WIDTH_PX} ${RENDER_HEIGHT_PX}`}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+let nextStrokeKey = 0;
+
+/** React skips an identical element, so an edit renders only the strokes that it created. */
+const renderStroke = memoizeByStroke(({ color, width, points }) => (
+  <Path key={nextStrokeKey++} {...INK_PATH_PROPS} d={formatStrokePath(points)} stroke={color} strokeWidth={width} />
+));
+
+type StrokeLayerProps = { strokes: readonly Stroke[] };
+
+export const StrokeLayer = memo(function StrokeLayer({ strokes }: StrokeLayerProps): ReactNode {
+  return strokes.length > 0 && <SvgLayer>{strokes.map(renderStroke)}</SvgLayer>;
+});

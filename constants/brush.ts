@@ -1,0 +1,33 @@
+/** By the name that users see, in palette order. */
+export const INK_COLORS = {
+  Black: "#2B2228",
+  Red: "#E5322D",
+  Pink: "#F57FAE",
+  Orange: "#F58A2E",
+  Yellow: "#F9CB35",
+  Brown: "#8A5A3C",
+  White: "#FFFFFF",
+  Purple: "#8A4FD0",
+  Blue: "#2F5FD0",
+  Sky: "#5DB8F2",
+  Mint: "#6FD3B2",
+  Green: "#238A4E",
+} as const;
+
+export type InkName = keyof typeof INK_COLORS;
+
+const LIGHT_INK_NAMES: InkName[] = ["Pink", "Orange", "Yellow", "White", "Sky", "Mint"];
+
+/** In render pixels. */
+export const BRUSH_WIDTHS_PX = { Thin: 6, Medium: 12, Thick: 22 } as const;
+export const ERASER_RADIUS_PX = 32;
+
+/** True for an ink that needs a dark ground. */
+export function isLightInk(color: string): boolean {
+  return LIGHT_INK_NAMES.some((name) => INK_COLORS[name] === color);
+}
+
+/** The fill behind text on a photo. Every ink keeps 3:1 on it, over a white and over a black photo. */
+export function getTextPlateColor(inkColor: string): string {
+  return isLightInk(inkColor) ? "rgba(20, 14, 18, 0.72)" : "rgba(255, 255, 255, 0.88)";
+}

@@ -1,0 +1,147 @@
+import type { Point, Stroke } from "./note";
+import {
+  getDistancePx,
+  interpolatePoint,
+  memoizeByStroke,
+  quantizePoint,
+  type RenderPoint,
+  toRenderPoint,
+} from "./stroke-points";
+
+/** Exceeds the quantisation error, so that a cut end is never hit again by the same sweep. */
+const CUT_MARGIN_PX = 0.25;
+/** A shorter remnant would show as a stray dot. */
+const MIN_FRAGMENT_EXTENT_PX = 2;
+
+/** The area that a round eraser covers on its way from `start` to `end`. */
+export type EraserSweep = { start: Point; end: Point; radiusPx: number };
+
+type Bounds = { left: number; top: number; right: number; bottom: number };
+type Segment = { start: RenderPoint; end: RenderPoint };
+/** A range of the parameter that runs from 0 to 1 along a segment. */
+type Interval = [start: number, end: number];
+
+function getBounds(points: readonly RenderPoint[]): Bounds {
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { x, y } of points) {
+    bounds.left = Math.min(bounds.left, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.right = Math.max(bounds.right, x);
+    bounds.bottom = Math.max(bounds.bottom, y);
+  }
+  return bounds;
+}
+
+const getStrokeGeometry = memoizeByStroke((stroke) => {
+  const points = stroke.points.map(toRenderPoint);
+  const { left, top, right, bottom } = getBounds(points);
+  return { points, topLeft: { x: left, y: top }, bottomRight: { x: right, y: bottom } };
+});
+
+/** Tests the box that has `first` and `second` as opposite corners. */
+function isBoxNear(first: RenderPoint, second: RenderPoint, bounds: Bounds, distance: number): boolean {
+  return (
+    Math.max(first.x, second.x) >= bounds.left - distance &&
+    Math.min(first.x, second.x) <= bounds.right + distance &&
+    Math.max(first.y, second.y) >= bounds.top - distance &&
+    Math.min(first.y, second.y) <= bounds.bottom + distance
+  );
+}
+
+function intersectIntervals(first: Interval | null, second: Interval | null): Interval | null {
+  if (!first || !second) return null;
+  const interval: Interval = [Math.max(first[0], second[0]), Math.min(first[1], second[1])];
+  return interval[0] <= interval[1] ? interval : null;
+}
+
+/** Returns where a value that runs linearly from `startValue` to `endValue` is between `minimum` and `maximum`. */
+function solveRange(startValue: number, endValue: number, minimum: number, maximum: number): Interval | null {
+  const slope = endValue - startValue;
+  if (slope === 0) return startValue >= minimum && startValue <= maximum ? [0, 1] : null;
+  const [first, second] = [(minimum - startValue) / slope, (maximum - startValue) / slope];
+  return slope > 0 ? [first, second] : [second, first];
+}
+
+function intersectCircle({ start, end }: Segment, center: RenderPoint, radius: number): Interval | null {
+  const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
+  const [offsetX, offsetY] = [center.x - start.x, center.y - start.y];
+  const squaredLength = deltaX ** 2 + deltaY ** 2;
+  const clearance = offsetX ** 2 + offsetY ** 2 - radius ** 2;
+  if (squaredLength === 0) return clearance <= 0 ? [0, 1] : null;
+  const nearest = (offsetX * deltaX + offsetY * deltaY) / squaredLength;
+  const discriminant = nearest ** 2 - clearance / squaredLength;
+  return discriminant < 0 ? null : [nearest - Math.sqrt(discriminant), nearest + Math.sqrt(discriminant)];
+}
+
+/** The rectangle extends `radius` to each side of `axis`. */
+function intersectRectangle({ start, end }: Segment, axis: Segment, radius: number): Interval | null {
+  const length = Math.hypot(axis.end.x - axis.start.x, axis.end.y - axis.start.y);
+  if (length === 0) return null;
+  const [unitX, unitY] = [(axis.end.x - axis.start.x) / length, (axis.end.y - axis.start.y) / length];
+  const projectAlong = ({ x, y }: RenderPoint): number => (x - axis.start.x) * unitX + (y - axis.start.y) * unitY;
+  const projectAcross = ({ x, y }: RenderPoint): number => (y - axis.start.y) * unitX - (x - axis.start.x) * unitY;
+  return intersectIntervals(
+    solveRange(projectAlong(start), projectAlong(end), 0, length),
+    solveRange(projectAcross(start), projectAcross(end), -radius, radius),
+  );
+}
+
+/** A capsule is convex, so the intervals of its two circles and its rectangle join into one. */
+function intersectCapsule(segment: Segment, axis: Segment, radius: number): Interval | null {
+  const intervals = [
+    intersectCircle(segment, axis.start, radius),
+    intersectCircle(segment, axis.end, radius),
+    intersectRectangle(segment, axis, radius),
+  ].filter((interval) => interval !== null);
+  return intersectIntervals(
+    [Math.min(...intervals.map(([start]) => start)), Math.max(...intervals.map(([, end]) => end))],
+    [0, 1],
+  );
+}
+
+/** Returns the covered interval by segment index. A single point counts as one segment of zero length. */
+function findCuts(stroke: Stroke, axis: Segment, axisBounds: Bounds, radius: number): Map<number, Interval> | null {
+  const { points, topLeft, bottomRight } = getStrokeGeometry(stroke);
+  if (!isBoxNear(topLeft, bottomRight, axisBounds, radius)) return null;
+  let cuts: Map<number, Interval> | null = null;
+  for (let index = 0; index < Math.max(1, points.length - 1); index++) {
+    const start = points[index]!;
+    const end = points[index + 1] ?? start;
+    const interval = isBoxNear(start, end, axisBounds, radius) && intersectCapsule({ start, end }, axis, radius);
+    if (interval) (cuts ??= new Map()).set(index, interval);
+  }
+  return cuts;
+}
+
+function splitStroke(stroke: Stroke, cuts: Map<number, Interval>): Stroke[] {
+  const fragments: Point[][] = [[]];
+  stroke.points.forEach((point, index) => {
+    const cut = cuts.get(index);
+    const nextPoint = stroke.points[index + 1] ?? point;
+    fragments.at(-1)!.push(point);
+    if (!cut) return;
+    fragments.at(-1)!.push(quantizePoint(interpolatePoint(point, nextPoint, cut[0])));
+    fragments.push([quantizePoint(interpolatePoint(point, nextPoint, cut[1]))]);
+  });
+  // A covered point ends up alone between two cuts, so this filter also removes it.
+  return fragments
+    .filter((points) => points.some((point) => getDistancePx(points[0]!, point) >= MIN_FRAGMENT_EXTENT_PX))
+    .map((points) => ({ ...stroke, points }));
+}
+
+/** Cuts all ink that `sweep` touches. Untouched strokes keep their identity, and so does `strokes` without a hit. */
+export function eraseStrokes(strokes: Stroke[], sweep: EraserSweep): Stroke[] {
+  const axis = { start: toRenderPoint(sweep.start), end: toRenderPoint(sweep.end) };
+  const axisBounds = getBounds([axis.start, axis.end]);
+  const remainingStrokes: Stroke[] = [];
+  let hasHit = false;
+  for (const stroke of strokes) {
+    const radius = sweep.radiusPx + stroke.width / 2;
+    const cuts =
+      findCuts(stroke, axis, axisBounds, radius) && findCuts(stroke, axis, axisBounds, radius + CUT_MARGIN_PX);
+    if (cuts) remainingStrokes.push(...splitStroke(stroke, cuts));
+    else remainingStrokes.push(stroke);
+    hasHit ||= cuts !== null;
+  }
+  return hasHit ? remainingStrokes : strokes;
+}

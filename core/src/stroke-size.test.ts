@@ -1,0 +1,28 @@
+import { describe, expect, it } from "vitest";
+
+import { MAX_NOTE_BODY_BYTES, MAX_NOTE_TEXT_COUNT } from "./limits";
+import { createNoteSchema } from "./note";
+import { getStrokesByteLength, MAX_STROKES_BYTES } from "./stroke-size";
+import { getUtf8ByteLength } from "./text";
+
+describe("stroke sizes", () => {
+  it("measures the serialised strokes without the opening bracket", () => {
+    const strokes = [6, 22].map((width) => ({ color: "#E5322D", width, points: Array(width).fill([0.25, 1]) }));
+    expect(getStrokesByteLength(strokes)).toBe(getUtf8ByteLength(JSON.stringify(strokes)) - 1);
+  });
+
+  it("reserves room for the largest valid texts and description", () => {
+    const text = "\u0001".repeat(139) + "あ" + "\u20D7".repeat(2100);
+    const request = createNoteSchema.parse({
+      id: crypto.randomUUID(),
+      coupleId: crypto.randomUUID(),
+      kind: "photo",
+      strokes: [],
+      texts: Array(MAX_NOTE_TEXT_COUNT).fill({ text, x: 1 / 3, y: 1 / 3, scale: 1 / 3, color: "#E5322D" }),
+      description: text,
+      imageKey: "k".repeat(128),
+      renderKey: "k".repeat(128),
+    });
+    expect(getUtf8ByteLength(JSON.stringify(request)) + MAX_STROKES_BYTES).toBeLessThanOrEqual(MAX_NOTE_BODY_BYTES);
+  });
+});

@@ -1,0 +1,101 @@
+import type { Point } from "@lovesprig/core";
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { createPhotoJpeg } from "../../support/images";
+
+/** A horizontal line through the upper part of the note, clear of a newly added text. */
+export const DEFAULT_STROKE: Point[] = [
+  [0.2, 0.25],
+  [0.8, 0.25],
+];
+
+export type PhotoFile = { buffer: Buffer; name?: string; mimeType?: string };
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole("button", { name, exact: true });
+}
+
+export function getOption(page: Page, name: string): Locator {
+  return page.getByRole("radio", { name, exact: true });
+}
+
+export function getDrawingArea(page: Page): Locator {
+  return page.getByRole("img", { name: /^Drawing area/ });
+}
+
+/** Starts on Home. */
+export async function openCanvas(page: Page): Promise<void> {
+  await getButton(page, "Draw").click();
+  await expect(getDrawingArea(page)).toBeVisible();
+}
+
+/** Drags through the normalised `points` with the current tool, in `steps` moves per segment. One point is a tap. */
+export async function drawStroke(page: Page, points: Point[] = DEFAULT_STROKE, steps = 4): Promise<void> {
+  // Waits until no dialog covers the area.
+  await getDrawingArea(page).hover({ position: { x: 2, y: 100 } });
+  const box = (await getDrawingArea(page).boundingBox())!;
+  for (const [index, [x, y]] of points.entries()) {
+    await page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: index === 0 ? 1 : steps });
+    if (index === 0) await page.mouse.down();
+  }
+  await page.mouse.up();
+}
+
+/** Fills the open text or description dialog and confirms it. */
+export async function submitText(page: Page, text: string): Promise<void> {
+  await page.getByRole("textbox").fill(text);
+  await getButton(page, "Done").click();
+  await expect(page.getByRole("textbox")).toBeHidden();
+}
+
+/** The new text stays selected, so a colour chosen next applies to it. */
+export async function addText(page: Page, text: string): Promise<void> {
+  await getButton(page, "Add text").click();
+  await submitText(page, text);
+}
+
+/** Resolves once the editor has returned to Home. */
+export async function pressSend(page: Page): Promise<void> {
+  await getButton(page, "Send").click();
+  await expect(getDrawingArea(page)).toBeHidden();
+}
+
+type DrawingOptions = { color?: string; strokes?: Point[][]; text?: string };
+
+/** Starts and ends on Home. */
+export async function sendDrawing(
+  page: Page,
+  { color = "Red", strokes = [DEFAULT_STROKE], text }: DrawingOptions = {},
+): Promise<void> {
+  await openCanvas(page);
+  await getOption(page, color).click();
+  for (const points of strokes) await drawStroke(page, points);
+  if (text !== undefined) await addText(page, text);
+  await pressSend(page);
+}
+
+/** Starts on the choice of source. */
+export async function pickPhoto(page: Page, file: PhotoFile): Promise<void> {
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, "Choose from gallery").click();
+  await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", ...file });
+}
+
+type PhotoOptions = { file?: PhotoFile; text?: string };
+
+/** Starts on Home and ends in the editor, with the default crop and one text. */
+export async function composePhoto(
+  page: Page,
+  { file, text = "Wish you were here" }: PhotoOptions = {},
+): Promise<void> {
+  await getButton(page, "Photo").click();
+  await pickPhoto(page, file ?? { buffer: await createPhotoJpeg() });
+  await getButton(page, "Use photo").click();
+  await submitText(page, text);
+}
+
+/** Starts and ends on Home. */
+export async function sendPhoto(page: Page, options?: PhotoOptions): Promise<void> {
+  await composePhoto(page, options);
+  await pressSend(page);
+}
