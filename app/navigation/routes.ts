@@ -27,6 +27,7 @@ export type StackRoutes = {
   /** Without `milestoneId`, the form adds a milestone. */
   MilestoneForm: { milestoneId: string } | undefined;
   WidgetGuide: undefined;
+  WidgetStyle: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

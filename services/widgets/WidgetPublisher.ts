@@ -18,6 +18,7 @@ function getImagePath(noteId: string): string {
 /** Derives the widget snapshot from the cache, stores it with its image, and passes it to the home screen. */
 export class WidgetPublisher {
   private publishedSnapshot: WidgetSnapshot | null = null;
+  private publishedTimeZone: string | null = null;
 
   constructor(private readonly context: ServiceContext) {}
 
@@ -40,9 +41,12 @@ export class WidgetPublisher {
     const note = feed?.latestNote?.id === noteId ? feed.latestNote : feed?.notes.find(({ id }) => id === noteId);
     await widgetSnapshot.updateValue(() => this.createSnapshot(note));
     const snapshot = widgetSnapshot.getValue();
-    // iOS budgets widget reloads, so an unchanged snapshot is not published again.
-    if (snapshot !== this.publishedSnapshot) await platform.widgets.updateWidgets(snapshot);
+    const timeZone = platform.clock.getTimeZone();
+    // iOS budgets widget reloads, so an unchanged snapshot is published again only when local midnight has moved.
+    if (snapshot !== this.publishedSnapshot || timeZone !== this.publishedTimeZone)
+      await platform.widgets.updateWidgets(snapshot);
     this.publishedSnapshot = snapshot;
+    this.publishedTimeZone = timeZone;
     for (const fileName of await platform.documentFiles.listDirectory(IMAGE_DIRECTORY)) {
       const path = `${IMAGE_DIRECTORY}/${fileName}`;
       if (path !== snapshot.latestImagePath) await platform.documentFiles.deletePath(path);

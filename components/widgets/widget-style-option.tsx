@@ -1,0 +1,83 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { WidgetStyle } from "@lovesprig/core";
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { playHaptic } from "@/components/ui/haptics";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { RADII, SPACING } from "@/constants/theme";
+import { COLORS_BY_WIDGET_STYLE, WIDGET_STYLE_LABELS } from "@/constants/widget-styles";
+import { createStylesHook } from "@/hooks/use-theme";
+
+const SWATCH_SIZE = 34;
+
+type WidgetStyleOptionProps = {
+  widgetStyle: WidgetStyle;
+  detail: string;
+  isSelected: boolean;
+  disabled: boolean;
+  onSelect: () => void;
+};
+
+export function WidgetStyleOption({
+  widgetStyle,
+  detail,
+  isSelected,
+  disabled,
+  onSelect,
+}: WidgetStyleOptionProps): ReactNode {
+  const styles = useStyles();
+  const { backgroundTop, backgroundBottom, accent } = COLORS_BY_WIDGET_STYLE[widgetStyle];
+  const label = WIDGET_STYLE_LABELS[widgetStyle];
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${label}, ${detail}`}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => {
+        playHaptic("selection");
+        onSelect();
+      }}
+      style={styles.option}
+    >
+      <LinearGradient colors={[backgroundTop, backgroundBottom]} style={styles.swatch}>
+        <Ionicons name="heart" size={SWATCH_SIZE / 2} color={accent} aria-hidden />
+      </LinearGradient>
+      <View style={styles.labels}>
+        <Text variant="bodyBold">{label}</Text>
+        <Text variant="caption" color="textMuted">
+          {detail}
+        </Text>
+      </View>
+      <Icon
+        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+        size={24}
+        color={isSelected ? "primary" : "outline"}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  option: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  swatch: {
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  labels: { flex: 1 },
+}));

@@ -1,0 +1,37 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { useShowToast } from "@/components/ui/toast";
+import { getErrorMessage } from "@/services/api/error-messages";
+
+import { useServices } from "./use-services";
+import { useStore } from "./use-store";
+
+export type InstantDelivery = {
+  isSupported: boolean;
+  isEnabled: boolean;
+  /** True until the user has answered, once the device has a push token to connect with. */
+  shouldAsk: boolean;
+  /** A failure is shown as a toast. */
+  setEnabled: (isEnabled: boolean) => void;
+};
+
+export function useInstantDelivery(): InstantDelivery {
+  const { platform, preferences, session } = useServices();
+  const showToast = useShowToast();
+  const { isInstantDeliveryEnabled } = useStore(preferences);
+  const hasPushToken = Boolean(useStore(session)?.pushToken);
+  const isSupported = platform.background.supportsInstantDelivery;
+  const { mutate } = useMutation({
+    mutationFn: async (isEnabled: boolean) => {
+      await preferences.updateFields({ isInstantDeliveryEnabled: isEnabled });
+      if (isEnabled) await platform.background.requestBatteryExemption();
+    },
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+  return {
+    isSupported,
+    isEnabled: isInstantDeliveryEnabled === true,
+    shouldAsk: isSupported && hasPushToken && isInstantDeliveryEnabled === null,
+    setEnabled: mutate,
+  };
+}

@@ -1,0 +1,1 @@
+export { createAndroidWidgets as createNativeWidgets, registerWidgetTask } from "./android-widgets";
