@@ -46,6 +46,7 @@ export const SIZES = {
   button: 50,
   header: 56,
   tabBar: 58,
+  summaryCard: 104,
   dialogWidth: 390,
   formWidth: 420,
   contentWidth: 560,
