@@ -1,14 +1,93 @@
-import type { ReactNode } from "react";
+import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
 import { ConnectionBanner } from "@/components/connection-banner";
+import { EmptyNote } from "@/components/notes/home/empty-note";
+import { OwnNoteStatus } from "@/components/notes/home/own-note-status";
+import { PartnerNote } from "@/components/notes/home/partner-note";
+import { SyncPlaceholder } from "@/components/sync-placeholder";
+import { Button, IconButton } from "@/components/ui/button";
 import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
+import { SPACING } from "@/constants/theme";
+import { useClock } from "@/hooks/use-clock";
+import { useContentWidth } from "@/hooks/use-content-width";
+import { useCouple } from "@/hooks/use-couple";
+import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
+import { useManualRefresh } from "@/hooks/use-manual-refresh";
+import { useResource } from "@/hooks/use-resource";
+import { formatPartnerTime } from "@/services/format-partner-time";
+
+/** The note takes the height that the other content leaves. Below this, the screen scrolls instead. */
+const MIN_NOTE_HEIGHT = 280;
+const SCROLL_THROTTLE_MS = 100;
 
 export function HomeScreen(): ReactNode {
+  const navigation = useNavigation();
+  const partnerTime = formatPartnerTime(useCouple().couple.partner, useClock());
+  const feed = useResource("feed");
+  const refreshProps = useManualRefresh();
+  const width = useContentWidth();
+  const isScreenVisible = useIsScreenVisible();
+  const [isNoteInViewport, setIsNoteInViewport] = useState(true);
+
+  function renderNote(): ReactNode {
+    if (!feed) return <SyncPlaceholder />;
+    if (!feed.latestNote) return <EmptyNote />;
+    return (
+      <View style={[styles.note, { maxHeight: width / NOTE_ASPECT_RATIO }]}>
+        <PartnerNote note={feed.latestNote} isVisible={isScreenVisible && isNoteInViewport} />
+      </View>
+    );
+  }
+
   return (
     <Screen>
-      <Header title="Lovesprig" />
+      <Header
+        title="Lovesprig"
+        subtitle={partnerTime ?? undefined}
+        right={
+          <IconButton
+            icon="settings"
+            label="Settings"
+            color="textMuted"
+            onPress={() => navigation.navigate("Settings")}
+          />
+        }
+      />
       <ConnectionBanner />
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) => setIsNoteInViewport(nativeEvent.contentOffset.y < MIN_NOTE_HEIGHT / 2)}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View style={[styles.column, { width }]}>
+          {renderNote()}
+          <OwnNoteStatus />
+        </View>
+      </ScrollView>
+      <View style={[styles.row, styles.actions, { width }]}>
+        <Button label="Draw" icon="brush" onPress={() => navigation.navigate("Canvas")} style={styles.cell} />
+        <Button
+          label="Photo"
+          icon="camera"
+          variant="secondary"
+          onPress={() => navigation.navigate("Photo")}
+          style={styles.cell}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, alignItems: "center" },
+  column: { flexGrow: 1, gap: SPACING.md },
+  note: { flexGrow: 1, height: MIN_NOTE_HEIGHT },
+  row: { flexDirection: "row", gap: SPACING.md },
+  cell: { flex: 1 },
+  actions: { alignSelf: "center", paddingVertical: SPACING.sm },
+});

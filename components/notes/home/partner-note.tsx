@@ -1,0 +1,108 @@
+import type { Note } from "@lovesprig/core";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+import { HeartButton } from "@/components/notes/heart-button";
+import { NoteFrame } from "@/components/notes/note-frame";
+import { Text } from "@/components/ui/text";
+import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useClock } from "@/hooks/use-clock";
+import { useNoteCaption } from "@/hooks/use-note-caption";
+import { createStylesHook } from "@/hooks/use-theme";
+import { useTimeout } from "@/hooks/use-timeout";
+
+const FADE_DURATION_MS = 260;
+/** How long the previous note stays while the next one loads. */
+const LOAD_TIMEOUT_MS = 2000;
+
+const BYLINE_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
+
+type NoteLayerProps = {
+  note: Note;
+  phase: "entering" | "current" | "exiting";
+  isVisible: boolean;
+  onEntered: (note: Note) => void;
+};
+
+function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { senderName, time } = useNoteCaption(note, useClock());
+  const [isReady, setIsReady] = useState(phase === "current");
+  const opacity = useSharedValue(isReady ? 1 : 0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isFading = isReady && phase === "entering";
+  const isExiting = phase === "exiting";
+
+  useTimeout(() => setIsReady(true), isReady ? null : LOAD_TIMEOUT_MS);
+  useTimeout(() => onEntered(note), isFading ? FADE_DURATION_MS : null);
+  useEffect(() => {
+    if (isReady) opacity.set(isFading ? withTiming(1, { duration: FADE_DURATION_MS }) : 1);
+  }, [isReady, isFading, opacity]);
+  useAnnouncement(isFading && isVisible && note.seenAt === null ? `New note from ${senderName}` : null);
+
+  return (
+    <Animated.View
+      testID={isExiting ? undefined : "partner-note"}
+      aria-hidden={isExiting}
+      style={[StyleSheet.absoluteFill, fadeStyle]}
+    >
+      <NoteFrame
+        note={note}
+        isVisible={isVisible && !isExiting}
+        onReady={() => setIsReady(true)}
+        onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })}
+      />
+      <View aria-hidden style={styles.byline}>
+        <Text variant="label" {...BYLINE_TEXT_PROPS} style={styles.senderName}>
+          {senderName}
+        </Text>
+        <Text variant="caption" color="textMuted" {...BYLINE_TEXT_PROPS} style={styles.time}>
+          {time}
+        </Text>
+      </View>
+      {isReady && <HeartButton note={note} style={styles.heart} />}
+    </Animated.View>
+  );
+}
+
+type PartnerNoteProps = { note: Note; isVisible: boolean };
+
+/** Fills its parent. When `note` changes, the previous one stays until the new one has loaded and faded in above it. */
+export function PartnerNote({ note, isVisible }: PartnerNoteProps): ReactNode {
+  const [enteredNote, setEnteredNote] = useState(note);
+  const isEntering = enteredNote.id !== note.id;
+  if (!isEntering && enteredNote !== note) setEnteredNote(note);
+  const layerProps = { isVisible, onEntered: setEnteredNote };
+  return (
+    <>
+      {isEntering && <NoteLayer key={enteredNote.id} note={enteredNote} phase="exiting" {...layerProps} />}
+      <NoteLayer key={note.id} note={note} phase={isEntering ? "entering" : "current"} {...layerProps} />
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  byline: {
+    position: "absolute",
+    top: SPACING.md,
+    left: SPACING.md,
+    maxWidth: "90%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: "none",
+  },
+  senderName: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+  heart: { position: "absolute", right: SPACING.md, bottom: SPACING.md },
+}));

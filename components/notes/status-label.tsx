@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { type ColorName, MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { getNoteStatus, type NoteStatus, STATUS_LABELS } from "@/services/notes/note-labels";
+import type { ListedNote } from "@/services/notes/note-list";
+
+import { AnimatedHeart } from "./animated-heart";
+
+const ICON_SIZE = 16;
+
+export const STATUS_APPEARANCES: Record<NoteStatus, { icon: IconName; color: ColorName }> = {
+  queued: { icon: "time", color: "warning" },
+  uploading: { icon: "arrow-up-circle", color: "textMuted" },
+  sent: { icon: "checkmark", color: "textMuted" },
+  seen: { icon: "checkmark-done", color: "success" },
+  failed: { icon: "alert-circle", color: "danger" },
+};
+
+type StatusLabelProps = { note: ListedNote };
+
+/** The delivery state of the user's own note, and the partner's heart. */
+export function StatusLabel({ note }: StatusLabelProps): ReactNode {
+  const status = getNoteStatus(note);
+  const { icon, color } = STATUS_APPEARANCES[status];
+  return (
+    <View aria-live="polite" style={styles.row}>
+      <Icon name={icon} size={ICON_SIZE} color={color} />
+      <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+        {STATUS_LABELS[status]}
+      </Text>
+      {/* Always mounted, so that a heart animates when it arrives but not when the screen opens. */}
+      <View accessible role="img" aria-label="Hearted" style={!note.liked && styles.hidden}>
+        <AnimatedHeart isFilled={note.liked} size={ICON_SIZE} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  hidden: { display: "none" },
+});

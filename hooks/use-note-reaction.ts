@@ -1,0 +1,27 @@
+import type { NoteReaction } from "@lovesprig/core";
+import { useCallback } from "react";
+
+import type { ListedNote } from "@/services/notes/note-list";
+
+import { useCouple } from "./use-couple";
+import { useServices } from "./use-services";
+import { useStore } from "./use-store";
+
+/** Includes the changes that the server does not have yet. */
+export function useNoteReaction(note: ListedNote): { isSeen: boolean; isLiked: boolean } {
+  const pendingReaction = useStore(useCouple().reactions.pendingReactions)[note.id];
+  return { isSeen: pendingReaction?.seen ?? note.seenAt !== null, isLiked: pendingReaction?.liked ?? note.liked };
+}
+
+/** The returned function resolves once `reaction` is stored on the device. */
+export function useAddReaction(noteId: string): (reaction: NoteReaction) => Promise<void> {
+  const { sync } = useServices();
+  const { reactions } = useCouple();
+  return useCallback(
+    async (reaction) => {
+      await reactions.addReaction(noteId, reaction);
+      void sync.syncDevice(["feed"]);
+    },
+    [noteId, reactions, sync],
+  );
+}
