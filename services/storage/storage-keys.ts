@@ -1,6 +1,7 @@
 /** The `v1` segment is the format version. A release that changes a stored shape must migrate it. */
 export const STORAGE_KEYS = {
   session: "lovesprig.v1.session",
+  installationMarker: "lovesprig.v1.installationMarker",
   serverUrl: "lovesprig.v1.serverUrl",
   preferences: "lovesprig.v1.preferences",
   cache: "lovesprig.v1.cache",

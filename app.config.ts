@@ -1,0 +1,71 @@
+// Expo transpiles only this file; the hook lets it import other TypeScript modules.
+import "tsx/cjs";
+
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import path from "node:path";
+
+import { COLORS_BY_SCHEME } from "./constants/theme";
+import { version } from "./package.json";
+
+const APPLICATION_ID = "app.lovesprig";
+const { light, dark } = COLORS_BY_SCHEME;
+
+export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  // Expo resolves paths against `projectRoot`, which differs when another project reuses this config.
+  const resolvePath = (filePath: string): string => `./${path.relative(projectRoot, path.join(__dirname, filePath))}`;
+  return {
+    name: "Lovesprig",
+    slug: "lovesprig",
+    version,
+    scheme: "lovesprig",
+    orientation: "portrait",
+    userInterfaceStyle: "automatic",
+    icon: resolvePath("assets/images/icon.png"),
+    primaryColor: light.primary,
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // The share sheet's "Save Image" action runs with the app's own permissions.
+        NSPhotoLibraryAddUsageDescription: "Lovesprig saves the notes you choose to your photos.",
+      },
+    },
+    android: {
+      package: APPLICATION_ID,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: resolvePath("assets/images/adaptive-icon.png"),
+        monochromeImage: resolvePath("assets/images/monochrome-icon.png"),
+        backgroundColor: light.surfaceTint,
+      },
+    },
+    plugins: [
+      // Mods run in reverse order, so these two see what every later plugin adds.
+      resolvePath("plugins/without-hosted-push.ts"),
+      resolvePath("plugins/without-unused-permissions.ts"),
+      resolvePath("plugins/with-delivery-service.ts"),
+      resolvePath("plugins/with-single-use-launch-url.ts"),
+      [resolvePath("plugins/with-accent-color.ts"), { light: light.primary, dark: dark.primary }],
+      "expo-background-task",
+      [
+        "expo-image-picker",
+        {
+          cameraPermission: "Lovesprig uses the camera to take photos for notes to your partner.",
+          photosPermission: "Lovesprig uses the photos you choose for notes to your partner.",
+          microphonePermission: false,
+        },
+      ],
+      ["expo-notifications", { icon: resolvePath("assets/images/notification-icon.png"), color: light.primary }],
+      ["expo-secure-store", { faceIDPermission: false }],
+      [
+        "expo-splash-screen",
+        {
+          image: resolvePath("assets/images/splash-icon.png"),
+          imageWidth: 160,
+          backgroundColor: light.background,
+          dark: { image: resolvePath("assets/images/splash-icon.png"), backgroundColor: dark.background },
+        },
+      ],
+    ],
+  };
+}

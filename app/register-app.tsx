@@ -1,0 +1,19 @@
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+
+import { reportUnexpectedError } from "@/services/api/errors";
+import type { Services } from "@/services/create-services";
+import { registerBackgroundHandlers } from "@/services/platform/native/background-execution";
+
+import { App } from "./App";
+
+/**
+ * Registers everything that the system can start on a phone. An entry point must call it synchronously:
+ * a background start runs its handler straight after the bundle loads, and on Android mounts no component.
+ */
+export function registerApp(services: Services): void {
+  // `StartupBoundary` hides the splash screen.
+  preventAutoHideAsync().catch(reportUnexpectedError);
+  registerBackgroundHandlers(() => services.sync.runBackgroundSync());
+  registerRootComponent(() => <App services={services} />);
+}
