@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { reportUnexpectedError } from "@/services/api/errors";
 import type { Services } from "@/services/create-services";
 import { registerBackgroundHandlers } from "@/services/platform/native/background-execution";
+import { registerWidgetTask } from "@/services/platform/native/widgets";
 
 import { App } from "./App";
 
@@ -15,5 +16,6 @@ export function registerApp(services: Services): void {
   // `StartupBoundary` hides the splash screen.
   preventAutoHideAsync().catch(reportUnexpectedError);
   registerBackgroundHandlers(() => services.sync.runBackgroundSync());
+  registerWidgetTask(services);
   registerRootComponent(() => <App services={services} />);
 }

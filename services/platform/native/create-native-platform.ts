@@ -21,6 +21,7 @@ import { createSecureStorage } from "./secure-storage";
 import { sharing } from "./sharing";
 import { openSocket } from "./socket";
 import { temporaryFiles } from "./temporary-files";
+import { createNativeWidgets } from "./widgets";
 
 /** Expo inlines the variable at build time. An address that is not HTTPS counts as unset. */
 function getDefaultServerUrl(): string | null {
@@ -53,7 +54,7 @@ export function createNativePlatform(): Platform {
     notifications,
     push,
     background: createBackgroundExecution(push, lifecycle),
-    widgets: { updateWidgets: () => Promise.resolve() },
+    widgets: createNativeWidgets({ clock, documentFiles }),
     createBilling: (api) => createBilling(api, clock),
     links,
     photoPermissions,
