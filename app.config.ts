@@ -66,6 +66,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
           dark: { image: resolvePath("assets/images/splash-icon.png"), backgroundColor: dark.background },
         },
       ],
+      resolvePath("plugins/with-widgets.ts"),
     ],
   };
 }

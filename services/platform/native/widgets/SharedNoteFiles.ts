@@ -2,15 +2,16 @@ import { File } from "expo-file-system";
 
 import type { Bytes, WidgetCredential } from "@/services/platform";
 
-/** NoteTimelineProvider.swift uses the first three. */
-export const SHARED_FILE_NAMES = {
-  credential: "credential.json",
+/** Relative to `widgetsDirectory`, a child of the App Group's container. NoteTimelineProvider.swift uses the first three. */
+export const SHARED_FILE_PATHS = {
+  // iOS creates this directory with the container and leaves it out of backups. Every sync restores a purged file.
+  credential: "../Library/Caches/widget-credential.json",
   image: "note.webp",
   entityTag: "note.etag",
   publishedEntityTag: "published.etag",
 } as const;
 
-type SharedFile = keyof typeof SHARED_FILE_NAMES;
+type SharedFile = keyof typeof SHARED_FILE_PATHS;
 
 /** Equals the `ETag` of `GET /widget/note`, so that the extension does not download an image that the app stored. */
 function getEntityTag(noteId: string | null): string | null {
@@ -58,7 +59,7 @@ export class SharedNoteFiles {
   }
 
   private getFile(name: SharedFile): File {
-    return new File(this.directoryUri, SHARED_FILE_NAMES[name]);
+    return new File(this.directoryUri, SHARED_FILE_PATHS[name]);
   }
 
   private readText(name: SharedFile): string | null {
