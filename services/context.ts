@@ -9,7 +9,7 @@ import { PersistedStore } from "./storage/PersistedStore";
 import { DEFAULT_PREFERENCES, type Preferences } from "./storage/preferences";
 import { STORAGE_KEYS } from "./storage/storage-keys";
 import { DeviceCache } from "./sync/DeviceCache";
-import { reportTimeZone } from "./sync/report-time-zone";
+import { createTimeZoneReporter } from "./sync/report-time-zone";
 import { SIGNED_OUT_SNAPSHOT } from "./widgets/widget-snapshot";
 
 /** The state that the services share. */
@@ -27,6 +27,8 @@ export type ServiceContext = {
   isSessionRevoked: Store<boolean>;
   preferences: PersistedStore<Preferences>;
   widgetSnapshot: PersistedStore<WidgetSnapshot>;
+  /** Sends the device's zone if it changed since this device last sent it. */
+  reportTimeZone: () => Promise<void>;
   /** Loads the stored state once. A failure, such as a locked keychain, deletes nothing, and the next call tries again. */
   restoreState: () => Promise<void>;
 };
@@ -65,6 +67,7 @@ export function createServiceContext(platform: Platform): ServiceContext {
     getEndpoint: session.getValue,
     onUnauthorized: () => isSessionRevoked.setValue(true),
   });
+  const reportTimeZone = createTimeZoneReporter({ platform, api, preferences });
 
   function updateReachabilityUrl(): void {
     const url = session.getValue()?.serverUrl ?? serverUrl.getValue();
@@ -82,7 +85,8 @@ export function createServiceContext(platform: Platform): ServiceContext {
     isSessionRevoked,
     preferences,
     cache: new DeviceCache(queryClient, storage),
-    coupleScopes: new CoupleScopeManager({ platform, api, reportTimeZone: () => reportTimeZone(context) }),
+    coupleScopes: new CoupleScopeManager({ platform, api, reportTimeZone }),
+    reportTimeZone,
     widgetSnapshot: new PersistedStore(storage, STORAGE_KEYS.widgetSnapshot, SIGNED_OUT_SNAPSHOT),
     restoreState: () =>
       (restoration ??= restoreStoredState(context).then(updateReachabilityUrl, (error: unknown) => {

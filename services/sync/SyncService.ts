@@ -8,7 +8,6 @@ import type { CoupleScope } from "@/services/couple/CoupleScopeManager";
 
 import { type Resource, RESOURCES } from "./DeviceCache";
 import { fetchFeedUpdate, fetchOlderNotes, isFeedCurrentForPremium } from "./fetch-feed";
-import { reportTimeZone } from "./report-time-zone";
 
 /** Makes one device feature match the cache. Idempotent; with an empty cache it clears the feature. */
 export type DeviceEffect = () => Promise<void>;
@@ -112,7 +111,7 @@ export class SyncService {
   private async refreshResources(resources: ReadonlySet<Resource>): Promise<void> {
     const { api, cache, coupleScopes } = this.context;
     const isStale = (resource: Resource): boolean => resources.has(resource) || cache.getData()[resource] === null;
-    await reportTimeZone(this.context);
+    await this.context.reportTimeZone();
     if (isStale("profile")) await this.refreshProfile();
 
     const { profile, feed } = cache.getData();

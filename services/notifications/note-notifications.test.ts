@@ -1,0 +1,123 @@
+import { MINUTE_MS } from "@lovesprig/core";
+
+import { parseAppLink } from "@/services/app-links";
+import { openPushSocket } from "@/services/realtime/push-socket";
+import { createPairedDevice, TestDevice } from "@/test/support/test-device";
+
+let server, database, user, partner, device;
+
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+const setForeground = (isForeground, { platform } = device) => platform.state.isForeground.setValue(isForeground);
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  ({ server, database, user, partner, device } = await createPairedDevice());
+  await advanceTime();
+});
+
+describe("note notifications", () => {
+  it("raises one per note, however many paths report it, naming the sender and not the content", async () => {
+    setForeground(false);
+    const socket = openPushSocket(
+      device.platform,
+      device.platform.state.backgroundSettings.pushAddress,
+      device.platform.emitPush,
+    );
+    const notes = [database.createNote(partner, { description: "secret" }), database.createNote(partner)];
+    await advanceTime();
+    expect(device.platform.notifications.history).toHaveLength(2);
+    await Promise.all([device.platform.emitPush(), device.services.sync.runBackgroundSync()]);
+    await device.restartApp();
+    await device.services.sync.runBackgroundSync();
+    socket.close();
+
+    const { history } = device.platform.notifications;
+    expect(history.map(({ url }) => parseAppLink(url))).toEqual(
+      notes.map(({ id }) => ({ target: "note", noteId: id })),
+    );
+    expect(history[0].title).toBe("Noah sent you a note");
+    expect(JSON.stringify(history)).not.toContain("secret");
+  });
+
+  it("raises none for notes that arrived in the foreground, or for the user's own", async () => {
+    database.createNote(partner);
+    await advanceTime();
+    setForeground(false);
+    database.createNote(user);
+    await device.platform.emitPush();
+    expect(device.listNoteIds()).toHaveLength(2);
+    expect(device.platform.notifications.history).toEqual([]);
+  });
+
+  it("raises none for old notes on a new sign-in", async () => {
+    database.createNote(partner);
+    await device.services.account.signOut();
+    setForeground(false);
+    await device.signIn(user.username);
+    expect(device.listNoteIds()).toHaveLength(1);
+    expect(device.platform.notifications.history).toEqual([]);
+  });
+
+  it("raises one for the first note of a partner who joined while the app was closed", async () => {
+    const inviterDevice = await new TestDevice(
+      server,
+      ({ notifications }) => (notifications.permission.isGranted = true),
+    ).signIn("alex");
+    setForeground(false, inviterDevice);
+    const invitee = database.findOrCreateUser("sam");
+    database.createCouple(database.findOrCreateUser("alex"), invitee);
+    database.createNote(invitee);
+    await inviterDevice.services.sync.runBackgroundSync();
+    expect(inviterDevice.platform.notifications.history).toMatchObject([{ title: "Sam sent you a note" }]);
+  });
+
+  it("updates the widget without a notification when notifyNotes is off", async () => {
+    user.notifyNotes = false;
+    setForeground(false);
+    const note = database.createNote(partner);
+    await device.platform.emitPush();
+    expect(device.platform.notifications.history).toEqual([]);
+    expect(device.platform.state.widgetSnapshots.at(-1).noteId).toBe(note.id);
+  });
+
+  it("dismisses the notification of a deleted note", async () => {
+    setForeground(false);
+    const [keptNote, deletedNote] = [database.createNote(partner), database.createNote(partner)];
+    await device.platform.emitPush();
+    database.deleteNote(partner, deletedNote.id);
+    await device.platform.emitPush();
+    expect([...device.platform.notifications.presentedIdentifiers]).toEqual([`note:${keptNote.id}`]);
+  });
+});
+
+describe("push registration", () => {
+  it("asks for permission once, after pairing; when denied, notes still arrive in the open app", async () => {
+    const inviteeDevice = await new TestDevice(
+      server,
+      ({ notifications }) => (notifications.grantsPermission = false),
+    ).signIn("alex");
+    const { notifications, state } = inviteeDevice.platform;
+    expect(notifications.promptCount).toBe(0);
+    const inviter = database.findOrCreateUser("sam");
+    database.createCouple(inviter, database.findOrCreateUser("alex"));
+    await advanceTime();
+    const note = database.createNote(inviter);
+    await advanceTime(MINUTE_MS);
+    expect(notifications.promptCount).toBe(1);
+    expect(state.backgroundSettings.pushAddress).toBeNull();
+    expect(inviteeDevice.listNoteIds()).toEqual([note.id]);
+  });
+
+  it("follows a permission change in the system settings", async () => {
+    const getServerToken = () => database.sessionsByToken.get(device.services.session.getValue().token).pushToken;
+    device.platform.notifications.permission = { isGranted: false, canAskAgain: false };
+    await device.services.sync.runBackgroundSync();
+    expect(getServerToken()).toBeNull();
+    device.platform.notifications.permission = { isGranted: true, canAskAgain: true };
+    await device.services.sync.runBackgroundSync();
+    expect(device.platform.state.backgroundSettings.pushAddress).toEqual({
+      url: "wss://lovesprig.example/ws/push",
+      token: getServerToken(),
+    });
+  });
+});

@@ -1,0 +1,255 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@lovesprig/core";
+
+import { createDraft, createPairedDevice, RENDER_BYTES } from "@/test/support/test-device";
+
+const PHOTO_BYTES = Uint8Array.of(9, 8, 7);
+
+let server, database, user, partner, device;
+
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+const getEntries = () => device.getScope().outbox.entries.getValue();
+const getStates = () => getEntries().map(({ deliveryState }) => deliveryState);
+const listReceivedIds = () =>
+  database
+    .listNotes(partner)
+    .map(({ id }) => id)
+    .reverse();
+const setOnline = (isOnline) => device.platform.state.isOnline.setValue(isOnline);
+const sendPhoto = async () =>
+  device.sendNote({ kind: "photo", photoPath: await device.getScope().drafts.savePhoto(PHOTO_BYTES) });
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: Date.parse("2027-06-01T12:00:00Z") });
+  ({ server, database, user, partner, device } = await createPairedDevice());
+  await advanceTime();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("delivery", () => {
+  it("moves a note from the outbox to the feed and leaves no file behind", async () => {
+    const noteId = await device.sendNote();
+    await advanceTime();
+    expect(listReceivedIds()).toEqual([noteId]);
+    expect(device.listNoteIds()).toEqual([noteId]);
+    expect(getEntries()).toEqual([]);
+    expect([...device.platform.documentFiles.files.keys()]).toEqual([]);
+  });
+
+  it("queues offline, and sends in order on reconnection", async () => {
+    setOnline(false);
+    const noteIds = [await device.sendNote(), await device.sendNote(), await device.sendNote()];
+    await advanceTime(MINUTE_MS);
+    expect(getStates()).toEqual(["queued", "queued", "queued"]);
+    setOnline(true);
+    await advanceTime();
+    expect(listReceivedIds()).toEqual(noteIds);
+  });
+
+  it("stores one note and adds health once when the response is lost and the client retries", async () => {
+    database.getCoupleRecord(user).plant.health = 50;
+    server.addFault({ route: "POST /notes", count: 1, dropsResponse: true });
+    server.addFault({ route: "GET /notes", errorCode: "UNAVAILABLE" });
+    const noteId = await device.sendNote();
+    await advanceTime(2 * SECOND_MS);
+    expect(server.countRequests("POST /notes")).toBe(2);
+    expect(server.countRequests("POST /media")).toBe(1);
+    expect(listReceivedIds()).toEqual([noteId]);
+    expect(database.getPlant(user).health).toBe(65);
+    expect(getStates()).toEqual(["sent"]);
+  });
+
+  it("times out a hanging upload, sends the next note meanwhile, and retries the first", async () => {
+    server.addFault({ route: "POST /media", count: 1, delayMs: Infinity });
+    const [firstId, secondId] = [await device.sendNote(), await device.sendNote()];
+    await advanceTime(10 * SECOND_MS);
+    expect(listReceivedIds()).toEqual([secondId]);
+    await advanceTime(2 * SECOND_MS);
+    expect(listReceivedIds()).toEqual([secondId, firstId]);
+  });
+
+  it("gives a large upload a longer timeout", async () => {
+    server.addFault({ route: "POST /media", delayMs: 3 * MINUTE_MS });
+    const noteId = await device.getScope().outbox.enqueueNote(createDraft(), new Uint8Array(2_000_000));
+    await advanceTime(3 * MINUTE_MS);
+    expect(listReceivedIds()).toEqual([noteId]);
+  });
+
+  it("runs a photo's two uploads in parallel", async () => {
+    server.addFault({ route: "POST /media", delayMs: 5 * SECOND_MS });
+    const noteId = await sendPhoto();
+    await advanceTime(5 * SECOND_MS);
+    expect(listReceivedIds()).toEqual([noteId]);
+  });
+
+  it("uploads again when the server no longer has the media", async () => {
+    server.addFault({ route: "POST /notes", count: 1, errorCode: "UNAVAILABLE" });
+    const noteId = await device.sendNote();
+    await advanceTime();
+    database.mediaByKey.clear();
+    await advanceTime(6 * SECOND_MS);
+    expect(server.countRequests("POST /media")).toBe(2);
+    expect(listReceivedIds()).toEqual([noteId]);
+  });
+
+  it("sends a changed time zone before the note", async () => {
+    server.requestLog.length = 0;
+    device.platform.state.timeZone.setValue("Asia/Tokyo");
+    await device.sendNote();
+    await advanceTime();
+    expect(server.requestLog.filter((route) => !route.startsWith("GET"))).toEqual([
+      "PATCH /me",
+      "POST /media",
+      "POST /notes",
+    ]);
+    expect(user.timeZone).toBe("Asia/Tokyo");
+  });
+
+  it("never posts a queued note into the sender's next couple", async () => {
+    setOnline(false);
+    await device.sendNote();
+    database.dissolveCouple(partner);
+    const nextPartner = database.findOrCreateUser("alex");
+    database.createCouple(user, nextPartner);
+    // The outbox runs before the device learns of the new couple.
+    const removeFault = server.addFault({ route: "GET /me", errorCode: "UNAVAILABLE" });
+    setOnline(true);
+    await advanceTime();
+    expect(getStates()).toEqual(["failed"]);
+    removeFault();
+    await advanceTime(10 * MINUTE_MS);
+    expect(database.listNotes(nextPartner)).toEqual([]);
+    expect(getEntries()).toEqual([]);
+    expect(device.platform.documentFiles.files.size).toBe(0);
+  });
+});
+
+describe("failure", () => {
+  it.each(["UNAVAILABLE", "RATE_LIMITED", "PAYLOAD_TOO_LARGE"])(
+    "backs off from 2 s to a cap of 5 min after %s",
+    async (errorCode) => {
+      server.addFault({ route: "POST /media", errorCode });
+      await device.sendNote();
+      await advanceTime();
+      for (const [index, delaySeconds] of [2, 4, 8, 16, 32, 64, 128, 256, 300, 300].entries()) {
+        await advanceTime(delaySeconds * SECOND_MS - 1);
+        expect(server.countRequests("POST /media")).toBe(index + 1);
+        await advanceTime(1);
+        expect(server.countRequests("POST /media")).toBe(index + 2);
+      }
+    },
+  );
+
+  it("retries at once on foregrounding", async () => {
+    const removeFault = server.addFault({ route: "POST /media", errorCode: "UNAVAILABLE" });
+    const noteId = await device.sendNote();
+    device.platform.state.isForeground.setValue(false);
+    await advanceTime(10 * MINUTE_MS);
+    removeFault();
+    device.platform.state.isForeground.setValue(true);
+    await advanceTime();
+    expect(listReceivedIds()).toEqual([noteId]);
+  });
+
+  it("fails after 24 h, and Retry starts a new retry window", async () => {
+    const removeFault = server.addFault({ route: "POST /media", errorCode: "UNAVAILABLE" });
+    const noteId = await device.sendNote();
+    await advanceTime(DAY_MS - 1);
+    expect(getStates()).toEqual(["queued"]);
+    await advanceTime(5 * MINUTE_MS);
+    expect(getStates()).toEqual(["failed"]);
+    await device.getScope().outbox.retryEntry(noteId);
+    await advanceTime();
+    expect(getStates()).toEqual(["queued"]);
+    removeFault();
+    await advanceTime(2 * SECOND_MS);
+    expect(listReceivedIds()).toEqual([noteId]);
+  });
+
+  it("still sends a note after three days offline", async () => {
+    setOnline(false);
+    const noteId = await device.sendNote();
+    await advanceTime(3 * DAY_MS);
+    setOnline(true);
+    await advanceTime();
+    expect(listReceivedIds()).toEqual([noteId]);
+  });
+
+  it("fails at once with the reason when the quota is reached, and can be discarded", async () => {
+    server.addFault({ route: "POST /media", errorCode: "QUOTA_EXCEEDED" });
+    const noteId = await device.sendNote();
+    await advanceTime(MINUTE_MS);
+    await device.restartApp();
+    expect(server.countRequests("POST /media")).toBe(1);
+    expect(getEntries()).toMatchObject([
+      { deliveryState: "failed", failureReason: expect.stringContaining("storage is full") },
+    ]);
+    await device.getScope().outbox.removeEntry(noteId);
+    expect(getEntries()).toEqual([]);
+    expect(device.platform.documentFiles.files.size).toBe(0);
+  });
+});
+
+describe("durability", () => {
+  it("delivers four 1.9 MB drawings that were queued before a restart, from small storage items", async () => {
+    const strokes = [{ color: "#E5322D", width: 6, points: Array(119_000).fill([0.1234, 0.5678]) }];
+    expect(JSON.stringify(strokes).length).toBeGreaterThan(1_900_000);
+    setOnline(false);
+    const noteIds = [];
+    for (let index = 0; index < 4; index += 1) noteIds.push(await device.sendNote({ strokes }));
+    expect([...device.platform.storage.items.values()].join("").length).toBeLessThan(10_000);
+    await device.restartApp();
+    setOnline(true);
+    await advanceTime();
+    expect(listReceivedIds()).toEqual(noteIds);
+    expect(database.getNoteRecord(user, noteIds[3]).strokes[0].points).toHaveLength(119_000);
+  });
+
+  it("delivers a photo after the cache directory is purged and the app restarts", async () => {
+    setOnline(false);
+    await sendPhoto();
+    device.platform.cacheFiles.files.clear();
+    await device.restartApp();
+    setOnline(true);
+    await advanceTime();
+    const [{ imageKey, renderKey }] = database.listNotes(partner);
+    expect(database.mediaByKey.get(imageKey).bytes).toEqual(PHOTO_BYTES);
+    expect(database.mediaByKey.get(renderKey).bytes).toEqual(RENDER_BYTES);
+  });
+
+  it("resumes a note that was uploading when the process died", async () => {
+    server.addFault({ route: "POST /media", count: 1, delayMs: Infinity });
+    const noteId = await device.sendNote();
+    await advanceTime();
+    expect(getStates()).toEqual(["uploading"]);
+    await device.restartApp();
+    await advanceTime();
+    expect(listReceivedIds()).toEqual([noteId]);
+  });
+
+  it("keeps the draft, and queues nothing, when the entry cannot be written", async () => {
+    await device.getScope().drafts.saveDraft(createDraft());
+    jest.spyOn(device.platform.storage, "setItem").mockRejectedValueOnce(new Error("Disk full"));
+    await expect(device.sendNote()).rejects.toThrow("Disk full");
+    await device.restartApp();
+    expect(getEntries()).toEqual([]);
+    expect(await device.getScope().drafts.loadDraft("drawing")).toEqual(createDraft());
+    expect(device.platform.documentFiles.files.size).toBe(1);
+  });
+
+  it("does not restore the draft of a note that was queued just before the process died", async () => {
+    await device.getScope().drafts.saveDraft(createDraft());
+    const { storage } = device.platform;
+    const setItem = storage.setItem.bind(storage);
+    let restart;
+    jest.spyOn(storage, "setItem").mockImplementationOnce(async (key, value) => {
+      await setItem(key, value);
+      restart = device.restartApp();
+    });
+    const noteId = await device.sendNote();
+    await restart;
+    await advanceTime();
+    expect(await device.getScope().drafts.loadDraft("drawing")).toBeNull();
+    expect(listReceivedIds()).toEqual([noteId]);
+  });
+});
