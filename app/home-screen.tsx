@@ -4,13 +4,16 @@ import { type ReactNode, useState } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
 import { ConnectionBanner } from "@/components/connection-banner";
+import { NextDateCard } from "@/components/dates/next-date-card";
 import { EmptyNote } from "@/components/notes/home/empty-note";
 import { OwnNoteStatus } from "@/components/notes/home/own-note-status";
 import { PartnerNote } from "@/components/notes/home/partner-note";
+import { PlantCard } from "@/components/plant/plant-card";
 import { SyncPlaceholder } from "@/components/sync-placeholder";
 import { Button, IconButton } from "@/components/ui/button";
 import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
+import { HomePrompts } from "@/components/widgets/home-prompts";
 import { SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/use-clock";
 import { useContentWidth } from "@/hooks/use-content-width";
@@ -67,6 +70,11 @@ export function HomeScreen(): ReactNode {
         <View style={[styles.column, { width }]}>
           {renderNote()}
           <OwnNoteStatus />
+          <View style={styles.row}>
+            <PlantCard style={styles.cell} />
+            <NextDateCard style={styles.cell} />
+          </View>
+          <HomePrompts />
         </View>
       </ScrollView>
       <View style={[styles.row, styles.actions, { width }]}>

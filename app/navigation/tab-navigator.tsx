@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { HistoryScreen } from "@/app/history-screen";
 import { HomeScreen } from "@/app/home-screen";
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/icon";
@@ -41,6 +42,7 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
     </Tabs.Navigator>
   );
 }

@@ -3,19 +3,18 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 import { playHaptic } from "@/components/ui/haptics";
 import { useShowToast } from "@/components/ui/toast";
-import { Touchable } from "@/components/ui/touchable";
-import { RADII, SIZES } from "@/constants/theme";
 import { useAddReaction, useNoteReaction } from "@/hooks/use-note-reaction";
-import { createStylesHook } from "@/hooks/use-theme";
 import { getErrorMessage } from "@/services/api/error-messages";
 import type { ListedNote } from "@/services/notes/note-list";
 
 import { AnimatedHeart } from "./animated-heart";
+import { RoundButton } from "./round-button";
 
-type HeartButtonProps = { note: ListedNote; style?: StyleProp<ViewStyle> };
+const LABEL = "Heart";
 
-export function HeartButton({ note, style }: HeartButtonProps): ReactNode {
-  const styles = useStyles();
+type HeartButtonProps = { note: ListedNote; hasCaption?: boolean; style?: StyleProp<ViewStyle> };
+
+export function HeartButton({ note, hasCaption, style }: HeartButtonProps): ReactNode {
   const showToast = useShowToast();
   const { isLiked } = useNoteReaction(note);
   const addReaction = useAddReaction(note.id);
@@ -26,27 +25,15 @@ export function HeartButton({ note, style }: HeartButtonProps): ReactNode {
   }
 
   return (
-    <Touchable
+    <RoundButton
       role="switch"
-      aria-label="Heart"
+      aria-label={LABEL}
       aria-checked={isLiked}
+      caption={hasCaption ? LABEL : undefined}
       onPress={toggleHeart}
-      style={[styles.button, style]}
+      style={style}
     >
       <AnimatedHeart isFilled={isLiked} size={26} />
-    </Touchable>
+    </RoundButton>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  button: {
-    width: SIZES.button,
-    height: SIZES.button,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceTint,
-  },
-}));

@@ -1,9 +1,13 @@
+import { NOTE_ASPECT_RATIO, type NoteWithStrokes } from "@lovesprig/core";
 import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
+import { NoteReplay } from "@/components/canvas/note-replay";
 import { Touchable } from "@/components/ui/touchable";
+import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
 import { RADII } from "@/constants/theme";
 import { useClock } from "@/hooks/use-clock";
+import { useFirstReplay } from "@/hooks/use-first-replay";
 import { useNoteCaption } from "@/hooks/use-note-caption";
 import { useAddReaction, useNoteReaction } from "@/hooks/use-note-reaction";
 import { createStylesHook } from "@/hooks/use-theme";
@@ -12,34 +16,82 @@ import type { ListedNote } from "@/services/notes/note-list";
 
 import { NoteImage } from "./note-image";
 
-type NoteFrameProps = {
+export type NoteFrameProps = {
   note: ListedNote;
-  /** Whether the user can see the frame. Only then is a received note marked as seen. */
+  /** Whether the user can see the frame. Only then does a new note replay and become seen. */
   isVisible: boolean;
-  /** Called once there is something to show. */
+  /** Strokes to replay on demand, until `onReplayEnd`. */
+  requestedReplay?: NoteWithStrokes | null;
+  onReplayEnd?: () => void;
+  /** Called once the note or its replay is displayed. */
   onReady?: () => void;
   onPress?: () => void;
 };
 
-/** A note at full size. It fills its parent, and must be keyed by the note's id. */
-export function NoteFrame({ note, isVisible, onReady, onPress }: NoteFrameProps): ReactNode {
+/** A note at full size. It fills its parent, which may be wider than 4:5 and must be keyed by the note's id. */
+export function NoteFrame({
+  note,
+  isVisible,
+  requestedReplay,
+  onReplayEnd,
+  onReady,
+  onPress,
+}: NoteFrameProps): ReactNode {
   const styles = useStyles();
   const { isOwn, accessibleName } = useNoteCaption(note, useClock());
-  const { isSeen } = useNoteReaction(note);
+  const isUnseen = !useNoteReaction(note).isSeen && !isOwn;
   const addReaction = useAddReaction(note.id);
+  const firstReplay = useFirstReplay(note, isUnseen, isVisible);
   const [isImageLoaded, setIsImageLoaded] = useState(false);
-  const shouldMarkSeen = !isOwn && !isSeen && isVisible && isImageLoaded;
+  const [height, setHeight] = useState(0);
+
+  const replayContent = requestedReplay ?? firstReplay.content;
+  const isImageConcealed = firstReplay.isPending || replayContent !== null;
+  const isImageDisplayed = isImageLoaded && !isImageConcealed;
+  const isReady = isImageDisplayed || replayContent !== null;
+  const shouldMarkSeen = isUnseen && isVisible && isImageDisplayed;
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
   useEffect(() => {
     if (shouldMarkSeen) addReaction({ seen: true }).catch(reportUnexpectedError);
   }, [shouldMarkSeen, addReaction]);
-  useEffect(() => {
-    if (isImageLoaded) onReady?.();
-  }, [isImageLoaded, onReady]);
+
+  function endReplay(): void {
+    firstReplay.endReplay();
+    onReplayEnd?.();
+  }
+
+  const imageProps = {
+    "aria-label": accessibleName,
+    style: StyleSheet.absoluteFill,
+    children: (
+      <View style={[StyleSheet.absoluteFill, isImageConcealed && styles.concealed]}>
+        <NoteImage
+          note={note}
+          variant="full"
+          hasBackdrop={note.kind === "photo"}
+          onLoad={() => setIsImageLoaded(true)}
+        />
+      </View>
+    ),
+  };
   return (
-    <View testID={`note-${note.id}`} style={styles.frame}>
-      <Touchable aria-label={accessibleName} onPress={onPress} style={StyleSheet.absoluteFill}>
-        <NoteImage note={note} variant="full" hasBackdrop onLoad={() => setIsImageLoaded(true)} />
-      </Touchable>
+    <View
+      testID="note-frame"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.frame, { backgroundColor: NOTE_BACKGROUNDS[note.backgroundStyle].paperColor }]}
+    >
+      {onPress ? <Touchable {...imageProps} onPress={onPress} /> : <View {...imageProps} accessible role="img" />}
+      {isImageConcealed && (
+        <Pressable role="button" aria-label="Skip replay" onPress={endReplay} style={styles.replayLayer}>
+          {replayContent && height > 0 && (
+            <View testID="note-replay">
+              <NoteReplay note={replayContent} width={height * NOTE_ASPECT_RATIO} onFinish={endReplay} />
+            </View>
+          )}
+        </Pressable>
+      )}
       <View style={styles.border} />
     </View>
   );
@@ -47,6 +99,8 @@ export function NoteFrame({ note, isVisible, onReady, onPress }: NoteFrameProps)
 
 const useStyles = createStylesHook((colors) => ({
   frame: { ...StyleSheet.absoluteFill, borderRadius: RADII.card, overflow: "hidden" },
+  concealed: { opacity: 0 },
+  replayLayer: { ...StyleSheet.absoluteFill, alignItems: "center" },
   border: {
     ...StyleSheet.absoluteFill,
     borderRadius: RADII.card,

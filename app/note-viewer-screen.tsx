@@ -1,0 +1,123 @@
+import type { NoteWithStrokes } from "@lovesprig/core";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MissingNote } from "@/components/notes/viewer/missing-note";
+import { NotePage } from "@/components/notes/viewer/note-page";
+import { NotePager, type PageStep } from "@/components/notes/viewer/note-pager";
+import { NoteToolbar } from "@/components/notes/viewer/note-toolbar";
+import { IconButton } from "@/components/ui/button";
+import { BackButton, Header } from "@/components/ui/header";
+import { Screen, ScrollContent } from "@/components/ui/screen";
+import { SIZES, SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useClock } from "@/hooks/use-clock";
+import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
+import { useNoteCaption } from "@/hooks/use-note-caption";
+import { useOlderNotes } from "@/hooks/use-older-notes";
+import { useViewedNote } from "@/hooks/use-viewed-note";
+import type { ListedNote } from "@/services/notes/note-list";
+
+import type { StackScreenProps } from "./navigation/routes";
+
+/** Older notes load when at most this many remain after the current one. */
+const PAGING_THRESHOLD = 5;
+
+type NoteHeaderProps = { note: ListedNote };
+
+/** Announces `note` on mount, because the screen reader's focus stays on the button that selected it. */
+function NoteHeader({ note }: NoteHeaderProps): ReactNode {
+  const { senderName, time, accessibleName } = useNoteCaption(note, useClock());
+  const [initialName] = useState(accessibleName);
+  useAnnouncement(initialName);
+  return <Header title={senderName} subtitle={time} left={<BackButton />} />;
+}
+
+type NoteViewerProps = { notes: readonly ListedNote[]; note: ListedNote; onSelect: (noteId: string) => void };
+
+function NoteViewer({ notes, note, onSelect }: NoteViewerProps): ReactNode {
+  const isScreenVisible = useIsScreenVisible();
+  const [pageNumber, setPageNumber] = useState(0);
+  const [requestedReplay, setRequestedReplay] = useState<NoteWithStrokes | null>(null);
+  if (requestedReplay && requestedReplay.id !== note.id) setRequestedReplay(null);
+  const index = notes.indexOf(note);
+  const remainingCount = notes.length - 1 - index;
+  useOlderNotes(remainingCount <= PAGING_THRESHOLD);
+
+  function stepPage(step: PageStep): void {
+    const targetNote = notes[index + step];
+    if (!targetNote) return;
+    setPageNumber(pageNumber + step);
+    onSelect(targetNote.id);
+  }
+
+  return (
+    <Screen>
+      <NoteHeader key={note.id} note={note} />
+      <NotePager
+        notes={notes}
+        index={index}
+        pageNumber={pageNumber}
+        onStep={stepPage}
+        renderPage={(pageNote, isCurrent, pageHeight) => (
+          <NotePage
+            note={pageNote}
+            pageHeight={pageHeight}
+            isVisible={isCurrent && isScreenVisible}
+            requestedReplay={isCurrent ? requestedReplay : null}
+            onReplayEnd={() => setRequestedReplay(null)}
+          />
+        )}
+      />
+      <View style={styles.controls}>
+        <IconButton
+          icon="arrow-back"
+          label="Previous note"
+          disabled={index === 0}
+          onPress={() => stepPage(-1)}
+          style={styles.stepButton}
+        />
+        <NoteToolbar key={note.id} note={note} onReplay={setRequestedReplay} />
+        <IconButton
+          icon="arrow-forward"
+          label="Next note"
+          disabled={remainingCount === 0}
+          onPress={() => stepPage(1)}
+          style={styles.stepButton}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+/** The route's `noteId` is the only record of the current note, so a link can change it while the screen is open. */
+export function NoteViewerScreen({ navigation, route }: StackScreenProps<"NoteViewer">): ReactNode {
+  const { noteId } = route.params;
+  const selectNote = useCallback((nextNoteId: string) => navigation.setParams({ noteId: nextNoteId }), [navigation]);
+  const { notes, note, isLastNoteRemoved, lookup } = useViewedNote(noteId, selectNote);
+  useEffect(() => {
+    if (isLastNoteRemoved) navigation.goBack();
+  }, [isLastNoteRemoved, navigation]);
+
+  if (note) return <NoteViewer notes={notes} note={note} onSelect={selectNote} />;
+  return (
+    <Screen>
+      <Header title="Note" left={<BackButton />} />
+      <ScrollContent contentContainerStyle={styles.missingNote}>
+        {!isLastNoteRemoved && <MissingNote noteId={noteId} {...lookup} />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    width: "100%",
+    maxWidth: SIZES.contentWidth,
+    alignSelf: "center",
+    flexDirection: "row",
+    padding: SPACING.sm,
+  },
+  stepButton: { height: SIZES.button },
+  missingNote: { justifyContent: "center" },
+});

@@ -1,0 +1,105 @@
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
+import { FlatList, RefreshControl, View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { useClock } from "@/hooks/use-clock";
+import { useContentWidth } from "@/hooks/use-content-width";
+import { useManualRefresh } from "@/hooks/use-manual-refresh";
+import { useNotes } from "@/hooks/use-notes";
+import { useOlderNotes } from "@/hooks/use-older-notes";
+import { createStylesHook } from "@/hooks/use-theme";
+import { HISTORY_COLUMN_COUNT, type HistoryRow, listHistoryRows } from "@/services/notes/history-rows";
+
+import { EmptyHistory } from "./empty-history";
+import { HistoryFooter } from "./history-footer";
+import { getTileHeight, NoteTile } from "./note-tile";
+
+const HEADING_HEIGHT = 40;
+const TILE_GAP = SPACING.sm;
+/** In viewport heights. */
+const RENDER_WINDOW_SIZE = 7;
+const PAGING_THRESHOLD = 3;
+
+type RowLayout = { index: number; offset: number; length: number };
+
+/** Known row positions let the list scroll any distance without measuring. */
+function computeRowLayouts(rows: readonly HistoryRow[], tileWidth: number): RowLayout[] {
+  let endOffset = 0;
+  return rows.map(({ type }, index) => {
+    const length = type === "heading" ? HEADING_HEIGHT : getTileHeight(tileWidth) + TILE_GAP;
+    endOffset += length;
+    return { index, offset: endOffset - length, length };
+  });
+}
+
+export function HistoryGrid(): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const clock = useClock();
+  const refreshProps = useManualRefresh();
+  const { notes, lockedNoteCount } = useNotes();
+  const listRef = useRef<FlatList<HistoryRow>>(null);
+  useScrollToTop(listRef);
+
+  // Paging is requested while the oldest note is the one at which the user reached the end.
+  const oldestNoteId = notes.at(-1)?.id;
+  const [endNoteId, setEndNoteId] = useState<string>();
+  const olderNotes = useOlderNotes(endNoteId === oldestNoteId);
+
+  const width = useContentWidth();
+  const tileWidth = (width - (HISTORY_COLUMN_COUNT - 1) * TILE_GAP) / HISTORY_COLUMN_COUNT;
+  const rows = useMemo(() => listHistoryRows(notes, clock.timeZone), [notes, clock.timeZone]);
+  const layouts = useMemo(() => computeRowLayouts(rows, tileWidth), [rows, tileWidth]);
+  const headingIndices = useMemo(() => rows.flatMap(({ type }, index) => (type === "heading" ? index : [])), [rows]);
+  const openNote = useCallback((noteId: string) => navigation.navigate("NoteViewer", { noteId }), [navigation]);
+
+  function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
+    return row.type === "heading" ? (
+      <View style={styles.heading}>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+          {row.title}
+        </Text>
+      </View>
+    ) : (
+      <View style={styles.tiles}>
+        {row.notes.map((note) => (
+          <NoteTile key={note.id} note={note} width={tileWidth} clock={clock} onPress={openNote} />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="history-grid"
+      data={rows}
+      renderItem={renderRow}
+      getItemLayout={(_rows, index) => layouts[index] ?? { index, offset: 0, length: 0 }}
+      stickyHeaderIndices={headingIndices}
+      // Android clips by default, which detaches sticky headings.
+      removeClippedSubviews={false}
+      initialNumToRender={6}
+      windowSize={RENDER_WINDOW_SIZE}
+      onEndReachedThreshold={PAGING_THRESHOLD}
+      onEndReached={() => setEndNoteId(oldestNoteId)}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      ListEmptyComponent={<EmptyHistory hasLockedNotes={lockedNoteCount > 0} />}
+      ListFooterComponent={<HistoryFooter {...olderNotes} lockedNoteCount={lockedNoteCount} />}
+      contentContainerStyle={[styles.content, { width }]}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  content: { alignSelf: "center", paddingBottom: SPACING.lg },
+  heading: {
+    height: HEADING_HEIGHT,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.xs,
+    backgroundColor: colors.background,
+  },
+  tiles: { flexDirection: "row", gap: TILE_GAP, paddingBottom: TILE_GAP },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
+import { createStylesHook, useColors } from "@/hooks/use-theme";
+
+type RoundButtonProps = TouchableProps & {
+  "aria-label": string;
+  caption?: string;
+  isLoading?: boolean;
+  children: ReactNode;
+};
+
+/** An icon in a tinted circle, above an optional caption. */
+export function RoundButton({ caption, isLoading, style, children, ...props }: RoundButtonProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Touchable {...props} aria-busy={isLoading} disabled={isLoading} style={[styles.button, style]}>
+      <View style={styles.circle}>
+        {isLoading ? <ActivityIndicator color={colors.primary} aria-hidden /> : children}
+      </View>
+      {caption !== undefined && (
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+          {caption}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: { alignItems: "center", gap: SPACING.xs },
+  circle: {
+    width: SIZES.button,
+    height: SIZES.button,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceTint,
+  },
+}));

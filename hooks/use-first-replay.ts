@@ -1,0 +1,42 @@
+import type { NoteWithStrokes } from "@lovesprig/core";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import type { ListedNote } from "@/services/notes/note-list";
+
+import { useIsOnline } from "./use-device-state";
+import { useServices } from "./use-services";
+import { useTimeout } from "./use-timeout";
+
+/** How long a visible note is concealed while its strokes load. */
+const STROKES_TIMEOUT_MS = 800;
+
+type FirstReplay = {
+  /** True until the replay ends or is abandoned. The finished note must be concealed meanwhile. */
+  isPending: boolean;
+  /** Non-null while the replay should play. */
+  content: NoteWithStrokes | null;
+  endReplay: () => void;
+};
+
+/** The automatic replay of a drawing that the user has not seen yet. */
+export function useFirstReplay(note: ListedNote, isUnseen: boolean, isVisible: boolean): FirstReplay {
+  const { api } = useServices();
+  const isOnline = useIsOnline();
+  const isMotionReduced = useReducedMotion();
+  const [hasEnded, setHasEnded] = useState(false);
+  const isEnabled = isUnseen && note.kind === "drawing" && isOnline && !isMotionReduced && !hasEnded;
+  const { data, isError } = useQuery({
+    queryKey: ["note-strokes", note.id],
+    queryFn: () => api.getNote(note.id),
+    enabled: isEnabled,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const isPending = isEnabled && !isError;
+  const isDue = isPending && isVisible;
+  const endReplay = (): void => setHasEnded(true);
+  useTimeout(endReplay, isDue && !data ? STROKES_TIMEOUT_MS : null);
+  return { isPending, content: isDue && data ? data.note : null, endReplay };
+}
