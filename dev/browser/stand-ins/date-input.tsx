@@ -1,0 +1,33 @@
+import { MAX_MILESTONE_YEAR, MIN_MILESTONE_YEAR } from "@lovesprig/core";
+import type { ReactNode } from "react";
+
+import { FONTS, RADII, SIZES, SPACING } from "@/constants/theme";
+import { useColors, useScheme } from "@/hooks/use-theme";
+import type { DatePickerProps } from "@/services/platform";
+
+/** An inline picker, as on iOS. It is uncontrolled, because a partly typed year is out of range. */
+export function DateInput({ value, onChange }: DatePickerProps): ReactNode {
+  const colors = useColors();
+  return (
+    <input
+      type="date"
+      aria-label="Date picker"
+      required
+      min={`${MIN_MILESTONE_YEAR}-01-01`}
+      max={`${MAX_MILESTONE_YEAR}-12-31`}
+      defaultValue={value}
+      onChange={({ target }) => target.validity.valid && onChange(target.value)}
+      style={{
+        boxSizing: "border-box",
+        minHeight: SIZES.button,
+        paddingInline: SPACING.lg,
+        border: `1px solid ${colors.outline}`,
+        borderRadius: RADII.control,
+        background: colors.background,
+        color: colors.text,
+        colorScheme: useScheme(),
+        font: `17px ${FONTS.regular}`,
+      }}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+
+import { App } from "@/app/App";
+import { ServicesContext } from "@/hooks/use-services";
+import { useStore } from "@/hooks/use-store";
+import type { Services } from "@/services/create-services";
+
+import type { SimulatedPhone } from "../SimulatedPhone";
+import { Launcher } from "./launcher";
+import { NotificationBanners } from "./notification-banners";
+
+type PhoneRootProps = { phone: SimulatedPhone; services: Services };
+
+/** Closing the app unmounts it. Its services keep running, as they do for a phone's background handlers. */
+export function PhoneRoot({ phone, services }: PhoneRootProps): ReactNode {
+  if (!useStore(phone.settings).isAppOpen) {
+    return (
+      <ServicesContext value={services}>
+        <Launcher phone={phone} />
+      </ServicesContext>
+    );
+  }
+  return (
+    <>
+      <App services={services} />
+      <NotificationBanners phone={phone} isOverlay />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const path = require("node:path");
+
+const config = getDefaultConfig(module.path);
+config.watchFolders = [path.dirname(module.path)];
+
+module.exports = config;

@@ -1,0 +1,62 @@
+import { drawPath, fillPath } from "../pen";
+import { placeRays, placeShape } from "../shapes";
+import { drawFace, type Motif } from "./motif";
+
+export const SKY_MOTIFS: Motif[] = [
+  {
+    description: "A heart-shaped hot-air balloon between clouds",
+    captions: ["on my way to you", "you lift me up"],
+    captionInk: "Black",
+    drawLayers: () => [
+      fillPath("Red", placeShape("heart", 41, 31, 22, 0.06)),
+      drawPath("Pink", "M33 19Q28 33 39 49M50 20Q53 34 41 49", "Thick"),
+      drawPath("White", "M23 25Q23 19 28 17"),
+      drawPath("Black", "M32 47L35 62M48 48L44 62", "Thin"),
+      fillPath("Brown", "M34 63L45 63L44 70L35 70Z"),
+      drawPath("Yellow", "M34 66L45 66", "Thin"),
+      fillPath("Sky", placeShape("cloud", 16, 57, 9) + placeShape("cloud", 64, 67, 8)),
+      drawPath("Yellow", placeShape("sparkle", 69, 46, 3) + placeShape("sparkle", 10, 13, 2.5)),
+    ],
+  },
+  {
+    description: "A smiling sun behind a cloud",
+    captions: ["morning, sunshine", "rise and shine!"],
+    captionInk: "Orange",
+    drawLayers: () => [
+      fillPath("Yellow", placeShape("circle", 39, 39, 17)),
+      drawPath("Orange", placeRays(39, 39, 23, 29, 12), "Thick"),
+      drawFace(39, 37, 6.5),
+      fillPath("Sky", placeShape("cloud", 56, 64, 17)),
+    ],
+  },
+  {
+    description: "A sleeping moon among stars",
+    captions: ["same moon, my love", "sleep tight"],
+    captionInk: "White",
+    backgroundStyle: "dark",
+    drawLayers: () => [
+      fillPath("Yellow", "M42 14C10 16 6 62 38 68C48 70 58 65 62 56C38 60 28 32 42 14"),
+      drawPath("Black", "M22 40Q25 44 29 41M29 53Q33 57 37 54"),
+      drawPath("Pink", "M23 48L24.5 48", "Thick"),
+      fillPath("White", placeShape("star", 56, 34, 5, 0.2)),
+      drawPath("Sky", placeShape("sparkle", 67, 17, 3) + placeShape("sparkle", 11, 69, 2.5)),
+      drawPath("White", "M11 14M53 10M71 45M67 70M7 36M22 8"),
+    ],
+  },
+  {
+    description: "A rainbow between two clouds",
+    captions: ["so proud of you", "it gets better"],
+    captionInk: "Purple",
+    drawLayers: () => [
+      ...(["Red", "Orange", "Yellow", "Mint", "Purple"] as const).flatMap((ink, band) =>
+        [band * 3.8, band * 3.8 + 1.8].map((inset) => {
+          const [left, right, top] = [10 + inset, 70 - inset, 8 + inset * 1.36];
+          return drawPath(ink, `M${left} 58C${left} ${top} ${right} ${top} ${right} 58`, "Thick");
+        }),
+      ),
+      fillPath("Sky", placeShape("cloud", 18, 61, 13) + placeShape("cloud", 62, 61, 13)),
+      fillPath("Pink", placeShape("heart", 40, 54, 3.5)),
+      drawPath("Yellow", placeShape("sparkle", 11, 17, 3) + placeShape("sparkle", 68, 14, 2.5)),
+    ],
+  },
+];

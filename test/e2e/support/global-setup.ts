@@ -1,0 +1,1 @@
+export { buildWebExport as default } from "./web-export";
