@@ -15,6 +15,8 @@ export type Preferences = {
   notifiedThrough: Instant | null;
   scheduledPlantReminderAt: Instant | null;
   lastPlantReminderAt: Instant | null;
+  /** The plant's growth points when each screen last showed it; null until one has. */
+  seenGrowthPoints: { home: number; garden: number } | null;
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -27,4 +29,5 @@ export const DEFAULT_PREFERENCES: Preferences = {
   notifiedThrough: null,
   scheduledPlantReminderAt: null,
   lastPlantReminderAt: null,
+  seenGrowthPoints: null,
 };
