@@ -6,6 +6,8 @@ const createProject = (platform) => ({
     "<rootDir>/{app,components,constants,hooks,plugins,services,widgets}/**/*.test.{ts,tsx}",
     "<rootDir>/*.test.ts",
   ],
+  // A file named *.ios.test.ts or *.android.test.ts runs only under that platform's preset.
+  testPathIgnorePatterns: ["/node_modules/", platform === "ios" ? "\\.android\\.test\\." : "\\.ios\\.test\\."],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   setupFilesAfterEnv: ["<rootDir>/test/support/seed-property-tests.ts", "<rootDir>/test/support/jest-setup.ts"],
 });
