@@ -34,6 +34,10 @@ export function createNotFoundError(resourceName: string): ApiError {
   return new ApiError("NOT_FOUND", `${resourceName} not found`);
 }
 
+export function createBodySizeError(limitBytes: number): ApiError {
+  return new ApiError("PAYLOAD_TOO_LARGE", `body: Expected at most ${limitBytes} bytes`);
+}
+
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }

@@ -2,19 +2,27 @@ import { MAX_JSON_BODY_BYTES, MAX_MEDIA_BYTES, MAX_NOTE_BODY_BYTES } from "@love
 import express, { type Request, type RequestHandler } from "express";
 import { isUtf8 } from "node:buffer";
 
+import { createBodySizeError } from "../lib/errors";
+
+/** Refuses an oversized `Content-Length` at once. `parser` alone would first read the whole body. */
+function addLengthCheck(limit: number, parser: RequestHandler): RequestHandler {
+  return (request, response, next) => {
+    if (Number(request.headers["content-length"]) > limit) throw createBodySizeError(limit);
+    parser(request, response, next);
+  };
+}
+
+/** The decoder would otherwise replace invalid bytes with U+FFFD, and damaged text would be stored. */
+function verifyUtf8(_request: unknown, _response: unknown, bytes: Buffer): void {
+  if (!isUtf8(bytes)) throw new Error("The request body is not UTF-8");
+}
+
 function createJsonParser(limit: number): RequestHandler {
-  return express.json({
-    limit,
-    inflate: false,
-    // The decoder would otherwise replace invalid bytes with U+FFFD, and damaged text would be stored.
-    verify(_request, _response, bytes) {
-      if (!isUtf8(bytes)) throw new Error("The request body is not UTF-8");
-    },
-  });
+  return addLengthCheck(limit, express.json({ limit, inflate: false, verify: verifyUtf8 }));
 }
 
 function createRawParser(limit: number): RequestHandler {
-  return express.raw({ limit, inflate: false, type: () => true });
+  return addLengthCheck(limit, express.raw({ limit, inflate: false, type: () => true }));
 }
 
 export const parseJsonBody = createJsonParser(MAX_JSON_BODY_BYTES);

@@ -1,15 +1,15 @@
 import type { ErrorRequestHandler, RequestHandler } from "express";
 
-import { ApiError, createNotFoundError, reportError } from "../lib/errors";
+import { ApiError, createBodySizeError, createNotFoundError, reportError } from "../lib/errors";
 
-/** The shape of the errors that Express's router and body parsers raise. */
+/** The shape of the errors that Express's router and body parsers raise. `limit` is set for an oversized body. */
 type HttpError = Error & { status?: number; limit?: number };
 
 /** Replaces the original message, which can quote the request body. */
 function translateHttpError(error: HttpError): Error {
   const { status = 500, limit } = error;
   if (error instanceof ApiError || status >= 500) return error;
-  if (status === 413) return new ApiError("PAYLOAD_TOO_LARGE", `body: Expected at most ${limit} bytes`);
+  if (limit !== undefined) return createBodySizeError(limit);
   return new ApiError(
     "VALIDATION_FAILED",
     error instanceof URIError
