@@ -47,9 +47,12 @@ export async function callApi(...parameters: Parameters<typeof sendRequest>): Pr
 }
 
 /** Returns the status, followed by the error code if there is one: "204" or "404 NOT_FOUND". */
-export async function getOutcome(...parameters: Parameters<typeof sendRequest>): Promise<string> {
-  const { status, body } = await sendRequest(...parameters);
+export function formatOutcome({ status, body }: ApiResponse): string {
   return body.code ? `${status} ${body.code}` : String(status);
+}
+
+export async function getOutcome(...parameters: Parameters<typeof sendRequest>): Promise<string> {
+  return formatOutcome(await sendRequest(...parameters));
 }
 
 export function createAccountBody(overrides: Partial<CreateAccountRequest> = {}): CreateAccountRequest {

@@ -5,7 +5,7 @@ import type { Caller } from "./api-requests";
 
 export type TestSocket = {
   webSocket: WebSocket;
-  /** Every frame received so far, starting with `ready`. */
+  /** Every frame received so far, starting with `ready`. Heartbeats are omitted, because they depend on timing. */
   frames: any[];
   /** Resolves with the close code. */
   closed: Promise<number>;
@@ -19,7 +19,10 @@ export async function openSocket({ url, token }: Caller, path = "/ws"): Promise<
   const webSocket = new WebSocket(`${url.replace(/^http/, "ws")}${path}`, { headers });
   const frames: any[] = [];
   const closed = new Promise<number>((resolve) => webSocket.on("close", resolve));
-  webSocket.on("message", (data) => frames.push(JSON.parse(String(data))));
+  webSocket.on("message", (data) => {
+    const frame = JSON.parse(String(data));
+    if (frame.type !== "heartbeat") frames.push(frame);
+  });
   webSocket.on("error", () => {});
 
   async function waitForFrame(type: string, count = 1) {

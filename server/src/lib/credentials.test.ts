@@ -1,0 +1,161 @@
+import { afterAll, describe, expect, it, onTestFinished } from "vitest";
+
+import { countOutcomes, runBehindRowLock } from "@/test/support/concurrency";
+import {
+  callApi,
+  createAccount,
+  createAccountBody,
+  createSession,
+  createWidgetToken,
+  findTablesContaining,
+  getOutcome,
+  openSocket,
+  registerPushToken,
+  sendRequest,
+  startSecondInstance,
+  startTestServer,
+  TEST_PASSWORD,
+} from "@/test/support/test-server";
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+const NEW_PASSWORD = "a new pássword";
+const PASSWORD_CHANGE = { currentPassword: TEST_PASSWORD, password: NEW_PASSWORD };
+
+function attemptSignIn({ user }, password) {
+  return getOutcome(server, "POST /auth/session", { username: user.username, password });
+}
+
+function attemptRecovery({ user }, recoveryKey) {
+  return getOutcome(server, "POST /auth/recovery", { username: user.username, recoveryKey, password: NEW_PASSWORD });
+}
+
+describe("account creation", () => {
+  it("returns a session, the user and a recovery key", async () => {
+    const fields = createAccountBody({ username: " Robin.B ", displayName: " Robin ", timeZone: "Asia/Tokyo" });
+    const { status, body } = await sendRequest(server, "POST /auth/account", fields);
+
+    expect(status).toBe(201);
+    expect(body.recoveryKey).toMatch(/^[A-Z2-9]{4}(-[A-Z2-9]{4}){5}$/);
+    expect(body.user).toEqual({
+      id: expect.any(String),
+      username: "robin.b",
+      displayName: "Robin",
+      timeZone: "Asia/Tokyo",
+      coupleId: null,
+      notifyNotes: true,
+      notifyDates: true,
+      notifyPlant: true,
+      createdAt: expect.stringMatching(/^\d{4}-.+\.\d{3}Z$/),
+    });
+    expect(await callApi({ url: server.url, token: body.token }, "GET /me")).toEqual({ user: body.user, couple: null });
+  });
+
+  it("gives a username to one of several concurrent requests", async () => {
+    const fields = createAccountBody();
+    expect(await countOutcomes(4, () => getOutcome(server, "POST /auth/account", fields))).toEqual({
+      201: 1,
+      "409 USERNAME_TAKEN": 3,
+    });
+  });
+
+  it.each([
+    [{ username: "ab" }, "username: Use 3 to 30 characters"],
+    [{ username: "two words" }, "username: Use only letters"],
+    [{ password: "1234567" }, "password: Use at least 8 characters"],
+    [{ password: "x".repeat(129) }, "password: Use at most 128 characters"],
+    [{ displayName: "x".repeat(31) }, "displayName: Use at most 30 characters"],
+    [{ timeZone: "Mars/Olympus" }, "timeZone: Expected an IANA time zone name"],
+  ])("names the field and limit that %o violates", async (fields, expectedMessage) => {
+    const { body } = await sendRequest(server, "POST /auth/account", createAccountBody(fields));
+    expect(body).toEqual({ code: "VALIDATION_FAILED", message: expect.stringContaining(expectedMessage) });
+  });
+
+  it("can be closed while existing users still sign in", async () => {
+    const account = await createAccount(server);
+    const closedServer = await startSecondInstance(server, { environment: { LOVESPRIG_REGISTRATION_OPEN: "false" } });
+    onTestFinished(closedServer.stop);
+    expect(await getOutcome(closedServer, "POST /auth/account", createAccountBody())).toBe("403 REGISTRATION_CLOSED");
+    expect((await createSession({ ...account, url: closedServer.url })).user).toEqual(account.user);
+  });
+
+  it("stores only hashes of secrets", async () => {
+    const account = await createAccount(server);
+    const tokens = [account, await registerPushToken(account), await createWidgetToken(account)].map(
+      ({ token }) => token,
+    );
+    for (const secret of [...tokens, TEST_PASSWORD, account.recoveryKey, account.recoveryKey.replaceAll("-", "")]) {
+      expect(await findTablesContaining(server, secret)).toEqual([]);
+    }
+    expect(await findTablesContaining(server, "$argon2id$")).toEqual(["users"]);
+  });
+});
+
+describe("sign-in", () => {
+  it("ignores the case and surrounding spaces of the username", async () => {
+    const { user } = await createAccount(server);
+    expect(await attemptSignIn({ user: { username: ` ${user.username.toUpperCase()} ` } }, TEST_PASSWORD)).toBe("200");
+  });
+
+  it("answers a wrong password and an unknown username alike", async () => {
+    const { user } = await createAccount(server);
+    for (const username of [user.username, "nobody"]) {
+      expect(await sendRequest(server, "POST /auth/session", { username, password: "wrong" })).toMatchObject({
+        status: 401,
+        body: { code: "SIGN_IN_FAILED", message: "Sign-in failed, try again" },
+      });
+    }
+  });
+});
+
+describe("password change", () => {
+  it("revokes every other session", async () => {
+    const account = await createAccount(server);
+    const otherSession = await createSession(account);
+    const otherSocket = await openSocket(otherSession);
+
+    expect(await getOutcome(account, "PUT /me/password", { ...PASSWORD_CHANGE, currentPassword: "wrong" })).toBe(
+      "403 WRONG_PASSWORD",
+    );
+    expect(await getOutcome(account, "PUT /me/password", PASSWORD_CHANGE)).toBe("204");
+
+    expect(await otherSocket.closed).toBe(4401);
+    expect(await getOutcome(otherSession, "GET /me")).toBe("401 UNAUTHORIZED");
+    expect(await getOutcome(account, "GET /me")).toBe("200");
+    expect(await attemptSignIn(account, TEST_PASSWORD)).toBe("401 SIGN_IN_FAILED");
+    expect(await attemptSignIn(account, NEW_PASSWORD.normalize("NFD"))).toBe("200");
+  });
+
+  it("defeats a sign-in that verified the old password just before", async () => {
+    const account = await createAccount(server);
+    const outcomes = await runBehindRowLock(server, "users", account.user.id, [
+      () => getOutcome(account, "PUT /me/password", PASSWORD_CHANGE),
+      () => attemptSignIn(account, TEST_PASSWORD),
+    ]);
+    expect(outcomes).toEqual(["204", "401 SIGN_IN_FAILED"]);
+  });
+});
+
+describe("recovery", () => {
+  it("sets the password, revokes every earlier session and keeps the key valid", async () => {
+    const account = await createAccount(server);
+    const typedKey = ` ${account.recoveryKey.toLowerCase().replaceAll("-", " ").replaceAll("o", "0")}\n`;
+
+    expect(await attemptRecovery(account, "AAAA-AAAA")).toBe("401 SIGN_IN_FAILED");
+    expect(await getOutcome(account, "GET /me")).toBe("200");
+    expect(await attemptRecovery(account, typedKey)).toBe("200");
+
+    expect(await getOutcome(account, "GET /me")).toBe("401 UNAUTHORIZED");
+    expect(await attemptSignIn(account, NEW_PASSWORD)).toBe("200");
+    expect(await attemptRecovery(account, account.recoveryKey)).toBe("200");
+  });
+
+  it("accepts only the newest key", async () => {
+    const account = await createAccount(server);
+    expect(await getOutcome(account, "POST /me/recovery-key", { password: "wrong" })).toBe("403 WRONG_PASSWORD");
+    const { recoveryKey } = await callApi(account, "POST /me/recovery-key", { password: TEST_PASSWORD });
+    expect(await attemptRecovery(account, account.recoveryKey)).toBe("401 SIGN_IN_FAILED");
+    expect(await attemptRecovery(account, recoveryKey)).toBe("200");
+  });
+});

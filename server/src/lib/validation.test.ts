@@ -1,0 +1,16 @@
+import { expect, it } from "vitest";
+import { z } from "zod";
+
+import { parseInput } from "./validation";
+
+it("reports the first invalid array item without examining the rest", () => {
+  const examinedValues = new Set();
+  const valueSchema = z.number().refine((value) => examinedValues.add(value) && value < 3, "Too large");
+  const schema = z.object({ rows: z.array(z.object({ values: z.array(valueSchema) })) });
+  const values = Array.from({ length: 1000 }, (_, index) => index);
+
+  expect(() => parseInput(schema, { rows: [{ values: [0] }, { values }, { values: [5000] }] })).toThrow(
+    "rows.1.values.3: Too large",
+  );
+  expect(Math.max(...examinedValues)).toBe(3);
+});
