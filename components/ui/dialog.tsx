@@ -62,10 +62,18 @@ export function Dialog({ title, message, icon, isDestructive, onClose, children 
   );
 }
 
+type DialogActionsProps = { children: ReactNode };
+
+/** The buttons at the bottom of a dialog; the last one is a text button. */
+export function DialogActions({ children }: DialogActionsProps): ReactNode {
+  return <View style={useStyles().actions}>{children}</View>;
+}
+
 type ConfirmDialogProps = DialogProps & {
   confirmLabel: string;
   cancelLabel?: string;
   isPending?: boolean;
+  isConfirmDisabled?: boolean;
   error?: string | null;
   onConfirm: () => unknown;
 };
@@ -75,25 +83,26 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = "Cancel",
   isPending,
+  isConfirmDisabled,
   error,
   onConfirm,
   children,
   ...props
 }: ConfirmDialogProps): ReactNode {
-  const styles = useStyles();
   return (
     <Dialog {...props} onClose={() => !isPending && props.onClose()}>
       {children}
       {error ? <ErrorMessage message={error} /> : null}
-      <View style={styles.actions}>
+      <DialogActions>
         <Button
           label={confirmLabel}
           variant={props.isDestructive ? "danger" : "primary"}
           isLoading={isPending}
+          disabled={isConfirmDisabled}
           onPress={onConfirm}
         />
         <Button label={cancelLabel} variant="text" disabled={isPending} onPress={props.onClose} />
-      </View>
+      </DialogActions>
     </Dialog>
   );
 }
