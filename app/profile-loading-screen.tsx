@@ -1,15 +1,20 @@
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { SignOutButton } from "@/components/account/sign-out-button";
+import { WelcomeLayout } from "@/components/account/welcome-layout";
 import { SyncPlaceholder } from "@/components/sync-placeholder";
-import { Screen, ScrollContent } from "@/components/ui/screen";
 
 /** Shown from sign-in until the first profile arrives. */
 export function ProfileLoadingScreen(): ReactNode {
   return (
-    <Screen>
-      <ScrollContent>
+    <WelcomeLayout>
+      <View style={styles.placeholder}>
         <SyncPlaceholder />
-      </ScrollContent>
-    </Screen>
+      </View>
+      <SignOutButton />
+    </WelcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { minHeight: 200 } });

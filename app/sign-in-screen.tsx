@@ -1,36 +1,66 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { FIXED_ERROR_MESSAGES, type SignInRequest, signInSchema } from "@lovesprig/core";
-import { useMutation } from "@tanstack/react-query";
+import { FIXED_ERROR_MESSAGES, signInSchema } from "@lovesprig/core";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 
+import { AccountCard } from "@/components/account/account-card";
+import { CURRENT_PASSWORD_PROPS, USERNAME_PROPS } from "@/components/account/field-props";
+import { NoticeCard } from "@/components/account/notice-card";
+import { SubmitButton } from "@/components/account/submit-button";
+import { WelcomeLayout } from "@/components/account/welcome-layout";
 import { Button } from "@/components/ui/button";
-import { ErrorMessage } from "@/components/ui/error-message";
-import { Header } from "@/components/ui/header";
-import { Screen, ScrollContent } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { FormField } from "@/components/ui/text-field";
+import { SPACING } from "@/constants/theme";
+import { useRequestForm } from "@/hooks/use-request-form";
 import { useServices } from "@/hooks/use-services";
+import { useStore } from "@/hooks/use-store";
 
-export function SignInScreen(): ReactNode {
-  const { account } = useServices();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signInSchema),
+import type { StackScreenProps } from "./navigation/routes";
+
+export function SignInScreen({ navigation }: StackScreenProps<"SignIn">): ReactNode {
+  const services = useServices();
+  const serverUrl = useStore(services.serverUrl);
+  const isSessionRevoked = useStore(services.isSessionRevoked);
+  const form = useRequestForm({
+    schema: signInSchema,
     defaultValues: { username: "", password: "" },
+    sendRequest: (request) => services.account.signIn(request),
+    describeFailure: () => ({ message: FIXED_ERROR_MESSAGES.SIGN_IN_FAILED }),
   });
-  const signIn = useMutation({ mutationFn: (request: SignInRequest) => account.signIn(request) });
+  const openForm = (routeName: "CreateAccount" | "RecoverAccount"): void =>
+    navigation.navigate(routeName, { username: form.getValues().username });
   return (
-    <Screen>
-      <Header title="Lovesprig" />
-      <ScrollContent>
-        <FormField control={control} name="username" label="Username" autoCapitalize="none" />
-        <FormField control={control} name="password" label="Password" secureTextEntry />
-        {signIn.isError && <ErrorMessage message={FIXED_ERROR_MESSAGES.SIGN_IN_FAILED} />}
-        <Button
-          label="Sign in"
-          isLoading={signIn.isPending}
-          onPress={handleSubmit((request) => signIn.mutate(request))}
+    <WelcomeLayout>
+      {isSessionRevoked && (
+        <NoticeCard
+          icon="lock-closed"
+          title="You were signed out"
+          message="Your password may have changed. Sign in again, and any unsent notes will go out."
         />
-      </ScrollContent>
-    </Screen>
+      )}
+      <AccountCard>
+        <FormField {...form.getFieldProps("username")} {...USERNAME_PROPS} />
+        <FormField {...form.getFieldProps("password")} {...CURRENT_PASSWORD_PROPS} label="Password" />
+        <SubmitButton form={form} label="Sign in" />
+        <Button
+          label="Forgot password"
+          variant="text"
+          style={styles.recoveryButton}
+          onPress={() => openForm("RecoverAccount")}
+        />
+      </AccountCard>
+      <Button label="Create an account" variant="secondary" onPress={() => openForm("CreateAccount")} />
+      <View style={styles.server}>
+        <Text variant="caption" color="textMuted" align="center">
+          {`Server: ${serverUrl?.replace(/^https:\/\//, "")}`}
+        </Text>
+        <Button label="Change server" variant="text" isCompact onPress={() => navigation.navigate("ChangeServer")} />
+      </View>
+    </WelcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  recoveryButton: { marginVertical: -SPACING.md },
+  server: { marginTop: SPACING.md },
+});

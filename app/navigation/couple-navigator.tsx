@@ -1,10 +1,16 @@
 import type { ReactNode } from "react";
 
+import { ChangePasswordScreen } from "@/app/change-password-screen";
+import { DisplayNameScreen } from "@/app/display-name-screen";
 import { NoteViewerScreen } from "@/app/note-viewer-screen";
+import { PaywallScreen } from "@/app/paywall-screen";
+import { RecoveryKeyScreen } from "@/app/recovery-key-screen";
+import { ReplaceRecoveryKeyScreen } from "@/app/replace-recovery-key-screen";
+import { SettingsScreen } from "@/app/settings-screen";
 import { WidgetGuideScreen } from "@/app/widget-guide-screen";
 import { WidgetStyleScreen } from "@/app/widget-style-screen";
 
-import { Stack, STACK_OPTIONS } from "./stack";
+import { SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from "./stack";
 import { TabNavigator } from "./tab-navigator";
 
 export function CoupleNavigator(): ReactNode {
@@ -15,6 +21,12 @@ export function CoupleNavigator(): ReactNode {
       <Stack.Screen name="NoteViewer" component={NoteViewerScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="WidgetGuide" component={WidgetGuideScreen} />
       <Stack.Screen name="WidgetStyle" component={WidgetStyleScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="ReplaceRecoveryKey" component={ReplaceRecoveryKeyScreen} />
+      <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP_OPTIONS} />
     </Stack.Navigator>
   );
 }

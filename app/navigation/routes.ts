@@ -10,15 +10,24 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   // Signed out
+  ServerSetup: undefined;
   SignIn: undefined;
+  /** `username` is the text already typed on Sign-in. */
+  CreateAccount: { username: string };
+  RecoverAccount: { username: string };
+  ChangeServer: undefined;
 
   // Signed in
   ProfileLoading: undefined;
   Pairing: undefined;
-  Settings: undefined;
+  RecoveryKey: undefined;
   Paywall: undefined;
 
   // Paired
+  Settings: undefined;
+  DisplayName: undefined;
+  ChangePassword: undefined;
+  ReplaceRecoveryKey: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Canvas: undefined;
   Photo: undefined;

@@ -11,6 +11,7 @@ import { useColors } from "@/hooks/use-theme";
 
 import type { TabRoutes } from "./routes";
 import { useAppLinks } from "./use-app-links";
+import { useRecoveryKeyPrompt } from "./use-recovery-key-prompt";
 
 const TAB_ICONS = { Home: "heart", History: "albums", Garden: "leaf", Dates: "calendar" } as const;
 
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useAppLinks();
+  useRecoveryKeyPrompt();
   return (
     <Tabs.Navigator
       screenListeners={{ tabPress: () => playHaptic("selection") }}

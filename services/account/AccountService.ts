@@ -4,6 +4,7 @@ import {
   SERVICE_NAME,
   type SessionResponse,
   type SignInRequest,
+  type UpdateUserRequest,
 } from "@lovesprig/core";
 
 import { ApiClient } from "@/services/api/ApiClient";
@@ -14,7 +15,7 @@ import type { SyncService } from "@/services/sync/SyncService";
 
 export type ServerChangeResult = "changed" | "invalid" | "insecure" | "unreachable";
 
-/** The operations that start or end a session or a pairing. */
+/** The operations that change the account, or start or end a session or a pairing. */
 export class AccountService {
   constructor(
     private readonly context: ServiceContext,
@@ -53,8 +54,25 @@ export class AccountService {
     await this.startSession((api) => api.recoverAccount(request));
   }
 
+  /** The old key is void once the server responds, so the new one is stored until `confirmRecoveryKey`. */
+  async replaceRecoveryKey(password: string): Promise<void> {
+    const { recoveryKey } = await this.context.api.replaceRecoveryKey(password);
+    await this.context.session.updateFields({ unconfirmedRecoveryKey: recoveryKey });
+  }
+
   confirmRecoveryKey(): Promise<void> {
     return this.context.session.updateFields({ unconfirmedRecoveryKey: null });
+  }
+
+  /** Runs exclusively, so that consecutive changes apply in order and no earlier profile response overwrites them. */
+  async updateUser(changes: UpdateUserRequest): Promise<void> {
+    const { api, cache } = this.context;
+    await this.sync.runExclusively(async () => {
+      const { user } = await api.updateUser(changes);
+      const { profile } = cache.getData();
+      if (profile) await cache.updateData({ profile: { ...profile, user } });
+    });
+    void this.sync.applyEffects();
   }
 
   async joinCouple(code: string): Promise<void> {

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { ErrorMessage } from "@/components/ui/error-message";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
+import type { ArchiveExportControls } from "@/hooks/use-archive-export";
+import { createStylesHook, useColors } from "@/hooks/use-theme";
+import { getErrorMessage } from "@/services/api/error-messages";
+import { formatByteCount } from "@/services/format-bytes";
+
+type ExportControlProps = ArchiveExportControls & Pick<ButtonProps, "label" | "variant">;
+
+/** A button that starts the export, replaced by its progress while it runs. */
+export function ExportControl({ state, shareArchive, cancelDownload, ...buttonProps }: ExportControlProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  if (state.phase === "idle" || state.phase === "failed")
+    return (
+      <>
+        {state.phase === "failed" && <ErrorMessage message={getErrorMessage(state.error)} />}
+        <Button {...buttonProps} icon="download" onPress={shareArchive} />
+      </>
+    );
+  const isReady = state.phase === "ready";
+  return (
+    <View style={styles.progress}>
+      {isReady ? (
+        <Icon name="checkmark-circle" color="success" />
+      ) : (
+        <ActivityIndicator color={colors.primary} aria-hidden />
+      )}
+      <View style={styles.labels}>
+        <Text variant="label" role="status" aria-live="polite">
+          {isReady ? "Export ready" : "Downloading…"}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {formatByteCount(state.receivedByteCount)}
+        </Text>
+      </View>
+      <Button
+        label={isReady ? "Share" : "Stop"}
+        variant="text"
+        isCompact
+        onPress={isReady ? shareArchive : cancelDownload}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  progress: {
+    minHeight: SIZES.button,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceTint,
+  },
+  labels: { flexGrow: 1, paddingVertical: SPACING.sm },
+}));

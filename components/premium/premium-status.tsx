@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { NoticeCard } from "@/components/account/notice-card";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { SPACING } from "@/constants/theme";
+import { useAccountQuery } from "@/hooks/use-account-query";
+import { useClock } from "@/hooks/use-clock";
+import { useIsOnline } from "@/hooks/use-device-state";
+import { useServices } from "@/hooks/use-services";
+import { usePayingPartner, useSubscription } from "@/hooks/use-subscription";
+import { useColors } from "@/hooks/use-theme";
+import { formatSubscriptionTerm } from "@/services/account/expiry-labels";
+import { getErrorMessage } from "@/services/api/error-messages";
+
+import { ManageSubscriptionButton } from "./manage-subscription-button";
+import { PurchasePanel } from "./purchase-panel";
+
+/** Who pays for Premium, or the offer when nobody does. */
+export function PremiumStatus(): ReactNode {
+  const { billing } = useServices();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const { timeZone } = useClock();
+  const payingPartner = usePayingPartner();
+  const subscription = useSubscription();
+  const offer = useAccountQuery("offer", () => billing.getOffer());
+  const error = subscription.error ?? offer.error;
+
+  if (subscription.data)
+    return (
+      <NoticeCard
+        icon="checkmark-circle"
+        title="You’re subscribed"
+        message={formatSubscriptionTerm(subscription.data, timeZone)}
+      >
+        {payingPartner && (
+          <Banner icon="people" message="Your partner subscribes too. One subscription is enough for you both." />
+        )}
+        <ManageSubscriptionButton subscription={subscription.data} />
+      </NoticeCard>
+    );
+  if (payingPartner)
+    return (
+      <NoticeCard
+        icon="heart"
+        title="Your partner already pays"
+        message={`You both have Premium, thanks to ${payingPartner.displayName}.`}
+      />
+    );
+  if (subscription.data === null && offer.data !== undefined) return <PurchasePanel offer={offer.data} />;
+  if (!error)
+    return <ActivityIndicator size="large" color={colors.primary} aria-label="Loading" style={styles.spinner} />;
+  if (!isOnline)
+    return (
+      <NoticeCard
+        icon="cloud-offline"
+        title="You’re offline"
+        message="Reconnect to subscribe or to see your subscription."
+      />
+    );
+  return (
+    <NoticeCard icon="cloud-offline" title="Couldn’t load Premium" message={getErrorMessage(error)}>
+      <Button
+        label="Try again"
+        variant="secondary"
+        onPress={() => Promise.all([subscription.refetch(), offer.refetch()])}
+      />
+    </NoticeCard>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: SPACING.xxl } });

@@ -1,0 +1,26 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useIsForeground } from "./use-device-state";
+import { useServices } from "./use-services";
+
+type NotificationPermissionState = { isDenied: boolean; enableNotifications: () => Promise<void> };
+
+export function useNotificationPermission(): NotificationPermissionState {
+  const { platform, sync } = useServices();
+  const { notifications, links } = platform;
+  const { data, refetch } = useQuery({
+    queryKey: ["account", "notificationPermission"],
+    queryFn: () => notifications.getPermission(),
+    // Re-enabling refetches, which detects a change made in the system settings.
+    enabled: useIsForeground(),
+    gcTime: 0,
+  });
+  return {
+    isDenied: data?.isGranted === false,
+    enableNotifications: async () => {
+      await (data?.canAskAgain ? notifications.requestPermission() : links.openSettings());
+      await refetch();
+      void sync.applyEffects();
+    },
+  };
+}
