@@ -43,7 +43,7 @@ it.each([
   ["LOVESPRIG_TRUSTED_PROXY_COUNT", "-1"],
   ["LOVESPRIG_RATE_LIMIT_MULTIPLIER", "0"],
   ["LOVESPRIG_BILLING_SECRET", "not base64!"],
-  ["LOVESPRIG_BILLING_MANAGE_URL", "ftp://pay.example"],
+  ["LOVESPRIG_BILLING_MANAGE_URL", "http://pay.example"],
   ["LOVESPRIG_S3_ENDPOINT", "storage"],
 ])("names %s when it is %j", (name, value) => {
   expect(() => parseConfig({ DATABASE_URL, [name]: value })).toThrow(new RegExp(`^${name}: `));

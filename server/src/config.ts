@@ -5,6 +5,8 @@ import { z } from "zod";
 const DEFAULT_COUPLE_QUOTA_BYTES = 20 * 1024 ** 3;
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: "Expected an http:// or https:// URL" });
+/** The app refuses to open a payment page without TLS. */
+const httpsUrlSchema = z.url({ protocol: /^https$/, error: "Expected an https:// URL" });
 const integerSchema = z.coerce.number().int();
 
 const environmentSchema = z.object({
@@ -25,8 +27,8 @@ const environmentSchema = z.object({
     .pipe(z.base64("Expected base64").min(1))
     .optional(),
   LOVESPRIG_BILLING_PRICE_LABEL: z.string().optional(),
-  LOVESPRIG_BILLING_CHECKOUT_URL: httpUrlSchema.optional(),
-  LOVESPRIG_BILLING_MANAGE_URL: httpUrlSchema.optional(),
+  LOVESPRIG_BILLING_CHECKOUT_URL: httpsUrlSchema.optional(),
+  LOVESPRIG_BILLING_MANAGE_URL: httpsUrlSchema.optional(),
   AWS_REGION: z.string().default("us-east-1"),
   AWS_ACCESS_KEY_ID: z.string().optional(),
   AWS_SECRET_ACCESS_KEY: z.string().optional(),

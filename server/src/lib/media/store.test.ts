@@ -13,7 +13,7 @@ import { createDirectoryStore } from "./directory-store";
 import { createS3Store } from "./s3-store";
 import { parseConfig } from "../../config";
 
-const { LOVESPRIG_TEST_S3_ENDPOINT, AWS_ACCESS_KEY_ID, AWS_SECRET_ACCESS_KEY, AWS_REGION } = process.env;
+const S3_ENDPOINT = process.env.LOVESPRIG_TEST_S3_ENDPOINT;
 
 async function createDirectoryFixture() {
   const directory = await fs.mkdtemp(path.join(tmpdir(), "lovesprig-store-"));
@@ -27,18 +27,13 @@ async function createDirectoryFixture() {
 }
 
 async function createS3Fixture() {
-  const proxy = await startTcpProxy(LOVESPRIG_TEST_S3_ENDPOINT);
+  const proxy = await startTcpProxy(S3_ENDPOINT);
   onTestFinished(proxy.stop);
   const bucket = `lovesprig-test-${randomUUID()}`;
-  const environment = {
-    LOVESPRIG_S3_ENDPOINT: proxy.url,
-    LOVESPRIG_S3_BUCKET: bucket,
-    AWS_ACCESS_KEY_ID,
-    AWS_SECRET_ACCESS_KEY,
-    AWS_REGION,
-  };
+  const awsVariables = Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith("AWS_")));
+  const environment = { LOVESPRIG_S3_ENDPOINT: proxy.url, LOVESPRIG_S3_BUCKET: bucket, ...awsVariables };
   const config = parseConfig({ DATABASE_URL: "postgres://unused", ...environment }).s3;
-  const client = new S3({ ...config, endpoint: LOVESPRIG_TEST_S3_ENDPOINT, forcePathStyle: true });
+  const client = new S3({ ...config, endpoint: S3_ENDPOINT, forcePathStyle: true });
   await client.createBucket({ Bucket: bucket });
   onTestFinished(async () => {
     const { Contents = [] } = await client.listObjectsV2({ Bucket: bucket });
@@ -118,4 +113,4 @@ describe("directory store", () => {
   });
 });
 
-describe.runIf(LOVESPRIG_TEST_S3_ENDPOINT)("S3 store", () => defineContractTests(createS3Fixture));
+describe.runIf(S3_ENDPOINT)("S3 store", () => defineContractTests(createS3Fixture));
