@@ -31,3 +31,6 @@ export function isLightInk(color: string): boolean {
 export function getTextPlateColor(inkColor: string): string {
   return isLightInk(inkColor) ? "rgba(20, 14, 18, 0.72)" : "rgba(255, 255, 255, 0.88)";
 }
+
+/** The outline of a selected text; at least 3:1 on every paper. */
+export const SELECTION_COLOR = "#D44A78";

@@ -1,22 +1,27 @@
 import type { ReactNode } from "react";
 
+import { CanvasScreen } from "@/app/canvas-screen";
 import { ChangePasswordScreen } from "@/app/change-password-screen";
 import { DisplayNameScreen } from "@/app/display-name-screen";
 import { NoteViewerScreen } from "@/app/note-viewer-screen";
 import { PaywallScreen } from "@/app/paywall-screen";
+import { PhotoScreen } from "@/app/photo-screen";
 import { RecoveryKeyScreen } from "@/app/recovery-key-screen";
 import { ReplaceRecoveryKeyScreen } from "@/app/replace-recovery-key-screen";
 import { SettingsScreen } from "@/app/settings-screen";
 import { WidgetGuideScreen } from "@/app/widget-guide-screen";
 import { WidgetStyleScreen } from "@/app/widget-style-screen";
+import { CaptureHost } from "@/components/canvas/capture-host";
 
 import { SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from "./stack";
 import { TabNavigator } from "./tab-navigator";
 
 export function CoupleNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} layout={({ children }) => <CaptureHost>{children}</CaptureHost>}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Canvas" component={CanvasScreen} options={SLIDE_UP_OPTIONS} />
+      <Stack.Screen name="Photo" component={PhotoScreen} options={SLIDE_UP_OPTIONS} />
       {/* From iOS 26 a swipe anywhere goes back, which would compete with the pager. */}
       <Stack.Screen name="NoteViewer" component={NoteViewerScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="WidgetGuide" component={WidgetGuideScreen} />

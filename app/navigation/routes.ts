@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { PickedPhoto } from "@/services/photo/pick-photo";
+
 export type TabRoutes = {
   Home: undefined;
   History: undefined;
@@ -30,7 +32,7 @@ export type StackRoutes = {
   ReplaceRecoveryKey: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Canvas: undefined;
-  Photo: undefined;
+  Photo: { recoveredPhoto: PickedPhoto } | undefined;
   /** A null `noteId` opens the partner's latest note. */
   NoteViewer: { noteId: string | null };
   /** Without `milestoneId`, the form adds a milestone. */

@@ -11,6 +11,7 @@ import { useColors } from "@/hooks/use-theme";
 
 import type { TabRoutes } from "./routes";
 import { useAppLinks } from "./use-app-links";
+import { usePhotoRecovery } from "./use-photo-recovery";
 import { useRecoveryKeyPrompt } from "./use-recovery-key-prompt";
 
 const TAB_ICONS = { Home: "heart", History: "albums", Garden: "leaf", Dates: "calendar" } as const;
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   useAppLinks();
   useRecoveryKeyPrompt();
+  usePhotoRecovery();
   return (
     <Tabs.Navigator
       screenListeners={{ tabPress: () => playHaptic("selection") }}

@@ -3,9 +3,13 @@ import type { NoteContent, NoteKind } from "@lovesprig/core";
 import { SerialQueue } from "@/services/async/SerialQueue";
 import type { Bytes, FileStorage } from "@/services/platform";
 
+/** Text that is typed but not confirmed. A numeric `target` is an index into `texts`, one past the end for a new text. */
+export type PendingInput = { target: number | "description"; value: string };
+
 export type Draft = NoteContent & {
   /** Returned by `savePhoto`; null for a drawing. */
   photoPath: string | null;
+  pendingInput?: PendingInput;
 };
 
 function getDirectory(kind: NoteKind): string {

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useStore } from "@/hooks/use-store";
+import { getCapacityWarning } from "@/services/editor/drawing-capacity";
+import type { NoteEditor } from "@/services/editor/NoteEditor";
+
+const NOTICES = {
+  sendFailed: {
+    icon: "alert-circle",
+    color: "danger",
+    message: "Couldn’t send. Your note is still here, so try again.",
+  },
+  saveFailed: { icon: "alert-circle", color: "danger", message: "Couldn’t save your draft. Free up some space." },
+  full: { icon: "warning", message: "This note is full. Send it, or erase a little to keep drawing." },
+  almostFull: { icon: "warning", message: "This note is almost full" },
+  textRequired: { icon: "text", color: "primary", message: "Add some text to send this photo" },
+} as const;
+
+type EditorNoticeProps = { editor: NoteEditor; hasSendFailed: boolean };
+
+/** Floats above the note, because a banner in the layout would resize the note under the finger. */
+export function EditorNotice({ editor, hasSendFailed }: EditorNoticeProps): ReactNode {
+  const { draft, hasSaveFailed } = useStore(editor.document.state);
+
+  function getNoticeName(): keyof typeof NOTICES | null {
+    if (hasSendFailed) return "sendFailed";
+    if (hasSaveFailed) return "saveFailed";
+    if (draft.kind === "photo" && draft.texts.length === 0 && !draft.pendingInput) return "textRequired";
+    return getCapacityWarning(draft.strokes);
+  }
+
+  const noticeName = getNoticeName();
+  useAnnouncement(noticeName && NOTICES[noticeName].message);
+  return noticeName && <Banner {...NOTICES[noticeName]} style={styles.notice} />;
+}
+
+const styles = StyleSheet.create({
+  notice: { position: "absolute", top: SPACING.sm, left: SPACING.sm, right: SPACING.sm, pointerEvents: "none" },
+});

@@ -1,0 +1,31 @@
+import { type ReactNode, useSyncExternalStore } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
+import { FONTS, MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { useCouple } from "@/hooks/use-couple";
+import { useStore } from "@/hooks/use-store";
+import type { NoteEditor } from "@/services/editor/NoteEditor";
+
+type EmptyCanvasHintProps = { editor: NoteEditor };
+
+/** Disappears at the first touch. */
+export function EmptyCanvasHint({ editor: { document, ink } }: EmptyCanvasHintProps): ReactNode {
+  const { partner } = useCouple().couple;
+  const color = NOTE_BACKGROUNDS[useStore(document.state).draft.backgroundStyle].defaultInkColor;
+  const isDrawing = useSyncExternalStore(ink.activePath.subscribe, () => ink.activePath.getValue() !== null);
+  if (isDrawing) return null;
+  return (
+    <View style={styles.container}>
+      <Text align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={[styles.hint, { color }]}>
+        {`Draw something\nfor ${partner.displayName}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", inset: SPACING.xl, justifyContent: "center", pointerEvents: "none" },
+  hint: { fontFamily: FONTS.handwriting, fontSize: 30, lineHeight: 36, opacity: 0.66, userSelect: "none" },
+});

@@ -1,0 +1,124 @@
+import { reportUnexpectedError } from "@/services/api/errors";
+import { Store } from "@/services/async/Store";
+import type { Draft, DraftStore } from "@/services/couple/DraftStore";
+
+export const MAX_UNDO_STEP_COUNT = 50;
+
+/** The fields that undo restores. */
+type Snapshot = Pick<Draft, "strokes" | "texts" | "backgroundStyle">;
+
+type DocumentState = {
+  draft: Draft;
+  undoStack: readonly Snapshot[];
+  redoStack: readonly Snapshot[];
+  /** True while the draft is being sent or deleted, and afterwards. */
+  isLocked: boolean;
+  hasSaveFailed: boolean;
+};
+
+function getSnapshot({ strokes, texts, backgroundStyle }: Draft): Snapshot {
+  return { strokes, texts, backgroundStyle };
+}
+
+/** An open draft with its undo history. Every change is saved, and none is accepted while it is locked. */
+export class DraftDocument {
+  readonly state: Store<DocumentState>;
+  private activeGesture: object | undefined;
+
+  constructor(
+    draft: Draft,
+    private readonly drafts: Pick<DraftStore, "saveDraft">,
+  ) {
+    this.state = new Store<DocumentState>({
+      draft,
+      undoStack: [],
+      redoStack: [],
+      isLocked: false,
+      hasSaveFailed: false,
+    });
+  }
+
+  getDraft(): Draft {
+    return this.state.getValue().draft;
+  }
+
+  /** Adds an undo step. Consecutive edits of the same `gesture` share one step, and are saved by `finishGesture`. */
+  applyEdit(changes: Partial<Snapshot>, gesture?: object): void {
+    const { draft, undoStack } = this.state.getValue();
+    const isNewStep = !gesture || gesture !== this.activeGesture;
+    this.activeGesture = gesture;
+    this.updateDraft(changes, {
+      undoStack: isNewStep ? [...undoStack, getSnapshot(draft)].slice(-MAX_UNDO_STEP_COUNT) : undoStack,
+      redoStack: [],
+    });
+  }
+
+  finishGesture(): void {
+    if (!this.activeGesture) return;
+    this.activeGesture = undefined;
+    void this.saveDraft();
+  }
+
+  /** Changes the draft without an undo step. */
+  amendDraft(changes: Partial<Draft>): void {
+    this.updateDraft(changes);
+  }
+
+  undoEdit(): void {
+    this.restoreSnapshot("undoStack", "redoStack");
+  }
+
+  redoEdit(): void {
+    this.restoreSnapshot("redoStack", "undoStack");
+  }
+
+  /**
+   * Locks the document and runs `consumeDraft`, which deletes the stored draft. The store runs operations in order, so
+   * no save can follow that deletion. Resolves to false when already locked; a rejection unlocks the document.
+   */
+  async closeDraft(consumeDraft: (draft: Draft) => Promise<unknown>): Promise<boolean> {
+    if (this.state.getValue().isLocked) return false;
+    this.finishGesture();
+    this.updateState({ isLocked: true });
+    try {
+      await consumeDraft(this.getDraft());
+      return true;
+    } catch (error) {
+      this.updateState({ isLocked: false });
+      throw error;
+    }
+  }
+
+  private restoreSnapshot(source: "undoStack" | "redoStack", destination: "undoStack" | "redoStack"): void {
+    const state = this.state.getValue();
+    const snapshot = state[source].at(-1);
+    if (!snapshot) return;
+    this.activeGesture = undefined;
+    this.updateDraft(snapshot, {
+      [source]: state[source].slice(0, -1),
+      [destination]: [...state[destination], getSnapshot(state.draft)],
+    });
+  }
+
+  private updateDraft(changes: Partial<Draft>, history?: Partial<DocumentState>): void {
+    if (this.state.getValue().isLocked) return;
+    this.updateState({ ...history, draft: { ...this.getDraft(), ...changes } });
+    if (!this.activeGesture) void this.saveDraft();
+  }
+
+  private async saveDraft(): Promise<void> {
+    if (this.state.getValue().isLocked) return;
+    let hasSaveFailed = false;
+    try {
+      await this.drafts.saveDraft(this.getDraft());
+    } catch (error) {
+      reportUnexpectedError(error);
+      hasSaveFailed = true;
+    }
+    if (hasSaveFailed !== this.state.getValue().hasSaveFailed) this.updateState({ hasSaveFailed });
+  }
+
+  private updateState(changes: Partial<DocumentState>): void {
+    this.state.setValue({ ...this.state.getValue(), ...changes });
+  }
+}

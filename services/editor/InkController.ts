@@ -1,0 +1,108 @@
+import {
+  countPoints,
+  eraseStrokes,
+  getStrokesByteLength,
+  MAX_STROKES_BYTES,
+  type Point,
+  type Stroke,
+} from "@lovesprig/core";
+
+import { BRUSH_WIDTHS_PX, ERASER_RADIUS_PX } from "@/constants/brush";
+import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
+import { Store } from "@/services/async/Store";
+
+import type { DraftDocument } from "./DraftDocument";
+import { getRemainingPointCount } from "./drawing-capacity";
+import { GestureTrace } from "./GestureTrace";
+
+/** A larger drawing is too slow to redraw on every frame of an eraser gesture. */
+const MAX_LIVE_ERASE_POINT_COUNT = 1500;
+
+export type InkTool = { color: string; widthPx: number; isEraser: boolean };
+export type ActivePathStyle = Omit<Stroke, "points">;
+
+type InkGesture = { trace: GestureTrace; commitEdit: () => void };
+
+/** Turns touches into brush and eraser edits. */
+export class InkController {
+  readonly tool: Store<InkTool>;
+  /** SVG path data of the gesture in progress. It changes with every point, so React must not subscribe to it. */
+  readonly activePath = new Store<string | null>(null);
+  readonly eraserPosition = new Store<Point | null>(null);
+  readonly finishedGestureCount = new Store(0);
+  private gesture: InkGesture | null = null;
+
+  constructor(
+    private readonly document: DraftDocument,
+    color: string,
+  ) {
+    this.tool = new Store<InkTool>({ color, widthPx: BRUSH_WIDTHS_PX.Medium, isEraser: false });
+  }
+
+  updateTool(changes: Partial<InkTool>): void {
+    this.finishGesture();
+    this.tool.setValue({ ...this.tool.getValue(), ...changes });
+  }
+
+  getActivePathStyle(): ActivePathStyle {
+    const { color, widthPx, isEraser } = this.tool.getValue();
+    const { paperColor } = NOTE_BACKGROUNDS[this.document.getDraft().backgroundStyle];
+    return isEraser ? { color: paperColor, width: 2 * ERASER_RADIUS_PX } : { color, width: widthPx };
+  }
+
+  /** With `ignoresTap`, a brush gesture that does not move leaves no dot. */
+  beginGesture(sample: Point, ignoresTap = false): void {
+    this.finishGesture();
+    if (this.document.state.getValue().isLocked) return;
+    this.gesture = this.tool.getValue().isEraser ? this.createEraserGesture() : this.createBrushGesture(ignoresTap);
+    this.extendGesture(sample);
+  }
+
+  extendGesture(sample: Point): void {
+    this.gesture?.trace.addSample(sample);
+  }
+
+  finishGesture(): void {
+    const { gesture } = this;
+    if (!gesture) return;
+    this.gesture = null;
+    gesture.commitEdit();
+    this.document.finishGesture();
+    this.activePath.setValue(null);
+    this.eraserPosition.setValue(null);
+    this.finishedGestureCount.setValue(this.finishedGestureCount.getValue() + 1);
+  }
+
+  private createBrushGesture(ignoresTap: boolean): InkGesture {
+    const style = this.getActivePathStyle();
+    const hasInk = (): boolean => trace.pointCount > (ignoresTap ? 1 : 0);
+    const trace: GestureTrace = new GestureTrace(getRemainingPointCount(this.document.getDraft().strokes), () => {
+      if (hasInk()) this.activePath.setValue(trace.getPath());
+    });
+    const commitEdit = (): void => {
+      const newStrokes = trace.listLines().map((points) => ({ ...style, points }));
+      if (hasInk()) this.applyStrokes([...this.document.getDraft().strokes, ...newStrokes], trace);
+    };
+    return { trace, commitEdit };
+  }
+
+  /** On a large drawing, a paper-coloured active path hides the erased ink until the gesture ends. */
+  private createEraserGesture(): InkGesture {
+    const draft = this.document.getDraft();
+    let { strokes } = draft;
+    const isDeferred = draft.kind === "drawing" && countPoints(strokes) > MAX_LIVE_ERASE_POINT_COUNT;
+    const commitEdit = (): void => this.applyStrokes(strokes, trace);
+    const trace: GestureTrace = new GestureTrace(Infinity, (start, end) => {
+      strokes = eraseStrokes(strokes, { start, end, radiusPx: ERASER_RADIUS_PX });
+      this.eraserPosition.setValue(end);
+      if (isDeferred) this.activePath.setValue(trace.getPath());
+      else commitEdit();
+    });
+    return { trace, commitEdit };
+  }
+
+  private applyStrokes(strokes: Stroke[], trace: GestureTrace): void {
+    if (strokes === this.document.getDraft().strokes || getStrokesByteLength(strokes) > MAX_STROKES_BYTES) return;
+    this.document.applyEdit({ strokes }, trace);
+  }
+}
