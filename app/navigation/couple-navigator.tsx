@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { CanvasScreen } from "@/app/canvas-screen";
 import { ChangePasswordScreen } from "@/app/change-password-screen";
 import { DisplayNameScreen } from "@/app/display-name-screen";
+import { MilestoneFormScreen } from "@/app/milestone-form-screen";
 import { NoteViewerScreen } from "@/app/note-viewer-screen";
 import { PaywallScreen } from "@/app/paywall-screen";
 import { PhotoScreen } from "@/app/photo-screen";
@@ -24,6 +25,7 @@ export function CoupleNavigator(): ReactNode {
       <Stack.Screen name="Photo" component={PhotoScreen} options={SLIDE_UP_OPTIONS} />
       {/* From iOS 26 a swipe anywhere goes back, which would compete with the pager. */}
       <Stack.Screen name="NoteViewer" component={NoteViewerScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="MilestoneForm" component={MilestoneFormScreen} options={SLIDE_UP_OPTIONS} />
       <Stack.Screen name="WidgetGuide" component={WidgetGuideScreen} />
       <Stack.Screen name="WidgetStyle" component={WidgetStyleScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

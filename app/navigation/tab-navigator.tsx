@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DatesScreen } from "@/app/dates-screen";
+import { GardenScreen } from "@/app/garden-screen";
 import { HistoryScreen } from "@/app/history-screen";
 import { HomeScreen } from "@/app/home-screen";
 import { playHaptic } from "@/components/ui/haptics";
@@ -47,6 +49,8 @@ export function TabNavigator(): ReactNode {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Garden" component={GardenScreen} />
+      <Tabs.Screen name="Dates" component={DatesScreen} />
     </Tabs.Navigator>
   );
 }

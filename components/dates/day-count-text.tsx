@@ -4,32 +4,34 @@ import type { ReactNode } from "react";
 import { Text, type TextProps } from "@/components/ui/text";
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from "@/constants/theme";
 
-type DayCountTextProps = Pick<TextProps, "align" | "style"> & {
+type DayCountTextProps = Pick<TextProps, "align"> & {
   count: DayCount;
   variant: "title" | "numeral" | "display";
+  /** Puts the suffix on a second line. */
+  isStacked?: boolean;
 };
 
-/** One text node that reads exactly as `count.label`, with the value enlarged. */
+/** One text node that reads as `count.label`, with the value enlarged. */
 export function DayCountText({
   count: { prefix, value, suffix },
   variant,
-  style,
-  ...props
+  align,
+  isStacked,
 }: DayCountTextProps): ReactNode {
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const sharedProps = {
+    align,
+    maxFontSizeMultiplier: MAX_FONT_SCALE.compact,
+    // iOS takes a paragraph's line height from its first span, which would clip the value after a prefix.
+    style: { lineHeight: isStacked && suffix ? fontSize : lineHeight },
+  };
   return (
-    <Text
-      {...props}
-      variant={variant === "display" ? "heading" : "label"}
-      color="textMuted"
-      maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-      // iOS takes a paragraph's line height from its first span, which would clip the value after a prefix.
-      style={[{ lineHeight: TEXT_VARIANTS[variant].lineHeight }, style]}
-    >
+    <Text {...sharedProps} variant={variant === "display" ? "heading" : "label"} color="textMuted">
       {prefix && `${prefix} `}
-      <Text {...props} variant={variant} color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+      <Text {...sharedProps} variant={variant} color="primary">
         {value}
       </Text>
-      {suffix && ` ${suffix}`}
+      {suffix && `${isStacked ? "\n" : " "}${suffix}`}
     </Text>
   );
 }

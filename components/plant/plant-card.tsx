@@ -1,4 +1,4 @@
-import { MAX_HEALTH } from "@lovesprig/core";
+import { MAX_HEALTH, type Plant } from "@lovesprig/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
@@ -8,35 +8,44 @@ import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { usePlant } from "@/hooks/use-plant";
 
-import { PlantArtwork } from "./plant-artwork";
-import { STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
+import { AnimatedPlant } from "./animated-plant";
+import { describePlant, STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
 import { ProgressBar } from "./progress-bar";
+import { useGrowthEvent } from "./use-growth-event";
 
 const NARROW_WINDOW_WIDTH = 360;
 const ARTWORK_SIZE = { narrow: 46, regular: 62 };
+
+type CardArtworkProps = { plant: Plant };
+
+function CardArtwork({ plant }: CardArtworkProps): ReactNode {
+  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? ARTWORK_SIZE.narrow : ARTWORK_SIZE.regular;
+  const growthEvent = useGrowthEvent("home", plant.growthPoints);
+  return (
+    <View style={styles.artwork}>
+      <AnimatedPlant plant={plant} size={size} growthEvent={growthEvent} />
+    </View>
+  );
+}
 
 type PlantCardProps = { style?: StyleProp<ViewStyle> };
 
 export function PlantCard({ style }: PlantCardProps): ReactNode {
   const navigation = useNavigation();
   const plant = usePlant();
-  const artworkSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? ARTWORK_SIZE.narrow : ARTWORK_SIZE.regular;
   if (!plant) return <Card style={[styles.card, style]} />;
-  const stageName = STAGE_NAMES[plant.stage];
   const { label, color } = STATE_APPEARANCES[plant.state];
   return (
     <Card
-      aria-label={`${plant.name ?? "Your plant"}: ${stageName}, ${label}, health ${plant.health}`}
+      aria-label={`${describePlant(plant)}, health ${plant.health}`}
       onPress={() => navigation.navigate("Tabs", { screen: "Garden" })}
       style={[styles.card, style]}
     >
       <View style={styles.summary}>
-        <View style={styles.artwork}>
-          <PlantArtwork stage={plant.stage} state={plant.state} size={artworkSize} />
-        </View>
+        <CardArtwork plant={plant} />
         <View>
           <Text variant="bodyBold" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
-            {stageName}
+            {STAGE_NAMES[plant.stage]}
           </Text>
           <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
             {label}

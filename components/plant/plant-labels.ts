@@ -1,4 +1,4 @@
-import type { PlantStage, PlantState } from "@lovesprig/core";
+import type { Plant, PlantStage, PlantState } from "@lovesprig/core";
 
 import type { IconName } from "@/components/ui/icon";
 import type { ColorName } from "@/constants/theme";
@@ -16,3 +16,7 @@ export const STATE_APPEARANCES: Record<PlantState, { label: string; color: Color
   thirsty: { label: "Thirsty", color: "warning", icon: "water" },
   wilted: { label: "Wilted", color: "danger", icon: "sad" },
 };
+
+export function describePlant({ name, stage, state }: Plant): string {
+  return `${name ?? "Your plant"}: ${STAGE_NAMES[stage]}, ${STATE_APPEARANCES[state].label}`;
+}

@@ -16,8 +16,8 @@ export const ARTWORK_COLORS = {
   goldShade: "#F2A93B",
   bark: "#A06B4B",
   barkShade: "#7E5039",
-  seed: "#EFC185",
-  seedShade: "#D69C5F",
+  seed: "#D9A066",
+  seedShade: "#BC7F4B",
   lilac: "#B9A2F2",
   lilacShade: "#9A80DE",
 } as const;

@@ -21,16 +21,21 @@ export function Seed({ state }: SeedProps): ReactNode {
         <Path d="M-11-36L0-28L11-36" {...LINE_PROPS} stroke={creamShade} strokeWidth={1.2} />
         <Path d={HEART_PATH} fill={fruit} transform="translate(0 -28.5) scale(0.42)" />
       </G>
-      <G transform={`translate(-8 -12) rotate(${-10 - 14 * droop})`}>
-        <G transform="translate(0 -7)">
+      <G transform={`translate(-6 -10) rotate(${-20 - 12 * droop})`}>
+        <G transform="translate(0 -15) rotate(16)">
           <Stems stage="seed" state={state} />
         </G>
-        <Path d="M0 16C-9 13-17 6-17-3C-17-14-4-17 0-8C4-17 17-14 17-3C17 6 9 13 0 16Z" fill={seedShade} />
-        <Path d="M-5 14C-12 10-17 4-17-3C-17-14-4-17 0-8C3-15 13-14 13-5C13 4 5 11-5 14Z" fill={seed} />
-        <Path d="M-13-3Q-13-8-8.5-9" {...LINE_PROPS} stroke={cream} strokeWidth={2.4} opacity={0.85} />
-        <Path d="M0-8L1.6-4L-1-1.5L0.8 2" {...LINE_PROPS} stroke={bark} strokeWidth={1.2} />
+        <Path d="M0-19C8-13 13-4 13 3C13 11 7 14 0 14C-7 14-13 11-13 3C-13-4-8-13 0-19Z" fill={seedShade} />
+        <Path d="M0-19C5-12 9-4 9 2C9 9 4 13-2 14C-8 13-13 10-13 3C-13-4-8-13 0-19Z" fill={seed} />
+        <Path
+          d="M-4-10Q-10 0-7 8M0-11V10M4-10Q10 0 7 8"
+          {...LINE_PROPS}
+          stroke={cream}
+          strokeWidth={1.7}
+          opacity={0.85}
+        />
       </G>
-      <Path d="M-20 3Q-6-3 9 3Q-6 7-20 3Z" fill={soil} />
+      <Path d="M-18 3Q-3-3 12 3Q-3 7-18 3Z" fill={soil} />
     </>
   );
 }

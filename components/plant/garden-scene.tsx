@@ -1,0 +1,59 @@
+import { clamp, getLocalTime, type Plant } from "@lovesprig/core";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { FadeInView } from "@/components/ui/fade-in-view";
+import { playHaptic } from "@/components/ui/haptics";
+import { RADII, SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useClock } from "@/hooks/use-clock";
+
+import { AnimatedPlant } from "./animated-plant";
+import { Landscape } from "./artwork/landscape";
+import { describePlant, STAGE_NAMES } from "./plant-labels";
+import { getDayPeriod } from "./plant-status";
+import { useGrowthEvent } from "./use-growth-event";
+
+const PLANT_SIZE = { windowHeightFraction: 0.315, minimum: 180, maximum: 360 };
+
+type GardenSceneProps = { plant: Plant };
+
+export function GardenScene({ plant }: GardenSceneProps): ReactNode {
+  const { now, timeZone } = useClock();
+  const { height } = useWindowDimensions();
+  const plantSize = Math.round(clamp(height * PLANT_SIZE.windowHeightFraction, PLANT_SIZE.minimum, PLANT_SIZE.maximum));
+  const growthEvent = useGrowthEvent("garden", plant.growthPoints);
+  const stageMessage = growthEvent === "newStage" ? `New stage: ${STAGE_NAMES[plant.stage]}!` : null;
+  useAnnouncement(stageMessage);
+  useEffect(() => {
+    if (stageMessage) playHaptic("success");
+  }, [stageMessage]);
+
+  return (
+    <View>
+      <View accessible role="img" aria-label={describePlant(plant)} style={styles.scene}>
+        <View style={StyleSheet.absoluteFill}>
+          <Landscape period={getDayPeriod(getLocalTime(now, timeZone).hour)} />
+        </View>
+        <AnimatedPlant plant={plant} size={plantSize} growthEvent={growthEvent} />
+      </View>
+      {stageMessage && (
+        <FadeInView style={styles.stageMessage}>
+          <Banner icon="sparkles" color="primary" message={stageMessage} />
+        </FadeInView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: {
+    alignItems: "center",
+    overflow: "hidden",
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.xxl,
+    borderRadius: RADII.dialog,
+  },
+  stageMessage: { position: "absolute", top: SPACING.md, left: SPACING.md },
+});

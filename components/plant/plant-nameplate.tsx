@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { SIZES, SPACING } from "@/constants/theme";
+
+import { PlantNameDialog } from "./plant-name-dialog";
+
+type PlantNameplateProps = { name: string | null };
+
+/** Overlaps the bottom edge of the scene above it. */
+export function PlantNameplate({ name }: PlantNameplateProps): ReactNode {
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Card
+        aria-label={name ? `Rename ${name}` : "Name your plant"}
+        onPress={() => setIsEditing(true)}
+        style={styles.nameplate}
+      >
+        <Text variant="heading" color={name ? "text" : "primary"} align="center" style={styles.name}>
+          {name ?? "Name your plant"}
+        </Text>
+        <Icon name="pencil" size={16} />
+      </Card>
+      {isEditing && <PlantNameDialog name={name} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameplate: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: "88%",
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    gap: SPACING.sm,
+    marginTop: -SIZES.touchTarget / 2,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,135 @@
+import { getStageProgress, MAX_HEALTH, type Plant, PLANT_STAGES } from "@lovesprig/core";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { type ColorName, SPACING } from "@/constants/theme";
+import { useClock } from "@/hooks/use-clock";
+import { useCouple } from "@/hooks/use-couple";
+import { formatPastInstant } from "@/services/format-time";
+
+import { STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
+import { getCareAdvice, getCurrentStreakDays } from "./plant-status";
+import { ProgressBar } from "./progress-bar";
+
+/** At a font scale of 1; the tiles stack when two do not fit. */
+const MIN_TILE_WIDTH = 130;
+
+type MeterProps = {
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  value: string;
+  barLabel: string;
+  fraction: number;
+  caption: string;
+};
+
+function Meter({ icon, color, title, value, barLabel, fraction, caption }: MeterProps): ReactNode {
+  return (
+    <View style={styles.meter}>
+      <View style={styles.meterHeader}>
+        <View style={styles.iconLabel}>
+          <Icon name={icon} color={color} size={18} />
+          <Text variant="heading">{title}</Text>
+        </View>
+        <Text variant="label" color={color}>
+          {value}
+        </Text>
+      </View>
+      <ProgressBar label={barLabel} fraction={fraction} color={color} />
+      <Text variant="caption" color="textMuted">
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+type StatTileProps = { icon: IconName; label: string; value: string };
+
+function StatTile({ icon, label, value }: StatTileProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+    >
+      <View style={styles.iconLabel}>
+        <Icon name={icon} size={16} />
+        <Text variant="label" color="textMuted">
+          {label}
+        </Text>
+      </View>
+      <Text variant="heading">{value}</Text>
+    </Card>
+  );
+}
+
+function formatQuantity(count: number, unit: string): string {
+  return `${count} ${unit}${count === 1 ? "" : "s"}`;
+}
+
+type PlantStatsProps = { plant: Plant };
+
+export function PlantStats({ plant }: PlantStatsProps): ReactNode {
+  const clock = useClock();
+  const { partner } = useCouple().couple;
+  const { icon, color, label } = STATE_APPEARANCES[plant.state];
+  const progress = getStageProgress(plant.growthPoints);
+  const streakDays = getCurrentStreakDays(plant, clock, partner.utcOffsetMinutes);
+  return (
+    <>
+      <Card style={styles.meters}>
+        <Meter
+          icon={icon}
+          color={color}
+          title={label}
+          value={`Health ${plant.health} of ${MAX_HEALTH}`}
+          barLabel="Health"
+          fraction={plant.health / MAX_HEALTH}
+          caption={getCareAdvice(plant, clock)}
+        />
+        <Meter
+          icon="flower"
+          color="primary"
+          title={STAGE_NAMES[plant.stage]}
+          value={`Stage ${PLANT_STAGES.indexOf(plant.stage) + 1} of ${PLANT_STAGES.length}`}
+          barLabel="Growth"
+          fraction={progress?.fraction ?? 1}
+          caption={
+            progress
+              ? `${formatQuantity(progress.remainingPoints, "point")} to ${STAGE_NAMES[progress.nextStage]}. Every note helps it grow.`
+              : "Fully grown, thanks to you two"
+          }
+        />
+      </Card>
+      <View style={styles.tiles}>
+        <StatTile icon="flame" label="Streak" value={formatQuantity(streakDays, "day")} />
+        <StatTile
+          icon="mail"
+          label="Last note"
+          value={plant.lastNoteAt ? formatPastInstant(plant.lastNoteAt, clock) : "None yet"}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  meters: { gap: SPACING.lg },
+  meter: { gap: SPACING.sm },
+  meterHeader: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
+  iconLabel: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  tile: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
+});
