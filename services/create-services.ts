@@ -27,6 +27,7 @@ export function createServices(platform: Platform): Services {
   const widgetPublisher = new WidgetPublisher(context);
   const sync = new SyncService(context, [
     () => widgetPublisher.updateWidgets(),
+    () => widgetPublisher.showLatestNote(),
     () => updateWidgetCredential(context),
     () => notifyOfNewNotes(context).then(() => dismissStaleNotifications(context)),
     () => reconcileReminders(context),

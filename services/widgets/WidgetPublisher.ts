@@ -6,6 +6,7 @@ import {
   selectWidgetMilestone,
 } from "@lovesprig/core";
 
+import { SerialQueue } from "@/services/async/SerialQueue";
 import type { ServiceContext } from "@/services/context";
 import type { WidgetSnapshot } from "@/services/platform";
 
@@ -17,21 +18,31 @@ function getImagePath(noteId: string): string {
 
 /** Derives the widget snapshot from the cache, stores it with its image, and passes it to the home screen. */
 export class WidgetPublisher {
+  private readonly queue = new SerialQueue();
   private publishedSnapshot: WidgetSnapshot | null = null;
   private publishedTimeZone: string | null = null;
 
   constructor(private readonly context: ServiceContext) {}
 
-  async updateWidgets(): Promise<void> {
+  /** Needs no network, so a slow download never delays the removal of a note or a change of date. */
+  updateWidgets(): Promise<void> {
+    return this.queue.runTask(() => this.publishSnapshot(this.context.widgetSnapshot.getValue().noteId));
+  }
+
+  /** Downloads the image of the partner's latest note, then shows it. */
+  async showLatestNote(): Promise<void> {
     const { platform, cache, coupleScopes, widgetSnapshot } = this.context;
-    // Publishing before the download removes a deleted note even if the next image cannot be loaded.
-    await this.publishSnapshot(widgetSnapshot.getValue().noteId);
-    const latestNote = cache.getData().feed?.latestNote;
+    const note = cache.getData().feed?.latestNote;
     const images = coupleScopes.getValue()?.images;
-    if (!latestNote || !images || latestNote.id === widgetSnapshot.getValue().noteId) return;
-    // The image is copied because the system can purge the cache directory.
-    await platform.documentFiles.writeFile(getImagePath(latestNote.id), await images.readImage(latestNote, "full"));
-    await this.publishSnapshot(latestNote.id);
+    if (!note || !images || note.id === widgetSnapshot.getValue().noteId) return this.updateWidgets();
+    const image = await images.readImage(note, "full");
+    await this.queue.runTask(async () => {
+      // The sync that replaced `note` has requested another run.
+      if (cache.getData().feed?.latestNote?.id !== note.id) return;
+      // The image is copied because the system can purge the cache directory.
+      await platform.documentFiles.writeFile(getImagePath(note.id), image);
+      await this.publishSnapshot(note.id);
+    });
   }
 
   /** `noteId` is a note whose image is stored. It is left out if the cache no longer holds it. */
