@@ -58,10 +58,10 @@ export class TestDevice {
   }
 
   /** Simulates process death: only what the platform stored survives. */
-  async restartApp() {
+  async restartApp({ restoresState = true } = {}) {
     await stopServices(this.services);
     this.services = startServices(this.platform);
-    await this.services.restoreState();
+    if (restoresState) await this.services.restoreState();
   }
 
   getScope() {
