@@ -1,0 +1,44 @@
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { findFiles } from "./check-support";
+
+const APP_GROUP = "group.app.lovesprig";
+const EXPECTED_PURPOSE_KEYS = [
+  "NSCameraUsageDescription",
+  // expo-dev-client adds this one, with a build phase that removes it from a release.
+  "NSLocalNetworkUsageDescription",
+  "NSPhotoLibraryAddUsageDescription",
+  "NSPhotoLibraryUsageDescription",
+];
+
+/** Returns the sorted first capture groups of `pattern` in the files. */
+function findMatches(filePaths: string[], pattern: RegExp): (string | undefined)[] {
+  return filePaths
+    .flatMap((filePath) => [...readFileSync(filePath, "utf8").matchAll(pattern)].map((match) => match[1]))
+    .sort();
+}
+
+export function checkIosProject(iosDirectory: string): void {
+  const appDirectory = path.join(iosDirectory, "Lovesprig");
+  const extensionDirectory = path.join(iosDirectory, "ExpoWidgetsTarget");
+
+  for (const targetDirectory of [appDirectory, extensionDirectory]) {
+    const entitlementPaths = findFiles(targetDirectory, ".entitlements");
+    // The exact list excludes aps-environment.
+    assert.deepEqual(findMatches(entitlementPaths, /<key>(.+?)<\/key>/g), ["com.apple.security.application-groups"]);
+    assert.deepEqual(findMatches(entitlementPaths, /<string>(.+?)<\/string>/g), [APP_GROUP]);
+    assert.deepEqual(findMatches([path.join(targetDirectory, "Info.plist")], /<string>(group\..+?)</g), [APP_GROUP]);
+  }
+  assert.deepEqual(
+    findMatches([path.join(appDirectory, "Info.plist")], /<key>(\w+UsageDescription)</g),
+    EXPECTED_PURPOSE_KEYS,
+  );
+
+  const swiftPaths = findFiles(extensionDirectory, ".swift");
+  assert.equal(findMatches(swiftPaths, /struct (\w+): Widget \{/g).length, 2, "Expected 2 iOS widgets");
+  const providerNames = ["DateTimelineProvider", "NoteTimelineProvider"];
+  assert.deepEqual(findMatches(swiftPaths, /provider: (\w+)\(/g), providerNames);
+  assert.deepEqual(findMatches(swiftPaths, /struct (\w+): TimelineProvider/g), providerNames);
+}

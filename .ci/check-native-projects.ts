@@ -1,0 +1,25 @@
+// Generates both native projects in a scratch directory and asserts on them. It needs no native SDK.
+import { cpSync, symlinkSync } from "node:fs";
+import path from "node:path";
+
+import { checkAndroidProject } from "./check-android-project";
+import { checkIosProject } from "./check-ios-project";
+import { checkPatches } from "./check-patches";
+import { createScratchDirectory, REPOSITORY_DIRECTORY, runCommand } from "./check-support";
+
+const CONFIG_INPUTS = ["app.config.ts", "package.json", "tsconfig.json", "assets", "constants", "plugins", "widgets"];
+
+async function checkNativeProjects(): Promise<void> {
+  checkPatches();
+  // Prebuild rewrites package.json, so it runs on a copy.
+  const projectDirectory = createScratchDirectory();
+  for (const name of CONFIG_INPUTS)
+    cpSync(path.join(REPOSITORY_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
+  symlinkSync(path.join(REPOSITORY_DIRECTORY, "node_modules"), path.join(projectDirectory, "node_modules"));
+  runCommand("npx", ["expo", "prebuild", "--no-install"], projectDirectory);
+  checkIosProject(path.join(projectDirectory, "ios"));
+  await checkAndroidProject(path.join(projectDirectory, "android"));
+  console.log("The patches and both native projects are as expected");
+}
+
+void checkNativeProjects();
