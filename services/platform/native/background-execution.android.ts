@@ -20,7 +20,10 @@ export function registerBackgroundHandlers(runSync: BackgroundSync): void {
     AppRegistry.registerHeadlessTask(ACTION_NAME + startCount, () => async () => void (await runSync()));
 }
 
-export function createBackgroundExecution(push: NativePushService, lifecycle: Lifecycle): BackgroundExecution {
+export function createBackgroundExecution(
+  push: Pick<NativePushService, "setAddress">,
+  lifecycle: Lifecycle,
+): BackgroundExecution {
   const queue = new SerialQueue();
   let isServiceRunning = false;
 

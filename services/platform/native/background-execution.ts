@@ -8,7 +8,10 @@ import { setPeriodicSyncEnabled } from "./periodic-sync";
 export { definePeriodicSync as registerBackgroundHandlers } from "./periodic-sync";
 
 /** The iOS implementation. A suspended app cannot hold a socket, so it does not use Android's parameters. */
-export function createBackgroundExecution(_push: NativePushService, _lifecycle: Lifecycle): BackgroundExecution {
+export function createBackgroundExecution(
+  _push: Pick<NativePushService, "setAddress">,
+  _lifecycle: Lifecycle,
+): BackgroundExecution {
   let activeTaskCount = 0;
   return {
     supportsInstantDelivery: false,
