@@ -52,7 +52,7 @@ export function createWidgetProps(snapshot: WidgetSnapshot, { today, imageUri }:
   return {
     note:
       imageUri === null
-        ? createMessage("No notes yet", `Notes from ${senderName} appear here`)
+        ? createMessage("No notes yet", `Notes from ${senderName} will appear here`)
         : createProps({ type: "note", imageUri, senderName }, { target: "note", noteId }),
     date:
       nextMilestoneTitle === null || milestoneDate === null

@@ -2,7 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import type { WidgetStyle } from "@lovesprig/core";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/icon";
@@ -76,8 +76,8 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
   },
   labels: { flex: 1 },
 }));

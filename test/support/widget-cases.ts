@@ -29,7 +29,7 @@ const MARKUP = '<b>"${x}" \\n **نور** 👩‍❤️‍👨';
 const STATES = [
   ["note", "a note", {}, ["Noah"], `notes/${NOTE_ID}`],
   ["note", "markup in the name", { senderName: MARKUP }, [MARKUP], `notes/${NOTE_ID}`],
-  ["note", "no note", { noteId: null }, ["No notes yet", "Notes from Noah appear here"], "home"],
+  ["note", "no note", { noteId: null }, ["No notes yet", "Notes from Noah will appear here"], "home"],
   ["note", "no partner", UNPAIRED, ["Pair up", "to see your partner’s notes here"], "home"],
   ["note", "no session", SIGNED_OUT_SNAPSHOT, ["Sign in", "to see your partner’s notes here"], "home"],
   ["date", "a past date", {}, ["First date", "100", "days since"], "dates"],
