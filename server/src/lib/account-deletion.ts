@@ -5,7 +5,9 @@ import { attemptFileRemoval, queueFileRemoval } from "./media/removals";
 import { revokeUserSessions } from "./sessions";
 import { getAccount, lockUsers } from "./users";
 
-const SELECT_USER_COUPLES = "SELECT id FROM couples WHERE inviter_id = $1 OR invitee_id = $1 ORDER BY id";
+const IS_USER_COUPLE =
+  "id IN (SELECT id FROM couples WHERE inviter_id = $1 UNION SELECT id FROM couples WHERE invitee_id = $1)";
+const SELECT_USER_COUPLES = `SELECT id FROM couples WHERE ${IS_USER_COUPLE} ORDER BY id`;
 
 /**
  * Locks the user's present and past couples, then the user and the partner.
@@ -32,7 +34,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
       await queryBulkRows(
         transaction,
         `UPDATE couples SET plant = plant #- ARRAY['activityByMemberId', $1::uuid::text]
-         WHERE inviter_id = $1 OR invitee_id = $1`,
+         WHERE ${IS_USER_COUPLE}`,
         [userId],
       );
       await queryBulkRows(transaction, "DELETE FROM users WHERE id = $1", [userId]);

@@ -70,7 +70,10 @@ export function setPushToken({ pool }: Context, session: Session, pushToken: str
     await queryRows(transaction, "SELECT pg_advisory_xact_lock(hashtextextended($1, 0))", [newHash]);
     const rows = await queryRows<SessionRow>(
       transaction,
-      `SELECT ${SESSION_COLUMNS} FROM sessions WHERE token_hash = $1 OR push_token_hash = $2
+      `SELECT ${SESSION_COLUMNS} FROM sessions
+       WHERE token_hash IN ($1, (SELECT token_hash FROM sessions WHERE push_token_hash = $2))
+         -- Rechecked after a lock wait, unlike the subquery.
+         AND (token_hash = $1 OR push_token_hash = $2)
        ORDER BY token_hash FOR UPDATE`,
       [session.tokenHash, newHash],
     );
