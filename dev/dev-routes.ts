@@ -1,7 +1,10 @@
-/** The routes that the dev server adds to the API. */
+/** The routes that the dev server adds to the API. All but `subscription` exist only beside the preview page. */
 export const DEV_ROUTES = {
   subscription: "/dev/subscription",
+  preview: "/dev/preview",
   clock: "/dev/clock",
-  testLogins: "/dev/test-logins",
-  previewConfig: "/dev/preview",
+  testLogin: "/dev/test-login",
 } as const;
+
+/** The response of each preview route. */
+export type PreviewState = { phoneOrigins: string[]; clockOffsetMs: number };

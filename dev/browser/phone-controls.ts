@@ -1,6 +1,6 @@
 import type { Services } from "@/services/create-services";
 
-import type { PhoneCommand, PhoneControls } from "./phone-protocol";
+import type { PhoneControls } from "./phone-protocol";
 import type { SimulatedPhone } from "./SimulatedPhone";
 
 export function createPhoneControls(phone: SimulatedPhone, services: Services): PhoneControls {

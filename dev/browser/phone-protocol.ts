@@ -40,10 +40,12 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   timeZone: null,
 };
 
+export type SharedFile = { uri: string; fileName: string; mimeType: string };
+
 /** A call that opens system UI on a real phone. */
 export type SystemRequest =
   | { type: "shareText"; text: string }
-  | { type: "shareFile"; uri: string; fileName: string; mimeType: string }
+  | ({ type: "shareFile" } & SharedFile)
   | { type: "openSettings" }
   | { type: "requestBatteryExemption" }
   | { type: "pinWidget"; kind: WidgetKind };
@@ -70,7 +72,9 @@ export interface PhoneControls {
 
 /** Posted by the preview page to a phone's frame, which posts its `DeviceState` after every change. */
 export type PhoneCommand =
-  { type: "updateSettings"; changes: Partial<DeviceSettings> } | { type: "signIn"; credentials: SignInRequest };
+  | { type: "updateSettings"; changes: Partial<DeviceSettings> }
+  | { type: "signIn"; credentials: SignInRequest }
+  | ({ type: "saveFile" } & SharedFile);
 
 declare global {
   interface Window {

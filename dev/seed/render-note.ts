@@ -14,7 +14,9 @@ import { NOTE_BACKGROUNDS } from "../../constants/note-backgrounds";
 
 const FONT_FILE = path.resolve(__dirname, "../../assets/fonts/Caveat-Bold.ttf");
 const FONT_SIZE_PX = 72;
-const MAX_TEXT_WIDTH_PX = 690;
+const MAX_TEXT_WIDTH_PX = 720;
+/** sharp crops text to its glyphs. An invisible tall glyph on each side makes the crop independent of the letters. */
+const STRUT = '<span alpha="1" size="150%">|</span>';
 
 // On macOS, Pango defaults to Core Text, which ignores `fontfile`.
 process.env.PANGOCAIRO_BACKEND ??= "fontconfig";
@@ -28,7 +30,7 @@ async function formatText({ text, x, y, scale, color }: NoteText): Promise<strin
   const escapedText = text.replaceAll("&", "&amp;").replaceAll("<", "&lt;");
   const { data, info } = await sharp({
     text: {
-      text: `<span foreground="${color}">${escapedText}</span>`,
+      text: `${STRUT}<span foreground="${color}">${escapedText}</span>${STRUT}`,
       font: `Caveat Bold ${FONT_SIZE_PX * scale}`,
       fontfile: FONT_FILE,
       width: MAX_TEXT_WIDTH_PX,

@@ -1,9 +1,16 @@
 import type { NoteContent } from "@lovesprig/core";
 
+import { ANIMAL_MOTIFS } from "./motifs/animals";
+import { FOOD_MOTIFS } from "./motifs/food";
+import { OUTDOOR_MOTIFS } from "./motifs/outdoors";
 import { SKY_MOTIFS } from "./motifs/sky";
 import { INK_COLORS } from "../../constants/brush";
 
-const MOTIFS = [...SKY_MOTIFS];
+const MOTIF_GROUPS = [SKY_MOTIFS, ANIMAL_MOTIFS, FOOD_MOTIFS, OUTDOOR_MOTIFS];
+/** Takes one motif from each group in turn, so that consecutive notes differ in subject. */
+const MOTIFS = MOTIF_GROUPS.flatMap((group) => [...group.entries()])
+  .sort(([leftIndex], [rightIndex]) => leftIndex - rightIndex)
+  .map(([, motif]) => motif);
 
 /** Cycles through the motifs, with the next caption on each pass. */
 export function getSampleDrawing(index: number): NoteContent {
@@ -12,7 +19,7 @@ export function getSampleDrawing(index: number): NoteContent {
   return {
     kind: "drawing",
     strokes: drawLayers().flat(),
-    texts: [{ text, x: 0.5, y: 0.865, scale: 1.15, color: INK_COLORS[captionInk] }],
+    texts: [{ text, x: 0.5, y: 0.86, scale: 1, color: INK_COLORS[captionInk] }],
     backgroundStyle,
     description,
   };

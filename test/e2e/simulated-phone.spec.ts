@@ -26,3 +26,10 @@ test("a closed app reopens its push channel after a reboot", async ({ server, op
   await server.sendNote(sam);
   await expect(phone.notificationBanners).toHaveText([/Sam sent you a note/]);
 });
+
+test("the dev server allows cross-origin requests only from the app", async ({ server }) => {
+  const getAllowedOrigin = async (origin: string) =>
+    (await fetch(`${server.url}/health`, { headers: { origin } })).headers.get("access-control-allow-origin");
+  expect(await getAllowedOrigin(server.appOrigin)).toBe(server.appOrigin);
+  expect(await getAllowedOrigin("http://other.invalid")).toBeNull();
+});

@@ -13,10 +13,10 @@ import { useClock } from "@/hooks/use-clock";
 import { createStylesHook, useScheme } from "@/hooks/use-theme";
 import { useWidgetProps } from "@/hooks/use-widget-props";
 
-import { WALLPAPER_COLORS } from "./wallpaper";
 import type { SimulatedPhone } from "../SimulatedPhone";
 import { NotificationBanners } from "./notification-banners";
 
+const WALLPAPER_COLORS = { light: ["#F6C6D4", "#C9D3F2"], dark: ["#4A2C44", "#1C2240"] } as const;
 const APP_ICON_SIZE = 62;
 
 type LauncherProps = { phone: SimulatedPhone };

@@ -65,6 +65,8 @@ const useStyles = createStylesHook((colors) => ({
   overlay: { position: "absolute", top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
   banner: {
     flexDirection: "row",
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
     boxShadow: `0 6px 20px -8px ${colors.scrim}`,

@@ -15,7 +15,7 @@ export const SKY_MOTIFS: Motif[] = [
       fillPath("Brown", "M34 63L45 63L44 70L35 70Z"),
       drawPath("Yellow", "M34 66L45 66", "Thin"),
       fillPath("Sky", placeShape("cloud", 16, 57, 9) + placeShape("cloud", 64, 67, 8)),
-      drawPath("Yellow", placeShape("sparkle", 69, 46, 3) + placeShape("sparkle", 10, 13, 2.5)),
+      drawPath("Yellow", placeShape("sparkle", 69, 46, 3) + placeShape("sparkle", 9, 36, 2.5)),
     ],
   },
   {
@@ -57,6 +57,39 @@ export const SKY_MOTIFS: Motif[] = [
       fillPath("Sky", placeShape("cloud", 18, 61, 13) + placeShape("cloud", 62, 61, 13)),
       fillPath("Pink", placeShape("heart", 40, 54, 3.5)),
       drawPath("Yellow", placeShape("sparkle", 11, 17, 3) + placeShape("sparkle", 68, 14, 2.5)),
+    ],
+  },
+  {
+    description: "An umbrella sheltering a heart from the rain",
+    captions: ["I’ve got you", "take your umbrella"],
+    captionInk: "Blue",
+    drawLayers: () => [
+      fillPath("Purple", "M12 43C14 12 66 12 68 43Q61 37 54 43Q47 37 40 43Q33 37 26 43Q19 37 12 43"),
+      drawPath("Pink", "M40 20Q28 26 26 42M40 20L40 42M40 20Q52 26 54 42"),
+      drawPath("Black", "M40 18L40 15M40 44L40 70C40 77 49 77 49 70"),
+      fillPath("Red", placeShape("heart", 28, 60, 6.5, -0.2)),
+      drawPath(
+        "Sky",
+        "M10 16L9 20M22 9L21 13M34 6L33 10M52 8L51 12M64 14L63 18M73 26L72 30M6 32L5 36M9 53L8 57M72 50L71 54M66 63L65 67M13 68L12 72",
+      ),
+    ],
+  },
+  {
+    description: "A rocket flying to the moon",
+    captions: ["to the moon and back", "good luck today!"],
+    captionInk: "White",
+    backgroundStyle: "dark",
+    drawLayers: () => [
+      fillPath("Yellow", placeShape("circle", 64, 17, 7)),
+      drawPath("Orange", "M61 15M66 20M67 13"),
+      fillPath("Orange", "M22 59Q13 63 12 74Q23 73 27 64Z"),
+      fillPath("Red", "M27 43Q17 43 13 52L23 54ZM42 59Q42 68 33 73L32 63Z"),
+      fillPath("White", "M22 55Q30 32 55 30Q53 55 31 64Z"),
+      fillPath("Red", "M46 32L55 30L53 39Z"),
+      fillPath("Sky", placeShape("circle", 40, 45, 3.6)),
+      drawPath("Yellow", "M22 64L17 69", "Thick"),
+      drawPath("Pink", placeShape("sparkle", 16, 24, 3) + placeShape("sparkle", 64, 60, 3)),
+      drawPath("White", "M30 14M44 10M8 38M70 40M54 70M33 26M72 73"),
     ],
   },
 ];

@@ -5,11 +5,11 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { serveWebExport } from "./web-export";
+import { DEV_ROUTES } from "../../../dev/dev-routes";
 import { getSampleDrawing } from "../../../dev/seed/sample-drawings";
 import { sendDrawing } from "../../../dev/seed/send-drawing";
 import { startDevServer } from "../../../dev/server/dev-server";
 import { OffsetClock } from "../../../dev/server/OffsetClock";
-import { DEV_ROUTES } from "../../../dev/dev-routes";
 import { callApi, type Caller, createAccount, createCouple, type TestMember } from "../../support/api-requests";
 import { createScratchDatabase } from "../../support/scratch-database";
 

@@ -1,0 +1,82 @@
+import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+
+import { DeviceControls } from "./device-controls";
+import { LoginButtons } from "./login-buttons";
+import { PhoneFrame } from "./phone-frame";
+import { SystemRequestList } from "./system-request-list";
+import {
+  DEFAULT_DEVICE_SETTINGS,
+  type DeviceSettings,
+  type DeviceState,
+  getPhoneUrl,
+  type PhoneCommand,
+} from "../browser/phone-protocol";
+import { TEST_LOGIN_PASSWORD } from "../test-logins";
+
+type PhoneSectionProps = {
+  name: string;
+  origin: string;
+  now: Date;
+  /** The server's offset, which the phone follows. */
+  clockOffsetMs: number;
+  /** Resolves to whether the test login is ready for use. */
+  restoreLogin: (username: string) => Promise<boolean>;
+};
+
+/** One phone and its controls. The phone owns its settings; the controls show the state that it posts. */
+export function PhoneSection({ name, origin, now, clockOffsetMs, restoreLogin }: PhoneSectionProps): ReactNode {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [state, setState] = useState<DeviceState | null>(null);
+  const settings = state?.settings ?? DEFAULT_DEVICE_SETTINGS;
+  const isReady = state !== null;
+  const sendCommand = useCallback(
+    (command: PhoneCommand) => frameRef.current?.contentWindow?.postMessage(command, origin),
+    [origin],
+  );
+
+  useEffect(() => {
+    const handleMessage = (event: MessageEvent<DeviceState>): void => {
+      if (event.origin === origin && event.data.settings) setState(event.data);
+    };
+    window.addEventListener("message", handleMessage);
+    return () => window.removeEventListener("message", handleMessage);
+  }, [origin]);
+
+  useEffect(() => {
+    if (isReady && settings.clockOffsetMs !== clockOffsetMs)
+      sendCommand({ type: "updateSettings", changes: { clockOffsetMs } });
+  }, [isReady, settings.clockOffsetMs, clockOffsetMs, sendCommand]);
+
+  function updateSettings(changes: Partial<DeviceSettings>): void {
+    // A controlled input reverts unless its state changes during the event.
+    setState(state && { ...state, settings: { ...settings, ...changes } });
+    sendCommand({ type: "updateSettings", changes });
+  }
+
+  async function signIn(username: string): Promise<void> {
+    if (!(await restoreLogin(username))) return;
+    updateSettings({ isAppOpen: true, isAirplaneMode: false });
+    sendCommand({ type: "signIn", credentials: { username, password: TEST_LOGIN_PASSWORD } });
+  }
+
+  return (
+    <section aria-label={name}>
+      <fieldset className="panel" disabled={!isReady}>
+        <LoginButtons activeUsername={state?.username ?? null} onSignIn={signIn} />
+        <DeviceControls settings={settings} onChange={updateSettings} />
+        <SystemRequestList
+          requests={state?.systemRequests ?? []}
+          onSaveFile={(file) => sendCommand({ ...file, type: "saveFile" })}
+        />
+      </fieldset>
+      <PhoneFrame now={now} settings={settings}>
+        <iframe
+          ref={frameRef}
+          title={name}
+          src={getPhoneUrl(origin, location.origin)}
+          allow="clipboard-read; clipboard-write"
+        />
+      </PhoneFrame>
+    </section>
+  );
+}

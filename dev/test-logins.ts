@@ -1,0 +1,15 @@
+export type TestLogin = { username: string; displayName: string };
+
+export const TEST_LOGIN_PASSWORD = "lovesprig";
+
+export const PAIRED_LOGINS = [
+  { username: "test-maya", displayName: "Maya" },
+  { username: "test-theo", displayName: "Theo" },
+] as const;
+
+export const UNPAIRED_LOGINS = [
+  { username: "test-noor", displayName: "Noor" },
+  { username: "test-jules", displayName: "Jules" },
+] as const;
+
+export const TEST_LOGINS: readonly TestLogin[] = [...PAIRED_LOGINS, ...UNPAIRED_LOGINS];
