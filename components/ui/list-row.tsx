@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
-import { ActivityIndicator, Switch, View } from "react-native";
+import { ActivityIndicator, Switch, useWindowDimensions, View } from "react-native";
 
 import { SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook, useColors } from "@/hooks/use-theme";
@@ -11,6 +11,8 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 const ICON_SIZE = 34;
+/** Below this window width per unit of font scale, the icon would force a title to break inside a word. */
+const MIN_SCALED_WIDTH_FOR_ICON = 230;
 
 type RowGroupProps = { title?: string; children: ReactNode };
 
@@ -41,9 +43,12 @@ export function RowGroup({ title, children }: RowGroupProps): ReactNode {
 type RowContentProps = { icon: IconName; title: string; detail?: string; isDestructive?: boolean };
 
 function RowContent({ icon, title, detail, isDestructive }: RowContentProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <>
-      <IconCircle name={icon} size={ICON_SIZE} color={isDestructive ? "danger" : "primary"} />
+      {width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON && (
+        <IconCircle name={icon} size={ICON_SIZE} color={isDestructive ? "danger" : "primary"} />
+      )}
       <View style={useStyles().labels}>
         <Text variant="bodyBold" color={isDestructive ? "danger" : "text"}>
           {title}
