@@ -25,15 +25,11 @@ export function CreateAccountScreen({ route }: StackScreenProps<"CreateAccount">
       form={form}
       icon="heart"
       title="Create an account"
-      message="You each make your own, then pair. No email needed."
+      message="You and your partner each make one, then pair up. No email needed."
       submitLabel="Create account"
     >
       <FormField {...form.getFieldProps("displayName")} {...DISPLAY_NAME_PROPS} hint="What your partner calls you" />
-      <FormField
-        {...form.getFieldProps("username")}
-        {...USERNAME_PROPS}
-        hint="For signing in. Letters and digits, no spaces."
-      />
+      <FormField {...form.getFieldProps("username")} {...USERNAME_PROPS} hint="Letters and digits, no spaces" />
       <FormField {...form.getFieldProps("password")} {...NEW_PASSWORD_PROPS} label="Password" />
     </FormLayout>
   );

@@ -16,12 +16,8 @@ export function PaywallScreen(): ReactNode {
       navigationButton={<CloseButton />}
     >
       <RowGroup>
-        <ListRow
-          icon="albums"
-          title="Your whole history"
-          detail={`Every note, beyond the last ${FREE_HISTORY_DAYS} days`}
-        />
-        <ListRow icon="color-palette" title="Widget styles" detail="Dark and pastel, on both home screens" />
+        <ListRow icon="albums" title="Your whole history" detail={`Notes older than ${FREE_HISTORY_DAYS} days, too`} />
+        <ListRow icon="color-palette" title="Widget styles" detail="Dark and pastel, on both phones" />
         <ListRow icon="brush" title="Note backgrounds" detail="Lined, dotted, pink and dark paper" />
       </RowGroup>
       <PremiumStatus />

@@ -28,7 +28,7 @@ export function RecoverAccountScreen({ route }: StackScreenProps<"RecoverAccount
       form={form}
       icon="key"
       title="Forgot password"
-      message="Enter the recovery key you saved and choose a new password. Your other phones will be signed out."
+      message="Use your recovery key to choose a new one. Your other phones will be signed out."
       submitLabel="Reset password"
     >
       <FormField {...form.getFieldProps("recoveryKey")} {...CODE_PROPS} label="Recovery key" />

@@ -6,9 +6,12 @@ import { FormLayout } from "@/components/account/form-layout";
 import { FormField } from "@/components/ui/text-field";
 import { useRequestForm } from "@/hooks/use-request-form";
 import { useServices } from "@/hooks/use-services";
-import { hasErrorCode } from "@/services/api/errors";
+import { hasErrorCode, NetworkError } from "@/services/api/errors";
 
 import type { StackScreenProps } from "./navigation/routes";
+
+/** The server may have replaced the key although its response was lost. */
+const UNKNOWN_OUTCOME_MESSAGE = "Can’t reach Lovesprig. Your old key may no longer work, so please try again.";
 
 export function ReplaceRecoveryKeyScreen({ navigation }: StackScreenProps<"ReplaceRecoveryKey">): ReactNode {
   const { account } = useServices();
@@ -16,7 +19,10 @@ export function ReplaceRecoveryKeyScreen({ navigation }: StackScreenProps<"Repla
     schema: replaceRecoveryKeySchema,
     defaultValues: { password: "" },
     sendRequest: ({ password }) => account.replaceRecoveryKey(password),
-    describeFailure: (error) => hasErrorCode(error, "WRONG_PASSWORD") && { fieldName: "password" },
+    describeFailure: (error) =>
+      error instanceof NetworkError
+        ? { message: UNKNOWN_OUTCOME_MESSAGE }
+        : hasErrorCode(error, "WRONG_PASSWORD") && { fieldName: "password" },
   });
   useEffect(() => void (form.isSuccess && navigation.replace("RecoveryKey")), [form.isSuccess, navigation]);
   return (

@@ -36,7 +36,7 @@ export function ChangeServerScreen(): ReactNode {
       submitLabel="Connect"
       successMessage="Connected"
     >
-      <FormField {...form.getFieldProps("address")} {...SERVER_ADDRESS_PROPS} selectTextOnFocus />
+      <FormField {...form.getFieldProps("address")} {...SERVER_ADDRESS_PROPS} />
     </FormLayout>
   );
 }

@@ -98,10 +98,13 @@ it("keeps a typed name through a validation error and a failed save", async () =
 });
 
 it("shows a replaced recovery key again after a restart, until it is confirmed", async () => {
-  const { device } = await createPairedDevice();
+  const { server, device } = await createPairedDevice();
+  server.addFault({ route: "POST /me/recovery-key", dropsResponse: true, count: 1 });
   await openSettings(device);
   await pressButton("New recovery key");
   await fillFields({ Password: "any-password" });
+  await pressButton("Make a new key");
+  await expectText(/old key may no longer work/);
   await pressButton("Make a new key");
   const keyLabel = (await screen.findByLabelText(/^Your recovery key/)).props["aria-label"];
   screen.unmount();

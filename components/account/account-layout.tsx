@@ -1,25 +1,39 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Screen, ScrollContent } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { SIZES, SPACING } from "@/constants/theme";
+import { FONTS, SIZES, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 type AccountLayoutProps = {
   /** Shown above the title. */
   artwork: ReactNode;
+  /** Replaces `artwork` in a short window, where the main action needs the room. */
+  compactArtwork?: ReactNode;
   title: string;
-  message?: string;
+  message: string;
+  isMessageHandwritten?: boolean;
   /** A back or close button. With one, the content starts at the top instead of being centred. */
   navigationButton?: ReactNode;
   children: ReactNode;
 };
 
 /** One narrow, scrolling column on a soft gradient. */
-export function AccountLayout({ artwork, title, message, navigationButton, children }: AccountLayoutProps): ReactNode {
+export function AccountLayout({
+  artwork,
+  compactArtwork,
+  title,
+  message,
+  isMessageHandwritten,
+  navigationButton,
+  children,
+}: AccountLayoutProps): ReactNode {
   const { surfaceTint, background } = useColors();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <Screen>
       <LinearGradient colors={[surfaceTint, background]} locations={[0, 0.6]} style={StyleSheet.absoluteFill} />
@@ -27,16 +41,18 @@ export function AccountLayout({ artwork, title, message, navigationButton, child
       <ScrollContent contentContainerStyle={[styles.content, !navigationButton && styles.centredContent]}>
         <View style={styles.introduction}>
           <View aria-hidden style={styles.artwork}>
-            {artwork}
+            {isShortWindow ? compactArtwork : artwork}
           </View>
-          <Text variant="numeral" role="heading" align="center">
+          <Text variant={isShortWindow ? "title" : "numeral"} role="heading" align="center">
             {title}
           </Text>
-          {message !== undefined && (
-            <Text color="textMuted" align="center">
-              {message}
-            </Text>
-          )}
+          <Text
+            color={isMessageHandwritten ? "primary" : "textMuted"}
+            align="center"
+            style={isMessageHandwritten && styles.handwriting}
+          >
+            {message}
+          </Text>
         </View>
         {children}
       </ScrollContent>
@@ -49,5 +65,6 @@ const styles = StyleSheet.create({
   content: { maxWidth: SIZES.formWidth + 2 * SPACING.lg },
   centredContent: { justifyContent: "center", paddingTop: SPACING.lg },
   introduction: { gap: SPACING.xs, marginBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
+  handwriting: { fontFamily: FONTS.handwriting, fontSize: 22, lineHeight: 28 },
   artwork: { alignItems: "center", marginBottom: SPACING.xs },
 });

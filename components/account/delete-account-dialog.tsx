@@ -49,7 +49,7 @@ export function DeleteAccountDialog({ archiveExport, onClose }: DeleteAccountDia
           <Consequence icon="card" text="If you subscribe to Premium, cancel it first, or it keeps renewing." />
         )}
       </ConsequenceList>
-      {subscription?.willRenew && <ManageSubscriptionButton subscription={subscription} />}
+      {subscription?.willRenew && <ManageSubscriptionButton subscription={subscription} label="End subscription" />}
       {archiveExport && <ExportControl {...archiveExport} label="Export notes first" variant="secondary" />}
     </DestructiveDialog>
   );

@@ -34,7 +34,10 @@ export function UnpairDialog({ onClose }: AccountDialogProps): ReactNode {
           icon="albums"
           text="You both lose your notes, dates and plant right away. Pairing again won’t bring them back."
         />
-        <Consequence icon="trash" text={`They are erased from the server after ${DISSOLVED_RETENTION_DAYS} days.`} />
+        <Consequence
+          icon="trash"
+          text={`After ${DISSOLVED_RETENTION_DAYS} days, they’re erased from the server for good.`}
+        />
         {hasPremium && (
           <Consequence
             icon="sparkles"

@@ -1,24 +1,23 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Logo } from "@/components/logo";
 
 import { AccountLayout } from "./account-layout";
 
-const MAX_LOGO_SIZE = 96;
-const LOGO_HEIGHT_RATIO = 0.11;
+const TAGLINE = "Little notes, just for you two";
 
 type WelcomeLayoutProps = { title?: string; message?: string; children: ReactNode };
 
 /** The layout of the screens that lead from launch to Home. */
-export function WelcomeLayout({
-  title = "Lovesprig",
-  message = "Little notes, just for the two of you.",
-  children,
-}: WelcomeLayoutProps): ReactNode {
-  const logoSize = Math.min(MAX_LOGO_SIZE, Math.round(useWindowDimensions().height * LOGO_HEIGHT_RATIO));
+export function WelcomeLayout({ title = "Lovesprig", message, children }: WelcomeLayoutProps): ReactNode {
   return (
-    <AccountLayout artwork={<Logo size={logoSize} />} title={title} message={message}>
+    <AccountLayout
+      artwork={<Logo size={96} />}
+      compactArtwork={<Logo size={52} />}
+      title={title}
+      message={message ?? TAGLINE}
+      isMessageHandwritten={message === undefined}
+    >
       {children}
     </AccountLayout>
   );

@@ -8,9 +8,9 @@ import { useServices } from "@/hooks/use-services";
 import { useSyncedMutation } from "@/hooks/use-synced-mutation";
 import { getErrorMessage } from "@/services/api/error-messages";
 
-type ManageSubscriptionButtonProps = { subscription: Subscription };
+type ManageSubscriptionButtonProps = { subscription: Subscription; label: string };
 
-export function ManageSubscriptionButton({ subscription }: ManageSubscriptionButtonProps): ReactNode {
+export function ManageSubscriptionButton({ subscription, label }: ManageSubscriptionButtonProps): ReactNode {
   const { billing } = useServices();
   const { mutate, isPending, error } = useSyncedMutation(["profile"], () => billing.manageSubscription());
   if (!subscription.manageUrl)
@@ -22,13 +22,7 @@ export function ManageSubscriptionButton({ subscription }: ManageSubscriptionBut
   return (
     <>
       {error && <ErrorMessage message={getErrorMessage(error)} />}
-      <Button
-        label={subscription.willRenew ? "Manage or cancel" : "Manage subscription"}
-        icon="card"
-        variant="secondary"
-        isLoading={isPending}
-        onPress={mutate}
-      />
+      <Button label={label} icon="card" variant="secondary" isLoading={isPending} onPress={mutate} />
     </>
   );
 }

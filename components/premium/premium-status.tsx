@@ -38,7 +38,10 @@ export function PremiumStatus(): ReactNode {
         {payingPartner && (
           <Banner icon="people" message="Your partner subscribes too. One subscription is enough for you both." />
         )}
-        <ManageSubscriptionButton subscription={subscription.data} />
+        <ManageSubscriptionButton
+          subscription={subscription.data}
+          label={subscription.data.willRenew ? "Manage or cancel" : "Manage subscription"}
+        />
       </NoticeCard>
     );
   if (payingPartner)

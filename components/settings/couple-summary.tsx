@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Logo } from "@/components/logo";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { SPACING } from "@/constants/theme";
+import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/use-clock";
 import { useCouple } from "@/hooks/use-couple";
 import { useColors } from "@/hooks/use-theme";
@@ -23,7 +23,10 @@ export function CoupleSummary(): ReactNode {
         <Logo size={56} />
       </View>
       <View style={styles.texts}>
-        <Text variant="title">{`You & ${couple.partner.displayName}`}</Text>
+        <Text
+          variant="title"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        >{`You & ${couple.partner.displayName}`}</Text>
         <Text variant="caption" color="textMuted">
           {`Paired since ${formatCalendarDate(getCalendarDate(new Date(couple.createdAt), timeZone))}`}
         </Text>
