@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import {
   addCalendarDays,
@@ -52,5 +52,20 @@ describe("calendar", () => {
         (date, dayCount) => countDaysBetween(date, addCalendarDays(date, dayCount)) === dayCount,
       ),
     );
+  });
+});
+
+describe("getUtcOffsetMinutes on other engines", () => {
+  it.each([
+    ["2027-05-31T15:30:00Z", "6/1/2027, 24:30"],
+    ["2027-05-31T15:30:00Z", "6/1/2027, 12:30\u202fAM"],
+    ["2027-06-01T03:30:00Z", "6/1/2027, 12:30\u202fPM"],
+    ["2027-06-01T12:30:00Z", "6/1/2027, 9:30 PM"],
+  ])("reads %s formatted as %s", (instant, formattedTime) => {
+    const getFormat = vi.spyOn(Intl.DateTimeFormat.prototype as { format: unknown }, "format", "get");
+    getFormat.mockReturnValue(() => formattedTime);
+    const offsetMinutes = getUtcOffsetMinutes(new Date(instant), "Asia/Tokyo");
+    getFormat.mockRestore();
+    expect(offsetMinutes).toBe(540);
   });
 });

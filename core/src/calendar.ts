@@ -39,10 +39,13 @@ export function isValidTimeZone(timeZone: string): boolean {
 
 /** Uses `Intl` because Hermes's `Date` keeps a stale UTC offset after the device changes zone. */
 export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  const fields = getFormatter(timeZone).format(instant).match(/\d+/g) ?? [];
+  const formattedTime = getFormatter(timeZone).format(instant);
+  const fields = formattedTime.match(/\d+/g) ?? [];
   const [month, day, year, hour, minute] = fields.map(Number) as [number, number, number, number, number];
-  // With `hour12: false`, some engines format midnight as hour 24.
-  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  // With `hour12: false`, some engines format midnight as hour 24, and the user's 12-hour setting can override it on iOS.
+  const dayPeriod = /[AP]M/.exec(formattedTime)?.[0];
+  const hourOfDay = dayPeriod ? (hour % 12) + (dayPeriod === "PM" ? 12 : 0) : hour % 24;
+  const wallClockMs = Date.UTC(year, month - 1, day, hourOfDay, minute);
   return wallClockMs / MINUTE_MS - Math.floor(instant.getTime() / MINUTE_MS);
 }
 
