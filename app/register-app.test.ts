@@ -123,6 +123,27 @@ it("delivers a note that an earlier process queued", async () => {
   expect(services.coupleScopes.getValue()?.outbox.entries.getValue()).toEqual([]);
 });
 
+it("retries in the same periodic task an upload that failed because the app was suspended", async () => {
+  const { outbox } = services.coupleScopes.getValue()!;
+  const forwardRequest = handleRequest.getMockImplementation()!;
+  const rejectUpload = await new Promise<(error: Error) => void>((resolve) => {
+    handleRequest.mockImplementation((url, init, body) =>
+      url.endsWith("/media") ? new Promise((_resolve, reject) => resolve(reject)) : forwardRequest(url, init, body),
+    );
+    void sendNote();
+  });
+  setAppState("background");
+  // The upload fails only once JavaScript runs again, during the task's first request.
+  handleRequest.mockImplementation(forwardRequest).mockImplementationOnce(async (url, init, body) => {
+    rejectUpload(new Error("The network connection was lost"));
+    await outbox.flushEntries();
+    return forwardRequest(url, init, body);
+  });
+
+  await runPeriodicTask();
+  expect(server.countRequests("POST /notes")).toBe(1);
+});
+
 it("delivers each note once when the user opens the app and sends during a headless flush", async () => {
   const queuedNoteId = await queueNoteAndRestart();
   const forwardRequest = handleRequest.getMockImplementation()!;

@@ -48,6 +48,8 @@ export class SyncService {
   async runBackgroundSync(): Promise<boolean> {
     const isSuccessful = await this.resumeDelivery();
     const outbox = this.context.coupleScopes.getValue()?.outbox;
+    // An upload that a suspension interrupted fails during the sync, and its backoff would outlast this task.
+    outbox?.cancelBackoff();
     await outbox?.flushEntries();
     if (outbox?.entries.getValue().some(({ deliveryState }) => deliveryState === "sent"))
       await this.syncDevice(["feed", "plant"]);
