@@ -40,6 +40,25 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["{app,components,constants,core,hooks,services,widgets}/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...[
+          { object: "Intl", property: "Segmenter" },
+          { object: "Intl", property: "RelativeTimeFormat" },
+          { object: "crypto" },
+          { property: "toSorted" },
+          { property: "throwIfAborted" },
+        ].map((restriction) => ({
+          ...restriction,
+          message: "Node and browsers have it, but the phone runtime lacks it.",
+        })),
+      ],
+    },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     rules: {
