@@ -33,7 +33,7 @@ export function PhoneFrame({ now, settings: { timeZone, isAirplaneMode }, childr
     <div className="phone-slot" style={{ width: FRAME_SIZE.width * scale, height: FRAME_SIZE.height * scale }}>
       <div className="phone" style={{ ...FRAME_SIZE, transform: `scale(${scale})` }}>
         <div className="status-bar" aria-hidden>
-          {now.toLocaleTimeString("en-GB", { timeZone: timeZone ?? undefined, timeStyle: "short" })}
+          {now.toLocaleTimeString("en-US", { timeZone: timeZone ?? undefined, timeStyle: "short" })}
           <svg width="47" height="14" fill="currentColor">
             <path d={isAirplaneMode ? ICON_PATHS.airplane : ICON_PATHS.signal} />
             <path d={ICON_PATHS.battery} />

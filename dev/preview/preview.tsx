@@ -30,11 +30,11 @@ export function Preview(): ReactNode {
         {hasFailed && <p role="alert">The request failed. Check that npm run dev is still running.</p>}
         <div role="group" aria-label="Clock of both phones and the server" className="clock">
           <time dateTime={now.toISOString()}>
-            {now.toLocaleString("en-GB", {
+            {now.toLocaleString("en-US", {
               weekday: "short",
               day: "numeric",
               month: "short",
-              hour: "2-digit",
+              hour: "numeric",
               minute: "2-digit",
             })}
           </time>

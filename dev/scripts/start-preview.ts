@@ -15,7 +15,12 @@ async function waitForBundle(metroUrl: string): Promise<void> {
   let page: Response | null;
   while (!(page = await fetch(metroUrl).catch(() => null))) await sleep(POLL_INTERVAL_MS);
   const scriptPath = (await page.text()).match(/<script src="([^"]+)"/)?.[1];
-  if (scriptPath) await (await fetch(new URL(scriptPath, metroUrl))).arrayBuffer();
+  // A build that outlasts fetch's 5 min timeout continues, and the phones wait for it.
+  if (scriptPath)
+    await fetch(new URL(scriptPath, metroUrl)).then(
+      (response) => response.arrayBuffer(),
+      () => null,
+    );
 }
 
 void runDevScript(async (databaseUrl) => {

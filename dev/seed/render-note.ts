@@ -17,6 +17,8 @@ const FONT_SIZE_PX = 72;
 const MAX_TEXT_WIDTH_PX = 720;
 /** sharp crops text to its glyphs. An invisible tall glyph on each side makes the crop independent of the letters. */
 const STRUT = '<span alpha="1" size="150%">|</span>';
+/** From the centre of the app's text box to the centre of that crop, measured against Chromium at scale 1. */
+const CROP_OFFSET_PX = { x: 11, y: -10 };
 
 // On macOS, Pango defaults to Core Text, which ignores `fontfile`.
 process.env.PANGOCAIRO_BACKEND ??= "fontconfig";
@@ -41,8 +43,8 @@ async function formatText({ text, x, y, scale, color }: NoteText): Promise<strin
   })
     .png()
     .toBuffer({ resolveWithObject: true });
-  const left = Math.round(x * RENDER_WIDTH_PX - info.width / 2);
-  const top = Math.round(y * RENDER_HEIGHT_PX - info.height / 2);
+  const left = Math.round(x * RENDER_WIDTH_PX + CROP_OFFSET_PX.x * scale - info.width / 2);
+  const top = Math.round(y * RENDER_HEIGHT_PX + CROP_OFFSET_PX.y * scale - info.height / 2);
   const uri = `data:image/png;base64,${data.toString("base64")}`;
   return `<image x="${left}" y="${top}" width="${info.width}" height="${info.height}" href="${uri}"/>`;
 }

@@ -38,7 +38,7 @@ export function Launcher({ phone }: LauncherProps): ReactNode {
           {now.toLocaleDateString("en-US", { timeZone, weekday: "long", month: "long", day: "numeric" })}
         </Text>
         <Text variant="display" align="center">
-          {now.toLocaleTimeString("en-GB", { timeZone, timeStyle: "short" })}
+          {now.toLocaleTimeString("en-US", { timeZone, timeStyle: "short" })}
         </Text>
       </View>
       <View style={styles.widgets}>
