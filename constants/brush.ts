@@ -1,6 +1,6 @@
 /** By the name that users see, in palette order. */
 export const INK_COLORS = {
-  Black: "#2B2228",
+  Black: "#171216",
   Red: "#E5322D",
   Pink: "#F57FAE",
   Orange: "#F58A2E",

@@ -35,7 +35,7 @@ export function EditorView(props: EditorDialogProps): ReactNode {
       <View style={styles.header}>
         <View style={styles.headerSide}>
           <CloseButton />
-          <IconButton icon="options" label="Note options" onPress={() => setAreOptionsOpen(true)} />
+          <IconButton icon="options" label="Note options" disabled={isLocked} onPress={() => setAreOptionsOpen(true)} />
         </View>
         <IconButton
           icon="arrow-undo"

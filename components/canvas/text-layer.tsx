@@ -1,6 +1,6 @@
 import { NOTE_ASPECT_RATIO, type NoteText } from "@lovesprig/core";
 import type { ReactNode } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View, type ViewStyle } from "react-native";
 
 import { getTextPlateColor } from "@/constants/brush";
 import { FONTS } from "@/constants/theme";
@@ -20,6 +20,15 @@ const PLATE_RADIUS = 14;
 /** Handwritten glyphs overhang their advance width, and Android clips text to that width whatever its padding. */
 function padLines(text: string): string {
   return text.replace(/^.+$/gm, "\u00A0$&\u00A0");
+}
+
+/** The font leans right, so equal padding would look uneven. */
+function getPlateStyle(inkColor: string, scale: number): ViewStyle {
+  return {
+    paddingRight: 2.5 * BOX_PADDING * scale,
+    borderRadius: PLATE_RADIUS * scale,
+    backgroundColor: getTextPlateColor(inkColor),
+  };
 }
 
 export type TextLayerProps = {
@@ -46,7 +55,7 @@ export function TextLayer({ texts, width, hasPlates, opacity, onTextLayout }: Te
             }
             style={[
               { maxWidth: Math.min(MAX_BOX_WIDTH, WRAP_WIDTH * scale), padding: BOX_PADDING * scale },
-              hasPlates && { borderRadius: PLATE_RADIUS * scale, backgroundColor: getTextPlateColor(color) },
+              hasPlates && getPlateStyle(color, scale),
             ]}
           >
             <Text

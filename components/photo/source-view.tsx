@@ -53,7 +53,7 @@ export function SourceView({ picker, backButton }: SourceViewProps): ReactNode {
               <Text variant="title" align="center">
                 Share a moment
               </Text>
-              <Text color="textMuted" align="center">
+              <Text color="textMuted" align="center" style={styles.message}>
                 {`Pick a photo, then add a few words or a doodle for ${partner.displayName}.`}
               </Text>
             </>
@@ -77,4 +77,5 @@ export function SourceView({ picker, backButton }: SourceViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, justifyContent: "center", gap: SPACING.sm, paddingBottom: SPACING.sm },
+  message: { maxWidth: 280, alignSelf: "center" },
 });

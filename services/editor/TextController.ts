@@ -3,7 +3,14 @@ import { clamp, MAX_NOTE_TEXT_COUNT, NOTE_ASPECT_RATIO, type NoteText } from "@l
 import { Store } from "@/services/async/Store";
 
 import type { DraftDocument } from "./DraftDocument";
-import { clampPosition, findFreeRow, fitText, RESIZE_SCALE_RANGE, type TextSize } from "./text-placement";
+import {
+  clampPosition,
+  findFreeRow,
+  fitText,
+  INITIAL_SCALE_BY_KIND,
+  RESIZE_SCALE_RANGE,
+  type TextSize,
+} from "./text-placement";
 
 const UNMEASURED_SIZE: TextSize = { width: 0, height: 0 };
 /** In note widths. Keeps the resize handle of a tiny text from being oversensitive. */
@@ -35,7 +42,8 @@ export class TextController {
   addText(text: string, color: string): void {
     const { kind, texts } = this.document.getDraft();
     const y = findFreeRow(kind, texts, this.sizes.getValue());
-    if (this.canAddText()) this.document.applyEdit({ texts: [...texts, { text, x: 0.5, y, scale: 1, color }] });
+    const scale = INITIAL_SCALE_BY_KIND[kind];
+    if (this.canAddText()) this.document.applyEdit({ texts: [...texts, { text, x: 0.5, y, scale, color }] });
   }
 
   updateText(index: number, changes: Partial<NoteText>, gesture?: TextGesture): void {

@@ -2,6 +2,7 @@ import { clamp, MIN_TEXT_SCALE, type NoteKind, type NoteText } from "@lovesprig/
 
 /** The range of the resize handle. */
 export const RESIZE_SCALE_RANGE = { minimum: 0.5, maximum: 4 } as const;
+export const INITIAL_SCALE_BY_KIND: Record<NoteKind, number> = { drawing: 1.25, photo: 1 };
 /** This many lines fit in the note at the smallest scale of the resize handle. */
 export const MAX_TEXT_LINE_COUNT = 20;
 
@@ -10,7 +11,7 @@ const MAX_SHRINK_FACTOR = 0.95;
 const ROW_HEIGHT = 0.12;
 /** Vertical centres in order of preference. On a photo, text starts low, clear of the subject. */
 const ROWS_BY_KIND: Record<NoteKind, number[]> = {
-  drawing: [0.5, 0.63, 0.37, 0.76, 0.24, 0.89, 0.11],
+  drawing: [0.5, 0.65, 0.35, 0.8, 0.2],
   photo: [0.84, 0.71, 0.16, 0.29, 0.58, 0.42],
 };
 

@@ -23,6 +23,14 @@ export function getDrawingArea(page: Page): Locator {
   return page.getByRole("img", { name: /^Drawing area/ });
 }
 
+export function getTextBox(page: Page, text: string): Locator {
+  return getButton(page, `Text: ${text}`);
+}
+
+export async function expectStrokeCount(page: Page, strokeCount: number): Promise<void> {
+  await expect(getDrawingArea(page)).toHaveAccessibleName(new RegExp(`, ${strokeCount} lines?$`));
+}
+
 /** Starts on Home. */
 export async function openCanvas(page: Page): Promise<void> {
   await getButton(page, "Draw").click();
@@ -31,8 +39,7 @@ export async function openCanvas(page: Page): Promise<void> {
 
 /** Drags through the normalised `points` with the current tool, in `steps` moves per segment. One point is a tap. */
 export async function drawStroke(page: Page, points: Point[] = DEFAULT_STROKE, steps = 4): Promise<void> {
-  // Waits until no dialog covers the area.
-  await getDrawingArea(page).hover({ position: { x: 2, y: 100 } });
+  await expect(page.getByRole("dialog")).toBeHidden();
   const box = (await getDrawingArea(page).boundingBox())!;
   for (const [index, [x, y]] of points.entries()) {
     await page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: index === 0 ? 1 : steps });
@@ -98,4 +105,14 @@ export async function composePhoto(
 export async function sendPhoto(page: Page, options?: PhotoOptions): Promise<void> {
   await composePhoto(page, options);
   await pressSend(page);
+}
+
+/** Drags from the centre of `element` by `deltaX` and `deltaY` CSS pixels. */
+export async function dragElement(element: Locator, deltaX: number, deltaY: number): Promise<void> {
+  const { mouse } = element.page();
+  await element.hover();
+  const { x, y, width, height } = (await element.boundingBox())!;
+  await mouse.down();
+  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 20 });
+  await mouse.up();
 }

@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Image } from "expo-image";
+import { ImageManipulator } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+import { BackHandler, Platform } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+import { layOutCapture, layOutNote, mockCapture } from "@/test/support/editor-actions";
+import { renderApp } from "@/test/support/render-app";
+import { fillFields, pressButton } from "@/test/support/screen-actions";
+import { createPairedDevice } from "@/test/support/test-device";
+
+jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
+jest.mock("expo-image-picker", () => ({ launchCameraAsync: jest.fn(), getPendingResultAsync: jest.fn() }));
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+}));
+
+/** The picker reports the stored size; the decoded image is upright. */
+const PICKER_RESULT = { assets: [{ uri: "file:///picked.jpg", mimeType: "image/jpeg", width: 1800, height: 1200 }] };
+const UPRIGHT_SIZE = { width: 1200, height: 1800 };
+
+async function startApp() {
+  const { device } = await createPairedDevice();
+  const { temporaryFiles } = device.platform.state;
+  const saveAsync = jest.fn(async () => {
+    temporaryFiles.set("file:///cropped.jpg", Uint8Array.of(7));
+    return { uri: "file:///cropped.jpg" };
+  });
+  const image = { ...UPRIGHT_SIZE, saveAsync, release: jest.fn() };
+  const context = {
+    crop: jest.fn().mockReturnThis(),
+    resize: jest.fn().mockReturnThis(),
+    renderAsync: jest.fn(async () => image),
+    release: jest.fn(),
+  };
+  temporaryFiles.set("file:///picked.jpg", Uint8Array.of(6));
+  jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue(PICKER_RESULT);
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
+  mockCapture(device);
+  await renderApp(device);
+  return { device, temporaryFiles, image, context };
+}
+
+async function takePhoto() {
+  await pressButton("Photo");
+  await pressButton("Take a photo");
+  await screen.findByRole("button", { name: "Use photo" });
+}
+
+/** Resolves to the photo of the surface that waits to be captured. */
+async function startSending() {
+  await takePhoto();
+  await pressButton("Use photo");
+  await fillFields({ "Your words": "hi" });
+  await pressButton("Done");
+  await layOutNote();
+  await pressButton("Send");
+  return (await layOutCapture()).findByType(Image);
+}
+
+it("crops by the decoded size, captures once the photo shows, and frees every file and bitmap", async () => {
+  const { device, temporaryFiles, image, context } = await startApp();
+  const photo = await startSending();
+  expect(context.crop).toHaveBeenCalledWith({ originX: 0, originY: 150, width: 1200, height: 1500 });
+  expect(image.saveAsync).toHaveBeenCalledWith({ format: "jpeg", compress: 0.8 });
+  expect(captureRef).not.toHaveBeenCalled();
+
+  fireEvent(photo, "display");
+  await waitFor(() => expect(device.getData().feed.notes).toMatchObject([{ kind: "photo" }]));
+  expect(temporaryFiles.size).toBe(0);
+  for (const { release } of [image, context])
+    expect(release).toHaveBeenCalledTimes(context.renderAsync.mock.calls.length);
+});
+
+it("sends no blank render when the photo fails to load", async () => {
+  const warn = jest.spyOn(console, "warn").mockImplementation();
+  const { device } = await startApp();
+  fireEvent(await startSending(), "error", { error: "Out of memory" });
+  await screen.findByText(/^Couldn’t send/);
+  expect(captureRef).not.toHaveBeenCalled();
+  expect(await device.getScope().drafts.loadDraft("photo")).toMatchObject({ texts: [{ text: "hi" }] });
+  warn.mockRestore();
+});
+
+it("continues with a photo that was picked while the app was destroyed", async () => {
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce(PICKER_RESULT);
+  await startApp();
+  expect(await screen.findByRole("button", { name: "Use photo" })).toBeOnTheScreen();
+});
+
+it("explains a refusal of the camera prompt, and keeps the gallery", async () => {
+  const { device } = await startApp();
+  await pressButton("Photo");
+  jest.spyOn(device.platform.photoPermissions, "requestAccess").mockImplementation(async (source) => {
+    device.platform.state.deniedPhotoSources.add(source);
+    return false;
+  });
+  await pressButton("Take a photo");
+  await screen.findByText("Camera access is off");
+  expect(screen.getByRole("button", { name: "Choose from gallery" })).toBeOnTheScreen();
+});
+
+if (Platform.OS === "android")
+  it("returns from the crop to the choice of source on the back button", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    const { temporaryFiles } = await startApp();
+    await takePhoto();
+    act(() => void addListener.mock.lastCall[1]());
+    expect(screen.getByRole("button", { name: "Take a photo" })).toBeOnTheScreen();
+    expect(temporaryFiles.size).toBe(0);
+  });

@@ -1,0 +1,32 @@
+import { getTextPlateColor, INK_COLORS, SELECTION_COLOR } from "./brush";
+import { NOTE_BACKGROUNDS } from "./note-backgrounds";
+
+const parseHexColor = (color) => color.match(/\w\w/g).map((channel) => parseInt(channel, 16));
+
+function getLuminance(channels) {
+  const [red, green, blue] = channels.map((value) =>
+    value <= 10 ? value / 255 / 12.92 : ((value / 255 + 0.055) / 1.055) ** 2.4,
+  );
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function getContrastRatio(...colors) {
+  const luminances = colors.map((color) => getLuminance(color) + 0.05);
+  return Math.max(...luminances) / Math.min(...luminances);
+}
+
+it.each(Object.entries(INK_COLORS))("keeps %s text legible on a black and on a white photo", (_name, inkColor) => {
+  const [red, green, blue, alpha] = getTextPlateColor(inkColor)
+    .match(/[\d.]+/g)
+    .map(Number);
+  for (const photoValue of [0, 255]) {
+    const plateColor = [red, green, blue].map((value) => value * alpha + photoValue * (1 - alpha));
+    expect(getContrastRatio(parseHexColor(inkColor), plateColor)).toBeGreaterThanOrEqual(3);
+  }
+});
+
+it.each(Object.values(NOTE_BACKGROUNDS))("keeps the default ink and the selection legible on $name", (background) => {
+  const paperColor = parseHexColor(background.paperColor);
+  expect(getContrastRatio(parseHexColor(background.defaultInkColor), paperColor)).toBeGreaterThanOrEqual(7);
+  expect(getContrastRatio(parseHexColor(SELECTION_COLOR), paperColor)).toBeGreaterThanOrEqual(3);
+});

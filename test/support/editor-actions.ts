@@ -1,0 +1,32 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+import { NoteSurface } from "@/components/canvas/note-surface";
+
+import { RENDER_BYTES, type TestDevice } from "./test-device";
+
+export const NOTE_SIZE = { width: 400, height: 500 };
+
+/** The test renderer computes no layout. */
+export async function layOutNote() {
+  fireEvent(await screen.findByTestId("note-area"), "layout", { nativeEvent: { layout: NOTE_SIZE } });
+}
+
+/** Resolves to the note surface that waits to be captured. */
+export async function layOutCapture() {
+  const surface = (await screen.findByTestId("capture-stage")).findByType(NoteSurface);
+  fireEvent(surface, "layout");
+  return surface;
+}
+
+/** Needs `jest.mock("react-native-view-shot")`. Like the library, it resolves to a path on iOS and a URI on Android. */
+export function mockCapture(device: TestDevice) {
+  jest
+    .mocked(captureRef)
+    .mockReset()
+    .mockImplementation(async () => {
+      device.platform.state.temporaryFiles.set("file:///tmp/capture", RENDER_BYTES);
+      return Platform.OS === "ios" ? "/tmp/capture" : "file:///tmp/capture";
+    });
+}
