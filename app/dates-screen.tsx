@@ -1,13 +1,15 @@
-import { selectWidgetMilestone } from "@lovesprig/core";
+import { MAX_MILESTONE_COUNT, selectWidgetMilestone } from "@lovesprig/core";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { RefreshControl, SectionList, StyleSheet } from "react-native";
 
 import { ConnectionBanner } from "@/components/connection-banner";
 import { MilestoneRow, WidgetMilestoneCard } from "@/components/dates/milestone-items";
+import { MILESTONE_LIMIT_MESSAGE } from "@/components/dates/milestone-labels";
 import { MilestoneOptionsDialog } from "@/components/dates/milestone-options-dialog";
 import { groupMilestones } from "@/components/dates/milestone-sections";
 import { SyncPlaceholder } from "@/components/sync-placeholder";
+import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
@@ -30,6 +32,7 @@ export function DatesScreen(): ReactNode {
   const selectedMilestone = milestones?.find(({ id }) => id === selectedId);
   const widgetMilestone = selectWidgetMilestone(milestones ?? [], widgetMilestoneId);
   const otherMilestones = milestones?.filter((milestone) => milestone !== widgetMilestone) ?? [];
+  const isAtLimit = (milestones?.length ?? 0) >= MAX_MILESTONE_COUNT;
   // A deleted milestone can be restored under its id, which must not reopen the dialog.
   if (selectedId !== null && !selectedMilestone) setSelectedId(null);
 
@@ -59,9 +62,12 @@ export function DatesScreen(): ReactNode {
     <Screen>
       <Header
         title="Dates"
-        right={<IconButton icon="add-circle" color="primary" label="New date" onPress={addMilestone} />}
+        right={
+          <IconButton icon="add-circle" color="primary" label="New date" disabled={isAtLimit} onPress={addMilestone} />
+        }
       />
       <ConnectionBanner />
+      {isAtLimit && <Banner icon="alert-circle" message={MILESTONE_LIMIT_MESSAGE} style={styles.limitBanner} />}
       <SectionList
         sections={groupMilestones(otherMilestones, today)}
         stickySectionHeadersEnabled={false}
@@ -95,5 +101,6 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingTop: SPACING.xs,
   },
+  limitBanner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   sectionTitle: { marginTop: SPACING.lg, paddingHorizontal: SPACING.lg },
 });

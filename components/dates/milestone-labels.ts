@@ -1,6 +1,14 @@
-import { type CalendarDate, getDayCount, getNextOccurrence, type MilestoneFields } from "@lovesprig/core";
+import {
+  type CalendarDate,
+  getDayCount,
+  getNextOccurrence,
+  MAX_MILESTONE_COUNT,
+  type MilestoneFields,
+} from "@lovesprig/core";
 
 import { formatCalendarDate } from "@/services/format-time";
+
+export const MILESTONE_LIMIT_MESSAGE = `You can keep up to ${MAX_MILESTONE_COUNT} dates. Delete one to add another.`;
 
 /** Returns null without a yearly reminder. */
 export function describeReminder({ date, remindYearly }: MilestoneFields, today: CalendarDate): string | null {

@@ -1,4 +1,4 @@
-import { MAX_MILESTONE_COUNT, type MilestoneFields } from "@lovesprig/core";
+import type { MilestoneFields } from "@lovesprig/core";
 import { useState } from "react";
 
 import { useResource } from "@/hooks/use-resource";
@@ -8,10 +8,9 @@ import type { ApiClient } from "@/services/api/ApiClient";
 import { getErrorMessage } from "@/services/api/error-messages";
 import { hasErrorCode, NetworkError } from "@/services/api/errors";
 
+import { MILESTONE_LIMIT_MESSAGE } from "./milestone-labels";
+
 const OFFLINE_MESSAGE = "You’re offline, so this isn’t saved yet. Try again once you’re connected.";
-const ERROR_MESSAGES = {
-  QUOTA_EXCEEDED: `You can keep up to ${MAX_MILESTONE_COUNT} dates. Delete one to add another.`,
-};
 
 /** After a lost response, a repeated POST returns the first attempt's fields, so later edits need a PUT. */
 async function upsertMilestone(api: ApiClient, id: string, fields: MilestoneFields): Promise<void> {
@@ -46,7 +45,7 @@ export function useSaveMilestone(editedId: string | undefined): MilestoneSaver {
   function handleError(error: Error): void {
     if (isUpdate && hasErrorCode(error, "NOT_FOUND")) return setIsMissingOnServer(true);
     const isOffline = error instanceof NetworkError && !connectivity.isOnline();
-    setErrorMessage(isOffline ? OFFLINE_MESSAGE : getErrorMessage(error, ERROR_MESSAGES));
+    setErrorMessage(isOffline ? OFFLINE_MESSAGE : getErrorMessage(error, { QUOTA_EXCEEDED: MILESTONE_LIMIT_MESSAGE }));
   }
 
   function saveMilestone(fields: MilestoneFields): void {
