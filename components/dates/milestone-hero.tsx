@@ -12,6 +12,9 @@ import { formatCalendarDate } from "@/services/format-time";
 import { DayCountText } from "./day-count-text";
 import { ReminderCaption } from "./reminder-caption";
 
+/** Keeps the count on a small screen below the longest title. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 type MilestoneHeroProps = {
   milestone: MilestoneFields;
   today: CalendarDate;
@@ -32,7 +35,7 @@ export function MilestoneHero({ milestone, today, badge, titleLineCount }: Miles
           </Text>
         </View>
       )}
-      <Text variant="title" align="center" numberOfLines={titleLineCount}>
+      <Text variant="title" align="center" numberOfLines={titleLineCount} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {milestone.title}
       </Text>
       <DayCountText count={getDayCount(milestone.date, today)} variant="display" align="center" />

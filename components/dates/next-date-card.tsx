@@ -13,6 +13,9 @@ import { formatCalendarDate } from "@/services/format-time";
 
 import { DayCountText } from "./day-count-text";
 
+/** A longer label would wrap at the numeral size on a 320 dp screen. */
+const MAX_NUMERAL_LABEL_LENGTH = "99 days since".length;
+
 type NextDateCardProps = { style?: StyleProp<ViewStyle> };
 
 export function NextDateCard({ style }: NextDateCardProps): ReactNode {
@@ -47,7 +50,7 @@ export function NextDateCard({ style }: NextDateCardProps): ReactNode {
       <Text variant="bodyBold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
         {title}
       </Text>
-      <DayCountText count={count} variant="numeral" />
+      <DayCountText count={count} variant={count.label.length > MAX_NUMERAL_LABEL_LENGTH ? "title" : "numeral"} />
     </Card>
   );
 }

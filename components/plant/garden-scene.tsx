@@ -2,11 +2,9 @@ import { clamp, getLocalTime, type Plant } from "@lovesprig/core";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Banner } from "@/components/ui/banner";
-import { FadeInView } from "@/components/ui/fade-in-view";
 import { playHaptic } from "@/components/ui/haptics";
+import { useShowToast } from "@/components/ui/toast";
 import { RADII, SPACING } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { useClock } from "@/hooks/use-clock";
 
 import { AnimatedPlant } from "./animated-plant";
@@ -25,24 +23,19 @@ export function GardenScene({ plant }: GardenSceneProps): ReactNode {
   const plantSize = Math.round(clamp(height * PLANT_SIZE.windowHeightFraction, PLANT_SIZE.minimum, PLANT_SIZE.maximum));
   const growthEvent = useGrowthEvent("garden", plant.growthPoints);
   const stageMessage = growthEvent === "newStage" ? `New stage: ${STAGE_NAMES[plant.stage]}!` : null;
-  useAnnouncement(stageMessage);
+  const showToast = useShowToast();
   useEffect(() => {
-    if (stageMessage) playHaptic("success");
-  }, [stageMessage]);
+    if (!stageMessage) return;
+    playHaptic("success");
+    showToast(stageMessage);
+  }, [showToast, stageMessage]);
 
   return (
-    <View>
-      <View accessible role="img" aria-label={describePlant(plant)} style={styles.scene}>
-        <View style={StyleSheet.absoluteFill}>
-          <Landscape period={getDayPeriod(getLocalTime(now, timeZone).hour)} />
-        </View>
-        <AnimatedPlant plant={plant} size={plantSize} growthEvent={growthEvent} />
+    <View accessible role="img" aria-label={describePlant(plant)} style={styles.scene}>
+      <View style={StyleSheet.absoluteFill}>
+        <Landscape period={getDayPeriod(getLocalTime(now, timeZone).hour)} />
       </View>
-      {stageMessage && (
-        <FadeInView style={styles.stageMessage}>
-          <Banner icon="sparkles" color="primary" message={stageMessage} />
-        </FadeInView>
-      )}
+      <AnimatedPlant plant={plant} size={plantSize} growthEvent={growthEvent} />
     </View>
   );
 }
@@ -55,5 +48,4 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xxl,
     borderRadius: RADII.dialog,
   },
-  stageMessage: { position: "absolute", top: SPACING.md, left: SPACING.md },
 });

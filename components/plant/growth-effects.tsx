@@ -14,7 +14,9 @@ const { blush, cream, gold, lilac, lilacShade, water } = ARTWORK_COLORS;
 const DROP_OFFSETS_X = [-0.12, -0.22, -0.06, -0.17, -0.26, -0.1, -0.2, -0.14];
 const DROP_START_Y = 0.2;
 const DROP_TIMING_MS = { delay: 450, interval: 110, duration: 600 };
-const CONFETTI_COUNT = 16;
+const CONFETTI_COUNT = 15;
+/** Centred on straight up; the gap keeps the pot's face clear. */
+const CONFETTI_ARC_RADIANS = 1.3 * Math.PI;
 const CONFETTI_COLORS = [blush, gold, lilac, gold];
 const CONFETTI_TIMING_MS = { delay: 1500, interval: 120, duration: 1700 };
 
@@ -88,7 +90,7 @@ type ConfettiEffectProps = { size: number };
 
 export const ConfettiEffect = memo(function ConfettiEffect({ size }: ConfettiEffectProps): ReactNode {
   return Array.from({ length: CONFETTI_COUNT }, (_, index) => {
-    const angle = (2 * Math.PI * index) / CONFETTI_COUNT;
+    const angle = CONFETTI_ARC_RADIANS * (index / (CONFETTI_COUNT - 1) - 0.5);
     const distance = (0.38 + 0.07 * (index % 3)) * size;
     const translateX = Math.sin(angle) * distance;
     const translateY = -Math.cos(angle) * distance * 0.85;

@@ -1,4 +1,5 @@
 import {
+  type CalendarDate,
   countDaysBetween,
   getCalendarDate,
   getLiveStreakDays,
@@ -37,7 +38,7 @@ export function getCurrentStreakDays(
   partnerUtcOffsetMinutes: number,
 ): number {
   if (lastNoteAt === null) return 0;
-  const countLiveDays = (getDate: (instant: Date) => string): number =>
+  const countLiveDays = (getDate: (instant: Date) => CalendarDate): number =>
     getLiveStreakDays({ dayCount: streakDays, lastDate: getDate(new Date(lastNoteAt)) }, getDate(now));
   return Math.max(
     countLiveDays((instant) => getCalendarDate(instant, timeZone)),

@@ -10,7 +10,7 @@ import type { Preferences } from "@/services/storage/preferences";
 export type GrowthEvent = "watered" | "newStage";
 
 /** A new stage is watered first, then celebrated. */
-export const GROWTH_EVENT_DURATION_MS: Record<GrowthEvent, number> = { watered: 2000, newStage: 4000 };
+export const GROWTH_EVENT_DURATION_MS: Record<GrowthEvent, number> = { watered: 2000, newStage: 3600 };
 
 type ScreenKey = keyof NonNullable<Preferences["seenGrowthPoints"]>;
 
