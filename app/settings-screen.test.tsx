@@ -12,8 +12,13 @@ async function openSettings(device: TestDevice) {
   await pressButton("Settings");
 }
 
+/** Queries by props, because the testing library does not recognise Android's native switch. */
 function getSwitch(name: string) {
-  return screen.getByRole("switch", { name });
+  return screen.UNSAFE_getByProps({ accessibilityLabel: name });
+}
+
+function getSwitchValues() {
+  return ["New notes", "Anniversaries", "Plant reminders"].map((name) => getSwitch(name).props.value);
 }
 
 async function setSwitch(name: string, value: boolean) {
@@ -29,9 +34,9 @@ describe("notification switches", () => {
     server.addFault({ route: "PATCH /me", delayMs: SECOND_MS });
     for (const value of [false, true, false]) await setSwitch("Plant reminders", value);
     await setSwitch("New notes", false);
-    expect(screen.getAllByRole("switch", { checked: false })).toHaveLength(2);
+    expect(getSwitchValues()).toEqual([false, true, false]);
     await advanceTimers(5 * SECOND_MS);
-    expect(screen.getAllByRole("switch", { checked: false })).toHaveLength(2);
+    expect(getSwitchValues()).toEqual([false, true, false]);
     expect(user).toMatchObject({ notifyNotes: false, notifyDates: true, notifyPlant: false });
     expect(device.platform.notifications.scheduled.size).toBe(0);
   });
@@ -41,10 +46,10 @@ describe("notification switches", () => {
     await openSettings(device);
     server.addFault({ route: "PATCH /me", delayMs: SECOND_MS, errorCode: "UNAVAILABLE" });
     await setSwitch("Anniversaries", false);
-    expect(getSwitch("Anniversaries")).not.toBeChecked();
+    expect(getSwitchValues()).toEqual([true, false, true]);
     await advanceTimers(SECOND_MS);
     await expectText(/^Not saved/);
-    expect(getSwitch("Anniversaries")).toBeChecked();
+    expect(getSwitchValues()).toEqual([true, true, true]);
     expect(screen.queryByText("Instant delivery")).toBeNull();
   });
 

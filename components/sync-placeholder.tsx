@@ -24,7 +24,7 @@ export function SyncPlaceholder(): ReactNode {
           action={{ label: "Try again", isLoading: refreshing, onPress: onRefresh }}
         />
       ) : (
-        <ActivityIndicator size="large" color={colors.primary} aria-label="Loading" />
+        <ActivityIndicator size="large" color={colors.primary} accessibilityLabel="Loading" />
       )}
     </View>
   );

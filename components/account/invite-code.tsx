@@ -45,7 +45,7 @@ export function InviteCode(): ReactNode {
           {isOnline && <Button label="Try again" isCompact isLoading={isFetching} onPress={reloadInvite} />}
         </>
       ) : (
-        <ActivityIndicator size="large" color={colors.primary} aria-label="Getting your code" />
+        <ActivityIndicator size="large" color={colors.primary} accessibilityLabel="Getting your code" />
       )}
     </CodePlaceholder>
   );

@@ -54,7 +54,9 @@ export function PremiumStatus(): ReactNode {
     );
   if (subscription.data === null && offer.data !== undefined) return <PurchasePanel offer={offer.data} />;
   if (!error)
-    return <ActivityIndicator size="large" color={colors.primary} aria-label="Loading" style={styles.spinner} />;
+    return (
+      <ActivityIndicator size="large" color={colors.primary} accessibilityLabel="Loading" style={styles.spinner} />
+    );
   if (!isOnline)
     return (
       <NoticeCard

@@ -98,7 +98,8 @@ export function SwitchRow({ value, onChange, disabled, ...props }: SwitchRowProp
     <View style={styles.row}>
       <RowContent {...props} />
       <Switch
-        aria-label={props.title}
+        // Unlike `View`, `Switch` does not map `aria-label` to the native label.
+        accessibilityLabel={props.title}
         value={value}
         disabled={disabled}
         hitSlop={SPACING.md}
