@@ -120,6 +120,18 @@ describe("a device that holds a couple's data", () => {
     expect(device.services.isSessionRevoked.getValue()).toBe(false);
   });
 
+  it.each([
+    ["the next sync", ({ sync }) => sync.syncDevice()],
+    ["a second attempt", ({ account }) => account.deleteAccount()],
+  ])("is cleared by %s when the response to account deletion is lost", async (_description, runNextStep) => {
+    server.addFault({ route: "DELETE /account", count: 1, dropsResponse: true });
+    await expect(device.services.account.deleteAccount()).rejects.toThrow(NetworkError);
+    await runNextStep(device.services);
+    await advanceTime();
+    expect(listRemainingValues()).toEqual([]);
+    expect(device.services.isSessionRevoked.getValue()).toBe(false);
+  });
+
   it("is cleared by unpairing, without a notice", async () => {
     await device.services.account.dissolveCouple();
     await advanceTime();

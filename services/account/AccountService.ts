@@ -8,7 +8,7 @@ import {
 } from "@lovesprig/core";
 
 import { ApiClient } from "@/services/api/ApiClient";
-import { reportUnexpectedError } from "@/services/api/errors";
+import { ApiError, hasErrorCode, reportUnexpectedError } from "@/services/api/errors";
 import { parseServerUrl } from "@/services/api/server-url";
 import type { ServiceContext } from "@/services/context";
 import type { SyncService } from "@/services/sync/SyncService";
@@ -22,8 +22,7 @@ export class AccountService {
     private readonly sync: SyncService,
   ) {
     context.isSessionRevoked.subscribe(() => {
-      if (context.isSessionRevoked.getValue())
-        this.endSession(() => context.coupleScopes.suspendScope()).catch(reportUnexpectedError);
+      if (context.isSessionRevoked.getValue()) this.handleRevocation().catch(reportUnexpectedError);
     });
   }
 
@@ -101,9 +100,28 @@ export class AccountService {
   async deleteAccount(): Promise<void> {
     const session = this.context.session.getValue();
     if (!session) return;
-    await this.createClient(session.serverUrl, session.token).deleteAccount();
+    await this.context.session.updateFields({ isDeletionPending: true });
+    try {
+      await this.createClient(session.serverUrl, session.token).deleteAccount();
+    } catch (error) {
+      const isAlreadyDeleted = session.isDeletionPending && hasErrorCode(error, "UNAUTHORIZED");
+      if (error instanceof ApiError && error.status < 500)
+        await this.context.session.updateFields({ isDeletionPending: isAlreadyDeleted });
+      if (!isAlreadyDeleted) throw error;
+    }
+    await this.completeDeletion();
+  }
+
+  private async completeDeletion(): Promise<void> {
     await this.endSession(() => this.context.coupleScopes.switchScope(null));
     this.context.isSessionRevoked.setValue(false);
+  }
+
+  private handleRevocation(): Promise<void> {
+    const { session, coupleScopes } = this.context;
+    return session.getValue()?.isDeletionPending
+      ? this.completeDeletion()
+      : this.endSession(() => coupleScopes.suspendScope());
   }
 
   private createClient(serverUrl: string | null, token: string | null): ApiClient {
@@ -131,6 +149,7 @@ export class AccountService {
         pushToken: null,
         widgetToken: null,
         unconfirmedRecoveryKey: recoveryKey,
+        isDeletionPending: false,
       }));
     });
     await this.sync.syncDevice();

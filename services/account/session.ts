@@ -5,6 +5,8 @@ export type Session = {
   token: string;
   pushToken: string | null;
   widgetToken: string | null;
-  /** A new account's recovery key, kept until the user confirms having saved it. */
+  /** A new recovery key, kept until the user confirms having saved it. */
   unconfirmedRecoveryKey: string | null;
+  /** True while `DELETE /account` has no known outcome, so that a following 401 counts as the deletion. */
+  isDeletionPending: boolean;
 };
