@@ -64,10 +64,10 @@ export class SyncService {
 
   /** Extends the feed by one page. Rejects on failure. */
   loadOlderNotes(): Promise<void> {
-    const { api, cache } = this.context;
+    const { api, cache, platform } = this.context;
     return this.runExclusively(async () => {
       const { feed } = cache.getData();
-      if (feed) await cache.updateData({ feed: await fetchOlderNotes(api, feed) });
+      if (feed) await cache.updateData({ feed: await fetchOlderNotes(api, feed, platform.clock.getNow()) });
     });
   }
 

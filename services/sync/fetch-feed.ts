@@ -2,6 +2,7 @@ import { type Couple, isTombstone, type NoteChanges } from "@lovesprig/core";
 
 import type { ApiClient } from "@/services/api/ApiClient";
 import { hasErrorCode } from "@/services/api/errors";
+import { countExpiredNotes } from "@/services/notes/note-list";
 
 import { appendPage, applyChanges, createFeed, type NoteFeed } from "./note-feed";
 
@@ -48,9 +49,13 @@ export async function fetchFeedUpdate(
 }
 
 /** Pages until the window grows: a truncated feed first passes the pages that it already holds. */
-export async function fetchOlderNotes(api: ApiClient, cachedFeed: NoteFeed): Promise<NoteFeed> {
+export async function fetchOlderNotes(api: ApiClient, cachedFeed: NoteFeed, now: Date): Promise<NoteFeed> {
   let feed = cachedFeed;
-  while (feed.hasOlderNotes && feed.notes.length === cachedFeed.notes.length)
-    feed = appendPage(feed, await api.listNotes(feed.nextPageToken));
+  while (feed.hasOlderNotes && feed.notes.length === cachedFeed.notes.length) {
+    const page = await api.listNotes(feed.nextPageToken);
+    // The server's count includes the window's notes that have aged past the free history since they were loaded.
+    const lockedNoteCount = Math.max(0, page.lockedNoteCount - countExpiredNotes(feed.notes, now));
+    feed = { ...appendPage(feed, page), lockedNoteCount };
+  }
   return feed;
 }

@@ -17,6 +17,7 @@ export type NoteFeed = {
   hasOlderNotes: boolean;
   /** Null while `hasOlderNotes` is true means that paging restarts from the first page. */
   nextPageToken: string | null;
+  /** Locked notes outside the window. */
   lockedNoteCount: number;
   /** Whether the couple had premium when the window was loaded. */
   hasPremium: boolean;
