@@ -62,17 +62,13 @@ export function NoteFrame({
     onReplayEnd?.();
   }
 
+  const isPhoto = note.kind === "photo";
   const imageProps = {
     "aria-label": accessibleName,
     style: StyleSheet.absoluteFill,
     children: (
       <View style={[StyleSheet.absoluteFill, isImageConcealed && styles.concealed]}>
-        <NoteImage
-          note={note}
-          variant="full"
-          hasBackdrop={note.kind === "photo"}
-          onLoad={() => setIsImageLoaded(true)}
-        />
+        <NoteImage note={note} variant="full" hasBackdrop={isPhoto} onLoad={() => setIsImageLoaded(true)} />
       </View>
     ),
   };
@@ -80,7 +76,7 @@ export function NoteFrame({
     <View
       testID="note-frame"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.frame, { backgroundColor: NOTE_BACKGROUNDS[note.backgroundStyle].paperColor }]}
+      style={[styles.frame, !isPhoto && { backgroundColor: NOTE_BACKGROUNDS[note.backgroundStyle].paperColor }]}
     >
       {onPress ? <Touchable {...imageProps} onPress={onPress} /> : <View {...imageProps} accessible role="img" />}
       {isImageConcealed && (
@@ -98,14 +94,21 @@ export function NoteFrame({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  frame: { ...StyleSheet.absoluteFill, borderRadius: RADII.card, overflow: "hidden" },
+  frame: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: RADII.card,
+    overflow: "hidden",
+    backgroundColor: colors.surfaceTint,
+  },
   concealed: { opacity: 0 },
   replayLayer: { ...StyleSheet.absoluteFill, alignItems: "center" },
   border: {
     ...StyleSheet.absoluteFill,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    // Translucent, so that it suits light and dark paper in both schemes.
+    borderColor: colors.primary,
+    opacity: 0.18,
     pointerEvents: "none",
   },
 }));

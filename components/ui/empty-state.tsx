@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { SPACING } from "@/constants/theme";
@@ -9,7 +9,8 @@ import { IconCircle, type IconName } from "./icon";
 import { Text } from "./text";
 
 type EmptyStateProps = {
-  icon: IconName;
+  /** The name of an icon, or an illustration. */
+  icon: IconName | ReactElement;
   title: string;
   message?: string;
   action?: ButtonProps;
@@ -19,7 +20,7 @@ type EmptyStateProps = {
 export function EmptyState({ icon, title, message, action, style }: EmptyStateProps): ReactNode {
   return (
     <Card style={[styles.card, style]}>
-      <IconCircle name={icon} />
+      {typeof icon === "string" ? <IconCircle name={icon} /> : icon}
       <Text variant="heading" align="center">
         {title}
       </Text>

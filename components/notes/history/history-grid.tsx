@@ -94,7 +94,7 @@ export function HistoryGrid(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  content: { alignSelf: "center", paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, alignSelf: "center", paddingBottom: SPACING.lg },
   heading: {
     height: HEADING_HEIGHT,
     justifyContent: "center",

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { NotesIllustration } from "@/components/notes/notes-illustration";
 import { EmptyState } from "@/components/ui/empty-state";
+import { SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/use-couple";
 import { useNotes } from "@/hooks/use-notes";
 
@@ -9,21 +11,11 @@ import { useNotes } from "@/hooks/use-notes";
 export function EmptyNote(): ReactNode {
   const partnerName = useCouple().couple.partner.displayName;
   const { notes, lockedNoteCount } = useNotes();
-  return notes.length + lockedNoteCount === 0 ? (
-    <EmptyState
-      icon="mail"
-      title="No notes yet — send the first one"
-      message={`A doodle or a photo goes straight to ${partnerName}.`}
-      style={styles.card}
-    />
-  ) : (
-    <EmptyState
-      icon="paper-plane"
-      title={`Nothing from ${partnerName} yet`}
-      message="Their next note will appear right here."
-      style={styles.card}
-    />
-  );
+  const labels =
+    notes.length + lockedNoteCount === 0
+      ? { title: "No notes yet — send the first one", message: `A doodle or a photo goes straight to ${partnerName}.` }
+      : { title: `Nothing from ${partnerName} yet`, message: "Their next note will appear right here." };
+  return <EmptyState icon={<NotesIllustration />} {...labels} style={styles.card} />;
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg } });
