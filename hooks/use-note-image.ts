@@ -33,7 +33,7 @@ export function useNoteImage(note: ListedNote, variant: DisplayVariant): NoteIma
   const [reloadCount, setReloadCount] = useState(0);
   const image = useQuery({
     queryKey: ["note-image", note.id, note.outboxEntry ? "outbox" : variant],
-    queryFn: () => getNoteImageUri(scope, note, variant),
+    queryFn: ({ signal }) => getNoteImageUri(scope, note, variant, signal),
     // Keeps the outbox's render on screen while the delivered note downloads.
     placeholderData: keepPreviousData,
     refetchInterval: ({ state: { error, errorUpdateCount } }) =>

@@ -2,7 +2,10 @@ import { type Note, RENDER_WIDTH_PX, THUMBNAIL_WIDTH_PX } from "@lovesprig/core"
 
 import type { ApiClient } from "@/services/api/ApiClient";
 import { CancellationError } from "@/services/api/errors";
+import { ConcurrencyLimiter } from "@/services/async/ConcurrencyLimiter";
 import type { Bytes, FileStorage } from "@/services/platform";
+
+export const MAX_THUMBNAIL_DOWNLOAD_COUNT = 6;
 
 const VARIANTS = {
   thumbnail: { fileName: "thumbnail.webp", width: THUMBNAIL_WIDTH_PX },
@@ -26,6 +29,7 @@ function getImagePath(noteId: string, variant: ImageVariant): string {
 export class NoteImageCache {
   private readonly requestByPath = new Map<string, Promise<string>>();
   private readonly deletedNoteIds = new Set<string>();
+  private readonly thumbnailLimiter = new ConcurrencyLimiter(MAX_THUMBNAIL_DOWNLOAD_COUNT);
 
   constructor(
     private readonly files: FileStorage,
@@ -39,6 +43,16 @@ export class NoteImageCache {
       this.requestByPath.get(path) ?? this.loadImage(note, variant).finally(() => this.requestByPath.delete(path));
     this.requestByPath.set(path, request);
     return request;
+  }
+
+  /** For lists: downloads are queued, and one is skipped if `signal` aborts first, as when its note was scrolled past. */
+  async getThumbnailUri(note: NoteReference, signal?: AbortSignal): Promise<string> {
+    const cachedUri = await this.getCachedImageUri(note.id, "thumbnail");
+    if (cachedUri) return cachedUri;
+    return this.thumbnailLimiter.runTask(() => {
+      if (signal?.aborted) throw new CancellationError(`The thumbnail request for note ${note.id} was aborted`);
+      return this.getImageUri(note, "thumbnail");
+    });
   }
 
   getCachedImageUri(noteId: string, variant: ImageVariant): Promise<string | null> {

@@ -9,8 +9,11 @@ export async function getNoteImageUri(
   { images, outbox }: CoupleScope,
   note: ListedNote,
   variant: ImageVariant,
+  signal?: AbortSignal,
 ): Promise<string> {
-  const uri = await (note.outboxEntry ? outbox.getRenderUri(note.id) : images.getImageUri(note, variant));
+  if (!note.outboxEntry)
+    return variant === "thumbnail" ? images.getThumbnailUri(note, signal) : images.getImageUri(note, variant);
+  const uri = await outbox.getRenderUri(note.id);
   if (uri === null) throw new CancellationError(`Note ${note.id} is no longer in the outbox`);
   return uri;
 }

@@ -18,9 +18,10 @@ import { getTileHeight, NoteTile } from "./note-tile";
 
 const HEADING_HEIGHT = 40;
 const TILE_GAP = SPACING.sm;
-/** In viewport heights. */
-const RENDER_WINDOW_SIZE = 7;
-const PAGING_THRESHOLD = 3;
+const RENDER_BATCH_ROW_COUNT = 5;
+// In viewport heights.
+const RENDER_WINDOW_SIZE = 5;
+const PAGING_THRESHOLD = 2;
 
 type RowLayout = { index: number; offset: number; length: number };
 
@@ -81,7 +82,8 @@ export function HistoryGrid(): ReactNode {
       stickyHeaderIndices={headingIndices}
       // Android clips by default, which detaches sticky headings.
       removeClippedSubviews={false}
-      initialNumToRender={6}
+      initialNumToRender={RENDER_BATCH_ROW_COUNT}
+      maxToRenderPerBatch={RENDER_BATCH_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       onEndReachedThreshold={PAGING_THRESHOLD}
       onEndReached={() => setEndNoteId(oldestNoteId)}
