@@ -78,13 +78,13 @@ export function HomeScreen(): ReactNode {
         </View>
       </ScrollView>
       <View style={[styles.row, styles.actions, { width }]}>
-        <Button label="Draw" icon="brush" onPress={() => navigation.navigate("Canvas")} style={styles.cell} />
+        <Button label="Draw" icon="brush" onPress={() => navigation.navigate("Canvas")} style={styles.action} />
         <Button
           label="Photo"
           icon="camera"
           variant="secondary"
           onPress={() => navigation.navigate("Photo")}
-          style={styles.cell}
+          style={styles.action}
         />
       </View>
     </Screen>
@@ -97,5 +97,6 @@ const styles = StyleSheet.create({
   note: { flexGrow: 1, height: MIN_NOTE_HEIGHT },
   row: { flexDirection: "row", gap: SPACING.md },
   cell: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: SPACING.xs },
   actions: { alignSelf: "center", paddingVertical: SPACING.sm },
 });

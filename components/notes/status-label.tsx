@@ -28,7 +28,13 @@ export function StatusLabel({ note }: StatusLabelProps): ReactNode {
   return (
     <View aria-live="polite" style={styles.row}>
       <Icon name={icon} size={ICON_SIZE} color={color} />
-      <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      >
         {STATUS_LABELS[status]}
       </Text>
       {/* Always mounted, so that a heart animates when it arrives but not when the screen opens. */}
@@ -40,6 +46,7 @@ export function StatusLabel({ note }: StatusLabelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  row: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  label: { flexShrink: 1 },
   hidden: { display: "none" },
 });

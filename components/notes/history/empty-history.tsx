@@ -20,4 +20,4 @@ export function EmptyHistory({ hasLockedNotes }: EmptyHistoryProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, maxHeight: 480 } });

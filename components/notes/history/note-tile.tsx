@@ -55,7 +55,7 @@ export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: 
         )}
       </View>
       {note.outboxEntry ? (
-        <View style={styles.footer}>
+        <View style={[styles.footer, styles.outboxFooter]}>
           <StatusLabel note={note} />
         </View>
       ) : (
@@ -86,6 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  outboxFooter: { paddingHorizontal: 0 },
   partnerFooter: { backgroundColor: colors.surfaceTint },
   senderName: { flex: 1 },
   newBadge: {

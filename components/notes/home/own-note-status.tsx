@@ -24,8 +24,14 @@ export function OwnNoteStatus(): ReactNode {
   if (outboxNotes.length > 1 || getNoteStatus(note) === "failed") return <OutboxCard notes={outboxNotes} />;
   return (
     <View key={note.id} testID="own-note-status" style={styles.line}>
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={styles.summary}>
-        {`Your ${note.kind} · ${formatPastInstant(note.createdAt, clock)}`}
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        style={styles.summary}
+      >
+        {`Your note · ${formatPastInstant(note.createdAt, clock)}`}
       </Text>
       <StatusLabel note={note} />
     </View>
@@ -38,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.sm,
     marginVertical: -SPACING.md / 2,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
   },
   summary: { flex: 1 },
 });

@@ -31,18 +31,19 @@ function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): React
   const styles = useStyles();
   const navigation = useNavigation();
   const { senderName, time } = useNoteCaption(note, useClock());
-  const [isReady, setIsReady] = useState(phase === "current");
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isReady = isLoaded || phase !== "entering";
   const opacity = useSharedValue(isReady ? 1 : 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const isFading = isReady && phase === "entering";
   const isExiting = phase === "exiting";
 
-  useTimeout(() => setIsReady(true), isReady ? null : LOAD_TIMEOUT_MS);
+  useTimeout(() => setIsLoaded(true), isReady ? null : LOAD_TIMEOUT_MS);
   useTimeout(() => onEntered(note), isFading ? FADE_DURATION_MS : null);
   useEffect(() => {
     if (isReady) opacity.set(isFading ? withTiming(1, { duration: FADE_DURATION_MS }) : 1);
   }, [isReady, isFading, opacity]);
-  useAnnouncement(isFading && isVisible && note.seenAt === null ? `New note from ${senderName}` : null);
+  useAnnouncement(isFading && note.seenAt === null ? `New note from ${senderName}` : null);
 
   return (
     <Animated.View
@@ -52,8 +53,8 @@ function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): React
     >
       <NoteFrame
         note={note}
-        isVisible={isVisible && !isExiting}
-        onReady={() => setIsReady(true)}
+        isVisible={isVisible}
+        onReady={() => setIsLoaded(true)}
         onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })}
       />
       <View aria-hidden style={styles.byline}>
@@ -71,11 +72,11 @@ function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): React
 
 type PartnerNoteProps = { note: Note; isVisible: boolean };
 
-/** Fills its parent. When `note` changes, the previous one stays until the new one has loaded and faded in above it. */
+/** Fills its parent. While visible, the previous note stays until a new one has loaded and faded in above it. */
 export function PartnerNote({ note, isVisible }: PartnerNoteProps): ReactNode {
   const [enteredNote, setEnteredNote] = useState(note);
   const isEntering = enteredNote.id !== note.id;
-  if (!isEntering && enteredNote !== note) setEnteredNote(note);
+  if (enteredNote !== note && !(isEntering && isVisible)) setEnteredNote(note);
   const layerProps = { isVisible, onEntered: setEnteredNote };
   return (
     <>

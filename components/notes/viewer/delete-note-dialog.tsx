@@ -2,14 +2,12 @@ import type { ReactNode } from "react";
 
 import { ConfirmDialog } from "@/components/ui/dialog";
 import { useShowToast } from "@/components/ui/toast";
-import { useCouple } from "@/hooks/use-couple";
 import { useSyncedMutation } from "@/hooks/use-synced-mutation";
 import { getErrorMessage } from "@/services/api/error-messages";
 
 type DeleteNoteDialogProps = { noteId: string; onClose: () => void };
 
 export function DeleteNoteDialog({ noteId, onClose }: DeleteNoteDialogProps): ReactNode {
-  const partnerName = useCouple().couple.partner.displayName;
   const showToast = useShowToast();
   // The sync unmounts this dialog with its note, so the toast cannot wait for `onSuccess`.
   const deletion = useSyncedMutation(["feed"], (api) => api.deleteNote(noteId).then(() => showToast("Note deleted")));
@@ -18,7 +16,7 @@ export function DeleteNoteDialog({ noteId, onClose }: DeleteNoteDialogProps): Re
       icon="trash"
       isDestructive
       title="Delete this note?"
-      message={`It disappears for ${partnerName} too, and you can’t get it back.`}
+      message="It disappears for both of you, for good."
       confirmLabel="Delete"
       isPending={deletion.isPending}
       error={deletion.error && getErrorMessage(deletion.error)}

@@ -1,6 +1,6 @@
 import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { FailedNoteActions } from "@/components/notes/failed-note-actions";
 import { NoteFrame, type NoteFrameProps } from "@/components/notes/note-frame";
@@ -10,10 +10,22 @@ import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { useContentWidth } from "@/hooks/use-content-width";
 import { useCouple } from "@/hooks/use-couple";
+import { getNoteStatus } from "@/services/notes/note-labels";
+import type { ListedNote } from "@/services/notes/note-list";
 
-/** The height that a short screen keeps below the note, for its status. */
-const DETAILS_MIN_HEIGHT = 48;
+/** The heights that the note leaves for the details below it. Details that need more scroll. */
+const RESERVED_HEIGHTS = { status: 40, failure: 136, description: 54 };
 const TOP_MARGIN_FRACTION = 0.4;
+
+/** Neighbouring notes get the same position wherever their details leave room, so that they align during a swipe. */
+function computeNoteBounds(note: ListedNote, pageWidth: number, pageHeight: number): ViewStyle {
+  const { status, failure, description } = RESERVED_HEIGHTS;
+  const availableHeight =
+    pageHeight - status - (getNoteStatus(note) === "failed" ? failure : 0) - (note.description ? description : 0);
+  const height = Math.min(pageWidth / NOTE_ASPECT_RATIO, Math.max(availableHeight, pageHeight / 2));
+  const marginTop = Math.min((pageHeight - status - height) * TOP_MARGIN_FRACTION, availableHeight - height);
+  return { width: height * NOTE_ASPECT_RATIO, height, marginTop: Math.max(0, marginTop) };
+}
 
 type NotePageProps = NoteFrameProps & { pageHeight: number };
 
@@ -22,13 +34,13 @@ export function NotePage({ pageHeight, ...frameProps }: NotePageProps): ReactNod
   const { note } = frameProps;
   const { user } = useCouple();
   const width = useContentWidth();
-  const noteWidth = Math.min(width, (pageHeight - DETAILS_MIN_HEIGHT) * NOTE_ASPECT_RATIO);
-  const noteHeight = noteWidth / NOTE_ASPECT_RATIO;
-  // The margin ignores the details, so that neighbouring notes stay aligned during a swipe.
-  const marginTop = Math.max(0, (pageHeight - noteHeight - DETAILS_MIN_HEIGHT) * TOP_MARGIN_FRACTION);
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { width }]}>
-      <View style={{ width: noteWidth, height: noteHeight, marginTop }}>
+    <ScrollView
+      tabIndex={frameProps.isVisible ? 0 : -1}
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, { width }]}
+    >
+      <View style={computeNoteBounds(note, width, pageHeight)}>
         <NoteFrame {...frameProps} />
       </View>
       {note.senderId === user.id && <StatusLabel note={note} />}
