@@ -7,7 +7,7 @@ import { ConnectionBanner } from "@/components/connection-banner";
 import { NextDateCard } from "@/components/dates/next-date-card";
 import { EmptyNote } from "@/components/notes/home/empty-note";
 import { OwnNoteStatus } from "@/components/notes/home/own-note-status";
-import { PartnerNote } from "@/components/notes/home/partner-note";
+import { BYLINE_HEIGHT, PartnerNote } from "@/components/notes/home/partner-note";
 import { PlantCard } from "@/components/plant/plant-card";
 import { SyncPlaceholder } from "@/components/sync-placeholder";
 import { Button, IconButton } from "@/components/ui/button";
@@ -24,7 +24,7 @@ import { useResource } from "@/hooks/use-resource";
 import { formatPartnerTime } from "@/services/format-partner-time";
 
 /** The note takes the height that the other content leaves. Below this, the screen scrolls instead. */
-const MIN_NOTE_HEIGHT = 280;
+const MIN_NOTE_HEIGHT = 300;
 const SCROLL_THROTTLE_MS = 100;
 
 export function HomeScreen(): ReactNode {
@@ -40,7 +40,7 @@ export function HomeScreen(): ReactNode {
     if (!feed) return <SyncPlaceholder />;
     if (!feed.latestNote) return <EmptyNote />;
     return (
-      <View style={[styles.note, { maxHeight: width / NOTE_ASPECT_RATIO }]}>
+      <View style={[styles.note, { maxHeight: width / NOTE_ASPECT_RATIO + BYLINE_HEIGHT }]}>
         <PartnerNote note={feed.latestNote} isVisible={isScreenVisible && isNoteInViewport} />
       </View>
     );

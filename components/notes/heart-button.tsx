@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { playHaptic } from "@/components/ui/haptics";
 import { useShowToast } from "@/components/ui/toast";
+import { Touchable } from "@/components/ui/touchable";
+import { SIZES } from "@/constants/theme";
 import { useAddReaction, useNoteReaction } from "@/hooks/use-note-reaction";
 import { getErrorMessage } from "@/services/api/error-messages";
 import type { ListedNote } from "@/services/notes/note-list";
@@ -12,9 +14,9 @@ import { RoundButton } from "./round-button";
 
 const LABEL = "Heart";
 
-type HeartButtonProps = { note: ListedNote; hasCaption?: boolean; style?: StyleProp<ViewStyle> };
+type HeartButtonProps = { note: ListedNote; isCompact?: boolean };
 
-export function HeartButton({ note, hasCaption, style }: HeartButtonProps): ReactNode {
+export function HeartButton({ note, isCompact }: HeartButtonProps): ReactNode {
   const showToast = useShowToast();
   const { isLiked } = useNoteReaction(note);
   const addReaction = useAddReaction(note.id);
@@ -24,16 +26,20 @@ export function HeartButton({ note, hasCaption, style }: HeartButtonProps): Reac
     addReaction({ seen: true, liked: !isLiked }).catch((error: unknown) => showToast(getErrorMessage(error)));
   }
 
-  return (
-    <RoundButton
-      role="switch"
-      aria-label={LABEL}
-      aria-checked={isLiked}
-      caption={hasCaption ? LABEL : undefined}
-      onPress={toggleHeart}
-      style={style}
-    >
-      <AnimatedHeart isFilled={isLiked} size={26} />
-    </RoundButton>
+  const switchProps = {
+    role: "switch",
+    "aria-label": LABEL,
+    "aria-checked": isLiked,
+    onPress: toggleHeart,
+    children: <AnimatedHeart isFilled={isLiked} size={26} />,
+  } as const;
+  return isCompact ? (
+    <Touchable {...switchProps} style={styles.compact} />
+  ) : (
+    <RoundButton {...switchProps} caption={LABEL} />
   );
 }
+
+const styles = StyleSheet.create({
+  compact: { width: SIZES.touchTarget, height: SIZES.touchTarget, alignItems: "center", justifyContent: "center" },
+});

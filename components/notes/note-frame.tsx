@@ -26,6 +26,8 @@ export type NoteFrameProps = {
   /** Called once the note or its replay is displayed. */
   onReady?: () => void;
   onPress?: () => void;
+  /** A row inside the frame, below the note. */
+  footer?: ReactNode;
 };
 
 /** A note at full size. It fills its parent, which may be wider than 4:5 and must be keyed by the note's id. */
@@ -36,6 +38,7 @@ export function NoteFrame({
   onReplayEnd,
   onReady,
   onPress,
+  footer,
 }: NoteFrameProps): ReactNode {
   const styles = useStyles();
   const { isOwn, accessibleName } = useNoteCaption(note, useClock());
@@ -73,21 +76,24 @@ export function NoteFrame({
     ),
   };
   return (
-    <View
-      testID="note-frame"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.frame, !isPhoto && { backgroundColor: NOTE_BACKGROUNDS[note.backgroundStyle].paperColor }]}
-    >
-      {onPress ? <Touchable {...imageProps} onPress={onPress} /> : <View {...imageProps} accessible role="img" />}
-      {isImageConcealed && (
-        <Pressable role="button" aria-label="Skip replay" onPress={endReplay} style={styles.replayLayer}>
-          {replayContent && height > 0 && (
-            <View testID="note-replay">
-              <NoteReplay note={replayContent} width={height * NOTE_ASPECT_RATIO} onFinish={endReplay} />
-            </View>
-          )}
-        </Pressable>
-      )}
+    <View style={styles.frame}>
+      <View
+        testID="note-frame"
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.paper, !isPhoto && { backgroundColor: NOTE_BACKGROUNDS[note.backgroundStyle].paperColor }]}
+      >
+        {onPress ? <Touchable {...imageProps} onPress={onPress} /> : <View {...imageProps} accessible role="img" />}
+        {isImageConcealed && (
+          <Pressable role="button" aria-label="Skip replay" onPress={endReplay} style={styles.replayLayer}>
+            {replayContent && height > 0 && (
+              <View testID="note-replay">
+                <NoteReplay note={replayContent} width={height * NOTE_ASPECT_RATIO} onFinish={endReplay} />
+              </View>
+            )}
+          </Pressable>
+        )}
+      </View>
+      {footer}
       <View style={styles.border} />
     </View>
   );
@@ -100,6 +106,7 @@ const useStyles = createStylesHook((colors) => ({
     overflow: "hidden",
     backgroundColor: colors.surfaceTint,
   },
+  paper: { flex: 1, overflow: "hidden" },
   concealed: { opacity: 0 },
   replayLayer: { ...StyleSheet.absoluteFill, alignItems: "center" },
   border: {

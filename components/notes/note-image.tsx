@@ -75,5 +75,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   message: { paddingHorizontal: SPACING.xxl },
   // A blur fades out at the image's edges, so they lie outside the parent.
-  backdrop: { position: "absolute", inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.45 },
+  backdrop: { position: "absolute", inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.85 },
 }));

@@ -6,27 +6,20 @@ import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook, useColors } from "@/hooks/use-theme";
 
-type RoundButtonProps = TouchableProps & {
-  "aria-label": string;
-  caption?: string;
-  isLoading?: boolean;
-  children: ReactNode;
-};
+type RoundButtonProps = Omit<TouchableProps, "style"> & { caption: string; isLoading?: boolean; children: ReactNode };
 
-/** An icon in a tinted circle, above an optional caption. */
-export function RoundButton({ caption, isLoading, style, children, ...props }: RoundButtonProps): ReactNode {
+/** An icon in a tinted circle, above its caption. */
+export function RoundButton({ caption, isLoading, children, ...props }: RoundButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Touchable {...props} aria-busy={isLoading} disabled={isLoading} style={[styles.button, style]}>
+    <Touchable aria-label={caption} {...props} aria-busy={isLoading} disabled={isLoading} style={styles.button}>
       <View style={styles.circle}>
         {isLoading ? <ActivityIndicator color={colors.primary} aria-hidden /> : children}
       </View>
-      {caption !== undefined && (
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
-          {caption}
-        </Text>
-      )}
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+        {caption}
+      </Text>
     </Touchable>
   );
 }

@@ -36,7 +36,7 @@ type HistoryFooterProps = OlderNotes & PremiumBannerProps;
 export function HistoryFooter({ hasOlderNotes, error, retryLoading, lockedNoteCount }: HistoryFooterProps): ReactNode {
   const colors = useColors();
   if (hasOlderNotes && !error)
-    return <ActivityIndicator color={colors.primary} aria-label="Loading older notes" style={styles.paging} />;
+    return <ActivityIndicator color={colors.primary} accessibilityLabel="Loading older notes" style={styles.paging} />;
   return (
     <>
       {hasOlderNotes && (

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
-import { FlatList, RefreshControl, View } from "react-native";
+import { FlatList, RefreshControl, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
@@ -9,7 +9,6 @@ import { useContentWidth } from "@/hooks/use-content-width";
 import { useManualRefresh } from "@/hooks/use-manual-refresh";
 import { useNotes } from "@/hooks/use-notes";
 import { useOlderNotes } from "@/hooks/use-older-notes";
-import { createStylesHook } from "@/hooks/use-theme";
 import { HISTORY_COLUMN_COUNT, type HistoryRow, listHistoryRows } from "@/services/notes/history-rows";
 
 import { EmptyHistory } from "./empty-history";
@@ -36,7 +35,6 @@ function computeRowLayouts(rows: readonly HistoryRow[], tileWidth: number): RowL
 }
 
 export function HistoryGrid(): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
   const clock = useClock();
   const refreshProps = useManualRefresh();
@@ -53,7 +51,6 @@ export function HistoryGrid(): ReactNode {
   const tileWidth = (width - (HISTORY_COLUMN_COUNT - 1) * TILE_GAP) / HISTORY_COLUMN_COUNT;
   const rows = useMemo(() => listHistoryRows(notes, clock.timeZone), [notes, clock.timeZone]);
   const layouts = useMemo(() => computeRowLayouts(rows, tileWidth), [rows, tileWidth]);
-  const headingIndices = useMemo(() => rows.flatMap(({ type }, index) => (type === "heading" ? index : [])), [rows]);
   const openNote = useCallback((noteId: string) => navigation.navigate("NoteViewer", { noteId }), [navigation]);
 
   function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
@@ -79,9 +76,6 @@ export function HistoryGrid(): ReactNode {
       data={rows}
       renderItem={renderRow}
       getItemLayout={(_rows, index) => layouts[index] ?? { index, offset: 0, length: 0 }}
-      stickyHeaderIndices={headingIndices}
-      // Android clips by default, which detaches sticky headings.
-      removeClippedSubviews={false}
       initialNumToRender={RENDER_BATCH_ROW_COUNT}
       maxToRenderPerBatch={RENDER_BATCH_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
@@ -95,13 +89,8 @@ export function HistoryGrid(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   content: { flexGrow: 1, alignSelf: "center", paddingBottom: SPACING.lg },
-  heading: {
-    height: HEADING_HEIGHT,
-    justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
-    backgroundColor: colors.background,
-  },
+  heading: { height: HEADING_HEIGHT, justifyContent: "center", paddingHorizontal: SPACING.xs },
   tiles: { flexDirection: "row", gap: TILE_GAP, paddingBottom: TILE_GAP },
-}));
+});

@@ -7,12 +7,13 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { HeartButton } from "@/components/notes/heart-button";
 import { NoteFrame } from "@/components/notes/note-frame";
 import { Text } from "@/components/ui/text";
-import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useClock } from "@/hooks/use-clock";
 import { useNoteCaption } from "@/hooks/use-note-caption";
-import { createStylesHook } from "@/hooks/use-theme";
 import { useTimeout } from "@/hooks/use-timeout";
+
+export const BYLINE_HEIGHT = SIZES.touchTarget;
 
 const FADE_DURATION_MS = 260;
 /** How long the previous note stays while the next one loads. */
@@ -28,7 +29,6 @@ type NoteLayerProps = {
 };
 
 function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { senderName, time } = useNoteCaption(note, useClock());
   const [isLoaded, setIsLoaded] = useState(false);
@@ -56,16 +56,20 @@ function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): React
         isVisible={isVisible}
         onReady={() => setIsLoaded(true)}
         onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })}
+        footer={
+          <View style={styles.byline}>
+            <View aria-hidden style={styles.labels}>
+              <Text variant="bodyBold" color="primary" {...BYLINE_TEXT_PROPS} style={styles.senderName}>
+                {senderName}
+              </Text>
+              <Text variant="caption" color="textMuted" {...BYLINE_TEXT_PROPS} style={styles.time}>
+                {time}
+              </Text>
+            </View>
+            {isReady && <HeartButton note={note} isCompact />}
+          </View>
+        }
       />
-      <View aria-hidden style={styles.byline}>
-        <Text variant="label" {...BYLINE_TEXT_PROPS} style={styles.senderName}>
-          {senderName}
-        </Text>
-        <Text variant="caption" color="textMuted" {...BYLINE_TEXT_PROPS} style={styles.time}>
-          {time}
-        </Text>
-      </View>
-      {isReady && <HeartButton note={note} style={styles.heart} />}
     </Animated.View>
   );
 }
@@ -86,24 +90,15 @@ export function PartnerNote({ note, isVisible }: PartnerNoteProps): ReactNode {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   byline: {
-    position: "absolute",
-    top: SPACING.md,
-    left: SPACING.md,
-    maxWidth: "90%",
+    height: BYLINE_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-    pointerEvents: "none",
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
   },
+  labels: { flex: 1, flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
   senderName: { flexShrink: 1 },
   time: { flexShrink: 0 },
-  heart: { position: "absolute", right: SPACING.md, bottom: SPACING.md },
-}));
+});

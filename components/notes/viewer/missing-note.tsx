@@ -21,7 +21,7 @@ export function MissingNote({ noteId, isLoading, error, retryLookup }: MissingNo
   // A note of the feed is missing only when it has aged past the free history.
   const isExpired = useResource("feed")?.notes.some(({ id }) => id === noteId);
 
-  if (isLoading) return <ActivityIndicator size="large" color={colors.primary} aria-label="Loading" />;
+  if (isLoading) return <ActivityIndicator size="large" color={colors.primary} accessibilityLabel="Loading" />;
   if (isExpired || hasErrorCode(error, "PREMIUM_REQUIRED"))
     return (
       <EmptyState

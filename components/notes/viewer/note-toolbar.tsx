@@ -42,7 +42,7 @@ export function NoteToolbar({ note, onReplay }: NoteToolbarProps): ReactNode {
   return (
     <View style={styles.toolbar}>
       {note.kind === "drawing" && !note.outboxEntry && !isMotionReduced && (
-        <RoundButton aria-label="Replay" caption="Replay" isLoading={strokes.isPending} onPress={replayNote}>
+        <RoundButton caption="Replay" isLoading={strokes.isPending} onPress={replayNote}>
           <Icon name="play" size={ICON_SIZE} />
         </RoundButton>
       )}
@@ -51,7 +51,7 @@ export function NoteToolbar({ note, onReplay }: NoteToolbarProps): ReactNode {
       </RoundButton>
       {!isOwn && <HeartButton note={note} hasCaption />}
       {isOwn && !note.outboxEntry && (
-        <RoundButton aria-label="Delete" caption="Delete" onPress={() => setIsConfirmingDeletion(true)}>
+        <RoundButton caption="Delete" onPress={() => setIsConfirmingDeletion(true)}>
           <Icon name="trash" size={ICON_SIZE} color="danger" />
         </RoundButton>
       )}
