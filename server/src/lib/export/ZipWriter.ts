@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { Readable, type Writable } from "node:stream";
+import { addAbortSignal, Readable, type Writable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { ZipFile } from "yazl";
 
@@ -22,10 +22,11 @@ export class ZipWriter {
   async writeEntry(name: string, content: Buffer | AsyncIterable<string>, options: EntryOptions): Promise<void> {
     const { signal } = this.abortController;
     signal.throwIfAborted();
-    this.currentSource = Readable.from(content, { objectMode: false });
+    // `finished` must not receive `signal`: it would remove its error listener, and a later error would end the process.
+    this.currentSource = addAbortSignal(signal, Readable.from(content, { objectMode: false }));
     // yazl retains every entry's callback, so the callback must not capture `content`.
     this.zipFile.addReadStreamLazy(name, options, (callback) => callback(null, this.currentSource));
-    await finished(this.currentSource, { signal });
+    await finished(this.currentSource);
     if (this.destination.writableNeedDrain) await once(this.destination, "drain", { signal });
   }
 
