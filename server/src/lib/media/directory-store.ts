@@ -19,22 +19,28 @@ async function syncDirectory(directory: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-async function ensureDirectory(directory: string): Promise<void> {
-  const createdPath = await fs.mkdir(directory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
-  if (createdPath) await syncDirectory(path.dirname(createdPath));
+/** Rejects if the parent is missing. A root recreated below an unmounted volume would be hidden by the next mount. */
+async function ensureSubdirectory(directory: string): Promise<void> {
+  try {
+    await fs.mkdir(directory, PRIVATE_DIRECTORY_MODE);
+    await syncDirectory(path.dirname(directory));
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== "EEXIST") throw error;
+  }
 }
 
 export async function createDirectoryStore(rootDirectory: string): Promise<MediaStore> {
   const temporaryDirectory = path.join(rootDirectory, "tmp");
   const getFilePath = (name: string): string => path.join(rootDirectory, name.slice(0, SHARD_PREFIX_LENGTH), name);
-  await ensureDirectory(rootDirectory);
+  const createdPath = await fs.mkdir(rootDirectory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
+  if (createdPath) await syncDirectory(path.dirname(createdPath));
   await fs.access(rootDirectory, fs.constants.W_OK);
 
   return {
     async writeFile(name, bytes) {
       const filePath = getFilePath(name);
       const temporaryPath = path.join(temporaryDirectory, randomUUID());
-      await Promise.all([ensureDirectory(temporaryDirectory), ensureDirectory(path.dirname(filePath))]);
+      await Promise.all([ensureSubdirectory(temporaryDirectory), ensureSubdirectory(path.dirname(filePath))]);
       try {
         await fs.writeFile(temporaryPath, bytes, { mode: PRIVATE_FILE_MODE, flush: true });
         await fs.rename(temporaryPath, filePath);

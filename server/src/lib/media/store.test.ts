@@ -100,6 +100,15 @@ function defineContractTests(createFixture) {
 describe("directory store", () => {
   defineContractTests(createDirectoryFixture);
 
+  it("refuses a write while its root is missing, so that no file lands below an unmounted volume", async () => {
+    const { store, environment } = await createDirectoryFixture();
+    await fs.rmdir(environment.LOVESPRIG_MEDIA_DIRECTORY);
+    await expect(store.writeFile(randomUUID(), Buffer.from("content"))).rejects.toThrow("ENOENT");
+
+    await fs.mkdir(environment.LOVESPRIG_MEDIA_DIRECTORY);
+    await store.writeFile(randomUUID(), Buffer.from("content"));
+  });
+
   it("removes the temporary file of an interrupted write, and spares a write in progress", async () => {
     const { store, environment } = await createDirectoryFixture();
     const temporaryDirectory = path.join(environment.LOVESPRIG_MEDIA_DIRECTORY, "tmp");
