@@ -6,6 +6,7 @@ import { ConcurrencyLimiter } from "@/services/async/ConcurrencyLimiter";
 import type { Bytes, FileStorage } from "@/services/platform";
 
 export const MAX_THUMBNAIL_DOWNLOAD_COUNT = 6;
+const IMAGES_DIRECTORY = "images";
 
 const VARIANTS = {
   thumbnail: { fileName: "thumbnail.webp", width: THUMBNAIL_WIDTH_PX },
@@ -18,7 +19,7 @@ export type ImageVariant = keyof typeof VARIANTS;
 export type NoteReference = Pick<Note, "id" | "renderKey">;
 
 function getDirectory(noteId: string): string {
-  return `images/${noteId}`;
+  return `${IMAGES_DIRECTORY}/${noteId}`;
 }
 
 function getImagePath(noteId: string, variant: ImageVariant): string {
@@ -67,6 +68,14 @@ export class NoteImageCache {
   deleteImages(noteId: string): Promise<void> {
     this.deletedNoteIds.add(noteId);
     return this.files.deletePath(getDirectory(noteId));
+  }
+
+  /** Deletes the images of every other note. `notes` can include deleted ones that a restore has brought back. */
+  async retainImages(notes: readonly NoteReference[]): Promise<void> {
+    this.deletedNoteIds.clear();
+    for (const noteId of await this.files.listDirectory(IMAGES_DIRECTORY)) {
+      if (!notes.some(({ id }) => id === noteId)) await this.files.deletePath(getDirectory(noteId));
+    }
   }
 
   private async loadImage(note: NoteReference, variant: ImageVariant): Promise<string> {

@@ -122,6 +122,7 @@ describe("feed", () => {
     couple.revision = 1;
     await device.services.sync.syncDevice();
     expect(device.listNoteIds()).toEqual([keptNote.id]);
+    expect(await device.getScope().storage.cacheFiles.listDirectory("images")).toEqual([keptNote.id]);
   });
 
   it("persists at most 1 MB, newest first, and pages past the truncation after a restart", async () => {

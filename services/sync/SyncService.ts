@@ -146,10 +146,11 @@ export class SyncService {
     const sentEntries = outbox.entries.getValue().filter(({ deliveryState }) => deliveryState === "sent");
     const { feed, deletedNoteIds } = await fetchFeedUpdate(api, cache.getData().feed, couple, shouldReload);
     // Images are deleted before the cursor advances, so that a crash in between repeats the deletion.
-    for (const noteId of deletedNoteIds) await images.deleteImages(noteId);
+    if (deletedNoteIds) for (const noteId of deletedNoteIds) await images.deleteImages(noteId);
+    else await images.retainImages(feed.latestNote ? [...feed.notes, feed.latestNote] : feed.notes);
     await cache.updateData({ feed });
 
-    const deliveredIds = new Set([...[...sentEntries, ...feed.notes].map(({ id }) => id), ...deletedNoteIds]);
+    const deliveredIds = new Set([...[...sentEntries, ...feed.notes].map(({ id }) => id), ...(deletedNoteIds ?? [])]);
     for (const { id } of outbox.entries.getValue()) if (deliveredIds.has(id)) await outbox.removeEntry(id);
   }
 }

@@ -6,9 +6,10 @@ import { countExpiredNotes } from "@/services/notes/note-list";
 
 import { appendPage, applyChanges, createFeed, type NoteFeed } from "./note-feed";
 
-export type FeedUpdate = { feed: NoteFeed; deletedNoteIds: string[] };
+/** `deletedNoteIds` is null when catch-up was impossible: any note outside `feed` may then be deleted. */
+export type FeedUpdate = { feed: NoteFeed; deletedNoteIds: string[] | null };
 
-/** Resolves to null when the server rejects `syncCursor`, as it does after a restore from backup. */
+/** Resolves to null when the server rejects `syncCursor`, as it does after a database restore or restart. */
 async function fetchAllChanges(api: ApiClient, syncCursor: string): Promise<NoteChanges | null> {
   let changes: NoteChanges = { notes: [], syncCursor, hasMore: true };
   try {
@@ -44,7 +45,7 @@ export async function fetchFeedUpdate(
     feed.notes.find(({ senderId }) => senderId === couple.partner.id) ?? (await api.getLatestNote()).note;
   return {
     feed: JSON.stringify(latestNote) === JSON.stringify(feed.latestNote) ? feed : { ...feed, latestNote },
-    deletedNoteIds: changes?.notes.filter(isTombstone).map(({ id }) => id) ?? [],
+    deletedNoteIds: changes?.notes.filter(isTombstone).map(({ id }) => id) ?? null,
   };
 }
 

@@ -2,14 +2,23 @@ import type { Note, NoteChanges, NotePage } from "@lovesprig/core";
 
 import { queryRow } from "../db";
 import type { Context } from "./context";
-import { ApiError, createNotPairedError } from "./errors";
+import { createNotPairedError } from "./errors";
+import {
+  assertCursorValid,
+  formatPageToken,
+  formatSyncCursor,
+  parsePageToken,
+  parseSyncRevision,
+  SYNC_POSITION_COLUMNS,
+  type SyncPosition,
+} from "./note-cursors";
 import { getHistoryStart, NOTE_COLUMNS, type NoteRow, serializeNote } from "./notes";
 import type { Member } from "./users";
 
 // Each list is one statement, so its notes and its cursor come from one snapshot.
 
 const SELECT_PAGE = `
-  SELECT revision,
+  SELECT ${SYNC_POSITION_COLUMNS},
     coalesce((
       SELECT ordinal FROM notes WHERE couple_id = $1 AND created_at < $2 ORDER BY created_at DESC LIMIT 1
     ), 0) - coalesce((
@@ -26,7 +35,7 @@ const SELECT_PAGE = `
   FROM couples WHERE id = $1 AND dissolved_at IS NULL`;
 
 const SELECT_CHANGES = `
-  SELECT revision,
+  SELECT ${SYNC_POSITION_COLUMNS},
     array_to_json(ARRAY(
       SELECT change FROM (
         SELECT ${NOTE_COLUMNS}, revision FROM notes
@@ -35,14 +44,8 @@ const SELECT_CHANGES = `
     )) AS changes
   FROM couples WHERE id = $1 AND dissolved_at IS NULL`;
 
-type PageRow = { revision: number; lockedNoteCount: number; notes: Note[] };
-type ChangesRow = { revision: number; changes: (NoteRow & { revision: number })[] };
-
-/** A sync cursor is a revision, and a page token a creation time in milliseconds. */
-function parseCursor(parameterName: string, cursor: string): number {
-  if (!/^\d{1,14}$/.test(cursor)) throw new ApiError("VALIDATION_FAILED", `${parameterName}: Malformed cursor`);
-  return Number(cursor);
-}
+type PageRow = SyncPosition & { lockedNoteCount: number; notes: Note[] };
+type ChangesRow = SyncPosition & { changes: (NoteRow & { revision: number })[] };
 
 export async function listNotePage(
   { pool, clock }: Context,
@@ -50,7 +53,7 @@ export async function listNotePage(
   pageToken: string | undefined,
   limit: number,
 ): Promise<NotePage> {
-  const pageEnd = pageToken === undefined ? "infinity" : new Date(parseCursor("pageToken", pageToken));
+  const pageEnd = pageToken === undefined ? "infinity" : parsePageToken(pageToken);
   const historyStart = getHistoryStart(member, clock.getNow());
   const row = await queryRow<PageRow>(pool, SELECT_PAGE, [member.couple.id, historyStart, pageEnd, limit + 1]);
   if (!row) throw createNotPairedError();
@@ -59,8 +62,8 @@ export async function listNotePage(
   const lastNote = notes.at(-1);
   return {
     notes,
-    nextPageToken: lastNote && row.notes.length > limit ? String(Date.parse(lastNote.createdAt)) : null,
-    syncCursor: String(row.revision),
+    nextPageToken: lastNote && row.notes.length > limit ? formatPageToken(lastNote.createdAt) : null,
+    syncCursor: formatSyncCursor(row.revision, row.epoch),
     lockedNoteCount: row.lockedNoteCount,
   };
 }
@@ -72,21 +75,19 @@ export async function listNoteChanges(
   since: string,
   limit: number,
 ): Promise<NoteChanges> {
-  const sinceRevision = parseCursor("since", since);
-  const row = await queryRow<ChangesRow>(pool, SELECT_CHANGES, [member.couple.id, sinceRevision, limit + 1]);
+  const row = await queryRow<ChangesRow>(pool, SELECT_CHANGES, [member.couple.id, parseSyncRevision(since), limit + 1]);
   if (!row) throw createNotPairedError();
-  if (sinceRevision > row.revision) {
-    throw new ApiError("VALIDATION_FAILED", "since: The cursor is ahead of the server; reload the note list");
-  }
+  assertCursorValid(since, row);
 
   const changes = row.changes.slice(0, limit);
   const hasMore = row.changes.length > limit;
+  const lastChange = changes.at(-1);
   const historyStart = getHistoryStart(member, clock.getNow());
   return {
     notes: changes
       .filter(({ deletedAt, createdAt }) => deletedAt !== null || createdAt >= historyStart)
       .map(({ revision: _revision, ...note }) => serializeNote(note)),
-    syncCursor: String(hasMore ? changes.at(-1)?.revision : row.revision),
+    syncCursor: formatSyncCursor(hasMore && lastChange ? lastChange.revision : row.revision, row.epoch),
     hasMore,
   };
 }
