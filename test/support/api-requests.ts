@@ -13,7 +13,7 @@ export type TestMember = TestAccount & { coupleId: string };
 /** `body` is parsed JSON, or a Buffer for any other content type. */
 export type ApiResponse = { status: number; headers: Headers; body: any };
 
-const SMALL_IMAGE_SIZE = { width: 64, height: 80 };
+export const SMALL_IMAGE_SIZE = { width: 64, height: 80 };
 let smallPng: Promise<Buffer> | undefined;
 let smallJpeg: Promise<Buffer> | undefined;
 

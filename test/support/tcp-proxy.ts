@@ -8,6 +8,15 @@ import net from "node:net";
  */
 export type ProxyMode = "forward" | "refuse" | "stall";
 
+export type Truncation = {
+  /** Selects the first chunk from a client that matches. */
+  requestPattern: RegExp;
+  /** Whether that chunk or the server's next one is truncated. */
+  direction: "request" | "response";
+  /** The share of the chunk, from 0 to below 1, that is relayed before the connection closes. */
+  fraction: number;
+};
+
 export type TcpProxy = {
   port: number;
   /** The target URL with the proxy's host and port. */
@@ -15,22 +24,48 @@ export type TcpProxy = {
   /** Leaving `stall` closes the stalled connections, because they have lost bytes. */
   setMode(mode: ProxyMode): void;
   dropConnections(): void;
+  /** Applies to new connections. */
+  setTarget(targetUrl: string): void;
+  /** Resolves with the whole text of the chunk, once it has been truncated. */
+  truncateOnce(truncation: Truncation): Promise<string>;
   stop(): Promise<void>;
 };
+
+type PendingTruncation = Truncation & { source?: net.Socket; resolve(text: string): void };
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
 /** Starts a loopback proxy to the host and port of `targetUrl`, which is a database or HTTP URL. */
 export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
-  const target = new URL(targetUrl);
+  let target = new URL(targetUrl);
   const sockets = new Set<net.Socket>();
   let mode: ProxyMode = "forward";
+  let truncation: PendingTruncation | null = null;
+
+  function relayChunk(chunk: Buffer, source: net.Socket, destination: net.Socket) {
+    if (
+      truncation &&
+      !truncation.source &&
+      source.localPort === port &&
+      truncation.requestPattern.test(String(chunk))
+    ) {
+      truncation.source = truncation.direction === "request" ? source : destination;
+    }
+    if (truncation?.source !== source) {
+      destination.write(chunk);
+      return;
+    }
+    destination.write(chunk.subarray(0, Math.floor(chunk.length * truncation.fraction)));
+    source.destroy();
+    truncation.resolve(String(chunk));
+    truncation = null;
+  }
 
   function relayBytes(source: net.Socket, destination: net.Socket) {
     sockets.add(source);
     source.setNoDelay();
     source.on("data", (chunk) => {
-      if (mode === "forward") destination.write(chunk);
+      if (mode === "forward") relayChunk(chunk, source, destination);
     });
     source.on("error", () => destination.destroy());
     source.on("close", () => {
@@ -59,6 +94,8 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     port,
     url: Object.assign(new URL(targetUrl), { host: `127.0.0.1:${port}` }).href,
     dropConnections,
+    setTarget: (nextUrl) => void (target = new URL(nextUrl)),
+    truncateOnce: (options) => new Promise((resolve) => (truncation = { ...options, resolve })),
     setMode(nextMode) {
       if (nextMode === "refuse" || (mode === "stall" && nextMode !== "stall")) dropConnections();
       mode = nextMode;

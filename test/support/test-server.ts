@@ -9,6 +9,8 @@ import { callApi, type Caller, type TestAccount } from "./api-requests";
 import { createScratchDatabase } from "./scratch-database";
 import { parseConfig } from "../../server/src/config";
 import { runMaintenance } from "../../server/src/lib/maintenance";
+import { RealtimeHub } from "../../server/src/lib/realtime/RealtimeHub";
+import { createMounts } from "../../server/src/routes";
 import { type RunningServer, type ServerOptions, startServer } from "../../server/src/server";
 
 export * from "./api-requests";
@@ -94,6 +96,19 @@ export async function subscribeAccount(server: TestServer, account: TestAccount,
   const event = { userId: account.user.id, premiumUntil, willRenew: true, occurredAt: now.toISOString() };
   await sendBillingEvent(server, event);
   return event;
+}
+
+/** Returns every route in the form "GET /notes/:id". */
+export function listMountedRoutes({ context }: RunningServer): Set<string> {
+  return new Set(
+    createMounts(context, new RealtimeHub(context)).flatMap(({ path: mountPath, router }) =>
+      router.stack.flatMap(
+        ({ route }) =>
+          route?.stack.map(({ method }) => `${method.toUpperCase()} ${mountPath}${route.path.replace(/\/$/, "")}`) ??
+          [],
+      ),
+    ),
+  );
 }
 
 /** Completes one maintenance run, retrying while the start-up run holds the lock. */

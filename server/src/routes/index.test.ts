@@ -10,15 +10,13 @@ import {
   createWidgetToken,
   formatOutcome,
   getOutcome,
+  listMountedRoutes,
   prepareNote,
   registerPushToken,
   sendRequest,
   startTestServer,
   TEST_PASSWORD,
 } from "@/test/support/test-server";
-
-import { createMounts } from "./index";
-import { RealtimeHub } from "../lib/realtime/RealtimeHub";
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -87,12 +85,7 @@ function readCoupleState() {
 }
 
 it("lists every mounted route in the authorisation table", () => {
-  const mountedRoutes = createMounts(server.context, new RealtimeHub(server.context)).flatMap(({ path, router }) =>
-    router.stack.flatMap(({ route }) =>
-      route.stack.map(({ method }) => `${method.toUpperCase()} ${path}${route.path.replace(/\/$/, "")}`),
-    ),
-  );
-  expect(new Set(mountedRoutes)).toEqual(new Set([...PUBLIC_ROUTES, ...PRIVATE_ROUTES.map(({ route }) => route)]));
+  expect(listMountedRoutes(server)).toEqual(new Set([...PUBLIC_ROUTES, ...PRIVATE_ROUTES.map(({ route }) => route)]));
 });
 
 const unpaired = await createAccount(server);
