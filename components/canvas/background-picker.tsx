@@ -9,7 +9,7 @@ import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/use-couple";
 import { createStylesHook } from "@/hooks/use-theme";
 
-import { NoteSurface } from "./note-surface";
+import { PaperRuling } from "./paper-ruling";
 import { RadioOption } from "./radio-option";
 
 /** A sample shows the corner of a note this wide, so that its ruling is large enough to see. */
@@ -31,7 +31,7 @@ export function BackgroundPicker({ value, onChange, onPremiumRequired }: Backgro
       </Text>
       <View role="radiogroup" aria-label="Background" style={styles.row}>
         {BACKGROUND_STYLES.map((backgroundStyle) => {
-          const { name, isPremium } = NOTE_BACKGROUNDS[backgroundStyle];
+          const { name, isPremium, paperColor, ruling } = NOTE_BACKGROUNDS[backgroundStyle];
           const isChecked = backgroundStyle === value;
           const isLocked = isPremium && !hasPremium && !isChecked;
           return (
@@ -41,12 +41,9 @@ export function BackgroundPicker({ value, onChange, onPremiumRequired }: Backgro
               isChecked={isChecked}
               onSelect={isLocked ? onPremiumRequired : () => onChange(backgroundStyle)}
             >
-              <View style={[styles.sample, isChecked && styles.checkedSample]}>
-                <View style={styles.paper}>
-                  <NoteSurface
-                    content={{ kind: "drawing", strokes: [], texts: [], backgroundStyle }}
-                    width={SAMPLE_NOTE_WIDTH}
-                  />
+              <View style={[styles.sample, { backgroundColor: paperColor }, isChecked && styles.checkedSample]}>
+                <View aria-hidden style={styles.ruling}>
+                  {ruling && <PaperRuling {...ruling} />}
                 </View>
                 {(isChecked || isLocked) && <IconCircle name={isChecked ? "checkmark" : "lock-closed"} size={22} />}
               </View>
@@ -83,5 +80,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.outline,
   },
   checkedSample: { borderWidth: 2.5, borderColor: colors.primary },
-  paper: { position: "absolute", left: 0, top: 0 },
+  ruling: { position: "absolute", left: 0, top: 0, width: SAMPLE_NOTE_WIDTH, aspectRatio: NOTE_ASPECT_RATIO },
 }));

@@ -9,6 +9,7 @@ import type { Bytes } from "@/services/platform";
 
 import { type CaptureOutput, captureView } from "./capture-view";
 import { NoteSurface, type VisibleContent } from "./note-surface";
+import { MergedStrokeLayer } from "./stroke-layer";
 
 const CAPTURE_TIMEOUT_MS = 30_000;
 
@@ -79,13 +80,15 @@ function CaptureStage({ job }: CaptureStageProps): ReactNode {
     <View testID="capture-stage" style={useStyles().stage}>
       <NoteSurface
         ref={surfaceRef}
-        content={job.content}
+        content={{ ...job.content, strokes: [] }}
         photoUri={job.photoUri}
         width={job.widthPx / PixelRatio.get()}
         onLayout={() => setIsLaidOut(true)}
         onPhotoDisplay={() => setIsPhotoPending(false)}
         onPhotoError={({ error }) => job.reject(new Error(`The photo to capture failed to load: ${error}`))}
-      />
+      >
+        <MergedStrokeLayer strokes={job.content.strokes} />
+      </NoteSurface>
     </View>
   );
 }

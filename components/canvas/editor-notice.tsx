@@ -17,7 +17,7 @@ const NOTICES = {
   saveFailed: { icon: "alert-circle", color: "danger", message: "Couldn’t save your draft. Free up some space." },
   full: { icon: "warning", message: "This note is full. Send it, or erase a little to keep drawing." },
   almostFull: { icon: "warning", message: "This note is almost full" },
-  textRequired: { icon: "text", color: "primary", message: "Add some text to send this photo" },
+  textRequired: { icon: "text", color: "primary", message: "Add text to send this photo" },
 } as const;
 
 type EditorNoticeProps = { editor: NoteEditor; hasSendFailed: boolean };

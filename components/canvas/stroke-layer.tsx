@@ -1,9 +1,12 @@
 import { formatStrokePath, memoizeByStroke, RENDER_HEIGHT_PX, RENDER_WIDTH_PX, type Stroke } from "@lovesprig/core";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 export const INK_PATH_PROPS = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
+
+/** In characters. The time to rasterise a path grows faster than its length. */
+const MAX_MERGED_PATH_LENGTH = 20_000;
 
 type SvgLayerProps = { children: ReactNode };
 
@@ -13,7 +16,7 @@ type SvgLayerProps = { children: ReactNode };
  */
 export function SvgLayer({ children }: SvgLayerProps): ReactNode {
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={styles.layer}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${RENDER_WIDTH_PX} ${RENDER_HEIGHT_PX}`}>
         {children}
       </Svg>
@@ -32,4 +35,27 @@ type StrokeLayerProps = { strokes: readonly Stroke[] };
 
 export const StrokeLayer = memo(function StrokeLayer({ strokes }: StrokeLayerProps): ReactNode {
   return strokes.length > 0 && <SvgLayer>{strokes.map(renderStroke)}</SvgLayer>;
+});
+
+/** Draws consecutive strokes of one colour and width as one path, which mounts faster but cannot be updated cheaply. */
+export const MergedStrokeLayer = memo(function MergedStrokeLayer({ strokes }: StrokeLayerProps): ReactNode {
+  const paths: { d: string; stroke: string; strokeWidth: number }[] = [];
+  for (const { color, width, points } of strokes) {
+    const d = formatStrokePath(points);
+    const path = paths.at(-1);
+    if (path?.stroke === color && path.strokeWidth === width && path.d.length < MAX_MERGED_PATH_LENGTH) path.d += d;
+    else paths.push({ d, stroke: color, strokeWidth: width });
+  }
+  return (
+    <SvgLayer>
+      {paths.map((path, index) => (
+        <Path key={index} {...INK_PATH_PROPS} {...path} />
+      ))}
+    </SvgLayer>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Without this hint, a browser paints all layers into one bitmap.
+  layer: { position: "absolute", inset: 0, ...Platform.select({ web: { willChange: "transform" } }) },
 });

@@ -9,6 +9,8 @@ import { FONTS } from "@/constants/theme";
 const LAYOUT_WIDTH = 384;
 const LAYOUT_HEIGHT = LAYOUT_WIDTH / NOTE_ASPECT_RATIO;
 const MAX_BOX_WIDTH = LAYOUT_WIDTH - 16;
+/** A frame centres one text. A phone truncates text to its frame, so an oversized text needs room to be measured. */
+const FRAME_HEIGHT = 4 * LAYOUT_HEIGHT;
 
 // At a text scale of 1.
 const FONT_SIZE = 36;
@@ -44,9 +46,9 @@ export function TextLayer({ texts, width, hasPlates, opacity, onTextLayout }: Te
   const left = (width - LAYOUT_WIDTH) / 2;
   const transform = [{ scale: width / LAYOUT_WIDTH }];
   return (
-    <View style={[styles.frame, { left, top: left / NOTE_ASPECT_RATIO, opacity, transform }]}>
+    <View style={[styles.layer, { left, top: left / NOTE_ASPECT_RATIO, opacity, transform }]}>
       {texts.map(({ text, x, y, scale, color }, index) => (
-        <View key={index} style={[styles.frame, { left: (x - 0.5) * LAYOUT_WIDTH, top: (y - 0.5) * LAYOUT_HEIGHT }]}>
+        <View key={index} style={[styles.frame, { left: (x - 0.5) * LAYOUT_WIDTH, top: y * LAYOUT_HEIGHT - FRAME_HEIGHT / 2 }]}>
           <View
             onLayout={
               onTextLayout &&
@@ -73,10 +75,11 @@ export function TextLayer({ texts, width, hasPlates, opacity, onTextLayout }: Te
 }
 
 const styles = StyleSheet.create({
+  layer: { position: "absolute", width: LAYOUT_WIDTH, height: LAYOUT_HEIGHT },
   frame: {
     position: "absolute",
     width: LAYOUT_WIDTH,
-    height: LAYOUT_HEIGHT,
+    height: FRAME_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
   },

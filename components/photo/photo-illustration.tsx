@@ -23,7 +23,7 @@ export function PhotoIllustration(): ReactNode {
   const print = <Rect width={112} height={140} rx={12} fill={INK_COLORS.White} stroke={PALETTE.border} />;
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width="100%" height="100%" viewBox="0 0 260 210">
+      <Svg width="100%" height="100%" viewBox="0 0 260 210" style={StyleSheet.absoluteFill}>
         <Circle cx={130} cy={105} r={102} fill={useColors().surfaceTint} />
         <G transform="translate(22 52) rotate(-12)">
           {print}
@@ -49,5 +49,5 @@ export function PhotoIllustration(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: 280, height: 226, alignSelf: "center", marginBottom: SPACING.md },
+  illustration: { flexGrow: 1, minHeight: 120, maxHeight: 226, marginBottom: SPACING.md },
 });

@@ -134,7 +134,7 @@ test("a photo draft survives a cancelled picker, an unreadable file, a cancelled
   const { page } = phone;
   await composePhoto(page, { file: { buffer: await createQuadrantJpeg() }, text: "keep me" });
   await getButton(page, "Delete text").click();
-  await expect(page.getByText("Add some text to send this photo")).toBeVisible();
+  await expect(page.getByText("Add text to send this photo")).toBeVisible();
   await expect(getButton(page, "Send")).toBeDisabled();
   await getButton(page, "Undo").click();
 
