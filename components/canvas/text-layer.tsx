@@ -48,7 +48,10 @@ export function TextLayer({ texts, width, hasPlates, opacity, onTextLayout }: Te
   return (
     <View style={[styles.layer, { left, top: left / NOTE_ASPECT_RATIO, opacity, transform }]}>
       {texts.map(({ text, x, y, scale, color }, index) => (
-        <View key={index} style={[styles.frame, { left: (x - 0.5) * LAYOUT_WIDTH, top: y * LAYOUT_HEIGHT - FRAME_HEIGHT / 2 }]}>
+        <View
+          key={index}
+          style={[styles.frame, { left: (x - 0.5) * LAYOUT_WIDTH, top: y * LAYOUT_HEIGHT - FRAME_HEIGHT / 2 }]}
+        >
           <View
             onLayout={
               onTextLayout &&
