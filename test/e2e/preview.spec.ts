@@ -1,5 +1,6 @@
 import { DAY_MS } from "@lovesprig/core";
 import { test as baseTest, expect, type Page } from "@playwright/test";
+import { readFile } from "node:fs/promises";
 import { require as requireWithTsx } from "tsx/cjs/api";
 
 import { collectConsoleProblems } from "./support/console-problems";
@@ -88,6 +89,19 @@ test("each phone of the preview has its own session, storage and airplane mode",
   await page.getByRole("button", { name: "+1 day" }).click();
   await expect(right.screen.getByRole("img", { name: /101 days since/ })).toBeVisible();
   expect(server.clock.offsetMs).toBe(DAY_MS);
+});
+
+test("a file that the app shares can be saved from the preview", async ({ page, startPreview }) => {
+  await page.goto((await startPreview()).url);
+  const { controls, screen } = getPhone(page, "Left phone");
+  await controls.getByRole("button", { name: "Sign in as Maya" }).click();
+  for (const name of [/^Settings$/, /^Export notes/, /^Export$/]) await screen.getByRole("button", { name }).click();
+
+  const saveButton = controls.getByRole("button", { name: "Save" });
+  await expect(saveButton).toBeVisible();
+  const [download] = await Promise.all([page.waitForEvent("download"), saveButton.click()]);
+  expect(download.suggestedFilename()).toMatch(/\.zip$/);
+  expect((await readFile(await download.path())).includes("index.html")).toBe(true);
 });
 
 test("a restart keeps the clock and the data, and changed test logins still sign in", async ({

@@ -35,6 +35,20 @@ type PendingTruncation = Truncation & { source?: net.Socket; resolve(text: strin
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
+/** A PostgreSQL URL without a host names the directory of a Unix socket in its `host` parameter. */
+function connectToTarget({ hostname, port, searchParams }: URL): net.Socket {
+  const targetPort = Number(port || searchParams.get("port") || DEFAULT_POSTGRES_PORT);
+  return hostname
+    ? net.connect(targetPort, hostname)
+    : net.connect(`${searchParams.get("host")}/.s.PGSQL.${targetPort}`);
+}
+
+function getProxyUrl(targetUrl: string, proxyPort: number): string {
+  const url = Object.assign(new URL(targetUrl), { hostname: "127.0.0.1", port: String(proxyPort) });
+  for (const name of ["host", "port"]) url.searchParams.delete(name);
+  return url.href;
+}
+
 /** Starts a loopback proxy to the host and port of `targetUrl`, which is a database or HTTP URL. */
 export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   let target = new URL(targetUrl);
@@ -83,7 +97,7 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
       client.destroy();
       return;
     }
-    const upstream = net.connect(Number(target.port || DEFAULT_POSTGRES_PORT), target.hostname);
+    const upstream = connectToTarget(target);
     relayBytes(client, upstream);
     relayBytes(upstream, client);
   });
@@ -92,7 +106,7 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
 
   return {
     port,
-    url: Object.assign(new URL(targetUrl), { host: `127.0.0.1:${port}` }).href,
+    url: getProxyUrl(targetUrl, port),
     dropConnections,
     setTarget: (nextUrl) => void (target = new URL(nextUrl)),
     truncateOnce: (options) => new Promise((resolve) => (truncation = { ...options, resolve })),
