@@ -11,6 +11,8 @@ export const VIEWPORTS = { regular: { width: 390, height: 844 }, small: { width:
 /** Phones at least this tall have a notch and a home indicator. */
 const MIN_NOTCHED_HEIGHT = 780;
 
+export type PhoneHost = Pick<Stack, "url" | "appOrigin" | "clock" | "clockListeners" | "advanceClock">;
+
 /** `password` defaults to that of the accounts which the stack creates. */
 export type PhoneAccount = { user: { username: string; timeZone: string }; password?: string };
 
@@ -34,7 +36,7 @@ async function readPageFile(page: Page, fileUri: string): Promise<Buffer> {
   return Buffer.from(await page.evaluate((uri) => fetch(uri).then((response) => response.bytes()), fileUri));
 }
 
-function createPhoneDriver(page: Page, stack: Stack) {
+function createPhoneDriver(page: Page, stack: PhoneHost) {
   const getDeviceState = () => page.evaluate(() => window.phoneControls.getState());
   const updateSettings = (changes: Partial<DeviceSettings>) =>
     page.evaluate((value) => window.phoneControls.updateSettings(value), changes);
@@ -79,7 +81,7 @@ function createPhoneDriver(page: Page, stack: Stack) {
 }
 
 /** Opens a phone with its own storage. With `account`, it resolves once the first sync and its effects are complete. */
-export async function openPhone(browser: Browser, stack: Stack, options: PhoneOptions = {}) {
+export async function openPhone(browser: Browser, stack: PhoneHost, options: PhoneOptions = {}) {
   const {
     account,
     viewport = VIEWPORTS.regular,

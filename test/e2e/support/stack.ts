@@ -27,8 +27,9 @@ export async function startStack(environment: Record<string, string | undefined>
     serveWebExport(),
     mkdtemp(path.join(tmpdir(), "lovesprig-media-")),
   ]);
+  // A handler whose client has disconnected can still be writing a file after `server.stop`, so `rm` retries.
   const releaseResources = () =>
-    Promise.all([database.drop(), app.stop(), rm(mediaDirectory, { recursive: true, force: true })]);
+    Promise.all([database.drop(), app.stop(), rm(mediaDirectory, { recursive: true, force: true, maxRetries: 5 })]);
   const clock = new OffsetClock();
   const server = await startDevServer({
     clock,
