@@ -49,7 +49,7 @@ export function NoteToolbar({ note, onReplay }: NoteToolbarProps): ReactNode {
       <RoundButton aria-label="Share or save" caption="Share" isLoading={original.isPending} onPress={shareNote}>
         <Icon name="share" size={ICON_SIZE} />
       </RoundButton>
-      {!isOwn && <HeartButton note={note} hasCaption />}
+      {!isOwn && <HeartButton note={note} />}
       {isOwn && !note.outboxEntry && (
         <RoundButton caption="Delete" onPress={() => setIsConfirmingDeletion(true)}>
           <Icon name="trash" size={ICON_SIZE} color="danger" />
