@@ -1,9 +1,10 @@
 import { HOUR_MS } from "@lovesprig/core";
 import { afterAll, beforeEach, expect, it } from "vitest";
 
-import { countOutcomes } from "@/test/support/concurrency";
+import { countOutcomes, runBehindRowLock } from "@/test/support/concurrency";
 import {
   callApi,
+  completeMaintenance,
   createCouple,
   createNoteText,
   getOutcome,
@@ -110,6 +111,48 @@ it("refuses an unknown, claimed or foreign upload, and leaves no trace of the at
     status: 201,
     body: { plant: { growthPoints: 30 } },
   });
+});
+
+it("gives an upload to one of two notes that both found it unclaimed", async () => {
+  const renderKey = await uploadMedia(sender);
+  const postNote = async () => getOutcome(sender, "POST /notes", await prepareNote(sender, { renderKey }));
+  const outcomes = await runBehindRowLock(server, "couples", sender.coupleId, [postNote, postNote]);
+  expect(outcomes).toEqual(["201", "422 MEDIA_NOT_FOUND"]);
+});
+
+it("keeps a plant name that is set between the read and the write of a note", async () => {
+  const body = await prepareNote(sender);
+  await runBehindRowLock(server, "couples", sender.coupleId, [
+    () => callApi(recipient, "PUT /plant", { name: "Fern" }),
+    () => callApi(sender, "POST /notes", body),
+  ]);
+  expect((await callApi(sender, "GET /plant")).plant).toMatchObject({ name: "Fern", growthPoints: 20 });
+});
+
+it("refuses a note whose upload expires between its read and its write", async () => {
+  const body = await prepareNote(sender);
+  server.clock.advanceTime(49 * HOUR_MS);
+  const [, outcome] = await runBehindRowLock(server, "couples", sender.coupleId, [
+    () => completeMaintenance(server),
+    () => getOutcome(sender, "POST /notes", body),
+  ]);
+  expect(outcome).toBe("422 MEDIA_NOT_FOUND");
+});
+
+it("gives an id to one of two couples that both found it unused", async () => {
+  const [stranger] = await createCouple(server);
+  const body = await prepareNote(sender);
+  const strangerBody = await prepareNote(stranger, { id: body.id });
+  // The first statement has inserted its row when its foreign key check waits for this lock.
+  const outcomes = await runBehindRowLock(
+    server,
+    "users",
+    sender.user.id,
+    [() => getOutcome(sender, "POST /notes", body), () => getOutcome(stranger, "POST /notes", strangerBody)],
+    "UPDATE",
+  );
+  expect(outcomes).toEqual(["201", "409 NOTE_ID_CONFLICT"]);
+  expect((await callApi(stranger, "GET /plant")).plant.growthPoints).toBe(0);
 });
 
 it("counts text in grapheme clusters", async () => {

@@ -5,99 +5,136 @@ import {
   type Note,
   type StoredPlant,
 } from "@lovesprig/core";
+import pg from "pg";
 
-import { queryRequiredRow } from "../db";
+import { type Queryable, queryRow } from "../db";
 import type { Context } from "./context";
 import { runCoupleTransaction } from "./couples";
-import { ApiError } from "./errors";
+import { ApiError, createNotPairedError } from "./errors";
 import { findNoteRow, serializeNote } from "./notes";
 import { serializePlant } from "./plants";
-import { publishEvents } from "./realtime/notifications";
+import { NOTIFICATION_CHANNEL, serializeDelivery } from "./realtime/notifications";
 import type { Member } from "./users";
 
-/** Inserts the note, claims its uploads and advances the couple in one round trip. An existing id changes nothing. */
-const INSERT_NOTE = `
-  WITH inserted AS (
-    INSERT INTO notes (id, couple_id, sender_id, render_key, image_key, revision, ordinal,
-                       kind, strokes, texts, background_style, description, created_at)
-    VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
-    ON CONFLICT (id) DO NOTHING RETURNING id
-  ), claimed AS (
-    UPDATE media SET note_id = $1
-    WHERE key IN ($4, $5) AND EXISTS (SELECT FROM inserted)
-      -- IS TRUE keeps these conditions out of index selection: only the primary key is selective at every size.
-      AND (couple_id = $2 AND uploader_id = $3 AND note_id IS NULL) IS TRUE
-    RETURNING key, content_type
-  ), advanced AS (
-    UPDATE couples SET revision = $6, last_note_ordinal = $7, plant = $14 WHERE id = $2 AND EXISTS (SELECT FROM inserted)
-  )
-  SELECT EXISTS (SELECT FROM inserted) AS "isInserted",
-    (SELECT content_type FROM claimed WHERE key = $4) AS "renderType",
-    (SELECT content_type FROM claimed WHERE key = $5) AS "imageType"`;
+/** IS TRUE keeps these conditions out of index selection: only the primary key is selective at every size. */
+const IS_UNCLAIMED_UPLOAD = "(couple_id = $2 AND uploader_id = $3 AND note_id IS NULL) IS TRUE";
 
-type InsertResult = { isInserted: boolean; renderType: string | null; imageType: string | null };
+/**
+ * `xmin` changes with every update of the couple's row. Each write that could invalidate this result updates that
+ * row: a new note, the removal of an upload, a plant rename and a dissolution.
+ */
+const SELECT_STATE = `
+  SELECT xmin AS "rowVersion", plant, EXISTS (SELECT FROM notes WHERE id = $1) AS "isIdUsed",
+    (SELECT content_type FROM media WHERE key = $4 AND ${IS_UNCLAIMED_UPLOAD}) AS "renderType",
+    (SELECT content_type FROM media WHERE key = $5 AND ${IS_UNCLAIMED_UPLOAD}) AS "imageType"
+  FROM couples WHERE id = $2 AND dissolved_at IS NULL`;
+
+/** Advances the couple, inserts the note, claims its uploads and notifies. With a stale row version it does nothing. */
+const INSERT_NOTE = `
+  WITH couple AS (
+    UPDATE couples SET revision = revision + 1, last_note_ordinal = last_note_ordinal + 1, plant = $12
+    WHERE id = $2 AND xmin = $13::xid RETURNING revision, last_note_ordinal
+  ), inserted AS (
+    INSERT INTO notes (id, couple_id, sender_id, render_key, image_key, kind, strokes, texts, background_style,
+                       description, created_at, revision, ordinal)
+    SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, revision, last_note_ordinal FROM couple
+  ), claimed AS (
+    UPDATE media SET note_id = $1 WHERE key IN ($4, $5) AND EXISTS (SELECT FROM couple)
+  )
+  SELECT pg_notify('${NOTIFICATION_CHANNEL}', $14) FROM couple`;
+
+type CreationState = {
+  rowVersion: string;
+  plant: StoredPlant;
+  isIdUsed: boolean;
+  renderType: string | null;
+  imageType: string | null;
+};
+type CreationResult = CreateNoteResponse & { isCreated: boolean };
 
 /** Strictly increases within a couple, also within one millisecond and across instances with skewed clocks. */
 function getCreationTime({ lastNoteAt }: StoredPlant, now: Date): Date {
   return lastNoteAt ? new Date(Math.max(now.getTime(), Date.parse(lastNoteAt) + 1)) : now;
 }
 
-function assertClaimed(field: string, claimedType: string | null, expectedType: string): void {
-  if (!claimedType) throw new ApiError("MEDIA_NOT_FOUND", `${field}: No unclaimed upload of yours has this key`);
-  if (claimedType !== expectedType)
+function assertUploadType(field: string, uploadType: string | null, expectedType: string): void {
+  if (!uploadType) throw new ApiError("MEDIA_NOT_FOUND", `${field}: No unclaimed upload of yours has this key`);
+  if (uploadType !== expectedType)
     throw new ApiError("VALIDATION_FAILED", `${field}: Expected an ${expectedType} upload`);
 }
 
-/** Idempotent by `id`: a repeat returns the stored note, or its tombstone, and has no effect. */
+function createIdConflictError(): ApiError {
+  return new ApiError("NOTE_ID_CONFLICT", "id: Already used by another note");
+}
+
+/** Another couple can take the id without changing this couple's row version. */
+function rethrowInsertError(error: unknown): never {
+  throw error instanceof pg.DatabaseError && error.constraint === "notes_pkey" ? createIdConflictError() : error;
+}
+
+/** Returns null, without any effect, if the couple's row changed between the read and the write. */
+async function attemptCreation(
+  database: Queryable,
+  { clock }: Context,
+  member: Member,
+  { strokes, ...fields }: CreateNoteRequest,
+): Promise<CreationResult | null> {
+  const { user, couple } = member;
+  const identifiers = [fields.id, couple.id, user.id, fields.renderKey, fields.imageKey];
+  const state = await queryRow<CreationState>(database, SELECT_STATE, identifiers);
+  if (!state) throw createNotPairedError();
+  const now = getCreationTime(state.plant, clock.getNow());
+  if (state.isIdUsed) {
+    const existing = await findNoteRow(database, couple.id, fields.id);
+    if (existing?.senderId !== user.id) throw createIdConflictError();
+    return { note: serializeNote(existing), plant: serializePlant(state.plant, member, now), isCreated: false };
+  }
+  assertUploadType("renderKey", state.renderType, "image/png");
+  if (fields.imageKey) assertUploadType("imageKey", state.imageType, "image/jpeg");
+
+  const createdAt = now.toISOString();
+  const note: Note = { ...fields, senderId: user.id, seenAt: null, liked: false, createdAt, deletedAt: null };
+  const storedPlant = applyNote(state.plant, user, couple.partner, now);
+  const plant = serializePlant(storedPlant, member, now);
+  const payload = serializeDelivery(
+    couple,
+    [
+      { type: "note.created", note },
+      { type: "plant.updated", plant },
+    ],
+    { pushToPartner: true },
+  );
+  const row = await queryRow(database, INSERT_NOTE, [
+    ...identifiers,
+    note.kind,
+    JSON.stringify(strokes),
+    JSON.stringify(note.texts),
+    note.backgroundStyle,
+    note.description,
+    createdAt,
+    storedPlant,
+    state.rowVersion,
+    payload,
+  ]).catch(rethrowInsertError);
+  return row && { note, plant, isCreated: true };
+}
+
+/**
+ * Idempotent by `id`: a repeat returns the stored note, or its tombstone, and has no effect.
+ * The first attempt is optimistic, which saves the round trips of a transaction.
+ */
 export async function createNote(
   context: Context,
   member: Member,
-  { strokes, ...fields }: CreateNoteRequest,
-): Promise<CreateNoteResponse & { isCreated: boolean }> {
-  const { user, couple } = member;
-  if (fields.coupleId !== couple.id) throw new ApiError("COUPLE_MISMATCH", "This note was written for another partner");
-  const strokesJson = JSON.stringify(strokes);
-
-  return runCoupleTransaction(context, member, async (transaction, previous) => {
-    const now = getCreationTime(previous.plant, context.clock.getNow());
-    const storedPlant = applyNote(previous.plant, user, couple.partner, now);
-    const createdAt = now.toISOString();
-    const note: Note = { ...fields, senderId: user.id, seenAt: null, liked: false, createdAt, deletedAt: null };
-    const { isInserted, renderType, imageType } = await queryRequiredRow<InsertResult>(transaction, INSERT_NOTE, [
-      note.id,
-      couple.id,
-      user.id,
-      note.renderKey,
-      note.imageKey,
-      previous.revision + 1,
-      previous.lastNoteOrdinal + 1,
-      note.kind,
-      strokesJson,
-      JSON.stringify(note.texts),
-      note.backgroundStyle,
-      note.description,
-      createdAt,
-      storedPlant,
-    ]);
-
-    if (!isInserted) {
-      const existing = await findNoteRow(transaction, couple.id, note.id);
-      if (existing?.senderId !== user.id) throw new ApiError("NOTE_ID_CONFLICT", "id: Already used by another note");
-      return { note: serializeNote(existing), plant: serializePlant(previous.plant, member, now), isCreated: false };
-    }
-
-    assertClaimed("renderKey", renderType, "image/png");
-    if (note.imageKey) assertClaimed("imageKey", imageType, "image/jpeg");
-    const plant = serializePlant(storedPlant, member, now);
-    await publishEvents(
-      transaction,
-      couple,
-      [
-        { type: "note.created", note },
-        { type: "plant.updated", plant },
-      ],
-      { pushToPartner: true },
-    );
-    return { note, plant, isCreated: true };
-  });
+  request: CreateNoteRequest,
+): Promise<CreationResult> {
+  if (request.coupleId !== member.couple.id)
+    throw new ApiError("COUPLE_MISMATCH", "This note was written for another partner");
+  const result =
+    (await attemptCreation(context.pool, context, member, request)) ??
+    (await runCoupleTransaction(context, member, (transaction) =>
+      attemptCreation(transaction, context, member, request),
+    ));
+  if (!result) throw new Error(`The row of couple ${member.couple.id} changed while it was locked`);
+  return result;
 }

@@ -19,25 +19,34 @@ export type Revocation = { userId: string; tokenHash: string };
 export type Notification = ({ kind: "delivery" } & Delivery) | ({ kind: "revocation" } & Revocation);
 
 type Recipients = { memberIds: string[]; partner: { id: string } };
+type DeliveryOptions = { pushToPartner?: boolean };
 
 function replaceNoteWithReference(event: RealtimeEvent): RealtimeEvent | NoteReference {
   if (!("note" in event)) return event;
   return { type: "note.reference", eventType: event.type, coupleId: event.note.coupleId, noteId: event.note.id };
 }
 
-/** Sends `events` to both members' sockets on every instance, if and when `transaction` commits. */
-export async function publishEvents(
-  transaction: Transaction,
+/** Returns the NOTIFY payload that sends `events` to both members' sockets on every instance. */
+export function serializeDelivery(
   { memberIds, partner }: Recipients,
   events: RealtimeEvent[],
-  { pushToPartner = false } = {},
-): Promise<void> {
+  { pushToPartner = false }: DeliveryOptions = {},
+): string {
   const pushUserId = pushToPartner ? partner.id : null;
   const notification: Notification = { kind: "delivery", userIds: memberIds, events, pushUserId };
-  let payload = JSON.stringify(notification);
-  if (Buffer.byteLength(payload) >= PAYLOAD_LIMIT_BYTES) {
-    payload = JSON.stringify({ ...notification, events: events.map(replaceNoteWithReference) });
-  }
+  const payload = JSON.stringify(notification);
+  if (Buffer.byteLength(payload) < PAYLOAD_LIMIT_BYTES) return payload;
+  return JSON.stringify({ ...notification, events: events.map(replaceNoteWithReference) });
+}
+
+/** Delivers `events` if and when `transaction` commits. */
+export async function publishEvents(
+  transaction: Transaction,
+  recipients: Recipients,
+  events: RealtimeEvent[],
+  options?: DeliveryOptions,
+): Promise<void> {
+  const payload = serializeDelivery(recipients, events, options);
   await queryRows(transaction, "SELECT pg_notify($1, $2)", [NOTIFICATION_CHANNEL, payload]);
 }
 
