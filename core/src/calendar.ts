@@ -8,6 +8,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "./limits";
 import type { CalendarDate } from "./scalars";
 
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const lastOffsetByFormatter = new Map<Intl.DateTimeFormat, { epochMinute: number; offsetMinutes: number }>();
 
 /** Throws `RangeError` for an unknown `timeZone`. The key is lowercased because zone names are case-insensitive. */
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -38,8 +39,8 @@ export function isValidTimeZone(timeZone: string): boolean {
 }
 
 /** Uses `Intl` because Hermes's `Date` keeps a stale UTC offset after the device changes zone. */
-export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  const formattedTime = getFormatter(timeZone).format(instant);
+function computeUtcOffsetMinutes(instant: Date, formatter: Intl.DateTimeFormat): number {
+  const formattedTime = formatter.format(instant);
   const fields = formattedTime.match(/\d+/g) ?? [];
   const [month, day, year, hour, minute] = fields.map(Number) as [number, number, number, number, number];
   // With `hour12: false`, some engines format midnight as hour 24, and the user's 12-hour setting can override it on iOS.
@@ -47,6 +48,18 @@ export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
   const hourOfDay = dayPeriod ? (hour % 12) + (dayPeriod === "PM" ? 12 : 0) : hour % 24;
   const wallClockMs = Date.UTC(year, month - 1, day, hourOfDay, minute);
   return wallClockMs / MINUTE_MS - Math.floor(instant.getTime() / MINUTE_MS);
+}
+
+/** Caches the last result of each zone, because formatting is slow and most calls are for the current minute. */
+export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
+  const formatter = getFormatter(timeZone);
+  const epochMinute = Math.floor(instant.getTime() / MINUTE_MS);
+  let lastOffset = lastOffsetByFormatter.get(formatter);
+  if (lastOffset?.epochMinute !== epochMinute) {
+    lastOffset = { epochMinute, offsetMinutes: computeUtcOffsetMinutes(instant, formatter) };
+    lastOffsetByFormatter.set(formatter, lastOffset);
+  }
+  return lastOffset.offsetMinutes;
 }
 
 export type LocalTime = { date: CalendarDate; hour: number; minute: number };
