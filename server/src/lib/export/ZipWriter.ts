@@ -3,7 +3,8 @@ import { addAbortSignal, Readable, type Writable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { ZipFile } from "yazl";
 
-type EntryOptions = { mtime: Date; compress: boolean };
+/** A `compressionLevel` of 0 stores the content as it is. */
+type EntryOptions = { mtime: Date; compressionLevel: number };
 
 /** Streams a ZIP archive to `destination` one entry at a time, no faster than `destination` drains. */
 export class ZipWriter {

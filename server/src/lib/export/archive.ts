@@ -9,6 +9,9 @@ import { renderAlbum } from "./album";
 import { type ExportedNote, type ExportSource, openExportSource } from "./source";
 import { ZipWriter } from "./ZipWriter";
 
+/** At the default level, deflating the stroke coordinates takes longer than the rest of the export. */
+const DOCUMENT_COMPRESSION_LEVEL = 2;
+
 /** Serialises a non-empty object without its closing brace, so that the caller can append properties. */
 function stringifyUnclosed(value: object): string {
   return JSON.stringify(value).slice(0, -1);
@@ -31,7 +34,7 @@ async function* renderData(source: ExportSource): AsyncIterable<string> {
 }
 
 async function writeNoteImages(context: Context, writer: ZipWriter, note: ExportedNote): Promise<void> {
-  const options = { mtime: new Date(note.createdAt), compress: false };
+  const options = { mtime: new Date(note.createdAt), compressionLevel: 0 };
   try {
     await writer.writeEntry(note.renderFile, await readOriginal(context, note.renderKey), options);
     if (note.imageFile && note.imageKey) {
@@ -47,7 +50,7 @@ async function writeNoteImages(context: Context, writer: ZipWriter, note: Export
 export async function writeArchive(context: Context, member: Member, destination: Writable): Promise<void> {
   const source = await openExportSource(context, member);
   const writer = new ZipWriter(destination);
-  const options = { mtime: source.exportedAt, compress: true };
+  const options = { mtime: source.exportedAt, compressionLevel: DOCUMENT_COMPRESSION_LEVEL };
   try {
     // Images come first, so that the documents never refer to a file that a concurrent deletion removed.
     for await (const note of source.readNotes()) await writeNoteImages(context, writer, note);
