@@ -29,9 +29,13 @@ async function ensureSubdirectory(directory: string): Promise<void> {
   }
 }
 
+export function getStoredFilePath(rootDirectory: string, name: string): string {
+  return path.join(rootDirectory, name.slice(0, SHARD_PREFIX_LENGTH), name);
+}
+
 export async function createDirectoryStore(rootDirectory: string): Promise<MediaStore> {
   const temporaryDirectory = path.join(rootDirectory, "tmp");
-  const getFilePath = (name: string): string => path.join(rootDirectory, name.slice(0, SHARD_PREFIX_LENGTH), name);
+  const getFilePath = (name: string): string => getStoredFilePath(rootDirectory, name);
   const createdPath = await fs.mkdir(rootDirectory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
   if (createdPath) await syncDirectory(path.dirname(createdPath));
   await fs.access(rootDirectory, fs.constants.W_OK);
