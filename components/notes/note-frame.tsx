@@ -70,7 +70,7 @@ export function NoteFrame({
     "aria-label": accessibleName,
     style: StyleSheet.absoluteFill,
     children: (
-      <View style={[StyleSheet.absoluteFill, isImageConcealed && styles.concealed]}>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, isImageConcealed && styles.concealed]}>
         <NoteImage note={note} variant="full" hasBackdrop={isPhoto} onLoad={() => setIsImageLoaded(true)} />
       </View>
     ),

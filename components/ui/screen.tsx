@@ -20,7 +20,9 @@ export function Screen({ style, ...props }: ViewProps): ReactNode {
     paddingRight: insets.right,
     paddingBottom: isInTab ? 0 : insets.bottom,
   };
-  return <View {...props} style={[useStyles().screen, padding, style]} />;
+  // A change of `pointerEvents` would otherwise toggle view flattening, which detaches and reinserts every child.
+  // iOS then presents an open dialog again while it is still being dismissed.
+  return <View {...props} collapsable={false} style={[useStyles().screen, padding, style]} />;
 }
 
 /** A screen's scrolling column, which follows the focused field when the keyboard opens. */
