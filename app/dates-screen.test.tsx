@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@lovesprig/core";
 import { act, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import { renderApp } from "@/test/support/render-app";
 import { advanceTimers, expectText, pressButton } from "@/test/support/screen-actions";
@@ -49,4 +50,11 @@ it("shows why a deletion failed, and deletes on a retry", async () => {
   await expectText(/unavailable right now/);
   await pressButton("Delete");
   await expectText("Add your first date");
+});
+
+it("gives a row's count a line height at which iOS does not clip its digits", async () => {
+  await openDates({ Met: "2026-10-24", Kiss: "2021-01-01" });
+  const { fontSize, lineHeight } = StyleSheet.flatten(screen.getByText("100").props.style);
+  const [descentEm, digitHeightEm] = [0.353, 0.72];
+  expect(lineHeight).toBeGreaterThanOrEqual((descentEm + digitHeightEm) * fontSize);
 });

@@ -4,6 +4,9 @@ import type { ReactNode } from "react";
 import { Text, type TextProps } from "@/components/ui/text";
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from "@/constants/theme";
 
+/** iOS keeps the font's descent (0.353 em) and clips from the top, where a digit needs 0.72 em. */
+const STACKED_LINE_HEIGHT_EM = 1.09;
+
 type DayCountTextProps = Pick<TextProps, "align"> & {
   count: DayCount;
   variant: "title" | "numeral" | "display";
@@ -23,7 +26,7 @@ export function DayCountText({
     align,
     maxFontSizeMultiplier: MAX_FONT_SCALE.compact,
     // iOS takes a paragraph's line height from its first span, which would clip the value after a prefix.
-    style: { lineHeight: isStacked && suffix ? fontSize : lineHeight },
+    style: { lineHeight: isStacked && suffix ? Math.ceil(fontSize * STACKED_LINE_HEIGHT_EM) : lineHeight },
   };
   return (
     <Text {...sharedProps} variant={variant === "display" ? "heading" : "label"} color="textMuted">

@@ -42,7 +42,7 @@ export function MilestoneHero({ milestone, today, badge, titleLineCount }: Miles
       <Text color="textMuted" align="center">
         {formatCalendarDate(milestone.date, "EEEE, MMM d, yyyy")}
       </Text>
-      <ReminderCaption milestone={milestone} today={today} align="center" />
+      <ReminderCaption milestone={milestone} today={today} isCentered />
     </LinearGradient>
   );
 }

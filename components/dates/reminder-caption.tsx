@@ -1,19 +1,31 @@
 import type { CalendarDate, MilestoneFields } from "@lovesprig/core";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { Text, type TextProps } from "@/components/ui/text";
+import { Text } from "@/components/ui/text";
+import { SPACING } from "@/constants/theme";
 
 import { describeReminder } from "./milestone-labels";
 
-type ReminderCaptionProps = Pick<TextProps, "align"> & { milestone: MilestoneFields; today: CalendarDate };
+type ReminderCaptionProps = { milestone: MilestoneFields; today: CalendarDate; isCentered?: boolean };
 
-export function ReminderCaption({ milestone, today, align }: ReminderCaptionProps): ReactNode {
+export function ReminderCaption({ milestone, today, isCentered }: ReminderCaptionProps): ReactNode {
   const description = describeReminder(milestone, today);
   if (!description) return null;
+  // An inline icon ignores the font scale, and iOS would take the whole line's height from it.
   return (
-    <Text variant="caption" color="textMuted" align={align}>
-      <Icon name="notifications" size={12} /> {description}
-    </Text>
+    <View style={[styles.row, isCentered && styles.centeredRow]}>
+      <Icon name="notifications" size={12} />
+      <Text variant="caption" color="textMuted" style={styles.description}>
+        {description}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  centeredRow: { justifyContent: "center" },
+  description: { flexShrink: 1 },
+});
