@@ -43,6 +43,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       // Mods run in reverse order, so these two see what every later plugin adds.
       resolvePath("plugins/without-hosted-push.ts"),
       resolvePath("plugins/without-unused-permissions.ts"),
+      resolvePath("plugins/without-mirrored-layout.ts"),
       resolvePath("plugins/with-delivery-service.ts"),
       resolvePath("plugins/with-single-use-launch-url.ts"),
       [resolvePath("plugins/with-accent-color.ts"), { light: light.primary, dark: dark.primary }],

@@ -52,6 +52,7 @@ export async function checkAndroidProject(androidDirectory: string): Promise<voi
 
   assert.deepEqual(listMergedPermissions(manifest), EXPECTED_PERMISSIONS);
   assert.equal(application.$["android:allowBackup"], "false");
+  assert.equal(application.$["android:supportsRtl"], "false");
   assert.equal(application.$["android:usesCleartextTraffic"], undefined);
   assert.equal(getMainApplicationMetaDataValue(manifest, "firebase_messaging_auto_init_enabled"), "false");
 

@@ -1,0 +1,13 @@
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from "expo/config-plugins";
+
+/**
+ * In a right-to-left layout React Native exchanges `left` and `right`, which would mirror the positions of a note's
+ * texts but not its strokes. The interface is English, so it stays left-to-right, as it does on iOS.
+ */
+const withoutMirroredLayout: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults).$["android:supportsRtl"] = "false";
+    return modConfig;
+  });
+
+export default withoutMirroredLayout;
