@@ -133,7 +133,8 @@ function TextHandles(props: TextControlProps): ReactNode {
       <GestureDetector gesture={createTextGesture(props, "resizeText", () => scaleText(SCALE_STEP))}>
         <View
           accessible
-          role="slider"
+          // iOS derives no adjustable trait from `role="slider"`.
+          accessibilityRole="adjustable"
           aria-label="Text size"
           aria-valuenow={scalePercent}
           aria-valuetext={`${scalePercent}%`}
@@ -168,6 +169,8 @@ const useStyles = createStylesHook((colors) => ({
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
     padding: (SIZES.touchTarget - HANDLE_DIAMETER) / 2,
+    // Gives the view a background on Android. Without one, the ink gesture below also receives a touch on the padding.
+    borderRadius: RADII.pill,
   },
   handleIcon: {
     flex: 1,
