@@ -1,14 +1,18 @@
 import { countGraphemes } from "@lovesprig/core";
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
 
 import { FONTS, MAX_FONT_SCALE, RADII, SIZES, SPACING, TEXT_VARIANTS } from "@/constants/theme";
 import { createStylesHook, useColors } from "@/hooks/use-theme";
+import { useTimeout } from "@/hooks/use-timeout";
 
 import { IconButton } from "./button";
 import { ErrorMessage } from "./error-message";
 import { Text } from "./text";
+
+/** Android ignores a keyboard request until a new dialog's window has focus, and no event reports that. */
+const ANDROID_FOCUS_DELAY_MS = 250;
 
 type TextFieldProps = Omit<TextInputProps, "value" | "maxLength"> & {
   label: string;
@@ -20,12 +24,14 @@ type TextFieldProps = Omit<TextInputProps, "value" | "maxLength"> & {
   ref?: Ref<TextInput>;
 };
 
-export function TextField({
+function TextField({
   label,
   hint,
   error,
   lengthLimit,
   secureTextEntry,
+  autoFocus,
+  ref,
   style,
   onFocus,
   onBlur,
@@ -35,6 +41,10 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  const isFocusDelayed = autoFocus && Platform.OS === "android";
+  useTimeout(() => inputRef.current?.focus(), isFocusDelayed ? ANDROID_FOCUS_DELAY_MS : null);
   const graphemeCount = lengthLimit === undefined ? 0 : countGraphemes(props.value);
   return (
     <View style={styles.field}>
@@ -51,6 +61,8 @@ export function TextField({
       </View>
       <View style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}>
         <TextInput
+          ref={inputRef}
+          autoFocus={autoFocus && !isFocusDelayed}
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
