@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Modal, PixelRatio, Platform } from "react-native";
+import { Modal, PixelRatio, Platform, TextInput } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Path } from "react-native-svg";
 import { captureRef } from "react-native-view-shot";
@@ -84,6 +84,7 @@ it("moves and resizes a text through accessibility actions", async () => {
   const runAction = (label, actionName) =>
     fireEvent(screen.getByLabelText(label), "accessibilityAction", { nativeEvent: { actionName } });
   runAction("Text: hi", "moveUp");
+  expect(screen.getByLabelText("Text size")).toHaveProp("accessibilityRole", "adjustable");
   runAction("Text size", "increment");
   expect((await loadDraft()).texts).toMatchObject([{ x: 0.5, y: 0.4, scale: 1.25 }]);
 });
@@ -132,6 +133,31 @@ it("restores typed text after a link closed the screen, and adds it on the back 
   fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
   await layOutNote();
   expect(screen.getByRole("button", { name: "Text: half a thought" })).toBeOnTheScreen();
+});
+
+it("focuses the text field, on Android only once the dialog is shown", async () => {
+  const { focus } = jest.mocked(TextInput.prototype);
+  await openCanvas();
+  focus.mockClear();
+  await pressButton("Add text");
+  expect(screen.getByLabelText("Your words")).toHaveProp("autoFocus", Platform.OS === "ios");
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1));
+});
+
+it("asks before Cancel discards typed text, and only then", async () => {
+  const { loadDraft } = await openCanvas();
+  await pressButton("Add text");
+  await pressButton("Cancel");
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+
+  await pressButton("Add text");
+  await fillFields({ "Your words": "half a thought" });
+  await pressButton("Cancel");
+  await pressButton("Keep editing");
+  expect(screen.getByLabelText("Your words")).toHaveDisplayValue("half a thought");
+  await pressButton("Cancel");
+  await pressButton("Discard");
+  expect(await loadDraft()).toEqual(createDraft({ strokes: [], texts: [] }));
 });
 
 it("reports a failed save, and asks before closing", async () => {

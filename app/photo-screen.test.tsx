@@ -103,11 +103,16 @@ it("explains a refusal of the camera prompt, and keeps the gallery", async () =>
 });
 
 if (Platform.OS === "android")
-  it("returns from the crop to the choice of source on the back button", async () => {
+  it("asks before the back button discards a photo from the camera", async () => {
     const addListener = jest.spyOn(BackHandler, "addEventListener");
     const { temporaryFiles } = await startApp();
     await takePhoto();
     act(() => void addListener.mock.lastCall[1]());
+    await pressButton("Keep it");
+    expect(temporaryFiles.size).toBe(1);
+
+    act(() => void addListener.mock.lastCall[1]());
+    await pressButton("Discard");
     expect(screen.getByRole("button", { name: "Take a photo" })).toBeOnTheScreen();
     expect(temporaryFiles.size).toBe(0);
   });

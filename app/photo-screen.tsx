@@ -8,6 +8,7 @@ import { CropView } from "@/components/photo/crop-view";
 import { SourceView } from "@/components/photo/source-view";
 import { type PhotoPicker, usePhotoPicker } from "@/components/photo/use-photo-picker";
 import { IconButton } from "@/components/ui/button";
+import { ConfirmDialog } from "@/components/ui/dialog";
 import { useStore } from "@/hooks/use-store";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import type { Bytes } from "@/services/platform";
@@ -29,16 +30,49 @@ type PhotoStepsProps = { editor: NoteEditor; picker: PhotoPicker; onDiscard: () 
 function PhotoSteps({ editor, picker, onDiscard }: PhotoStepsProps): ReactNode {
   const hasPhoto = useStore(editor.photoUri) !== null;
   const [isChangingPhoto, setIsChangingPhoto] = useState(false);
-  const returnToPreviousStep = (): void => (picker.photo ? picker.clearPhoto() : setIsChangingPhoto(false));
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function closeCrop(): void {
+    setIsConfirmingDiscard(false);
+    picker.clearPhoto();
+  }
+
+  function returnToPreviousStep(): void {
+    if (!picker.photo) setIsChangingPhoto(false);
+    else if (picker.isOnlyCopy) setIsConfirmingDiscard(true);
+    else closeCrop();
+  }
   useAndroidBackButton(picker.photo !== null || isChangingPhoto, returnToPreviousStep);
 
   async function confirmCrop(jpegBytes: Bytes): Promise<void> {
     await editor.replacePhoto(jpegBytes);
     setIsChangingPhoto(false);
-    picker.clearPhoto();
+    closeCrop();
   }
 
-  if (picker.photo) return <CropView photo={picker.photo} onConfirm={confirmCrop} onCancel={returnToPreviousStep} />;
+  if (picker.photo)
+    return (
+      <>
+        <CropView
+          photo={picker.photo}
+          isSuspended={isConfirmingDiscard}
+          onConfirm={confirmCrop}
+          onCancel={returnToPreviousStep}
+        />
+        {isConfirmingDiscard && (
+          <ConfirmDialog
+            icon="trash"
+            isDestructive
+            title="Discard this photo?"
+            message="A photo you take here isn’t saved to your gallery."
+            confirmLabel="Discard"
+            cancelLabel="Keep it"
+            onConfirm={closeCrop}
+            onClose={() => setIsConfirmingDiscard(false)}
+          />
+        )}
+      </>
+    );
   if (!hasPhoto) return <SourceView picker={picker} />;
   if (isChangingPhoto) {
     const backButton = <IconButton icon="chevron-back" label="Back" onPress={returnToPreviousStep} />;

@@ -34,6 +34,7 @@ export function EditorDialog({
   const navigation = useNavigation();
   const { pendingInput, texts, kind, backgroundStyle, description } = useStore(editor.document.state).draft;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const discard = useMutation({ mutationFn: () => editor.discardDraft(), onSuccess: onDiscard });
 
   function closeAndRun(action: () => void): void {
@@ -41,12 +42,27 @@ export function EditorDialog({
     action();
   }
 
+  if (pendingInput && isConfirmingCancel)
+    return (
+      <Dialog title="Discard what you typed?" onClose={() => setIsConfirmingCancel(false)}>
+        <ButtonPair
+          cancel={{ label: "Keep editing", onPress: () => setIsConfirmingCancel(false) }}
+          confirm={{ label: "Discard", variant: "danger", onPress: () => editor.closeInput() }}
+        />
+      </Dialog>
+    );
+
   if (pendingInput) {
     const { target } = pendingInput;
     const textTitle = target === texts.length ? "Write something" : "Edit text";
     return (
       <Dialog title={target === "description" ? "Describe your note" : textTitle} onClose={() => editor.dismissInput()}>
-        <InputForm key={target} editor={editor} input={pendingInput} />
+        <InputForm
+          key={target}
+          editor={editor}
+          input={pendingInput}
+          onCancel={() => (editor.isInputDirty() ? setIsConfirmingCancel(true) : editor.closeInput())}
+        />
       </Dialog>
     );
   }

@@ -13,10 +13,10 @@ import type { NoteEditor } from "@/services/editor/NoteEditor";
 
 import { ButtonPair } from "./button-pair";
 
-type InputFormProps = { editor: NoteEditor; input: PendingInput };
+type InputFormProps = { editor: NoteEditor; input: PendingInput; onCancel: () => void };
 
 /** Edits a text or the description. Every keystroke goes into the draft, so that it outlives the screen. */
-export function InputForm({ editor, input: { target, value } }: InputFormProps): ReactNode {
+export function InputForm({ editor, input: { target, value }, onCancel }: InputFormProps): ReactNode {
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(z.object({ value: getInputSchema(target) })),
     defaultValues: { value },
@@ -34,7 +34,7 @@ export function InputForm({ editor, input: { target, value } }: InputFormProps):
     <>
       <FormField {...fieldProps} control={control} name="value" autoFocus multiline />
       <ButtonPair
-        cancel={{ label: "Cancel", onPress: () => editor.closeInput() }}
+        cancel={{ label: "Cancel", onPress: onCancel }}
         confirm={{ label: "Done", onPress: handleSubmit(() => editor.submitInput()) }}
       />
     </>

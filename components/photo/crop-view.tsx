@@ -25,9 +25,15 @@ import { CropFrame } from "./crop-frame";
 const ZOOM_STEP = Math.SQRT2;
 const TEXT_PROPS = { color: "toastText", align: "center", maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
 
-type CropViewProps = { photo: MeasuredPhoto; onConfirm: (jpegBytes: Bytes) => Promise<void>; onCancel: () => void };
+type CropViewProps = {
+  photo: MeasuredPhoto;
+  /** Drops a crop that finishes meanwhile: iOS cannot present the editor's dialog while another one is open. */
+  isSuspended: boolean;
+  onConfirm: (jpegBytes: Bytes) => Promise<void>;
+  onCancel: () => void;
+};
 
-export function CropView({ photo, onConfirm, onCancel }: CropViewProps): ReactNode {
+export function CropView({ photo, isSuspended, onConfirm, onCancel }: CropViewProps): ReactNode {
   const { temporaryFiles } = useServices().platform;
   const captureNote = useCaptureNote();
   const transform = useSharedValue(CENTERED_TRANSFORM);
@@ -51,7 +57,10 @@ export function CropView({ photo, onConfirm, onCancel }: CropViewProps): ReactNo
     mutationFn: () => cropPhoto(photo, transform.get(), temporaryFiles, flattenImage),
     onError: reportUnexpectedError,
   });
-  const save = useMutation({ mutationFn: onConfirm, onError: reportUnexpectedError });
+  const save = useMutation({
+    mutationFn: async (jpegBytes: Bytes) => (isSuspended ? undefined : onConfirm(jpegBytes)),
+    onError: reportUnexpectedError,
+  });
   const isPending = crop.isPending || save.isPending;
 
   return (

@@ -12,6 +12,8 @@ const PHOTO_SOURCES: PhotoSource[] = ["camera", "gallery"];
 export type PhotoPicker = {
   /** The photo to crop. Its file is deleted when it is cleared or replaced, and on unmount. */
   photo: MeasuredPhoto | null;
+  /** True when `photo` may come from the camera, which does not save it to the gallery. */
+  isOnlyCopy: boolean;
   deniedSources: PhotoSource[];
   pendingSource: PhotoSource | null;
   failedSource: PhotoSource | null;
@@ -53,6 +55,7 @@ export function usePhotoPicker(recoveredPhoto?: PickedPhoto): PhotoPicker {
 
   return {
     photo,
+    isOnlyCopy: variables?.source === "camera" || variables?.recoveredPhoto !== undefined,
     deniedSources: PHOTO_SOURCES.filter((_, index) => denials?.[index]),
     pendingSource: isPending ? variables.source : null,
     failedSource: isError ? variables.source : null,

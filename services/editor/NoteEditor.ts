@@ -109,9 +109,13 @@ export class NoteEditor {
 
   openInput(target: PendingInput["target"]): void {
     this.ink.updateTool({ isEraser: false });
-    const { texts, description } = this.document.getDraft();
-    const value = (target === "description" ? description : texts[target]?.text) ?? "";
-    this.document.amendDraft({ pendingInput: { target, value } });
+    this.document.amendDraft({ pendingInput: { target, value: this.getConfirmedText(target) } });
+  }
+
+  /** Whether `closeInput` would discard typed text. */
+  isInputDirty(): boolean {
+    const input = this.document.getDraft().pendingInput;
+    return input !== undefined && !isBlank(input.value) && input.value !== this.getConfirmedText(input.target);
   }
 
   updateInput(value: string): void {
@@ -163,6 +167,11 @@ export class NoteEditor {
   finishInteraction(): void {
     this.ink.finishGesture();
     this.texts.clearSelection();
+  }
+
+  private getConfirmedText(target: PendingInput["target"]): string {
+    const { texts, description } = this.document.getDraft();
+    return (target === "description" ? description : texts[target]?.text) ?? "";
   }
 
   /** Runs a `command` that may replace all content, and keeps the brush legible on the resulting background. */
