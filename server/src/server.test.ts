@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { readdir } from "node:fs/promises";
 import http from "node:http";
+import { setTimeout as sleep } from "node:timers/promises";
 import { expect, it, onTestFinished, vi } from "vitest";
 
 import { WAIT_OPTIONS } from "@/test/support/concurrency";
@@ -13,6 +14,7 @@ import {
   getOutcome,
   openSocket,
   prepareNote,
+  sendNote,
   sendRequest,
   startTestServer,
   TEST_PASSWORD,
@@ -52,6 +54,24 @@ it("closes sockets and completes a request in progress when it stops", async () 
   expect(response.resume().statusCode).toBe(201);
   await shutdown;
   await expect(sendRequest(server, "GET /health")).rejects.toThrow();
+});
+
+it("completes the handler of a disconnected client before it ends the pool", async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  const [sender] = await createCouple(server);
+  const { renderKey } = await sendNote(sender);
+  const { mediaStore, pool } = server.context;
+  // The write outlasts several of the shutdown's polls.
+  const writeFile = vi.spyOn(mediaStore, "writeFile").mockImplementation(() => sleep(500).then(() => pool.ending));
+  const headers = { authorization: `Bearer ${sender.token}` };
+  const request = http.get(`${server.url}/media/${renderKey}?width=320`, { headers }).on("error", () => {});
+  await vi.waitFor(() => expect(writeFile).toHaveBeenCalled(), WAIT_OPTIONS);
+
+  request.destroy();
+  await server.stop();
+
+  expect(writeFile).toHaveResolvedWith(false);
 });
 
 it("uses the injected middleware and socket token reader", async () => {

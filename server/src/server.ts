@@ -17,14 +17,13 @@ import { createRateLimiters } from "./lib/rate-limits";
 import { RealtimeHub } from "./lib/realtime/RealtimeHub";
 import { readBearerToken } from "./middleware/authentication";
 import { applyMigrations } from "./migrate";
+import { RequestTracker } from "./RequestTracker";
 import { createUpgradeHandler, type SocketTokenReader } from "./ws";
 
 /** Longer than the 60 s default of common reverse proxies, so that the proxy closes an idle connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 /** Admits a 3 MiB upload at 42 kbit/s. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
-const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
-const IDLE_CONNECTION_POLL_MS = 50;
 
 export type ServerOptions = {
   config: Config;
@@ -59,15 +58,6 @@ async function createContext({ config, clock, logger, mediaStore }: ServerOption
   };
 }
 
-async function drainRequests(httpServer: http.Server): Promise<void> {
-  // `close` ends only the keep-alive connections that are idle when it is called.
-  const pollTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
-  const deadlineTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await new Promise((resolve) => httpServer.close(resolve));
-  clearInterval(pollTimer);
-  clearTimeout(deadlineTimer);
-}
-
 /** Applies pending migrations, then listens. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { config, middleware = [], readSocketToken = readBearerToken } = options;
@@ -77,6 +67,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     .createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS })
     .on("request", createApp(context, hub, middleware))
     .on("upgrade", createUpgradeHandler(context, hub, readSocketToken));
+  const requestTracker = new RequestTracker(httpServer);
 
   try {
     await applyMigrations(config.databaseUrl, context.logger);
@@ -93,7 +84,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   context.logger.info({ url }, "Listening");
 
   async function stopServer(): Promise<void> {
-    await Promise.all([drainRequests(httpServer), hub.stop(), stopMaintenanceLoop()]);
+    await Promise.all([requestTracker.drainRequests(), hub.stop(), stopMaintenanceLoop()]);
     await context.pool.end();
     context.logger.info("Stopped");
   }

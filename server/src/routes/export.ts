@@ -14,5 +14,7 @@ export function createExportRouter(context: Context): Router {
     response.setTimeout(STALLED_DOWNLOAD_TIMEOUT_MS);
     response.attachment(`lovesprig-${getCalendarDate(context.clock.getNow(), member.user.timeZone)}.zip`);
     await writeArchive(context, member, response);
+    // Tells `RequestTracker` that the handler of an abandoned download has finished.
+    if (response.destroyed) response.end();
   });
 }
