@@ -1,16 +1,13 @@
 import { clamp, countPoints, sliceStrokes } from "@lovesprig/core";
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { NoteSurface, type VisibleContent } from "./note-surface";
-import { StrokeLayer } from "./stroke-layer";
 
 const POINT_DURATION_MS = 12;
 const MIN_STROKES_DURATION_MS = 700;
 const MAX_STROKES_DURATION_MS = 1650;
 const TEXT_FADE_DURATION_MS = 250;
-/** Finished strokes move to the lower layer in batches, so that a frame redraws at most this many. */
-const STROKE_BATCH_SIZE = 48;
 
 type NoteReplayProps = { note: VisibleContent; width: number; onFinish: () => void };
 
@@ -23,16 +20,12 @@ export function NoteReplay({ note, width, onFinish }: NoteReplayProps): ReactNod
   const elapsedMs = useElapsedTime(strokesDurationMs + (texts.length && TEXT_FADE_DURATION_MS), onFinish);
 
   const visibleStrokes = elapsedMs < strokesDurationMs ? sliceStrokes(strokes, elapsedMs / strokesDurationMs) : strokes;
-  const batchedCount = Math.trunc((visibleStrokes.length - 1) / STROKE_BATCH_SIZE) * STROKE_BATCH_SIZE;
-  const batchedStrokes = useMemo(() => strokes.slice(0, batchedCount), [strokes, batchedCount]);
   return (
     <NoteSurface
-      content={{ ...note, strokes: batchedStrokes }}
+      content={{ ...note, strokes: visibleStrokes }}
       width={width}
       textOpacity={clamp((elapsedMs - strokesDurationMs) / TEXT_FADE_DURATION_MS, 0, 1)}
-    >
-      <StrokeLayer strokes={visibleStrokes.slice(batchedCount)} />
-    </NoteSurface>
+    />
   );
 }
 

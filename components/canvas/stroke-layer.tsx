@@ -5,6 +5,8 @@ import Svg, { Path } from "react-native-svg";
 
 export const INK_PATH_PROPS = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
 
+/** Strokes move to the lower bitmap in batches of this size. */
+const STROKE_BATCH_SIZE = 48;
 /** In characters. The time to rasterise a path grows faster than its length. */
 const MAX_MERGED_PATH_LENGTH = 20_000;
 
@@ -33,8 +35,23 @@ const renderStroke = memoizeByStroke(({ color, width, points }) => (
 
 type StrokeLayerProps = { strokes: readonly Stroke[] };
 
-export const StrokeLayer = memo(function StrokeLayer({ strokes }: StrokeLayerProps): ReactNode {
+function hasSameStrokes({ strokes: previous }: StrokeLayerProps, { strokes: next }: StrokeLayerProps): boolean {
+  return previous.length === next.length && previous.every((stroke, index) => stroke === next[index]);
+}
+
+const StrokeGroup = memo(function StrokeGroup({ strokes }: StrokeLayerProps): ReactNode {
   return strokes.length > 0 && <SvgLayer>{strokes.map(renderStroke)}</SvgLayer>;
+}, hasSameStrokes);
+
+/** The newest strokes have a bitmap of their own, so that adding or extending one does not redraw the others. */
+export const StrokeLayer = memo(function StrokeLayer({ strokes }: StrokeLayerProps): ReactNode {
+  const batchedCount = Math.trunc((strokes.length - 1) / STROKE_BATCH_SIZE) * STROKE_BATCH_SIZE;
+  return (
+    <>
+      <StrokeGroup strokes={strokes.slice(0, batchedCount)} />
+      <StrokeGroup strokes={strokes.slice(batchedCount)} />
+    </>
+  );
 });
 
 /** Draws consecutive strokes of one colour and width as one path, which mounts faster but cannot be updated cheaply. */
