@@ -2,13 +2,14 @@ import { describe, expect, it } from "vitest";
 
 import { MAX_NOTE_BODY_BYTES, MAX_NOTE_TEXT_COUNT } from "./limits";
 import { createNoteSchema } from "./note";
-import { getStrokesByteLength, MAX_STROKES_BYTES } from "./stroke-size";
+import { getStrokesByteLength, MAX_STROKES_BYTES, stringifyStrokes } from "./stroke-size";
 import { getUtf8ByteLength } from "./text";
 
 describe("stroke sizes", () => {
   it("measures the serialised strokes without the opening bracket", () => {
     const strokes = [6, 22].map((width) => ({ color: "#E5322D", width, points: Array(width).fill([0.25, 1]) }));
     expect(getStrokesByteLength(strokes)).toBe(getUtf8ByteLength(JSON.stringify(strokes)) - 1);
+    expect(stringifyStrokes(strokes)).toBe(JSON.stringify(strokes));
   });
 
   it("reserves room for the largest valid texts and description", () => {

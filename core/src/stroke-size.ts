@@ -18,9 +18,14 @@ const MAX_ENVELOPE_BYTES = 4096;
 export const MAX_STROKES_BYTES = MAX_NOTE_BODY_BYTES - MAX_TEXTS_BYTES - MAX_ENVELOPE_BYTES;
 export const MAX_POINT_BYTES = "[0.1234,0.1234],".length;
 
-/** A stroke's JSON is ASCII; the extra byte is its separator. */
-const getStrokeByteLength = memoizeByStroke((stroke) => JSON.stringify(stroke).length + 1);
+const stringifyStroke = memoizeByStroke((stroke) => JSON.stringify(stroke));
 
+/** Equal to `JSON.stringify(strokes)`, but formats the numbers of each stroke only once. */
+export function stringifyStrokes(strokes: readonly Stroke[]): string {
+  return `[${strokes.map(stringifyStroke).join()}]`;
+}
+
+/** A stroke's JSON is ASCII; the extra byte is its separator. */
 export function getStrokesByteLength(strokes: readonly Stroke[]): number {
-  return strokes.reduce((byteLength, stroke) => byteLength + getStrokeByteLength(stroke), 0);
+  return strokes.reduce((byteLength, stroke) => byteLength + stringifyStroke(stroke).length + 1, 0);
 }

@@ -1,4 +1,4 @@
-import type { NoteContent, NoteKind } from "@lovesprig/core";
+import { type NoteContent, type NoteKind, stringifyStrokes } from "@lovesprig/core";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
 import type { Bytes, FileStorage } from "@/services/platform";
@@ -18,6 +18,11 @@ function getDirectory(kind: NoteKind): string {
 
 function getDraftPath(kind: NoteKind): string {
   return `${getDirectory(kind)}/draft.json`;
+}
+
+/** Runs after every gesture, so it reuses the JSON of the unchanged strokes. */
+function stringifyDraft({ strokes, ...fields }: Draft): string {
+  return `{"strokes":${stringifyStrokes(strokes)},${JSON.stringify(fields).slice(1)}`;
 }
 
 /** Stores one draft per note kind. */
@@ -42,7 +47,7 @@ export class DraftStore {
     return this.queue.runTask(async () => {
       if (this.unsavedDrafts.get(draft.kind) !== draft) return;
       this.unsavedDrafts.delete(draft.kind);
-      await this.files.writeFile(getDraftPath(draft.kind), JSON.stringify(draft));
+      await this.files.writeFile(getDraftPath(draft.kind), stringifyDraft(draft));
     });
   }
 

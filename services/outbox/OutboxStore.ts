@@ -1,4 +1,4 @@
-import type { Instant, Stroke } from "@lovesprig/core";
+import { type Instant, stringifyStrokes, type Stroke } from "@lovesprig/core";
 
 import { reportUnexpectedError } from "@/services/api/errors";
 import { SerialQueue } from "@/services/async/SerialQueue";
@@ -65,7 +65,7 @@ export class OutboxStore {
     return this.queue.runTask(async () => {
       const photoBytes = photoPath === null ? null : requireFile(await this.drafts.readPhoto(photoPath), photoPath);
       await Promise.all([
-        documentFiles.writeFile(getFilePath(id, "strokes.json"), JSON.stringify(strokes)),
+        documentFiles.writeFile(getFilePath(id, "strokes.json"), stringifyStrokes(strokes)),
         documentFiles.writeFile(getFilePath(id, "render.png"), renderBytes),
         photoBytes && documentFiles.writeFile(getFilePath(id, "photo.jpg"), photoBytes),
       ]);
