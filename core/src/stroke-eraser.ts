@@ -54,17 +54,24 @@ function intersectIntervals(first: Interval | null, second: Interval | null): In
   return interval[0] <= interval[1] ? interval : null;
 }
 
+function joinIntervals(first: Interval | null, second: Interval | null): Interval | null {
+  return first && second ? [Math.min(first[0], second[0]), Math.max(first[1], second[1])] : (first ?? second);
+}
+
 /** Returns where a value that runs linearly from `startValue` to `endValue` is between `minimum` and `maximum`. */
 function solveRange(startValue: number, endValue: number, minimum: number, maximum: number): Interval | null {
   const slope = endValue - startValue;
   if (slope === 0) return startValue >= minimum && startValue <= maximum ? [0, 1] : null;
-  const [first, second] = [(minimum - startValue) / slope, (maximum - startValue) / slope];
+  const first = (minimum - startValue) / slope;
+  const second = (maximum - startValue) / slope;
   return slope > 0 ? [first, second] : [second, first];
 }
 
 function intersectCircle({ start, end }: Segment, center: RenderPoint, radius: number): Interval | null {
-  const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
-  const [offsetX, offsetY] = [center.x - start.x, center.y - start.y];
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const offsetX = center.x - start.x;
+  const offsetY = center.y - start.y;
   const squaredLength = deltaX ** 2 + deltaY ** 2;
   const clearance = offsetX ** 2 + offsetY ** 2 - radius ** 2;
   if (squaredLength === 0) return clearance <= 0 ? [0, 1] : null;
@@ -77,7 +84,8 @@ function intersectCircle({ start, end }: Segment, center: RenderPoint, radius: n
 function intersectRectangle({ start, end }: Segment, axis: Segment, radius: number): Interval | null {
   const length = Math.hypot(axis.end.x - axis.start.x, axis.end.y - axis.start.y);
   if (length === 0) return null;
-  const [unitX, unitY] = [(axis.end.x - axis.start.x) / length, (axis.end.y - axis.start.y) / length];
+  const unitX = (axis.end.x - axis.start.x) / length;
+  const unitY = (axis.end.y - axis.start.y) / length;
   const projectAlong = ({ x, y }: RenderPoint): number => (x - axis.start.x) * unitX + (y - axis.start.y) * unitY;
   const projectAcross = ({ x, y }: RenderPoint): number => (y - axis.start.y) * unitX - (x - axis.start.x) * unitY;
   return intersectIntervals(
@@ -88,15 +96,11 @@ function intersectRectangle({ start, end }: Segment, axis: Segment, radius: numb
 
 /** A capsule is convex, so the intervals of its two circles and its rectangle join into one. */
 function intersectCapsule(segment: Segment, axis: Segment, radius: number): Interval | null {
-  const intervals = [
+  const circles = joinIntervals(
     intersectCircle(segment, axis.start, radius),
     intersectCircle(segment, axis.end, radius),
-    intersectRectangle(segment, axis, radius),
-  ].filter((interval) => interval !== null);
-  return intersectIntervals(
-    [Math.min(...intervals.map(([start]) => start)), Math.max(...intervals.map(([, end]) => end))],
-    [0, 1],
   );
+  return intersectIntervals(joinIntervals(circles, intersectRectangle(segment, axis, radius)), [0, 1]);
 }
 
 /** Returns the covered interval by segment index. A single point counts as one segment of zero length. */
