@@ -21,7 +21,7 @@ export async function notifyOfNewNotes({ platform, cache, preferences }: Service
     .reverse();
   if (newNotes.length === 0) return;
   const shouldNotify = user.notifyNotes && !lifecycle.isForeground() && (await notifications.getPermission()).isGranted;
-  for (const note of newNotes) {
+  for (const note of shouldNotify ? newNotes : newNotes.slice(-1)) {
     if (shouldNotify && note.seenAt === null) {
       await notifications.showNotification({
         identifier: IDENTIFIER_PREFIX + note.id,

@@ -57,7 +57,12 @@ export class DeviceCache {
     this.persistedData = this.getData();
   }
 
-  async updateData(changes: Partial<DeviceData>): Promise<void> {
+  /** Makes `changes` visible. The next `updateData` persists them. */
+  publishData(changes: Partial<DeviceData>): void {
+    for (const resource of RESOURCES) this.queryClient.setQueryData(getResourceQueryKey(resource), changes[resource]);
+  }
+
+  async updateData(changes: Partial<DeviceData> = {}): Promise<void> {
     this.publishData(changes);
     const data = this.getData();
     if (RESOURCES.every((resource) => data[resource] === this.persistedData[resource])) return;
@@ -70,10 +75,6 @@ export class DeviceCache {
     this.queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ROOT_QUERY_KEY });
     this.queryClient.getMutationCache().clear();
     return this.updateData({ ...EMPTY_DEVICE_DATA, profile });
-  }
-
-  private publishData(changes: Partial<DeviceData>): void {
-    for (const resource of RESOURCES) this.queryClient.setQueryData(getResourceQueryKey(resource), changes[resource]);
   }
 }
 

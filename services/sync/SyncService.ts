@@ -123,11 +123,13 @@ export class SyncService {
     const refreshes = [
       (isStale("feed") || !isFeedCurrentForPremium(feed, couple)) &&
         scope.reactions.flushReactions(() => this.refreshFeed(scope, couple)),
-      isStale("plant") && api.getPlant().then(({ plant }) => cache.updateData({ plant })),
-      isStale("milestones") && api.listMilestones().then(({ milestones }) => cache.updateData({ milestones })),
+      isStale("plant") && api.getPlant().then(({ plant }) => cache.publishData({ plant })),
+      isStale("milestones") && api.listMilestones().then(({ milestones }) => cache.publishData({ milestones })),
     ];
     // No refresh may outlive this run, even when another has failed.
     await Promise.allSettled(refreshes);
+    // Each write holds the whole feed, so the plant and the milestones share the feed's write or this one.
+    await cache.updateData();
     await Promise.all(refreshes);
   }
 
