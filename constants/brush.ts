@@ -23,7 +23,7 @@ export const BRUSH_WIDTHS_PX = { Thin: 6, Medium: 12, Thick: 22 } as const;
 export const ERASER_RADIUS_PX = 32;
 
 /** True for an ink that needs a dark ground. */
-export function isLightInk(color: string): boolean {
+function isLightInk(color: string): boolean {
   return LIGHT_INK_NAMES.some((name) => INK_COLORS[name] === color);
 }
 

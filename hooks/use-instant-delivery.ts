@@ -1,9 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { useShowToast } from "@/components/ui/toast";
-import { getErrorMessage } from "@/services/api/error-messages";
-
 import { useServices } from "./use-services";
+import { useShowError } from "./use-show-error";
 import { useStore } from "./use-store";
 
 export type InstantDelivery = {
@@ -17,7 +15,7 @@ export type InstantDelivery = {
 
 export function useInstantDelivery(): InstantDelivery {
   const { platform, preferences, session } = useServices();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const { isInstantDeliveryEnabled } = useStore(preferences);
   const hasPushToken = Boolean(useStore(session)?.pushToken);
   const isSupported = platform.background.supportsInstantDelivery;
@@ -26,7 +24,7 @@ export function useInstantDelivery(): InstantDelivery {
       await preferences.updateFields({ isInstantDeliveryEnabled: isEnabled });
       if (isEnabled) await platform.background.requestBatteryExemption();
     },
-    onError: (error) => showToast(getErrorMessage(error)),
+    onError: showError,
   });
   return {
     isSupported,

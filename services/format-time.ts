@@ -41,3 +41,15 @@ export function formatPastInstant(instant: Instant, { now, timeZone }: { now: Da
     formatCalendarDate(localTime.date, elapsedDays < WEEK_DAY_COUNT ? "EEEE" : "MMM d");
   return `${day}, ${formatTimeOfDay(localTime)}`;
 }
+
+/** Formats an `instant` within the next week as "today at 9:41 AM", "tomorrow at …" or "on Monday at …". */
+export function formatUpcomingInstant(
+  instant: Date,
+  { today, timeZone }: { today: CalendarDate; timeZone: string },
+): string {
+  const localTime = getLocalTime(instant, timeZone);
+  const day =
+    ["today", "tomorrow"][countDaysBetween(today, localTime.date)] ??
+    `on ${formatCalendarDate(localTime.date, "EEEE")}`;
+  return `${day} at ${formatTimeOfDay(localTime)}`;
+}

@@ -5,7 +5,7 @@ import type { WidgetSnapshot } from "@/services/platform";
 
 import { createWidgetProps, type MessageContent, replaceContent, type WidgetProps } from "./widget-props";
 
-export const TIMELINE_DAY_COUNT = 400;
+const TIMELINE_DAY_COUNT = 400;
 const TIMELINE_END_MESSAGE: MessageContent = { type: "message", title: "Open Lovesprig", detail: "to keep counting" };
 
 export type Timeline = WidgetTimelineEntry<WidgetProps>[];

@@ -38,7 +38,7 @@ export function AccountLayout({
     <Screen>
       <LinearGradient colors={[surfaceTint, background]} locations={[0, 0.6]} style={StyleSheet.absoluteFill} />
       {navigationButton && <View style={styles.navigationBar}>{navigationButton}</View>}
-      <ScrollContent contentContainerStyle={[styles.content, !navigationButton && styles.centredContent]}>
+      <ScrollContent contentContainerStyle={[styles.content, !navigationButton && styles.centeredContent]}>
         <View style={styles.introduction}>
           <View aria-hidden style={styles.artwork}>
             {isShortWindow ? compactArtwork : artwork}
@@ -63,7 +63,7 @@ export function AccountLayout({
 const styles = StyleSheet.create({
   navigationBar: { height: SIZES.header, justifyContent: "center", paddingHorizontal: SPACING.sm },
   content: { maxWidth: SIZES.formWidth + 2 * SPACING.lg },
-  centredContent: { justifyContent: "center", paddingTop: SPACING.lg },
+  centeredContent: { justifyContent: "center", paddingTop: SPACING.lg },
   introduction: { gap: SPACING.xs, marginBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
   handwriting: { fontFamily: FONTS.handwriting, fontSize: 22, lineHeight: 28 },
   artwork: { alignItems: "center", marginBottom: SPACING.xs },

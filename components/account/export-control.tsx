@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { ErrorMessage } from "@/components/ui/error-message";
 import { Icon } from "@/components/ui/icon";
+import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import type { ArchiveExportControls } from "@/hooks/use-archive-export";
-import { createStylesHook, useColors } from "@/hooks/use-theme";
+import { createStylesHook } from "@/hooks/use-theme";
 import { getErrorMessage } from "@/services/api/error-messages";
 import { formatByteCount } from "@/services/format-bytes";
 
@@ -16,7 +17,6 @@ type ExportControlProps = ArchiveExportControls & Pick<ButtonProps, "label" | "v
 /** A button that starts the export, replaced by its progress while it runs. */
 export function ExportControl({ state, shareArchive, cancelDownload, ...buttonProps }: ExportControlProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   if (state.phase === "idle" || state.phase === "failed")
     return (
       <>
@@ -27,11 +27,7 @@ export function ExportControl({ state, shareArchive, cancelDownload, ...buttonPr
   const isReady = state.phase === "ready";
   return (
     <View style={styles.progress}>
-      {isReady ? (
-        <Icon name="checkmark-circle" color="success" />
-      ) : (
-        <ActivityIndicator color={colors.primary} aria-hidden />
-      )}
+      {isReady ? <Icon name="checkmark-circle" color="success" /> : <Spinner />}
       <View style={styles.labels}>
         <Text variant="label" role="status" aria-live="polite">
           {isReady ? "Export ready" : "Downloading…"}

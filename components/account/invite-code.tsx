@@ -1,25 +1,23 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
+import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { useClock } from "@/hooks/use-clock";
 import { useIsOnline } from "@/hooks/use-device-state";
 import { useInvite } from "@/hooks/use-invite";
 import { useServices } from "@/hooks/use-services";
 import { useStore } from "@/hooks/use-store";
-import { useColors } from "@/hooks/use-theme";
-import { formatInviteExpiry } from "@/services/account/expiry-labels";
 import { formatInvitation } from "@/services/account/shared-messages";
 import { getErrorMessage } from "@/services/api/error-messages";
+import { formatUpcomingInstant } from "@/services/format-time";
 
 import { CodeBox, CodePlaceholder } from "./code-box";
 
 export function InviteCode(): ReactNode {
   const { platform, session } = useServices();
   const serverUrl = useStore(session)?.serverUrl ?? null;
-  const colors = useColors();
   const clockReading = useClock();
   const isOnline = useIsOnline();
   const { invite, error, isFetching, reloadInvite } = useInvite();
@@ -29,7 +27,7 @@ export function InviteCode(): ReactNode {
       <CodeBox
         label="Your code"
         segments={[...invite.code]}
-        caption={formatInviteExpiry(invite.expiresAt, clockReading)}
+        caption={`Expires ${formatUpcomingInstant(new Date(invite.expiresAt), clockReading)}`}
         copiedText={invite.code}
         sharedText={formatInvitation(invite.code, serverUrl === platform.defaultServerUrl ? null : serverUrl)}
       />
@@ -45,7 +43,7 @@ export function InviteCode(): ReactNode {
           {isOnline && <Button label="Try again" isCompact isLoading={isFetching} onPress={reloadInvite} />}
         </>
       ) : (
-        <ActivityIndicator size="large" color={colors.primary} accessibilityLabel="Getting your code" />
+        <Spinner size="large" label="Getting your code" />
       )}
     </CodePlaceholder>
   );

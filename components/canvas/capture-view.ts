@@ -15,14 +15,12 @@ export async function captureView(
 ): Promise<Bytes> {
   // view-shot takes the size in points on iOS, and in pixels elsewhere.
   const pixelsPerUnit = Platform.OS === "ios" ? PixelRatio.get() : 1;
-  const result = await captureRef(view, {
+  const uri = await captureRef(view, {
     width: widthPx / pixelsPerUnit,
     height: heightPx / pixelsPerUnit,
     format,
     quality: format === "jpg" ? PHOTO_JPEG_QUALITY : 1,
     result: Platform.OS === "web" ? "data-uri" : "tmpfile",
   });
-  // iOS returns a path instead of a URI.
-  const uri = result.startsWith("/") ? `file://${result}` : result;
   return consumeTemporaryFile(files, uri, () => files.readBytes(uri));
 }

@@ -7,6 +7,7 @@ import { RADII } from "@/constants/theme";
 import { useStore } from "@/hooks/use-store";
 import { createStylesHook } from "@/hooks/use-theme";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
+import { formatQuantity } from "@/services/format-quantity";
 
 import { ActiveInk, EraserCursor } from "./active-ink";
 import { NoteSurface } from "./note-surface";
@@ -20,7 +21,6 @@ export function DrawingSurface({ editor, width }: DrawingSurfaceProps): ReactNod
   const { draft } = useStore(editor.document.state);
   const { isEraser } = useStore(editor.ink.tool);
   const photoUri = useStore(editor.photoUri);
-  const strokeCount = draft.strokes.length;
 
   // A tap may never activate the pan, so ink runs from `onBegin` to `onFinalize`.
   const inkGesture = useMemo(() => {
@@ -42,7 +42,7 @@ export function DrawingSurface({ editor, width }: DrawingSurfaceProps): ReactNod
         <View
           accessible
           role="img"
-          aria-label={`Drawing area, ${strokeCount} ${strokeCount === 1 ? "line" : "lines"}`}
+          aria-label={`Drawing area, ${formatQuantity(draft.strokes.length, "line")}`}
           style={styles.paper}
         >
           <NoteSurface

@@ -16,7 +16,7 @@ import type { TextController } from "@/services/editor/TextController";
 import { getMoveTranslation, MOVE_ACTIONS } from "./move-actions";
 
 const HANDLE_DIAMETER = 28;
-/** Leaves room to grab the smallest text between its handles. */
+/** Keeps a touch target between the handles of the smallest text. */
 const MIN_FRAME = { width: 76, height: 52 };
 const DRAG_THRESHOLD = 4;
 const MAX_TAP_DURATION_MS = 10_000;

@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { playHaptic } from "@/components/ui/haptics";
-import { useShowToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
 import { SIZES } from "@/constants/theme";
 import { useAddReaction, useNoteReaction } from "@/hooks/use-note-reaction";
-import { getErrorMessage } from "@/services/api/error-messages";
+import { useShowError } from "@/hooks/use-show-error";
 import type { ListedNote } from "@/services/notes/note-list";
 
 import { AnimatedHeart } from "./animated-heart";
@@ -17,13 +16,13 @@ const LABEL = "Heart";
 type HeartButtonProps = { note: ListedNote; isCompact?: boolean };
 
 export function HeartButton({ note, isCompact }: HeartButtonProps): ReactNode {
-  const showToast = useShowToast();
+  const showError = useShowError();
   const { isLiked } = useNoteReaction(note);
   const addReaction = useAddReaction(note.id);
 
   function toggleHeart(): void {
     playHaptic(isLiked ? "selection" : "impact");
-    addReaction({ seen: true, liked: !isLiked }).catch((error: unknown) => showToast(getErrorMessage(error)));
+    addReaction({ seen: true, liked: !isLiked }).catch(showError);
   }
 
   const switchProps = {

@@ -1,13 +1,14 @@
 import { Image } from "expo-image";
 import { Fragment, type ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useIsOnline } from "@/hooks/use-device-state";
 import { type DisplayVariant, useNoteImage } from "@/hooks/use-note-image";
-import { createStylesHook, useColors } from "@/hooks/use-theme";
+import { createStylesHook } from "@/hooks/use-theme";
 import type { ListedNote } from "@/services/notes/note-list";
 
 const BACKDROP_BLUR_RADIUS = 24;
@@ -19,11 +20,9 @@ type PlaceholderProps = { variant: DisplayVariant; hasFailed: boolean };
 
 function Placeholder({ variant, hasFailed }: PlaceholderProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const isFull = variant === "full";
-  if (!hasFailed)
-    return <View style={styles.placeholder}>{isFull && <ActivityIndicator color={colors.primary} aria-hidden />}</View>;
+  if (!hasFailed) return <View style={styles.placeholder}>{isFull && <Spinner />}</View>;
   return (
     <View style={styles.placeholder}>
       <Icon name={isOnline ? "image" : "cloud-offline"} size={isFull ? 32 : 18} color="textMuted" />

@@ -1,22 +1,20 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
+import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
-import { createStylesHook, useColors } from "@/hooks/use-theme";
+import { createStylesHook } from "@/hooks/use-theme";
 
 type RoundButtonProps = Omit<TouchableProps, "style"> & { caption: string; isLoading?: boolean; children: ReactNode };
 
 /** An icon in a tinted circle, above its caption. */
 export function RoundButton({ caption, isLoading, children, ...props }: RoundButtonProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <Touchable aria-label={caption} {...props} aria-busy={isLoading} disabled={isLoading} style={styles.button}>
-      <View style={styles.circle}>
-        {isLoading ? <ActivityIndicator color={colors.primary} aria-hidden /> : children}
-      </View>
+      <View style={styles.circle}>{isLoading ? <Spinner /> : children}</View>
       <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
         {caption}
       </Text>

@@ -1,9 +1,7 @@
 import {
   type CalendarDate,
-  countDaysBetween,
   getCalendarDate,
   getLiveStreakDays,
-  getLocalTime,
   getLocalTimeAtOffset,
   getThirstyAt,
   HEALTH_PER_NOTE,
@@ -11,7 +9,7 @@ import {
 } from "@lovesprig/core";
 
 import type { ClockReading } from "@/hooks/use-clock";
-import { formatCalendarDate, formatTimeOfDay } from "@/services/format-time";
+import { formatUpcomingInstant } from "@/services/format-time";
 
 import type { DayPeriod } from "./artwork/landscape";
 
@@ -21,14 +19,10 @@ export function getDayPeriod(hour: number): DayPeriod {
   return hour < 17 ? "day" : "dusk";
 }
 
-export function getCareAdvice(plant: Plant, { today, timeZone }: ClockReading): string {
+export function getCareAdvice(plant: Plant, clock: ClockReading): string {
   if (plant.state === "wilted") return "One note will bring it back";
   if (plant.state === "thirsty") return `Every note gives it ${HEALTH_PER_NOTE} health`;
-  const thirstyTime = getLocalTime(getThirstyAt(plant), timeZone);
-  const day =
-    ["today", "tomorrow"][countDaysBetween(today, thirstyTime.date)] ??
-    `on ${formatCalendarDate(thirstyTime.date, "EEEE")}`;
-  return `Gets thirsty ${day} at ${formatTimeOfDay(thirstyTime)}`;
+  return `Gets thirsty ${formatUpcomingInstant(getThirstyAt(plant), clock)}`;
 }
 
 /** No event reports a lapsed streak, so a cached one ends here once it is live in neither partner's calendar. */

@@ -7,6 +7,7 @@ import { useCouple } from "@/hooks/use-couple";
 import { useInstantDelivery } from "@/hooks/use-instant-delivery";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
 import { useServices } from "@/hooks/use-services";
+import { useShowError } from "@/hooks/use-show-error";
 import { getErrorMessage } from "@/services/api/error-messages";
 
 const NOTIFICATION_SWITCHES = [
@@ -30,10 +31,9 @@ function NotificationSwitch({ field, ...rowProps }: NotificationSwitchProps): Re
 }
 
 export function NotificationSettings(): ReactNode {
-  const showToast = useShowToast();
   const { isDenied, enableNotifications } = useNotificationPermission();
   const instantDelivery = useInstantDelivery();
-  const showError = (error: unknown): void => showToast(getErrorMessage(error));
+  const showError = useShowError();
   return (
     <RowGroup title="Notifications">
       {isDenied && (

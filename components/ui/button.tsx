@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { type ColorName, MAX_FONT_SCALE, OPACITY, RADII, SIZES, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 
 import { playHaptic } from "./haptics";
 import { Icon, type IconName } from "./icon";
+import { Spinner } from "./spinner";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -59,7 +60,7 @@ export function Button({
       ]}
     >
       {isLoading ? (
-        <ActivityIndicator color={colors[content]} aria-hidden />
+        <Spinner color={content} />
       ) : (
         icon && <Icon name={icon} size={isCompact ? 17 : 20} color={content} />
       )}

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
-import { ActivityIndicator, Switch, useWindowDimensions, View } from "react-native";
+import { Switch, useWindowDimensions, View } from "react-native";
 
 import { SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook, useColors } from "@/hooks/use-theme";
@@ -7,6 +7,7 @@ import { createStylesHook, useColors } from "@/hooks/use-theme";
 import { Card } from "./card";
 import { playHaptic } from "./haptics";
 import { Icon, IconCircle, type IconName } from "./icon";
+import { Spinner } from "./spinner";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -68,7 +69,6 @@ type ListRowProps = RowContentProps & { onPress?: () => unknown; isLoading?: boo
 /** Without `onPress`, the row only displays information. */
 export function ListRow({ onPress, isLoading, ...props }: ListRowProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   if (!onPress)
     return (
       <View accessible style={styles.row}>
@@ -78,11 +78,7 @@ export function ListRow({ onPress, isLoading, ...props }: ListRowProps): ReactNo
   return (
     <Touchable aria-busy={isLoading} disabled={isLoading} onPress={() => void onPress()} style={styles.row}>
       <RowContent {...props} />
-      {isLoading ? (
-        <ActivityIndicator color={colors.primary} aria-hidden />
-      ) : (
-        <Icon name="chevron-forward" size={18} color="textMuted" />
-      )}
+      {isLoading ? <Spinner /> : <Icon name="chevron-forward" size={18} color="textMuted" />}
     </Touchable>
   );
 }

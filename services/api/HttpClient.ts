@@ -23,7 +23,7 @@ export type HttpClientOptions = {
   onUnauthorized?: () => void;
 };
 
-export async function readJsonBody<T>(response: HttpResponse): Promise<T> {
+async function readJsonBody<T>(response: HttpResponse): Promise<T> {
   return (response.status === 204 ? undefined : JSON.parse(await response.text())) as T;
 }
 

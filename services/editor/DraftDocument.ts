@@ -2,7 +2,7 @@ import { reportUnexpectedError } from "@/services/api/errors";
 import { Store } from "@/services/async/Store";
 import type { Draft, DraftStore } from "@/services/couple/DraftStore";
 
-export const MAX_UNDO_STEP_COUNT = 50;
+const MAX_UNDO_STEP_COUNT = 50;
 
 /** The fields that undo restores. */
 type Snapshot = Pick<Draft, "strokes" | "texts" | "backgroundStyle">;

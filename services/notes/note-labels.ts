@@ -6,7 +6,7 @@ import type { ListedNote } from "./note-list";
 
 export type NoteStatus = DeliveryState | "seen";
 
-export const KIND_LABELS: Record<NoteKind, string> = { drawing: "Drawing", photo: "Photo" };
+const KIND_LABELS: Record<NoteKind, string> = { drawing: "Drawing", photo: "Photo" };
 
 export const STATUS_LABELS: Record<NoteStatus, string> = {
   queued: "Queued",

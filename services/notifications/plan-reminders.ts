@@ -14,6 +14,7 @@ import {
 } from "@lovesprig/core";
 
 import { formatAppLink } from "@/services/app-links";
+import { formatQuantity } from "@/services/format-quantity";
 import type { LocalNotification, ScheduledNotification } from "@/services/platform";
 
 /** iOS keeps at most 64 pending notifications. */
@@ -35,7 +36,7 @@ type DatedNotification = LocalNotification & { date: CalendarDate };
 
 function describeOccurrence(milestone: Milestone, occurrence: CalendarDate, day: "today" | "tomorrow"): string {
   const yearCount = getCalendarYear(occurrence) - getCalendarYear(milestone.date);
-  return yearCount === 0 ? `It’s ${day}` : `${yearCount} ${yearCount === 1 ? "year" : "years"} ${day}`;
+  return yearCount === 0 ? `It’s ${day}` : `${formatQuantity(yearCount, "year")} ${day}`;
 }
 
 /** Uses single dates, because yearly triggers mishandle February 29. */

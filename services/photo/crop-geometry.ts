@@ -44,8 +44,8 @@ export function getCropRectangle({ zoom, x, y }: CropTransform, photo: Size): Cr
   const frameWidthPx = getMaxCropWidth(photo) / zoom;
   const width = clamp(Math.round(frameWidthPx), 1, photo.width);
   const height = clamp(Math.round(width / NOTE_ASPECT_RATIO), 1, photo.height);
-  const getOrigin = (slack: number, offset: number): number =>
-    clamp(Math.round(slack / 2 - offset * frameWidthPx), 0, slack);
+  const getOrigin = (maxOrigin: number, offset: number): number =>
+    clamp(Math.round(maxOrigin / 2 - offset * frameWidthPx), 0, maxOrigin);
   return { originX: getOrigin(photo.width - width, x), originY: getOrigin(photo.height - height, y), width, height };
 }
 

@@ -21,7 +21,7 @@ export type DeviceData = {
 };
 export type Resource = keyof DeviceData;
 
-export const EMPTY_DEVICE_DATA: DeviceData = { profile: null, feed: null, plant: null, milestones: null };
+const EMPTY_DEVICE_DATA: DeviceData = { profile: null, feed: null, plant: null, milestones: null };
 export const RESOURCES = Object.keys(EMPTY_DEVICE_DATA) as readonly Resource[];
 
 export function getResourceQueryKey(resource: Resource): QueryKey {

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
 import { NoteSurface } from "@/components/canvas/note-surface";
@@ -20,13 +19,13 @@ export async function layOutCapture() {
   return surface;
 }
 
-/** Needs `jest.mock("react-native-view-shot")`. Like the library, it resolves to a path on iOS and a URI on Android. */
+/** Needs `jest.mock("react-native-view-shot")`. */
 export function mockCapture(device: TestDevice) {
   jest
     .mocked(captureRef)
     .mockReset()
     .mockImplementation(async () => {
       device.platform.state.temporaryFiles.set("file:///tmp/capture", RENDER_BYTES);
-      return Platform.OS === "ios" ? "/tmp/capture" : "file:///tmp/capture";
+      return "file:///tmp/capture";
     });
 }

@@ -1,15 +1,15 @@
 import { FREE_HISTORY_DAYS } from "@lovesprig/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon, IconCircle } from "@/components/ui/icon";
+import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { SIZES, SPACING } from "@/constants/theme";
 import type { OlderNotes } from "@/hooks/use-older-notes";
-import { useColors } from "@/hooks/use-theme";
 
 type PremiumBannerProps = { lockedNoteCount: number };
 
@@ -34,9 +34,7 @@ function PremiumBanner({ lockedNoteCount }: PremiumBannerProps): ReactNode {
 type HistoryFooterProps = OlderNotes & PremiumBannerProps;
 
 export function HistoryFooter({ hasOlderNotes, error, retryLoading, lockedNoteCount }: HistoryFooterProps): ReactNode {
-  const colors = useColors();
-  if (hasOlderNotes && !error)
-    return <ActivityIndicator color={colors.primary} accessibilityLabel="Loading older notes" style={styles.paging} />;
+  if (hasOlderNotes && !error) return <Spinner label="Loading older notes" style={styles.paging} />;
   return (
     <>
       {hasOlderNotes && (

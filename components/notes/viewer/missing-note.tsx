@@ -1,12 +1,11 @@
 import { FREE_HISTORY_DAYS } from "@lovesprig/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { Spinner } from "@/components/ui/spinner";
 import { useCouple } from "@/hooks/use-couple";
 import { useResource } from "@/hooks/use-resource";
-import { useColors } from "@/hooks/use-theme";
 import type { NoteLookup } from "@/hooks/use-viewed-note";
 import { getErrorMessage } from "@/services/api/error-messages";
 import { hasErrorCode } from "@/services/api/errors";
@@ -16,12 +15,11 @@ type MissingNoteProps = NoteLookup & { noteId: string | null };
 /** Explains why the full view has no note for a link's `noteId`. */
 export function MissingNote({ noteId, isLoading, error, retryLookup }: MissingNoteProps): ReactNode {
   const navigation = useNavigation();
-  const colors = useColors();
   const partnerName = useCouple().couple.partner.displayName;
   // A note of the feed is missing only when it has aged past the free history.
   const isExpired = useResource("feed")?.notes.some(({ id }) => id === noteId);
 
-  if (isLoading) return <ActivityIndicator size="large" color={colors.primary} accessibilityLabel="Loading" />;
+  if (isLoading) return <Spinner size="large" label="Loading" />;
   if (isExpired || hasErrorCode(error, "PREMIUM_REQUIRED"))
     return (
       <EmptyState

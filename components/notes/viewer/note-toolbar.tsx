@@ -7,10 +7,9 @@ import { useReducedMotion } from "react-native-reanimated";
 import { HeartButton } from "@/components/notes/heart-button";
 import { RoundButton } from "@/components/notes/round-button";
 import { Icon } from "@/components/ui/icon";
-import { useShowToast } from "@/components/ui/toast";
 import { useCouple } from "@/hooks/use-couple";
 import { useServices } from "@/hooks/use-services";
-import { getErrorMessage } from "@/services/api/error-messages";
+import { useShowError } from "@/hooks/use-show-error";
 import { getNoteImageUri } from "@/services/notes/note-image-uri";
 import type { ListedNote } from "@/services/notes/note-list";
 
@@ -24,10 +23,9 @@ type NoteToolbarProps = { note: ListedNote; onReplay: (content: NoteWithStrokes)
 export function NoteToolbar({ note, onReplay }: NoteToolbarProps): ReactNode {
   const { api, platform } = useServices();
   const scope = useCouple();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const isMotionReduced = useReducedMotion();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const showError = (error: Error): void => showToast(getErrorMessage(error));
   const strokes = useMutation({ mutationFn: () => api.getNote(note.id), onError: showError });
   const original = useMutation({ mutationFn: () => getNoteImageUri(scope, note, "original"), onError: showError });
   const isOwn = note.senderId === scope.user.id;
