@@ -77,7 +77,11 @@ export function createBrowserPlatform(phone: SimulatedPhone, defaultServerUrl: s
     documentFiles,
     cacheFiles,
     // These are data: and blob: URIs, which the browser releases with the page.
-    temporaryFiles: { readBytes: async (uri) => (await fetch(uri)).bytes(), deleteFile: async () => {} },
+    temporaryFiles: {
+      readBytes: async (uri) => (await fetch(uri)).bytes(),
+      deleteFile: async () => {},
+      deletePhotos: async () => {},
+    },
     notifications: phone.notifications,
     push: phone.push,
     background: createBackgroundExecution(phone),

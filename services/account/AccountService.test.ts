@@ -63,6 +63,7 @@ describe("a device that holds a couple's data", () => {
     return JSON.stringify([
       [...storage.items],
       files,
+      [...state.temporaryFiles.keys()],
       queries,
       [...notifications.scheduled],
       [...notifications.presentedIdentifiers],
@@ -80,7 +81,16 @@ describe("a device that holds a couple's data", () => {
     unsentNoteId = await device.sendNote({ description: "unsent text" });
     await device.getScope().drafts.saveDraft(createDraft({ description: "draft text" }));
     await advanceTime();
-    privateValues = [note.id, partner.displayName, "received text", "Wedding day", "unsent text", "draft text"];
+    device.platform.state.temporaryFiles.set("file:///picked.jpg", Uint8Array.of(1));
+    privateValues = [
+      "picked.jpg",
+      note.id,
+      partner.displayName,
+      "received text",
+      "Wedding day",
+      "unsent text",
+      "draft text",
+    ];
     expect(listRemainingValues()).toEqual(privateValues);
   });
 

@@ -1,6 +1,7 @@
 import type { Profile } from "@lovesprig/core";
 
 import type { ApiClient } from "@/services/api/ApiClient";
+import { reportUnexpectedError } from "@/services/api/errors";
 import { type ReadableStore, Store } from "@/services/async/Store";
 import { Outbox } from "@/services/outbox/Outbox";
 import { OutboxStore } from "@/services/outbox/OutboxStore";
@@ -35,14 +36,14 @@ export class CoupleScopeManager implements ReadableStore<CoupleScope | null> {
   async switchScope(profile: Profile | null): Promise<void> {
     const scopeId = profile?.couple ? `${profile.user.id}_${profile.couple.id}` : null;
     if (scopeId === this.getValue()?.storage.scopeId) return;
-    await this.closeScope();
+    await this.releaseScope();
     await deleteOtherScopes(this.dependencies.platform, scopeId);
     if (profile?.couple && scopeId) this.store.setValue(await this.openScope(scopeId, profile.couple.id));
   }
 
   /** Deletes what was downloaded, and keeps the outbox and drafts for the same user's next sign-in. */
   async suspendScope(): Promise<void> {
-    await this.closeScope();
+    await this.releaseScope();
     await deleteScopeDirectories(this.dependencies.platform.cacheFiles, null);
   }
 
@@ -51,6 +52,13 @@ export class CoupleScopeManager implements ReadableStore<CoupleScope | null> {
     this.store.setValue(null);
     scope?.outbox.stop();
     await scope?.storage.close();
+  }
+
+  /** Deletes nothing at start-up, when a photo that Android's picker has just returned may be waiting. */
+  private async releaseScope(): Promise<void> {
+    if (!this.getValue()) return;
+    await this.closeScope();
+    await this.dependencies.platform.temporaryFiles.deletePhotos().catch(reportUnexpectedError);
   }
 
   private async openScope(scopeId: string, coupleId: string): Promise<CoupleScope> {

@@ -39,4 +39,6 @@ export interface FileStorage {
 export interface TemporaryFiles {
   readBytes(uri: string): Promise<Bytes>;
   deleteFile(uri: string): Promise<void>;
+  /** Deletes every picked and cropped photo. One remains whenever the process ends during a crop. */
+  deletePhotos(): Promise<void>;
 }

@@ -71,6 +71,7 @@ export function createFakePlatform(network: Network) {
       readBytes: async (uri) =>
         state.temporaryFiles.get(uri) ?? Promise.reject(new Error(`File ${uri} does not exist`)),
       deleteFile: async (uri) => void state.temporaryFiles.delete(uri),
+      deletePhotos: async () => state.temporaryFiles.clear(),
     },
     notifications,
     push: {
