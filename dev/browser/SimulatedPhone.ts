@@ -6,6 +6,7 @@ import { DEFAULT_DEVICE_SETTINGS, type DeviceSettings, type SystemRequest } from
 import { BrowserNetwork } from "./stand-ins/BrowserNetwork";
 import { deriveStore } from "./stand-ins/derive-store";
 import { FakePushService } from "./stand-ins/FakePushService";
+import { emulateFontScale } from "./stand-ins/font-scale";
 import { holdPushSocket } from "./stand-ins/hold-push-socket";
 import { createDeviceStore } from "./stand-ins/local-storage";
 import { NotificationCenter } from "./stand-ins/NotificationCenter";
@@ -34,6 +35,7 @@ export class SimulatedPhone {
       this.settings.getValue().isAppOpen ? null : (this.backgroundSettings.getValue()?.pushAddress ?? null),
     );
     holdPushSocket(this.network, pushAddress, () => void this.push.emitPush());
+    emulateFontScale(deriveStore([this.settings], () => this.settings.getValue().fontScale));
   }
 
   /** A permission changes while the app is in the background, as it does when a user visits the system settings. */

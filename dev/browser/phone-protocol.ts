@@ -23,6 +23,8 @@ export type DeviceSettings = {
   purchaseResult: PurchaseResult;
   supportsInstantDelivery: boolean;
   supportsWidgetPinning: boolean;
+  /** The system's text size; 2 is 200%. */
+  fontScale: number;
   clockOffsetMs: number;
   /** Null selects the browser's zone. */
   timeZone: string | null;
@@ -36,6 +38,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   purchaseResult: "granted",
   supportsInstantDelivery: false,
   supportsWidgetPinning: false,
+  fontScale: 1,
   clockOffsetMs: 0,
   timeZone: null,
 };

@@ -32,6 +32,11 @@ const SWITCHES: SwitchDefinition[] = [
     getChanges: (isOn) => ({ purchaseResult: isOn ? "refused" : "granted" }),
   },
   {
+    label: "Large text",
+    isOn: (settings) => settings.fontScale > 1,
+    getChanges: (isOn) => ({ fontScale: isOn ? 2 : 1 }),
+  },
+  {
     label: "Android features",
     isOn: (settings) => settings.supportsInstantDelivery,
     getChanges: (isOn) => ({ supportsInstantDelivery: isOn, supportsWidgetPinning: isOn }),
