@@ -6,7 +6,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { NextDateCard } from "@/components/dates/next-date-card";
 import { EmptyNote } from "@/components/notes/home/empty-note";
-import { OwnNoteStatus } from "@/components/notes/home/own-note-status";
+import { OwnNoteStatus, UnsentNotes } from "@/components/notes/home/own-note-status";
 import { BYLINE_HEIGHT, PartnerNote } from "@/components/notes/home/partner-note";
 import { PlantCard } from "@/components/plant/plant-card";
 import { SyncPlaceholder } from "@/components/sync-placeholder";
@@ -24,7 +24,7 @@ import { useResource } from "@/hooks/use-resource";
 import { formatPartnerTime } from "@/services/format-partner-time";
 
 /** The note takes the height that the other content leaves. Below this, the screen scrolls instead. */
-const MIN_NOTE_HEIGHT = 300;
+const MIN_NOTE_HEIGHT = 270;
 const SCROLL_THROTTLE_MS = 100;
 
 export function HomeScreen(): ReactNode {
@@ -36,13 +36,30 @@ export function HomeScreen(): ReactNode {
   const isScreenVisible = useIsScreenVisible();
   const [isNoteInViewport, setIsNoteInViewport] = useState(true);
 
-  function renderNote(): ReactNode {
-    if (!feed) return <SyncPlaceholder />;
-    if (!feed.latestNote) return <EmptyNote />;
+  function renderContent(): ReactNode {
+    if (!feed)
+      return (
+        <>
+          <SyncPlaceholder />
+          <UnsentNotes />
+        </>
+      );
     return (
-      <View style={[styles.note, { maxHeight: width / NOTE_ASPECT_RATIO + BYLINE_HEIGHT }]}>
-        <PartnerNote note={feed.latestNote} isVisible={isScreenVisible && isNoteInViewport} />
-      </View>
+      <>
+        {feed.latestNote ? (
+          <View style={[styles.note, { maxHeight: width / NOTE_ASPECT_RATIO + BYLINE_HEIGHT }]}>
+            <PartnerNote note={feed.latestNote} isVisible={isScreenVisible && isNoteInViewport} />
+          </View>
+        ) : (
+          <EmptyNote />
+        )}
+        <UnsentNotes />
+        <View style={[styles.row, styles.summaries]}>
+          <PlantCard />
+          <NextDateCard />
+        </View>
+        <HomePrompts />
+      </>
     );
   }
 
@@ -51,6 +68,7 @@ export function HomeScreen(): ReactNode {
       <Header
         title="Lovesprig"
         subtitle={partnerTime ?? undefined}
+        left={<OwnNoteStatus />}
         right={
           <IconButton
             icon="settings"
@@ -67,15 +85,7 @@ export function HomeScreen(): ReactNode {
         onScroll={({ nativeEvent }) => setIsNoteInViewport(nativeEvent.contentOffset.y < MIN_NOTE_HEIGHT / 2)}
         contentContainerStyle={styles.scrollContent}
       >
-        <View style={[styles.column, { width }]}>
-          {renderNote()}
-          <OwnNoteStatus />
-          <View style={styles.row}>
-            <PlantCard style={styles.cell} />
-            <NextDateCard style={styles.cell} />
-          </View>
-          <HomePrompts />
-        </View>
+        <View style={[styles.column, { width }]}>{renderContent()}</View>
       </ScrollView>
       <View style={[styles.row, styles.actions, { width }]}>
         <Button label="Draw" icon="brush" onPress={() => navigation.navigate("Canvas")} style={styles.action} />
@@ -96,7 +106,7 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: SPACING.md },
   note: { flexGrow: 1, height: MIN_NOTE_HEIGHT },
   row: { flexDirection: "row", gap: SPACING.md },
-  cell: { flex: 1 },
+  summaries: { flexWrap: "wrap" },
   action: { flex: 1, paddingHorizontal: SPACING.xs },
   actions: { alignSelf: "center", paddingVertical: SPACING.sm },
 });

@@ -10,6 +10,7 @@ const LIGHT_COLORS = {
   primary: "#B5365F",
   success: "#2B7457",
   warning: "#8F5A0A",
+  warningTint: "#FCEFD6",
   danger: "#B3261E",
   scrim: "rgba(36, 22, 29, 0.55)",
   toast: "#3A2C33",
@@ -30,6 +31,7 @@ const DARK_COLORS: ThemeColors = {
   primary: "#F29AB6",
   success: "#7FD0A8",
   warning: "#EBBB6B",
+  warningTint: "#3D2F20",
   danger: "#FF9C94",
   scrim: "rgba(8, 4, 6, 0.72)",
   toast: "#584650",
@@ -46,10 +48,12 @@ export const SIZES = {
   button: 50,
   header: 56,
   tabBar: 58,
-  summaryCard: 104,
+  summaryCard: 78,
   dialogWidth: 390,
   formWidth: 420,
   contentWidth: 560,
+  /** Below this window height, artwork shrinks so that the main action stays in view. */
+  shortWindowHeight: 700,
 } as const;
 export const OPACITY = { pressed: 0.65, disabled: 0.4 } as const;
 
@@ -74,5 +78,5 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** Limits on the system font scale: for content, and for bars and numerals that have no room to grow. */
-export const MAX_FONT_SCALE = { content: 2, compact: 1.3 } as const;
+/** Limits on the system font scale: for content, for titles, and for bars and numerals that have no room to grow. */
+export const MAX_FONT_SCALE = { content: 2, title: 1.6, compact: 1.3 } as const;

@@ -1,9 +1,10 @@
 import { getStageProgress, MAX_HEALTH, type Plant, PLANT_STAGES } from "@lovesprig/core";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
+import { SummaryCard } from "@/components/ui/summary-card";
 import { Text } from "@/components/ui/text";
 import { type ColorName, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/use-clock";
@@ -13,9 +14,6 @@ import { formatPastInstant } from "@/services/format-time";
 import { STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
 import { getCareAdvice, getCurrentStreakDays } from "./plant-status";
 import { ProgressBar } from "./progress-bar";
-
-/** At a font scale of 1; the tiles stack when two do not fit. */
-const MIN_TILE_WIDTH = 130;
 
 type MeterProps = {
   icon: IconName;
@@ -47,16 +45,15 @@ function Meter({ icon, color, title, value, barLabel, fraction, caption }: Meter
   );
 }
 
-type StatTileProps = { icon: IconName; label: string; value: string };
+type StatTileProps = { icon: IconName; label: string; value: string; isWide?: boolean };
 
-function StatTile({ icon, label, value }: StatTileProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+function StatTile({ icon, label, value, isWide }: StatTileProps): ReactNode {
   return (
-    <Card
+    <SummaryCard
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, isWide && styles.wideTile]}
     >
       <View style={styles.iconLabel}>
         <Icon name={icon} size={16} />
@@ -65,7 +62,7 @@ function StatTile({ icon, label, value }: StatTileProps): ReactNode {
         </Text>
       </View>
       <Text variant="heading">{value}</Text>
-    </Card>
+    </SummaryCard>
   );
 }
 
@@ -110,6 +107,7 @@ export function PlantStats({ plant }: PlantStatsProps): ReactNode {
       <View style={styles.tiles}>
         <StatTile icon="flame" label="Streak" value={formatQuantity(streakDays, "day")} />
         <StatTile
+          isWide
           icon="mail"
           label="Last note"
           value={plant.lastNoteAt ? formatPastInstant(plant.lastNoteAt, clock) : "None yet"}
@@ -131,5 +129,7 @@ const styles = StyleSheet.create({
   },
   iconLabel: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  tile: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
+  tile: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  // Takes all the spare width of a row, while a stacked neighbour still fills its own.
+  wideTile: { flexGrow: 1000 },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
@@ -9,11 +9,15 @@ import { Text } from "./text";
 
 type HeaderProps = { title: string; subtitle?: string; left?: ReactNode; right?: ReactNode };
 
+/** The title is centred, unless a wide `left` displaces it. */
 export function Header({ title, subtitle, left, right }: HeaderProps): ReactNode {
+  const [leftWidth, setLeftWidth] = useState(0);
   const textProps = { align: "center", numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{left}</View>
+      <View style={[styles.side, { minWidth: Math.max(leftWidth, SIZES.touchTarget) }]}>
+        <View onLayout={({ nativeEvent }) => setLeftWidth(nativeEvent.layout.width)}>{left}</View>
+      </View>
       <View style={styles.titles}>
         <Text variant="heading" role="heading" {...textProps}>
           {title}

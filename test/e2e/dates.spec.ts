@@ -21,7 +21,7 @@ test("a date is added, edited and deleted, and the partner sees each change live
   const [alex, sam] = await server.createCouple({ timeZone: "UTC" });
   const { page } = await openPhone({ account: alex });
   const { page: partnerPage } = await openPhone({ account: sam });
-  await getButton(partnerPage, "Add a special day").click();
+  await getButton(partnerPage, "Add a date").click();
   await expect(partnerPage.getByText("Add your first date")).toBeVisible();
 
   await fillNewMilestone(page, "First kiss", "2026-10-24");

@@ -1,50 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
+import { NoteImage } from "@/components/notes/note-image";
 import { StatusLabel } from "@/components/notes/status-label";
-import { Text } from "@/components/ui/text";
-import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
-import { useClock } from "@/hooks/use-clock";
+import { FadeInView } from "@/components/ui/fade-in-view";
+import { Touchable } from "@/components/ui/touchable";
+import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/use-couple";
 import { useOutboxNotes } from "@/hooks/use-notes";
 import { useResource } from "@/hooks/use-resource";
-import { formatPastInstant } from "@/services/format-time";
-import { getNoteStatus } from "@/services/notes/note-labels";
+import { createStylesHook } from "@/hooks/use-theme";
+import { getNoteStatus, STATUS_LABELS } from "@/services/notes/note-labels";
+import type { ListedNote } from "@/services/notes/note-list";
 
 import { OutboxCard } from "./outbox-card";
 
-/** One line follows the user's latest note from "Queued" to "Seen", so that an ordinary send does not move the layout. */
+const THUMBNAIL_SIZE = 28;
+
+/** An ordinary send needs no list, so it does not move the layout. */
+function needsOutboxCard(outboxNotes: readonly ListedNote[]): boolean {
+  return outboxNotes.length > 1 || outboxNotes.some((note) => getNoteStatus(note) === "failed");
+}
+
+export function UnsentNotes(): ReactNode {
+  const outboxNotes = useOutboxNotes();
+  return needsOutboxCard(outboxNotes) && <OutboxCard notes={outboxNotes} />;
+}
+
+/** A chip for the header that follows the user's latest note from "Queued" to "Seen", unless `UnsentNotes` lists it. */
 export function OwnNoteStatus(): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
   const { user } = useCouple();
-  const clock = useClock();
   const outboxNotes = useOutboxNotes();
   const feed = useResource("feed");
   const note = outboxNotes[0] ?? feed?.notes.find(({ senderId }) => senderId === user.id);
-  if (!note) return null;
-  if (outboxNotes.length > 1 || getNoteStatus(note) === "failed") return <OutboxCard notes={outboxNotes} />;
+  if (!note || needsOutboxCard(outboxNotes)) return null;
   return (
-    <View key={note.id} testID="own-note-status" style={styles.line}>
-      <Text
-        variant="caption"
-        color="textMuted"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-        style={styles.summary}
-      >
-        {`Your note · ${formatPastInstant(note.createdAt, clock)}`}
-      </Text>
-      <StatusLabel note={note} />
-    </View>
+    <Touchable
+      key={note.id}
+      testID="own-note-status"
+      aria-label={`Your latest note. ${STATUS_LABELS[getNoteStatus(note)]}${note.liked ? ". Hearted" : ""}`}
+      onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })}
+      style={styles.target}
+    >
+      <FadeInView style={styles.chip}>
+        <View style={styles.thumbnail}>
+          <NoteImage note={note} variant="thumbnail" />
+        </View>
+        <StatusLabel note={note} />
+      </FadeInView>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    marginVertical: -SPACING.md / 2,
-    paddingHorizontal: SPACING.sm,
-  },
-  summary: { flex: 1 },
+const useStyles = createStylesHook((colors) => {
+  const outline = { borderRadius: RADII.pill, borderWidth: 1, borderColor: colors.border };
+  return {
+    target: { height: SIZES.touchTarget, justifyContent: "center", paddingLeft: SPACING.sm },
+    chip: {
+      ...outline,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: SPACING.xs,
+      padding: 2,
+      paddingRight: SPACING.sm,
+      backgroundColor: colors.surface,
+    },
+    thumbnail: { ...outline, width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, overflow: "hidden" },
+  };
 });
