@@ -1,9 +1,10 @@
 import { MAX_MILESTONE_COUNT, selectWidgetMilestone } from "@lovesprig/core";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { RefreshControl, SectionList, StyleSheet } from "react-native";
 
 import { ConnectionBanner } from "@/components/connection-banner";
+import { EmptyDates } from "@/components/dates/empty-dates";
 import { MilestoneRow, WidgetMilestoneCard } from "@/components/dates/milestone-items";
 import { MILESTONE_LIMIT_MESSAGE } from "@/components/dates/milestone-labels";
 import { MilestoneOptionsDialog } from "@/components/dates/milestone-options-dialog";
@@ -11,9 +12,8 @@ import { groupMilestones } from "@/components/dates/milestone-sections";
 import { SyncPlaceholder } from "@/components/sync-placeholder";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { Screen, ScrollContent } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/use-clock";
@@ -45,19 +45,6 @@ export function DatesScreen(): ReactNode {
 
   const itemProps = { today, onEdit: editMilestone, onShowOptions: setSelectedId };
 
-  function renderListHeader(): ReactElement {
-    if (!milestones) return <SyncPlaceholder />;
-    if (widgetMilestone) return <WidgetMilestoneCard milestone={widgetMilestone} {...itemProps} />;
-    return (
-      <EmptyState
-        icon="calendar"
-        title="Add your first date"
-        message="Count the days since you met, or until you’re together again."
-        action={{ label: "Add a date", icon: "add", onPress: addMilestone }}
-      />
-    );
-  }
-
   return (
     <Screen>
       <Header
@@ -68,19 +55,25 @@ export function DatesScreen(): ReactNode {
       />
       <ConnectionBanner />
       {isAtLimit && <Banner icon="alert-circle" message={MILESTONE_LIMIT_MESSAGE} style={styles.limitBanner} />}
-      <SectionList
-        sections={groupMilestones(otherMilestones, today)}
-        stickySectionHeadersEnabled={false}
-        ListHeaderComponent={renderListHeader()}
-        renderSectionHeader={({ section }) => (
-          <Text variant="label" color="textMuted" role="heading" style={styles.sectionTitle}>
-            {section.title}
-          </Text>
-        )}
-        renderItem={({ item }) => <MilestoneRow milestone={item} {...itemProps} />}
-        refreshControl={<RefreshControl {...refreshProps} />}
-        contentContainerStyle={styles.list}
-      />
+      {widgetMilestone ? (
+        <SectionList
+          sections={groupMilestones(otherMilestones, today)}
+          stickySectionHeadersEnabled={false}
+          ListHeaderComponent={<WidgetMilestoneCard milestone={widgetMilestone} {...itemProps} />}
+          renderSectionHeader={({ section }) => (
+            <Text variant="label" color="textMuted" role="heading" style={styles.sectionTitle}>
+              {section.title}
+            </Text>
+          )}
+          renderItem={({ item }) => <MilestoneRow milestone={item} {...itemProps} />}
+          refreshControl={<RefreshControl {...refreshProps} />}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
+          {milestones ? <EmptyDates onAdd={addMilestone} /> : <SyncPlaceholder />}
+        </ScrollContent>
+      )}
       {selectedMilestone && (
         <MilestoneOptionsDialog
           milestone={selectedMilestone}

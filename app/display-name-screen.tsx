@@ -22,7 +22,7 @@ export function DisplayNameScreen(): ReactNode {
       form={form}
       icon="person"
       title="Change your name"
-      message="Your partner sees it with your notes and on their widget."
+      message="Your partner sees this name with every note you send, and on their widget."
       submitLabel="Save"
       successMessage="Name saved"
     >

@@ -3,14 +3,14 @@ import { type MilestoneFields, milestoneFieldsSchema } from "@lovesprig/core";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { MilestoneForm } from "@/components/dates/milestone-form";
 import { useSaveMilestone } from "@/components/dates/use-save-milestone";
 import { DiscardGuard } from "@/components/discard-guard";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { ErrorMessage } from "@/components/ui/error-message";
+import { playHaptic } from "@/components/ui/haptics";
 import { CloseButton, Header } from "@/components/ui/header";
 import { Screen, ScrollContent } from "@/components/ui/screen";
 import { useShowToast } from "@/components/ui/toast";
@@ -42,10 +42,13 @@ export function MilestoneFormScreen({ navigation, route }: StackScreenProps<"Mil
     resetOptions: { keepDirtyValues: true },
   });
 
-  useAnnouncement(isDeleted ? DELETED_MESSAGE : null);
+  // Only one at a time: they do not scroll, and two would leave no room for a field above the keyboard.
+  const notice = errorMessage ?? (isDeleted ? DELETED_MESSAGE : null);
+  useAnnouncement(notice);
   // An effect, so that the guard is inactive before the screen is removed.
   useEffect(() => {
     if (!isSaved || !isFocused) return;
+    playHaptic("success");
     showToast("Date saved");
     navigation.goBack();
   }, [isFocused, isSaved, navigation, showToast]);
@@ -60,16 +63,18 @@ export function MilestoneFormScreen({ navigation, route }: StackScreenProps<"Mil
             label="Save"
             isCompact
             isLoading={isSaving}
-            onPress={handleSubmit(saveMilestone)}
+            onPress={handleSubmit(saveMilestone, () => playHaptic("warning"))}
             style={styles.saveButton}
           />
         }
       />
-      {isDeleted && <Banner icon="alert-circle" message={DELETED_MESSAGE} style={styles.notice} />}
-      {errorMessage !== null && (
-        <View style={styles.notice}>
-          <ErrorMessage message={errorMessage} />
-        </View>
+      {notice !== null && (
+        <Banner
+          icon="alert-circle"
+          message={notice}
+          color={errorMessage ? "danger" : "warning"}
+          style={styles.notice}
+        />
       )}
       <ScrollContent>
         <MilestoneForm control={control} disabled={isSaving || isSaved} />

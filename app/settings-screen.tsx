@@ -49,8 +49,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
             onPress={() => navigation.navigate("WidgetStyle")}
           />
           <ListRow
-            icon="apps"
-            title="Add a widget"
+            icon="grid"
+            title="Add widgets"
             detail="Notes and dates on your home screen"
             onPress={() => navigation.navigate("WidgetGuide")}
           />

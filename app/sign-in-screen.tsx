@@ -35,7 +35,7 @@ export function SignInScreen({ navigation }: StackScreenProps<"SignIn">): ReactN
         <NoticeCard
           icon="lock-closed"
           title="You were signed out"
-          message="Your password may have changed. Sign in again, and any unsent notes will go out."
+          message="Your password may have changed. Sign in again to send any waiting notes."
         />
       )}
       <AccountCard>

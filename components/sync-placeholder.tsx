@@ -20,7 +20,7 @@ export function SyncPlaceholder(): ReactNode {
         <EmptyState
           icon="cloud-offline"
           title="Can’t reach Lovesprig"
-          message="Check your connection, then try again."
+          message="Check your connection and try again."
           action={{ label: "Try again", isLoading: refreshing, onPress: onRefresh }}
         />
       ) : (

@@ -4,6 +4,7 @@ import { type Control, type DefaultValues, type FieldPath, type FieldValues, use
 import type { TextInputProps } from "react-native";
 import type { ZodType } from "zod";
 
+import { playHaptic } from "@/components/ui/haptics";
 import { getErrorMessage } from "@/services/api/error-messages";
 
 /** Without `fieldName`, the message is shown above the submit button. */
@@ -52,9 +53,13 @@ export function useRequestForm<Values extends FieldValues>({
     onError: (error) => {
       const { message, fieldName } = { message: getErrorMessage(error), ...describeFailure?.(error) };
       setError(fieldName ?? "root", { message }, { shouldFocus: true });
+      playHaptic("warning");
     },
   });
-  const submitValues = handleSubmit((values) => void (isPending || mutate(values)));
+  const submitValues = handleSubmit(
+    (values) => void (isPending || mutate(values)),
+    () => playHaptic("warning"),
+  );
   const submitForm = (): Promise<void> => submitValues();
   const fieldNames = Object.keys(defaultValues) as FieldPath<Values>[];
   return {

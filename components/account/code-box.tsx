@@ -1,13 +1,19 @@
 import { setStringAsync } from "expo-clipboard";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useShowToast } from "@/components/ui/toast";
-import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useServices } from "@/hooks/use-services";
 import { createStylesHook } from "@/hooks/use-theme";
+import { useTimeout } from "@/hooks/use-timeout";
+
+const COPIED_LABEL_DURATION_MS = 2000;
+/** Two groups of a recovery key fit a 320 dp screen up to this scale. */
+const MAX_GROUP_FONT_SCALE = 1.5;
 
 type CodePlaceholderProps = { children: ReactNode };
 
@@ -31,10 +37,15 @@ export function CodeBox({ label, segments, caption, copiedText, sharedText }: Co
   const { sharing } = useServices().platform;
   const showToast = useShowToast();
   const hasGroups = segments.some((segment) => segment.length > 1);
+  const groupStyle = useWindowDimensions().fontScale > 1 ? styles.halfTile : styles.thirdTile;
+  // The button confirms the copy, because a toast would cover the main action below it.
+  const [isCopied, setIsCopied] = useState(false);
+  useTimeout(() => setIsCopied(false), isCopied ? COPIED_LABEL_DURATION_MS : null);
+  useAnnouncement(isCopied ? "Copied" : null);
 
   async function copyCode(): Promise<void> {
-    const isCopied = await setStringAsync(copiedText).catch(() => false);
-    showToast(isCopied ? "Copied" : "Couldn’t copy. Try Share instead.");
+    if (await setStringAsync(copiedText).catch(() => false)) setIsCopied(true);
+    else showToast("Couldn’t copy. Try Share instead.");
   }
 
   function shareCode(): Promise<void> {
@@ -50,12 +61,14 @@ export function CodeBox({ label, segments, caption, copiedText, sharedText }: Co
         {/* The spaces make a screen reader spell the code. */}
         <View accessible role="img" aria-label={`${label}: ${[...segments.join("")].join(" ")}`} style={styles.tiles}>
           {segments.map((segment, index) => (
-            <View key={index} style={[styles.tile, hasGroups ? styles.groupTile : styles.characterTile]}>
+            <View key={index} style={[styles.tile, hasGroups ? groupStyle : styles.characterTile]}>
               <Text
                 variant={hasGroups ? "heading" : "numeral"}
                 color="primary"
                 align="center"
-                maxFontSizeMultiplier={hasGroups ? MAX_FONT_SCALE.content : 1}
+                maxFontSizeMultiplier={hasGroups ? MAX_GROUP_FONT_SCALE : 1}
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {segment}
               </Text>
@@ -69,7 +82,14 @@ export function CodeBox({ label, segments, caption, copiedText, sharedText }: Co
         )}
       </View>
       <View style={styles.actions}>
-        <Button label="Copy" icon="copy" variant="secondary" isCompact style={styles.action} onPress={copyCode} />
+        <Button
+          label={isCopied ? "Copied" : "Copy"}
+          icon={isCopied ? "checkmark-circle" : "copy"}
+          variant="secondary"
+          isCompact
+          style={styles.action}
+          onPress={copyCode}
+        />
         <Button label="Share" icon="share" variant="secondary" isCompact style={styles.action} onPress={shareCode} />
       </View>
     </View>
@@ -83,7 +103,8 @@ const useStyles = createStylesHook((colors) => ({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
   tile: { paddingVertical: SPACING.sm, borderRadius: RADII.control - SPACING.xs, backgroundColor: colors.surface },
   characterTile: { flex: 1 },
-  groupTile: { flexGrow: 1, minWidth: "31%" },
+  thirdTile: { flexGrow: 1, flexBasis: "30%" },
+  halfTile: { flexGrow: 1, flexBasis: "45%" },
   actions: { flexDirection: "row", gap: SPACING.sm },
   action: { flex: 1 },
 }));

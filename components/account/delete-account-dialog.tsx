@@ -31,16 +31,16 @@ export function DeleteAccountDialog({ archiveExport, onClose }: DeleteAccountDia
       <ConsequenceList>
         <Consequence
           icon="person-remove"
-          text="Your account and every note you sent are erased right away. This can’t be undone."
+          text="Your account and every note you sent are erased right away, for good."
         />
         {archiveExport && (
           <Consequence
             icon="heart-dislike"
-            text="Your pairing ends, and your partner loses your shared notes, dates and plant too."
+            text="Your pairing ends, and your partner also loses the notes, dates and plant that you share."
           />
         )}
         {subscription?.willRenew && (
-          <Consequence icon="card" isWarning text="Your subscription keeps renewing unless you cancel it first." />
+          <Consequence icon="card" isWarning text="Your subscription keeps renewing unless you end it first." />
         )}
         {subscription?.willRenew === false && (
           <Consequence icon="sparkles" text="You lose the Premium time you have left." />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 
 import { DiscardGuard } from "@/components/discard-guard";
+import { playHaptic } from "@/components/ui/haptics";
 import { BackButton } from "@/components/ui/header";
 import type { IconName } from "@/components/ui/icon";
 import { useShowToast } from "@/components/ui/toast";
@@ -36,6 +37,7 @@ export function FormLayout({
   const showToast = useShowToast();
   const handleSuccess = useEffectEvent(() => {
     if (successMessage === undefined) return;
+    playHaptic("success");
     showToast(successMessage);
     navigation.goBack();
   });

@@ -18,5 +18,5 @@ export function ButtonPair({ cancel, confirm }: ButtonPairProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: "45%" },
 });

@@ -12,7 +12,7 @@ const NOTICES = {
   sendFailed: {
     icon: "alert-circle",
     color: "danger",
-    message: "Couldn’t send. Your note is still here, so try again.",
+    message: "Couldn’t send your note. Try again.",
   },
   saveFailed: { icon: "alert-circle", color: "danger", message: "Couldn’t save your draft. Free up some space." },
   full: { icon: "warning", message: "This note is full. Send it, or erase a little to keep drawing." },

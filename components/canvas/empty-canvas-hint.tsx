@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
-import { FONTS, MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { FONTS, SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/use-couple";
 import { useStore } from "@/hooks/use-store";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
@@ -18,7 +18,7 @@ export function EmptyCanvasHint({ editor: { document, ink } }: EmptyCanvasHintPr
   if (isDrawing) return null;
   return (
     <View style={styles.container}>
-      <Text align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={[styles.hint, { color }]}>
+      <Text align="center" numberOfLines={3} allowFontScaling={false} style={[styles.hint, { color }]}>
         {`Draw something\nfor ${partner.displayName}`}
       </Text>
     </View>

@@ -33,7 +33,7 @@ export function MilestoneForm({ control, disabled }: MilestoneFormProps): ReactN
           control={control}
           name="title"
           label="Title"
-          placeholder="The day we met"
+          placeholder="e.g. The day we met"
           lengthLimit={MAX_MILESTONE_TITLE_LENGTH}
           returnKeyType="done"
           readOnly={disabled}
@@ -49,7 +49,7 @@ export function MilestoneForm({ control, disabled }: MilestoneFormProps): ReactN
         <SwitchRow
           icon="notifications"
           title="Remind us every year"
-          detail="The morning before, and on the day"
+          detail="The day before and on the day"
           value={preview.remindYearly}
           disabled={disabled}
           onChange={reminder.field.onChange}

@@ -12,9 +12,6 @@ import { formatCalendarDate } from "@/services/format-time";
 import { DayCountText } from "./day-count-text";
 import { ReminderCaption } from "./reminder-caption";
 
-/** Keeps the count on a small screen below the longest title. */
-const MAX_TITLE_FONT_SCALE = 1.5;
-
 type MilestoneHeroProps = {
   milestone: MilestoneFields;
   today: CalendarDate;
@@ -35,7 +32,12 @@ export function MilestoneHero({ milestone, today, badge, titleLineCount }: Miles
           </Text>
         </View>
       )}
-      <Text variant="title" align="center" numberOfLines={titleLineCount} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+      <Text
+        variant="title"
+        align="center"
+        numberOfLines={titleLineCount}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      >
         {milestone.title}
       </Text>
       <DayCountText count={getDayCount(milestone.date, today)} variant="display" align="center" />

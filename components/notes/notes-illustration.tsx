@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Circle, G, Path, Rect } from "react-native-svg";
+import { G, Path, Rect } from "react-native-svg";
 
+import { Illustration } from "@/components/ui/illustration";
 import { INK_COLORS } from "@/constants/brush";
 import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
 import { useColors } from "@/hooks/use-theme";
@@ -11,31 +11,22 @@ const HEART_PATH = "M1 -16C-6 -35 -28 -31 -26 -12C-24 2 -8 11 0 19C11 9 27 -1 27
 const SCRIBBLE_PATH = "M-22 36q4 -8 8 -2t9 -1t9 0t9 -1t9 1";
 const SPRIG_PATH =
   "M-8 32Q-14 8 -9 -14M-11 14C-26 14 -31 4 -30 -3C-18 -3 -12 4 -11 14M-9 -12C-20 -20 -15 -32 -8 -37C0 -30 1 -19 -9 -12";
-const SPARKLES_PATH = "M190 26v14M183 33h14M28 128v10M23 133h10M204 62v0.1M46 22v0.1";
 
-/** Two doodled notes. It grows with the free height of its parent. */
+/** Two doodled notes. */
 export function NotesIllustration(): ReactNode {
   const colors = useColors();
   const sheetProps = { ...SHEET_BOUNDS, stroke: colors.primary, strokeOpacity: 0.3, strokeWidth: 1.5 };
   return (
-    <View aria-hidden style={styles.container}>
-      <Svg width="100%" height="100%" viewBox="0 0 220 170" style={StyleSheet.absoluteFill}>
-        <Circle cx={110} cy={85} r={82} fill={colors.surfaceTint} />
-        <G fill="none" strokeWidth={3.5} strokeLinecap="round" strokeLinejoin="round">
-          <G transform="translate(80 86) rotate(-12)">
-            <Rect {...sheetProps} fill={NOTE_BACKGROUNDS.lined.paperColor} />
-            <Path d={SPRIG_PATH} stroke={INK_COLORS.Green} />
-          </G>
-          <G transform="translate(134 86) rotate(8)">
-            <Rect {...sheetProps} fill={NOTE_BACKGROUNDS.plain.paperColor} />
-            <Path d={HEART_PATH} stroke={INK_COLORS.Red} strokeWidth={4.5} />
-            <Path d={SCRIBBLE_PATH} stroke={INK_COLORS.Black} strokeWidth={2.5} />
-          </G>
-          <Path d={SPARKLES_PATH} stroke={colors.primary} strokeWidth={3} />
-        </G>
-      </Svg>
-    </View>
+    <Illustration>
+      <G transform="translate(80 86) rotate(-12)">
+        <Rect {...sheetProps} fill={NOTE_BACKGROUNDS.lined.paperColor} />
+        <Path d={SPRIG_PATH} stroke={INK_COLORS.Green} />
+      </G>
+      <G transform="translate(134 86) rotate(8)">
+        <Rect {...sheetProps} fill={NOTE_BACKGROUNDS.plain.paperColor} />
+        <Path d={HEART_PATH} stroke={INK_COLORS.Red} strokeWidth={4.5} />
+        <Path d={SCRIBBLE_PATH} stroke={INK_COLORS.Black} strokeWidth={2.5} />
+      </G>
+    </Illustration>
   );
 }
-
-const styles = StyleSheet.create({ container: { flexGrow: 1, alignSelf: "stretch", height: 96, maxHeight: 190 } });

@@ -54,7 +54,7 @@ export function SourceView({ picker, backButton }: SourceViewProps): ReactNode {
                 Share a moment
               </Text>
               <Text color="textMuted" align="center" style={styles.message}>
-                {`Pick a photo, then add a few words or a doodle for ${partner.displayName}.`}
+                {`Pick a photo, then add a few words and a doodle for ${partner.displayName}.`}
               </Text>
             </>
           )}

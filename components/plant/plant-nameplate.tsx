@@ -20,7 +20,7 @@ export function PlantNameplate({ name }: PlantNameplateProps): ReactNode {
         onPress={() => setIsEditing(true)}
         style={styles.nameplate}
       >
-        <Text variant="heading" color={name ? "text" : "primary"} align="center" style={styles.name}>
+        <Text variant="heading" color={name ? "text" : "primary"} align="center" numberOfLines={2} style={styles.name}>
           {name ?? "Name your plant"}
         </Text>
         <Icon name="pencil" size={16} />

@@ -1,10 +1,12 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { type ColorName, RADII } from "@/constants/theme";
 import { createStylesHook, useColors } from "@/hooks/use-theme";
 
 const BAR_HEIGHT = 8;
+const FILL_DURATION_MS = 500;
 
 type ProgressBarProps = { label: string; fraction: number; color: ColorName; style?: StyleProp<ViewStyle> };
 
@@ -12,6 +14,12 @@ export function ProgressBar({ label, fraction, color, style }: ProgressBarProps)
   const styles = useStyles();
   const colors = useColors();
   const percentage = Math.round(fraction * 100);
+  const fillPercentage = useSharedValue(percentage);
+  const fillStyle = useAnimatedStyle(() => ({ width: `${fillPercentage.get()}%` }));
+  useEffect(
+    () => fillPercentage.set(withTiming(percentage, { duration: FILL_DURATION_MS })),
+    [fillPercentage, percentage],
+  );
   return (
     <View
       accessible
@@ -22,7 +30,7 @@ export function ProgressBar({ label, fraction, color, style }: ProgressBarProps)
       aria-valuenow={percentage}
       style={[styles.track, style]}
     >
-      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
+      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillStyle]} />
     </View>
   );
 }

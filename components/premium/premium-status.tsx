@@ -32,7 +32,7 @@ export function PremiumStatus(): ReactNode {
     return (
       <NoticeCard
         icon="checkmark-circle"
-        title="You’re subscribed"
+        title={subscription.data.willRenew ? "You’re subscribed" : "You still have Premium"}
         message={formatSubscriptionTerm(subscription.data, timeZone)}
       >
         {payingPartner && (

@@ -44,7 +44,7 @@ function OfferCard({ offer }: OfferCardProps): ReactNode {
       {result === "pending" && (
         <Banner icon="hourglass" message="Waiting for your payment. Premium turns on as soon as it’s confirmed." />
       )}
-      {result === "refused" && <ErrorMessage message="The purchase didn’t go through. You can try again." />}
+      {result === "refused" && <ErrorMessage message="The purchase didn’t go through. Try again." />}
       {error && <ErrorMessage message={getErrorMessage(error)} />}
       {result === "granted" ? (
         <Banner icon="checkmark-circle" color="success" message="Thank you! Premium is turning on." />

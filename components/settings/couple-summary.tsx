@@ -25,6 +25,7 @@ export function CoupleSummary(): ReactNode {
       <View style={styles.texts}>
         <Text
           variant="title"
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
         >{`You & ${couple.partner.displayName}`}</Text>
         <Text variant="caption" color="textMuted">

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { type ColorName, MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/use-theme";
 
+import { FadeInView } from "./fade-in-view";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 
@@ -12,12 +13,16 @@ type BannerProps = { icon: IconName; message: string; color?: ColorName; style?:
 export function Banner({ icon, message, color = "warning", style }: BannerProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, style]}>
+    <FadeInView
+      role={color === "danger" ? "alert" : "status"}
+      aria-live="polite"
+      style={[styles.banner, color === "warning" && styles.warning, style]}
+    >
       <Icon name={icon} size={16} color={color} />
       <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={styles.message}>
         {message}
       </Text>
-    </View>
+    </FadeInView>
   );
 }
 
@@ -32,5 +37,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceTint,
   },
+  warning: { backgroundColor: colors.warningTint },
   message: { flexShrink: 1 },
 }));

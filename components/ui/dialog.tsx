@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -26,7 +26,8 @@ type DialogProps = {
 export function Dialog({ title, message, icon, isDestructive, onClose, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const padding = { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg };
+  const isShortWindow = useWindowDimensions().height < SIZES.shortWindowHeight;
+  const padding = { paddingTop: SPACING.sm, paddingBottom: insets.bottom + SPACING.sm };
   return (
     <Modal
       transparent
@@ -40,11 +41,18 @@ export function Dialog({ title, message, icon, isDestructive, onClose, children 
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          style={{ marginTop: insets.top }}
           contentContainerStyle={[styles.scrollContent, padding]}
         >
-          <View style={styles.dialog}>
+          <View style={[styles.dialog, isShortWindow && styles.compactDialog]}>
             <View style={styles.summary}>
-              {icon && <IconCircle name={icon} color={isDestructive ? "danger" : "primary"} />}
+              {icon && (
+                <IconCircle
+                  name={icon}
+                  size={isShortWindow ? SIZES.touchTarget : undefined}
+                  color={isDestructive ? "danger" : "primary"}
+                />
+              )}
               <Text variant="title" role="heading" align="center">
                 {title}
               </Text>
@@ -120,6 +128,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compactDialog: { gap: SPACING.md, padding: SPACING.lg },
   summary: { alignItems: "center", gap: SPACING.sm },
   actions: { gap: SPACING.xs, marginBottom: -SPACING.md },
 }));

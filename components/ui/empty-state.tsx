@@ -9,7 +9,7 @@ import { IconCircle, type IconName } from "./icon";
 import { Text } from "./text";
 
 type EmptyStateProps = {
-  /** The name of an icon, or an illustration. */
+  /** The name of an icon, or an illustration. With an illustration, the card fills the free height of its parent. */
   icon: IconName | ReactElement;
   title: string;
   message?: string;
@@ -19,7 +19,7 @@ type EmptyStateProps = {
 
 export function EmptyState({ icon, title, message, action, style }: EmptyStateProps): ReactNode {
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={[styles.card, typeof icon !== "string" && styles.illustratedCard, style]}>
       {typeof icon === "string" ? <IconCircle name={icon} /> : icon}
       <Text variant="heading" align="center">
         {title}
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.xxl,
   },
+  illustratedCard: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg },
   action: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xl },
 });

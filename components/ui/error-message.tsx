@@ -22,6 +22,6 @@ export function ErrorMessage({ message }: ErrorMessageProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   message: { flexShrink: 1 },
 });

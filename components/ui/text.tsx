@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
 import { type ColorName, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
@@ -10,15 +10,26 @@ export type TextProps = NativeTextProps & {
   align?: "left" | "center" | "right";
 };
 
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  title: MAX_FONT_SCALE.title,
+  numeral: MAX_FONT_SCALE.compact,
+  display: MAX_FONT_SCALE.compact,
+};
+
+/** The browser's equivalent of the line break strategies below, which avoid a single word on the last line. */
+const BALANCED_STYLE = Platform.select({ web: { textWrapStyle: "balance" } as TextStyle });
+
 /** Alignment is explicit, so that a right-to-left name stays in line with its row. */
 export function Text({ variant = "body", color = "text", align = "left", style, ...props }: TextProps): ReactNode {
   const colors = useColors();
-  const isNumeral = variant === "numeral" || variant === "display";
+  const isCentred = align === "center";
   return (
     <NativeText
-      maxFontSizeMultiplier={isNumeral ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.content}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE.content}
+      textBreakStrategy={isCentred ? "balanced" : "highQuality"}
+      lineBreakStrategyIOS="standard"
       {...props}
-      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
+      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, isCentred && BALANCED_STYLE, style]}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { createContext, type ReactNode, useCallback, useEffect, useState } from "react";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SIZES, SPACING } from "@/constants/theme";
@@ -6,9 +7,9 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useRequiredContext } from "@/hooks/use-required-context";
 import { createStylesHook } from "@/hooks/use-theme";
 
-import { FadeInView } from "./fade-in-view";
 import { Text } from "./text";
 
+const FADE_DURATION_MS = 200;
 const BASE_DURATION_MS = 1800;
 const DURATION_PER_CHARACTER_MS = 45;
 /** Clears the tab bar and the buttons pinned above it. */
@@ -30,20 +31,28 @@ export function ToastHost({ children }: ToastHostProps): ReactNode {
   const [toast, setToast] = useState<{ message: string } | null>(null);
   const showToast = useCallback((message: string) => setToast({ message }), []);
   useAnnouncement(toast?.message ?? null);
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    const fadeToOpacity = (value: number): void => opacity.set(withTiming(value, { duration: FADE_DURATION_MS }));
+    const durationMs = BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS;
+    const timers = [
+      setTimeout(() => fadeToOpacity(0), durationMs),
+      setTimeout(() => setToast(null), durationMs + FADE_DURATION_MS),
+    ];
+    fadeToOpacity(1);
+    return () => timers.forEach(clearTimeout);
+  }, [toast, opacity]);
   return (
     <ShowToastContext value={showToast}>
       {children}
       {toast && (
-        <FadeInView role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <Animated.View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }, fadeStyle]}>
           <Text variant="bodyBold" color="toastText" align="center">
             {toast.message}
           </Text>
-        </FadeInView>
+        </Animated.View>
       )}
     </ShowToastContext>
   );

@@ -91,7 +91,7 @@ test("a dismissed offer does not return, and the guide stays in Settings", async
   await expect(getButton(page, OFFER_LABEL)).toBeHidden();
 
   await getButton(page, "Settings").click();
-  await page.getByRole("button", { name: "Add a widget" }).click();
+  await page.getByRole("button", { name: "Add widgets" }).click();
   await page.getByRole("button", { name: "Choose the date" }).click();
   await expect(page.getByRole("tab", { name: "Dates", selected: true })).toBeVisible();
 });

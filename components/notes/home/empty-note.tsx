@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { NotesIllustration } from "@/components/notes/notes-illustration";
 import { EmptyState } from "@/components/ui/empty-state";
-import { SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/use-couple";
 import { useNotes } from "@/hooks/use-notes";
 
@@ -15,7 +13,5 @@ export function EmptyNote(): ReactNode {
     notes.length + lockedNoteCount === 0
       ? { title: "No notes yet — send the first one", message: `A doodle or a photo goes straight to ${partnerName}.` }
       : { title: `Nothing from ${partnerName} yet`, message: "Their next note will appear right here." };
-  return <EmptyState icon={<NotesIllustration />} {...labels} style={styles.card} />;
+  return <EmptyState icon={<NotesIllustration />} {...labels} />;
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg } });
