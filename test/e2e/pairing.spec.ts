@@ -1,25 +1,8 @@
 import { HOUR_MS } from "@lovesprig/core";
-import type { Page } from "@playwright/test";
 
-import { expectHome, readInviteCode, submitInviteCode } from "./support/account";
+import { createAccount, expectHome, readInviteCode, submitInviteCode } from "./support/account";
 import { getButton } from "./support/editor";
-import { expect, test, TEST_PASSWORD } from "./support/fixtures";
-
-/** Moves through the form with the return key only. */
-async function createAccount(page: Page, displayName: string) {
-  await getButton(page, "Create an account").click();
-  await page.getByRole("textbox", { name: "Your name" }).focus();
-  for (const [name, text] of Object.entries({
-    "Your name": displayName,
-    Username: displayName,
-    Password: TEST_PASSWORD,
-  })) {
-    await expect(page.getByRole("textbox", { name })).toBeFocused();
-    await page.keyboard.insertText(text);
-    await page.keyboard.press("Enter");
-  }
-  await getButton(page, "I’ve saved it").click();
-}
+import { expect, test } from "./support/fixtures";
 
 test("two new users pair with a shared invitation and both land on Home with a healthy seed", async ({ openPhone }) => {
   const inviter = await openPhone();

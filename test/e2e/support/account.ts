@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
 import { getButton } from "./editor";
+import { TEST_PASSWORD } from "../../support/api-requests";
 
 export function getHeading(page: Page, name: string): Locator {
   return page.getByRole("heading", { name, exact: true });
@@ -19,6 +20,22 @@ export async function submitForm(page: Page, textByLabel: Record<string, string>
 
 export function submitSignIn(page: Page, username: string, password: string): Promise<void> {
   return submitForm(page, { Username: username, Password: password }, "Sign in");
+}
+
+/** Starts on Sign-in, and moves through the form with the return key only. */
+export async function createAccount(page: Page, displayName: string): Promise<void> {
+  await getButton(page, "Create an account").click();
+  await page.getByRole("textbox", { name: "Your name" }).focus();
+  for (const [name, text] of Object.entries({
+    "Your name": displayName,
+    Username: displayName,
+    Password: TEST_PASSWORD,
+  })) {
+    await expect(page.getByRole("textbox", { name })).toBeFocused();
+    await page.keyboard.insertText(text);
+    await page.keyboard.press("Enter");
+  }
+  await getButton(page, "I’ve saved it").click();
 }
 
 export function submitInviteCode(page: Page, code: string): Promise<void> {

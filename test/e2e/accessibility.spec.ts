@@ -1,0 +1,38 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+
+import { expect, test } from "./support/fixtures";
+import { findSmallTargets } from "./support/layout";
+import { runTourSection, type ScreenState, TOUR_SECTIONS } from "./support/tour";
+import { SIZES } from "../../constants/theme";
+
+const NAVIGATION_DIRECTORY = path.join(__dirname, "../../app/navigation");
+
+async function listNavigatorRouteNames() {
+  const fileNames = await readdir(NAVIGATION_DIRECTORY);
+  const sources = await Promise.all(fileNames.map((name) => readFile(path.join(NAVIGATION_DIRECTORY, name), "utf8")));
+  return [...sources.join().matchAll(/<\w+\.Screen\s[^]*?\bname="(\w+)"/g)].map(([, routeName]) => routeName);
+}
+
+async function checkState({ name, page, root }: ScreenState) {
+  // The app has no frames, and the default mode opens a blank page for each analysis.
+  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
+  const violations = (await builder.analyze()).violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
+  expect.soft(violations, `axe violations in "${name}"`).toEqual([]);
+  expect.soft(await root.evaluate(findSmallTargets, SIZES.touchTarget), `small targets in "${name}"`).toEqual([]);
+}
+
+test("the tour includes every route of every navigator", async () => {
+  const tourRouteNames = TOUR_SECTIONS.flatMap(({ routeNames }) => routeNames);
+  expect(new Set(tourRouteNames)).toEqual(new Set(await listNavigatorRouteNames()));
+});
+
+for (const colorScheme of ["light", "dark"] as const)
+  for (const section of TOUR_SECTIONS)
+    test(`${section.name}: no serious axe violation or small target in the ${colorScheme} scheme`, ({
+      server,
+      openPhone,
+    }) => runTourSection(section, { server, openPhone, phoneOptions: { colorScheme }, checkState }));

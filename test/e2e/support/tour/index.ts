@@ -1,0 +1,93 @@
+// Visits every screen, dialog and state of the app, and lets a spec check each one.
+import { expect, type Locator, type Page, test } from "@playwright/test";
+
+import { PAIRING_SECTION, SIGNED_OUT_SECTION } from "./account-sections";
+import { CANVAS_SECTION, PHOTO_SECTION } from "./editor-sections";
+import { DATES_SECTION, GARDEN_SECTION } from "./garden-sections";
+import { DELIVERY_SECTION, FIRST_SYNC_SECTION, NOTES_SECTION } from "./note-sections";
+import { PAYWALL_SECTION, SETTINGS_SECTION } from "./settings-sections";
+import { type TourTexts, TYPICAL_TEXTS } from "./texts";
+import type { TourSection } from "./tour-section";
+import type { Phone, PhoneOptions, Stack } from "../fixtures";
+
+export const TOUR_SECTIONS = [
+  SIGNED_OUT_SECTION,
+  PAIRING_SECTION,
+  FIRST_SYNC_SECTION,
+  NOTES_SECTION,
+  DELIVERY_SECTION,
+  CANVAS_SECTION,
+  PHOTO_SECTION,
+  GARDEN_SECTION,
+  DATES_SECTION,
+  SETTINGS_SECTION,
+  PAYWALL_SECTION,
+];
+
+/** `root` is the open dialog, or the page's body when there is none. */
+export type ScreenState = { name: string; page: Page; root: Locator; mainAction: Locator };
+
+type TourOptions = {
+  server: Stack;
+  openPhone(options?: PhoneOptions): Promise<Phone>;
+  phoneOptions?: PhoneOptions;
+  texts?: TourTexts;
+  checkState(state: ScreenState): Promise<void>;
+};
+
+/** Runs in the page. React Navigation passes each screen its `route`, but leaves the name out of the DOM. */
+function listEnclosingRouteNames(element: Element): string[] {
+  const routeNames = [];
+  let fiber = Object.entries(element).find(([key]) => key.startsWith("__reactFiber$"))?.[1];
+  for (; fiber; fiber = fiber.return)
+    if (fiber.memoizedProps?.navigation && fiber.memoizedProps.route) routeNames.push(fiber.memoizedProps.route.name);
+  return routeNames;
+}
+
+/** Runs in the page. Spinners never finish, so they are not awaited. */
+async function waitForTransitions(): Promise<void> {
+  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  const transitions = document.getAnimations().filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+  await Promise.allSettled(transitions.map(({ finished }) => finished));
+}
+
+export async function runTourSection(section: TourSection, options: TourOptions): Promise<void> {
+  const { server, openPhone, phoneOptions, texts = TYPICAL_TEXTS, checkState } = options;
+  await server.setClock("2031-09-17T10:30:00Z");
+  const [user, partner] = await server.createCouple([
+    { username: texts.username, displayName: texts.userName, timeZone: "UTC" },
+    { displayName: texts.partnerName, timeZone: "Asia/Tokyo" },
+  ]);
+  // A reminder's banner would cover the header when a section advances the clock.
+  await server.callApi(user, "PATCH", "/me", { notifyPlant: false });
+  const visitedRouteNames = new Set<string>();
+  let page: Page;
+
+  await section.visitStates({
+    server,
+    texts,
+    user,
+    partner,
+    async openPhone(sectionOptions) {
+      const phone = await openPhone({ ...phoneOptions, ...sectionOptions });
+      page = phone.page;
+      return phone;
+    },
+    inspectState: (name, action, expectedContent) =>
+      test.step(name, async () => {
+        const root = page.locator("body, [aria-modal]").last();
+        const mainAction =
+          typeof action === "string" ? root.getByRole("button", { name: action, exact: true }) : action;
+        if (expectedContent) {
+          const isText = typeof expectedContent === "string" || expectedContent instanceof RegExp;
+          const content = isText ? page.getByText(expectedContent) : expectedContent;
+          await expect(content.filter({ visible: true }).first()).toBeVisible();
+        }
+        await expect(mainAction).toBeVisible();
+        await page.evaluate(waitForTransitions);
+        for (const routeName of await mainAction.evaluate(listEnclosingRouteNames)) visitedRouteNames.add(routeName);
+        await checkState({ name, page, root, mainAction });
+      }),
+  });
+  expect(visitedRouteNames, "visited routes").toEqual(new Set(section.routeNames));
+}
