@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 
@@ -12,13 +12,16 @@ type HeaderProps = { title: string; subtitle?: string; left?: ReactNode; right?:
 /** The title is centred, unless a wide `left` displaces it. */
 export function Header({ title, subtitle, left, right }: HeaderProps): ReactNode {
   const [leftWidth, setLeftWidth] = useState(0);
+  const [titleWidth, setTitleWidth] = useState(0);
+  // Unlike a browser, Yoga adds free space on top of `minWidth`, so unequal minimums would always displace the title.
+  const isDisplaced = leftWidth > (useWindowDimensions().width - titleWidth) / 2 - SPACING.sm - SPACING.xs;
   const textProps = { align: "center", numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
   return (
     <View style={styles.header}>
-      <View style={[styles.side, { minWidth: Math.max(leftWidth, SIZES.touchTarget) }]}>
+      <View style={[styles.side, isDisplaced && { flexGrow: 0, minWidth: leftWidth }]}>
         <View onLayout={({ nativeEvent }) => setLeftWidth(nativeEvent.layout.width)}>{left}</View>
       </View>
-      <View style={styles.titles}>
+      <View onLayout={({ nativeEvent }) => setTitleWidth(nativeEvent.layout.width)} style={styles.titles}>
         <Text variant="heading" role="heading" {...textProps}>
           {title}
         </Text>
