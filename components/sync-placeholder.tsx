@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useManualRefresh } from "@/hooks/use-manual-refresh";
 import { useServices } from "@/hooks/use-services";
 import { useStore } from "@/hooks/use-store";
-import { useColors } from "@/hooks/use-theme";
 
 import { EmptyState } from "./ui/empty-state";
+import { Spinner } from "./ui/spinner";
 
 /** Shown in place of a resource that is not loaded: a spinner, or a retry card once the sync has failed. */
 export function SyncPlaceholder(): ReactNode {
-  const colors = useColors();
   const hasSyncFailed = useStore(useServices().sync.hasFailed);
   const { refreshing, onRefresh } = useManualRefresh();
   return (
@@ -24,7 +23,7 @@ export function SyncPlaceholder(): ReactNode {
           action={{ label: "Try again", isLoading: refreshing, onPress: onRefresh }}
         />
       ) : (
-        <ActivityIndicator size="large" color={colors.primary} accessibilityLabel="Loading" />
+        <Spinner size="large" label="Loading" />
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { type ColorName, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/use-clock";
 import { useCouple } from "@/hooks/use-couple";
+import { formatQuantity } from "@/services/format-quantity";
 import { formatPastInstant } from "@/services/format-time";
 
 import { STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
@@ -64,10 +65,6 @@ function StatTile({ icon, label, value, isWide }: StatTileProps): ReactNode {
       <Text variant="heading">{value}</Text>
     </SummaryCard>
   );
-}
-
-function formatQuantity(count: number, unit: string): string {
-  return `${count} ${unit}${count === 1 ? "" : "s"}`;
 }
 
 type PlantStatsProps = { plant: Plant };

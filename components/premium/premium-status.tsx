@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { NoticeCard } from "@/components/account/notice-card";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { Spinner } from "@/components/ui/spinner";
 import { SPACING } from "@/constants/theme";
 import { useAccountQuery } from "@/hooks/use-account-query";
 import { useClock } from "@/hooks/use-clock";
 import { useIsOnline } from "@/hooks/use-device-state";
 import { useServices } from "@/hooks/use-services";
 import { usePayingPartner, useSubscription } from "@/hooks/use-subscription";
-import { useColors } from "@/hooks/use-theme";
 import { formatSubscriptionTerm } from "@/services/account/expiry-labels";
 import { getErrorMessage } from "@/services/api/error-messages";
 
@@ -20,7 +20,6 @@ import { PurchasePanel } from "./purchase-panel";
 /** Who pays for Premium, or the offer when nobody does. */
 export function PremiumStatus(): ReactNode {
   const { billing } = useServices();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const { timeZone } = useClock();
   const payingPartner = usePayingPartner();
@@ -53,10 +52,7 @@ export function PremiumStatus(): ReactNode {
       />
     );
   if (subscription.data === null && offer.data !== undefined) return <PurchasePanel offer={offer.data} />;
-  if (!error)
-    return (
-      <ActivityIndicator size="large" color={colors.primary} accessibilityLabel="Loading" style={styles.spinner} />
-    );
+  if (!error) return <Spinner size="large" label="Loading" style={styles.spinner} />;
   if (!isOnline)
     return (
       <NoticeCard

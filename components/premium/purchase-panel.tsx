@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/text";
 import { useShowToast } from "@/components/ui/toast";
 import { useIsOnline } from "@/hooks/use-device-state";
 import { useServices } from "@/hooks/use-services";
+import { useShowError } from "@/hooks/use-show-error";
 import { getErrorMessage } from "@/services/api/error-messages";
 
 type OfferCardProps = { offer: Offer };
@@ -64,13 +65,14 @@ function OfferCard({ offer }: OfferCardProps): ReactNode {
 function RestoreButton(): ReactNode {
   const { billing, sync } = useServices();
   const showToast = useShowToast();
+  const showError = useShowError();
   const { mutate, isPending } = useMutation({
     mutationFn: () => billing.restorePurchases(),
     onSuccess: async (isRestored) => {
       await sync.syncDevice();
       showToast(isRestored ? "Premium restored" : "No subscription found for this account");
     },
-    onError: (error) => showToast(getErrorMessage(error)),
+    onError: showError,
   });
   return <Button label="Restore purchases" variant="text" isLoading={isPending} onPress={mutate} />;
 }
