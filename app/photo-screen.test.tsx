@@ -108,7 +108,7 @@ if (Platform.OS === "android")
     const { temporaryFiles } = await startApp();
     await takePhoto();
     act(() => void addListener.mock.lastCall[1]());
-    await pressButton("Keep it");
+    await pressButton("Keep");
     expect(temporaryFiles.size).toBe(1);
 
     act(() => void addListener.mock.lastCall[1]());

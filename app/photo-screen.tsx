@@ -66,7 +66,7 @@ function PhotoSteps({ editor, picker, onDiscard }: PhotoStepsProps): ReactNode {
             title="Discard this photo?"
             message="A photo you take here isn’t saved to your gallery."
             confirmLabel="Discard"
-            cancelLabel="Keep it"
+            cancelLabel="Keep"
             onConfirm={closeCrop}
             onClose={() => setIsConfirmingDiscard(false)}
           />

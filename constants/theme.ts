@@ -52,6 +52,7 @@ export const SIZES = {
   dialogWidth: 390,
   formWidth: 420,
   contentWidth: 560,
+  narrowWindowWidth: 360,
   /** Below this window height, artwork shrinks so that the main action stays in view. */
   shortWindowHeight: 700,
 } as const;

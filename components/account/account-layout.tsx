@@ -2,12 +2,11 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { Header } from "@/components/ui/header";
 import { Screen, ScrollContent } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { FONTS, SIZES, SPACING } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 type AccountLayoutProps = {
   /** Shown above the title. */
@@ -33,19 +32,28 @@ export function AccountLayout({
   children,
 }: AccountLayoutProps): ReactNode {
   const { surfaceTint, background } = useColors();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useWindowDimensions().height < SIZES.shortWindowHeight;
+  const isTitleInHeader = isShortWindow && navigationButton !== undefined;
   return (
     <Screen>
       <LinearGradient colors={[surfaceTint, background]} locations={[0, 0.6]} style={StyleSheet.absoluteFill} />
-      {navigationButton && <View style={styles.navigationBar}>{navigationButton}</View>}
+      {isTitleInHeader ? (
+        <Header title={title} left={navigationButton} />
+      ) : (
+        navigationButton && <View style={styles.navigationBar}>{navigationButton}</View>
+      )}
       <ScrollContent contentContainerStyle={[styles.content, !navigationButton && styles.centeredContent]}>
         <View style={styles.introduction}>
-          <View aria-hidden style={styles.artwork}>
-            {isShortWindow ? compactArtwork : artwork}
-          </View>
-          <Text variant={isShortWindow ? "title" : "numeral"} role="heading" align="center">
-            {title}
-          </Text>
+          {!isTitleInHeader && (
+            <>
+              <View aria-hidden style={styles.artwork}>
+                {isShortWindow ? compactArtwork : artwork}
+              </View>
+              <Text variant={isShortWindow ? "title" : "numeral"} role="heading" align="center">
+                {title}
+              </Text>
+            </>
+          )}
           <Text
             color={isMessageHandwritten ? "primary" : "textMuted"}
             align="center"

@@ -19,10 +19,10 @@ export function ExportControl({ state, shareArchive, cancelDownload, ...buttonPr
   const styles = useStyles();
   if (state.phase === "idle" || state.phase === "failed")
     return (
-      <>
+      <View style={styles.start}>
         {state.phase === "failed" && <ErrorMessage message={getErrorMessage(state.error)} />}
         <Button {...buttonProps} icon="download" onPress={shareArchive} />
-      </>
+      </View>
     );
   const isReady = state.phase === "ready";
   return (
@@ -47,6 +47,7 @@ export function ExportControl({ state, shareArchive, cancelDownload, ...buttonPr
 }
 
 const useStyles = createStylesHook((colors) => ({
+  start: { gap: SPACING.md },
   progress: {
     minHeight: SIZES.button,
     flexDirection: "row",

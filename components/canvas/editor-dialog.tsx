@@ -3,7 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/ui/button";
-import { Dialog } from "@/components/ui/dialog";
+import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { ErrorMessage } from "@/components/ui/error-message";
 import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { useStore } from "@/hooks/use-store";
@@ -11,7 +11,6 @@ import { getErrorMessage } from "@/services/api/error-messages";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 
 import { BackgroundPicker } from "./background-picker";
-import { ButtonPair } from "./button-pair";
 import { InputForm } from "./input-form";
 
 export type EditorDialogProps = {
@@ -45,10 +44,10 @@ export function EditorDialog({
   if (pendingInput && isConfirmingCancel)
     return (
       <Dialog title="Discard what you typed?" onClose={() => setIsConfirmingCancel(false)}>
-        <ButtonPair
-          cancel={{ label: "Keep editing", onPress: () => setIsConfirmingCancel(false) }}
-          confirm={{ label: "Discard", variant: "danger", onPress: () => editor.closeInput() }}
-        />
+        <DialogActions>
+          <Button label="Discard" variant="danger" onPress={() => editor.closeInput()} />
+          <Button label="Keep editing" variant="text" onPress={() => setIsConfirmingCancel(false)} />
+        </DialogActions>
       </Dialog>
     );
 
@@ -77,10 +76,10 @@ export function EditorDialog({
         onClose={onCloseOptions}
       >
         {discard.error && <ErrorMessage message={getErrorMessage(discard.error)} />}
-        <ButtonPair
-          cancel={{ label: "Keep it", onPress: onCloseOptions }}
-          confirm={{ label: "Start over", variant: "danger", disabled: discard.isPending, onPress: discard.mutate }}
-        />
+        <DialogActions>
+          <Button label="Start over" variant="danger" disabled={discard.isPending} onPress={discard.mutate} />
+          <Button label="Keep editing" variant="text" onPress={onCloseOptions} />
+        </DialogActions>
       </Dialog>
     );
 

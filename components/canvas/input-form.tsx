@@ -5,13 +5,12 @@ import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
+import { ButtonPair } from "@/components/ui/button-pair";
 import { FormField } from "@/components/ui/text-field";
 import { FONTS } from "@/constants/theme";
 import type { PendingInput } from "@/services/couple/DraftStore";
 import { getInputSchema } from "@/services/editor/input-schemas";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
-
-import { ButtonPair } from "./button-pair";
 
 type InputFormProps = { editor: NoteEditor; input: PendingInput; onCancel: () => void };
 

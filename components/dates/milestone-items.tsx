@@ -77,14 +77,15 @@ export function MilestoneRow({ milestone, today, onEdit, onShowOptions }: Milest
         </View>
         <ReminderCaption milestone={milestone} today={today} />
       </Touchable>
-      <OptionsButton milestone={milestone} onShowOptions={onShowOptions} />
+      <OptionsButton milestone={milestone} onShowOptions={onShowOptions} style={styles.rowOptions} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   cardOptions: { position: "absolute", top: SPACING.xs, right: 0 },
-  row: { flexDirection: "row", alignItems: "center", marginTop: SPACING.sm, padding: 0 },
+  rowOptions: { marginTop: SPACING.md },
+  row: { flexDirection: "row", marginTop: SPACING.sm, padding: 0 },
   rowButton: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
   columns: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   titleColumn: { flex: 1 },

@@ -46,7 +46,7 @@ export function NextDateCard(): ReactNode {
     <SummaryCard aria-label={`${title}, ${count.label}, ${formatCalendarDate(occurrence.date)}`} onPress={openDates}>
       <View style={styles.titleRow}>
         {!isNarrow && <Icon name="calendar" size={15} />}
-        <Text variant="bodyBold" numberOfLines={1} style={styles.title}>
+        <Text variant={isNarrow ? "label" : "bodyBold"} numberOfLines={1} style={styles.title}>
           {title}
         </Text>
       </View>

@@ -19,15 +19,15 @@ export const STATUS_APPEARANCES: Record<NoteStatus, { icon: IconName; color: Col
   failed: { icon: "alert-circle", color: "danger" },
 };
 
-type StatusLabelProps = { note: ListedNote };
+type StatusLabelProps = { note: ListedNote; hasIcon?: boolean };
 
 /** The delivery state of the user's own note, and the partner's heart. */
-export function StatusLabel({ note }: StatusLabelProps): ReactNode {
+export function StatusLabel({ note, hasIcon = true }: StatusLabelProps): ReactNode {
   const status = getNoteStatus(note);
   const { icon, color } = STATUS_APPEARANCES[status];
   return (
     <View aria-live="polite" style={styles.row}>
-      <Icon name={icon} size={ICON_SIZE} color={color} />
+      {hasIcon && <Icon name={icon} size={ICON_SIZE} color={color} />}
       <Text
         variant="label"
         color={color}

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SummaryCard } from "@/components/ui/summary-card";
 import { Text } from "@/components/ui/text";
-import { SPACING } from "@/constants/theme";
+import { SIZES, SPACING } from "@/constants/theme";
 import { usePlant } from "@/hooks/use-plant";
 
 import { AnimatedPlant } from "./animated-plant";
@@ -13,13 +13,12 @@ import { describePlant, STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
 import { ProgressBar } from "./progress-bar";
 import { useGrowthEvent } from "./use-growth-event";
 
-const NARROW_WINDOW_WIDTH = 360;
 const ARTWORK_SIZE = { narrow: 46, regular: 64 };
 
 type CardArtworkProps = { plant: Plant };
 
 function CardArtwork({ plant }: CardArtworkProps): ReactNode {
-  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? ARTWORK_SIZE.narrow : ARTWORK_SIZE.regular;
+  const size = useWindowDimensions().width < SIZES.narrowWindowWidth ? ARTWORK_SIZE.narrow : ARTWORK_SIZE.regular;
   const growthEvent = useGrowthEvent("home", plant.growthPoints);
   return <AnimatedPlant plant={plant} size={size} growthEvent={growthEvent} />;
 }

@@ -5,7 +5,9 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
-import { ConfirmDialog } from "@/components/ui/dialog";
+import { ButtonPair } from "@/components/ui/button-pair";
+import { Dialog, DialogActions } from "@/components/ui/dialog";
+import { ErrorMessage } from "@/components/ui/error-message";
 import { FormField } from "@/components/ui/text-field";
 import { useSyncedMutation } from "@/hooks/use-synced-mutation";
 import { getErrorMessage } from "@/services/api/error-messages";
@@ -26,27 +28,19 @@ export function PlantNameDialog({ name, onClose }: PlantNameDialogProps): ReactN
   );
   const saveName = (newName: string | null): void => mutate(newName, { onSuccess: onClose });
   const submitForm = handleSubmit((values) => saveName(values.name));
+  const cancelEditing = (): void => (isDirty ? setIsConfirmingDiscard(true) : onClose());
 
   if (isConfirmingDiscard)
     return (
-      <ConfirmDialog
-        title="Discard this name?"
-        isDestructive
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      <Dialog title="Discard this name?" onClose={() => setIsConfirmingDiscard(false)}>
+        <DialogActions>
+          <Button label="Discard" variant="danger" onPress={onClose} />
+          <Button label="Keep editing" variant="text" onPress={() => setIsConfirmingDiscard(false)} />
+        </DialogActions>
+      </Dialog>
     );
   return (
-    <ConfirmDialog
-      title={name ? "Rename your plant" : "Name your plant"}
-      confirmLabel="Save"
-      isPending={isPending}
-      error={error && getErrorMessage(error)}
-      onConfirm={submitForm}
-      onClose={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
-    >
+    <Dialog title={name ? "Rename your plant" : "Name your plant"} onClose={() => !isPending && cancelEditing()}>
       <FormField
         control={control}
         name="name"
@@ -58,15 +52,16 @@ export function PlantNameDialog({ name, onClose }: PlantNameDialogProps): ReactN
         readOnly={isPending}
         onSubmitEditing={() => void submitForm()}
       />
+      {error && <ErrorMessage message={getErrorMessage(error)} />}
+      <ButtonPair
+        cancel={{ label: "Cancel", disabled: isPending, onPress: cancelEditing }}
+        confirm={{ label: "Save", isLoading: isPending, onPress: submitForm }}
+      />
       {name !== null && (
-        <Button
-          label="Remove name"
-          variant="dangerText"
-          isCompact
-          disabled={isPending}
-          onPress={() => saveName(null)}
-        />
+        <DialogActions>
+          <Button label="Remove name" variant="dangerText" disabled={isPending} onPress={() => saveName(null)} />
+        </DialogActions>
       )}
-    </ConfirmDialog>
+    </Dialog>
   );
 }

@@ -27,7 +27,11 @@ export function Dialog({ title, message, icon, isDestructive, onClose, children 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShortWindow = useWindowDimensions().height < SIZES.shortWindowHeight;
-  const padding = { paddingTop: SPACING.sm, paddingBottom: insets.bottom + SPACING.sm };
+  const padding = {
+    paddingHorizontal: isShortWindow ? SPACING.lg : SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: insets.bottom + SPACING.sm,
+  };
   return (
     <Modal
       transparent
@@ -117,7 +121,7 @@ export function ConfirmDialog({
 
 const useStyles = createStylesHook((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  scrollContent: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: SPACING.lg },
+  scrollContent: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
   dialog: {
     width: "100%",
     maxWidth: SIZES.dialogWidth,

@@ -15,11 +15,17 @@ const ICON_SIZE = 34;
 /** Below this window width per unit of font scale, the icon would force a title to break inside a word. */
 const MIN_SCALED_WIDTH_FOR_ICON = 230;
 
+function useHasRowIcons(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON;
+}
+
 type RowGroupProps = { title?: string; children: ReactNode };
 
 /** A titled card of rows, with a separator between its direct children. */
 export function RowGroup({ title, children }: RowGroupProps): ReactNode {
   const styles = useStyles();
+  const separatorStyle = [styles.separator, useHasRowIcons() && styles.indentedSeparator];
   return (
     <View style={styles.group}>
       {title !== undefined && (
@@ -32,7 +38,7 @@ export function RowGroup({ title, children }: RowGroupProps): ReactNode {
           .filter(isValidElement)
           .map((row, index) => (
             <Fragment key={row.key}>
-              {index > 0 && <View style={styles.separator} />}
+              {index > 0 && <View style={separatorStyle} />}
               {row}
             </Fragment>
           ))}
@@ -44,12 +50,9 @@ export function RowGroup({ title, children }: RowGroupProps): ReactNode {
 type RowContentProps = { icon: IconName; title: string; detail?: string; isDestructive?: boolean };
 
 function RowContent({ icon, title, detail, isDestructive }: RowContentProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
   return (
     <>
-      {width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON && (
-        <IconCircle name={icon} size={ICON_SIZE} color={isDestructive ? "danger" : "primary"} />
-      )}
+      {useHasRowIcons() && <IconCircle name={icon} size={ICON_SIZE} color={isDestructive ? "danger" : "primary"} />}
       <View style={useStyles().labels}>
         <Text variant="bodyBold" color={isDestructive ? "danger" : "text"}>
           {title}
@@ -114,7 +117,8 @@ const useStyles = createStylesHook((colors) => ({
   group: { gap: SPACING.sm },
   groupTitle: { marginTop: SPACING.sm, paddingHorizontal: SPACING.lg },
   card: { padding: 0 },
-  separator: { height: 1, marginLeft: SPACING.lg + ICON_SIZE + SPACING.md, backgroundColor: colors.border },
+  separator: { height: 1, marginLeft: SPACING.lg, backgroundColor: colors.border },
+  indentedSeparator: { marginLeft: SPACING.lg + ICON_SIZE + SPACING.md },
   row: {
     minHeight: SIZES.header,
     flexDirection: "row",

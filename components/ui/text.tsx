@@ -17,19 +17,20 @@ const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
 };
 
 /** The browser's equivalent of the line break strategies below, which avoid a single word on the last line. */
-const BALANCED_STYLE = Platform.select({ web: { textWrapStyle: "balance" } as TextStyle });
+const getWrapStyle = (isCentered: boolean): TextStyle | undefined =>
+  Platform.select({ web: { textWrapStyle: isCentered ? "balance" : "pretty" } as TextStyle });
 
 /** Alignment is explicit, so that a right-to-left name stays in line with its row. */
 export function Text({ variant = "body", color = "text", align = "left", style, ...props }: TextProps): ReactNode {
   const colors = useColors();
-  const isCentred = align === "center";
+  const isCentered = align === "center";
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE.content}
-      textBreakStrategy={isCentred ? "balanced" : "highQuality"}
+      textBreakStrategy={isCentered ? "balanced" : "highQuality"}
       lineBreakStrategyIOS="standard"
       {...props}
-      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, isCentred && BALANCED_STYLE, style]}
+      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, getWrapStyle(isCentered), style]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { NoteImage } from "@/components/notes/note-image";
 import { StatusLabel } from "@/components/notes/status-label";
@@ -32,6 +32,7 @@ export function UnsentNotes(): ReactNode {
 export function OwnNoteStatus(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const { user } = useCouple();
   const outboxNotes = useOutboxNotes();
   const feed = useResource("feed");
@@ -49,7 +50,7 @@ export function OwnNoteStatus(): ReactNode {
         <View style={styles.thumbnail}>
           <NoteImage note={note} variant="thumbnail" />
         </View>
-        <StatusLabel note={note} />
+        <StatusLabel note={note} hasIcon={width > SIZES.narrowWindowWidth} />
       </FadeInView>
     </Touchable>
   );
