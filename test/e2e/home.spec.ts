@@ -41,7 +41,7 @@ test("everything fits without scrolling, and the note is full-width", async ({ s
   const [alex, sam] = await server.createCouple();
   await server.sendNote(alex);
   await server.sendNote(sam);
-  const { page } = await openPhone({ account: alex, isAirplaneMode: true });
+  const { page, setAirplaneMode } = await openPhone({ account: alex, isAirplaneMode: true });
   for (const element of [
     page.getByText(OFFLINE_MESSAGE),
     getPartnerNote(page),
@@ -51,6 +51,11 @@ test("everything fits without scrolling, and the note is full-width", async ({ s
   ])
     await expect(element).toBeInViewport({ ratio: 1 });
   expect(await getPartnerNote(page).boundingBox()).toMatchObject({ x: 16, width: 358 });
+
+  await setAirplaneMode(false);
+  await getButton(page, "Dismiss widget tip").click();
+  await expect.poll(() => page.getByTestId("note-frame").boundingBox()).toMatchObject({ width: 358, height: 447.5 });
+  await expect(page.getByRole("button", { name: /^Your plant/ })).toBeInViewport({ ratio: 1 });
 });
 
 test("a failed note gives its reason, and can be discarded or retried", async ({ server, openPhone }) => {

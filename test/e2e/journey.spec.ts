@@ -34,8 +34,8 @@ async function expectRedHeart(page: Page) {
   for (const index of [4, 8, 12, 20, 24, 28]) await expectPixel(image, HEART_STROKE[index]!, INK_COLORS.Red);
   for (const y of [0.1, 0.62, 0.9]) await expectPixel(image, [0.5, y], NOTE_BACKGROUNDS.plain.paperColor);
   const { width, height } = await sharp(image).metadata();
-  const centre = { left: Math.round(width / 2) - 20, top: Math.round(height / 2) - 20, width: 40, height: 40 };
-  const greenValues = await sharp(image).extract(centre).extractChannel("green").raw().toBuffer();
+  const center = { left: Math.round(width / 2) - 20, top: Math.round(height / 2) - 20, width: 40, height: 40 };
+  const greenValues = await sharp(image).extract(center).extractChannel("green").raw().toBuffer();
   expect(greenValues.filter((value) => value < 100).length).toBeGreaterThan(50);
 }
 

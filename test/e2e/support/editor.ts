@@ -82,9 +82,9 @@ export async function sendDrawing(
 }
 
 /** Starts on the choice of source. */
-export async function pickPhoto(page: Page, file: PhotoFile): Promise<void> {
+export async function pickPhoto(page: Page, file: PhotoFile, sourceLabel = "Choose from gallery"): Promise<void> {
   const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose from gallery").click();
+  await getButton(page, sourceLabel).click();
   await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", ...file });
 }
 

@@ -18,6 +18,9 @@ export const CANVAS_SECTION: TourSection = {
     await getButton(page, "Add text").click();
     await page.getByRole("textbox").fill(texts.noteText);
     await inspectState("note text", "Done");
+    await getDialogButton(page, "Cancel").click();
+    await inspectState("discard note text", "Keep editing");
+    await getDialogButton(page, "Keep editing").click();
     await submitText(page, texts.noteText);
     await inspectState("canvas, text selected", "Send", getTextBox(page, texts.noteText));
 
@@ -29,7 +32,7 @@ export const CANVAS_SECTION: TourSection = {
     await getButton(page, "Note options").click();
     await pressRow(page, "Start over");
     await inspectState("start over", "Start over", "Start over?");
-    await page.keyboard.press("Escape");
+    await getDialogButton(page, "Keep editing").click();
 
     await failFileOperations(phone, "put");
     await drawStroke(page);
@@ -59,8 +62,11 @@ export const PHOTO_SECTION: TourSection = {
     await pickPhoto(page, { buffer: Buffer.from("not an image") });
     await inspectState("photo, unreadable", "Choose from gallery", page.getByRole("alert"));
 
-    await pickPhoto(page, { buffer: await createPhotoJpeg({ width: 900, height: 900 }) });
+    await pickPhoto(page, { buffer: await createPhotoJpeg({ width: 900, height: 900 }) }, "Take a photo");
     await inspectState("crop", "Use photo");
+    await getButton(page, "Back").click();
+    await inspectState("discard photo", "Keep");
+    await getDialogButton(page, "Keep").click();
     await getButton(page, "Use photo").click();
     await inspectState("photo text", "Done");
     await getDialogButton(page, "Cancel").click();

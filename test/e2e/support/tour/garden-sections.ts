@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@lovesprig/core";
+import { HOUR_MS, MAX_MILESTONE_COUNT } from "@lovesprig/core";
 
 import type { TourSection } from "./tour-section";
 import { getDialogButton } from "../account";
@@ -66,5 +66,11 @@ export const DATES_SECTION: TourSection = {
     await setAirplaneMode(true);
     await getButton(page, "Save").click();
     await inspectState("edit date, offline", "Save", "You’re offline");
+
+    await getButton(page, "Close").click();
+    for (let index = 0; index < MAX_MILESTONE_COUNT; index += 1)
+      await createMilestone(server, partner, { title, date: "1900-01-01" });
+    await setAirplaneMode(false);
+    await inspectState("Dates, at the limit", getButton(page, `Options for ${title}`).first(), "You can keep up to");
   },
 };

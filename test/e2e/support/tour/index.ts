@@ -85,6 +85,8 @@ export async function runTourSection(section: TourSection, options: TourOptions)
         }
         await expect(mainAction).toBeVisible();
         await page.evaluate(waitForTransitions);
+        // react-native-web gives a modal its role in the render after the transition.
+        await expect(page.locator("[aria-modal]:not([role=dialog])")).toHaveCount(0);
         for (const routeName of await mainAction.evaluate(listEnclosingRouteNames)) visitedRouteNames.add(routeName);
         await checkState({ name, page, root, mainAction });
       }),

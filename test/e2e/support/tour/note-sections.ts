@@ -46,8 +46,12 @@ export const FIRST_SYNC_SECTION: TourSection = {
     await phone.setAirplaneMode(true);
     await server.advanceClock(31 * DAY_MS);
     const { presentedNotifications } = await phone.getDeviceState();
-    await phone.notificationBanners.nth(presentedNotifications.findIndex(({ url }) => url.endsWith(id))).click();
+    const bannerIndex = presentedNotifications.findIndex(({ url }) => url.endsWith(id));
+    await phone.notificationBanners.nth(bannerIndex).getByRole("button").first().press("Enter");
     await inspectState("note, unavailable", "See Premium");
+    await getButton(page, "Back").click();
+    await openTab(page, "History");
+    await inspectState("History, only locked notes", page.getByRole("button", { name: /^Premium/ }));
     await phone.updateSettings({ supportsInstantDelivery: true });
     await phone.restartApp();
     await inspectState("instant delivery", "Turn on");
@@ -69,8 +73,14 @@ export const NOTES_SECTION: TourSection = {
     await server.callApi(partner, "PATCH", `/notes/${ownNote.id}`, { seen: true, liked: true });
     await server.sendNote(partner, { description: texts.noteText, ageMs: 12 * HOUR_MS });
     await createMilestone(server, user, { title: texts.milestoneTitle, date: "1998-05-23" });
-    const phone = await openPhone({ account: user });
+    const phone = await openPhone();
     const { page } = phone;
+    // The first page claims to have a successor, which never loads.
+    await page.route(/\/notes\?limit=\d+$/, async (route) =>
+      route.fulfill({ json: { ...(await server.callApi(user, "GET", "/notes")), nextPageToken: "next" } }),
+    );
+    const pageRequests = await suspendRequests(page, /pageToken=/);
+    await phone.signIn(user);
 
     await expectImageLoaded(getPartnerNote(page));
     await inspectState("Home, widget tip", "Draw");
@@ -80,7 +90,10 @@ export const NOTES_SECTION: TourSection = {
 
     await openTab(page, "History");
     await expectImageLoaded(getHistoryTiles(page).last(), THUMBNAIL_WIDTH_PX);
-    await inspectState("History", page.getByRole("button", { name: /^Premium/ }));
+    await inspectState("History", getHistoryTiles(page).last());
+    pageRequests.failRequests();
+    await page.getByRole("button", { name: /^Premium/ }).scrollIntoViewIfNeeded();
+    await inspectState("History, paging failed", "Try again");
     await getHistoryTiles(page).first().click();
     await expectImageLoaded(getViewedNote(page));
     await inspectState("note, received", "Share or save");
