@@ -69,7 +69,9 @@ export async function queryRows<Row extends object>(
     name = `statement_${statementNameByText.size}`;
     statementNameByText.set(text, name);
   }
-  return (await database.query<Row>({ name, text, values }).catch(rethrowDatabaseError)).rows;
+  const result = await database.query<Row>({ name, text, values }).catch(rethrowDatabaseError);
+  // V8 allocates pg's query callback in the old generation, so `result` outlives this call until a full collection.
+  return result.rows.splice(0);
 }
 
 export async function queryRow<Row extends object>(
