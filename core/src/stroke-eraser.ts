@@ -1,3 +1,4 @@
+import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "./limits";
 import type { Point, Stroke } from "./note";
 import {
   getDistancePx,
@@ -16,35 +17,37 @@ const MIN_FRAGMENT_EXTENT_PX = 2;
 /** The area that a round eraser covers on its way from `start` to `end`. */
 export type EraserSweep = { start: Point; end: Point; radiusPx: number };
 
+/** In normalised coordinates, so that only the points near a sweep are converted to render pixels. */
 type Bounds = { left: number; top: number; right: number; bottom: number };
 type Segment = { start: RenderPoint; end: RenderPoint };
 /** A range of the parameter that runs from 0 to 1 along a segment. */
 type Interval = [start: number, end: number];
 
-function getBounds(points: readonly RenderPoint[]): Bounds {
+function getBounds(points: readonly Point[], marginPx = 0): Bounds {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { x, y } of points) {
-    bounds.left = Math.min(bounds.left, x);
-    bounds.top = Math.min(bounds.top, y);
-    bounds.right = Math.max(bounds.right, x);
-    bounds.bottom = Math.max(bounds.bottom, y);
+  const marginX = marginPx / RENDER_WIDTH_PX;
+  const marginY = marginPx / RENDER_HEIGHT_PX;
+  for (const point of points) {
+    bounds.left = Math.min(bounds.left, point[0] - marginX);
+    bounds.top = Math.min(bounds.top, point[1] - marginY);
+    bounds.right = Math.max(bounds.right, point[0] + marginX);
+    bounds.bottom = Math.max(bounds.bottom, point[1] + marginY);
   }
   return bounds;
 }
 
-const getStrokeGeometry = memoizeByStroke((stroke) => {
-  const points = stroke.points.map(toRenderPoint);
-  const { left, top, right, bottom } = getBounds(points);
-  return { points, topLeft: { x: left, y: top }, bottomRight: { x: right, y: bottom } };
+const getStrokeCorners = memoizeByStroke((stroke): { topLeft: Point; bottomRight: Point } => {
+  const { left, top, right, bottom } = getBounds(stroke.points);
+  return { topLeft: [left, top], bottomRight: [right, bottom] };
 });
 
 /** Tests the box that has `first` and `second` as opposite corners. */
-function isBoxNear(first: RenderPoint, second: RenderPoint, bounds: Bounds, distance: number): boolean {
+function overlapsBounds(first: Point, second: Point, { left, top, right, bottom }: Bounds): boolean {
   return (
-    Math.max(first.x, second.x) >= bounds.left - distance &&
-    Math.min(first.x, second.x) <= bounds.right + distance &&
-    Math.max(first.y, second.y) >= bounds.top - distance &&
-    Math.min(first.y, second.y) <= bounds.bottom + distance
+    (first[0] >= left || second[0] >= left) &&
+    (first[0] <= right || second[0] <= right) &&
+    (first[1] >= top || second[1] >= top) &&
+    (first[1] <= bottom || second[1] <= bottom)
   );
 }
 
@@ -104,17 +107,24 @@ function intersectCapsule(segment: Segment, axis: Segment, radius: number): Inte
 }
 
 /** Returns the covered interval by segment index. A single point counts as one segment of zero length. */
-function findCuts(stroke: Stroke, axis: Segment, axisBounds: Bounds, radius: number): Map<number, Interval> | null {
-  const { points, topLeft, bottomRight } = getStrokeGeometry(stroke);
-  if (!isBoxNear(topLeft, bottomRight, axisBounds, radius)) return null;
+function findCuts(stroke: Stroke, axis: Segment, sweepBounds: Bounds, radius: number): Map<number, Interval> | null {
+  const { topLeft, bottomRight } = getStrokeCorners(stroke);
+  if (!overlapsBounds(topLeft, bottomRight, sweepBounds)) return null;
+  const { points } = stroke;
+  const segmentCount = Math.max(1, points.length - 1);
   let cuts: Map<number, Interval> | null = null;
-  for (let index = 0; index < Math.max(1, points.length - 1); index++) {
+  let isTouched = false;
+  for (let index = 0; index < segmentCount; index++) {
     const start = points[index]!;
     const end = points[index + 1] ?? start;
-    const interval = isBoxNear(start, end, axisBounds, radius) && intersectCapsule({ start, end }, axis, radius);
-    if (interval) (cuts ??= new Map()).set(index, interval);
+    if (!overlapsBounds(start, end, sweepBounds)) continue;
+    const segment = { start: toRenderPoint(start), end: toRenderPoint(end) };
+    const interval = intersectCapsule(segment, axis, radius + CUT_MARGIN_PX);
+    if (!interval) continue;
+    (cuts ??= new Map()).set(index, interval);
+    isTouched ||= intersectCapsule(segment, axis, radius) !== null;
   }
-  return cuts;
+  return isTouched ? cuts : null;
 }
 
 function splitStroke(stroke: Stroke, cuts: Map<number, Interval>): Stroke[] {
@@ -136,13 +146,13 @@ function splitStroke(stroke: Stroke, cuts: Map<number, Interval>): Stroke[] {
 /** Cuts all ink that `sweep` touches. Untouched strokes keep their identity, and so does `strokes` without a hit. */
 export function eraseStrokes(strokes: Stroke[], sweep: EraserSweep): Stroke[] {
   const axis = { start: toRenderPoint(sweep.start), end: toRenderPoint(sweep.end) };
-  const axisBounds = getBounds([axis.start, axis.end]);
+  const maxWidthPx = strokes.reduce((maximum, { width }) => Math.max(maximum, width), 0);
+  const sweepBounds = getBounds([sweep.start, sweep.end], sweep.radiusPx + maxWidthPx / 2 + CUT_MARGIN_PX);
   const remainingStrokes: Stroke[] = [];
   let hasHit = false;
   for (const stroke of strokes) {
     const radius = sweep.radiusPx + stroke.width / 2;
-    const cuts =
-      findCuts(stroke, axis, axisBounds, radius) && findCuts(stroke, axis, axisBounds, radius + CUT_MARGIN_PX);
+    const cuts = findCuts(stroke, axis, sweepBounds, radius);
     if (cuts) remainingStrokes.push(...splitStroke(stroke, cuts));
     else remainingStrokes.push(stroke);
     hasHit ||= cuts !== null;

@@ -8,8 +8,8 @@ const COORDINATE_STEP_COUNT = 10_000;
 /** A position in render pixels. Distances are measured here, because the normalised axes have different scales. */
 export type RenderPoint = { x: number; y: number };
 
-export function toRenderPoint([x, y]: Point): RenderPoint {
-  return { x: x * RENDER_WIDTH_PX, y: y * RENDER_HEIGHT_PX };
+export function toRenderPoint(point: Point): RenderPoint {
+  return { x: point[0] * RENDER_WIDTH_PX, y: point[1] * RENDER_HEIGHT_PX };
 }
 
 export function getDistancePx(start: Point, end: Point): number {
