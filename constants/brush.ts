@@ -21,6 +21,8 @@ const LIGHT_INK_NAMES: InkName[] = ["Pink", "Orange", "Yellow", "White", "Sky", 
 /** In render pixels. */
 export const BRUSH_WIDTHS_PX = { Thin: 6, Medium: 12, Thick: 22 } as const;
 export const ERASER_RADIUS_PX = 32;
+/** Marks the area of a photo that an eraser gesture clears when it ends. */
+export const ERASER_TRAIL_COLOR = "rgba(255, 255, 255, 0.7)";
 
 /** True for an ink that needs a dark ground. */
 function isLightInk(color: string): boolean {

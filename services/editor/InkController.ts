@@ -3,11 +3,12 @@ import {
   eraseStrokes,
   getStrokesByteLength,
   MAX_STROKES_BYTES,
+  type NoteKind,
   type Point,
   type Stroke,
 } from "@lovesprig/core";
 
-import { BRUSH_WIDTHS_PX, ERASER_RADIUS_PX } from "@/constants/brush";
+import { BRUSH_WIDTHS_PX, ERASER_RADIUS_PX, ERASER_TRAIL_COLOR } from "@/constants/brush";
 import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
 import { Store } from "@/services/async/Store";
 
@@ -15,8 +16,8 @@ import type { DraftDocument } from "./DraftDocument";
 import { getRemainingPointCount } from "./drawing-capacity";
 import { GestureTrace } from "./GestureTrace";
 
-/** A larger drawing is too slow to redraw on every frame of an eraser gesture. */
-const MAX_LIVE_ERASE_POINT_COUNT = 1500;
+/** More ink is too slow to redraw on every frame of an eraser gesture. A photo allows more, as nothing can mask its ink. */
+const MAX_LIVE_ERASE_POINT_COUNT_BY_KIND: Record<NoteKind, number> = { drawing: 1500, photo: 5000 };
 
 export type InkTool = { color: string; widthPx: number; isEraser: boolean };
 export type ActivePathStyle = Omit<Stroke, "points">;
@@ -46,8 +47,9 @@ export class InkController {
 
   getActivePathStyle(): ActivePathStyle {
     const { color, widthPx, isEraser } = this.tool.getValue();
-    const { paperColor } = NOTE_BACKGROUNDS[this.document.getDraft().backgroundStyle];
-    return isEraser ? { color: paperColor, width: 2 * ERASER_RADIUS_PX } : { color, width: widthPx };
+    const { kind, backgroundStyle } = this.document.getDraft();
+    const eraserColor = kind === "photo" ? ERASER_TRAIL_COLOR : NOTE_BACKGROUNDS[backgroundStyle].paperColor;
+    return isEraser ? { color: eraserColor, width: 2 * ERASER_RADIUS_PX } : { color, width: widthPx };
   }
 
   /** With `ignoresTap`, a brush gesture that does not move leaves no dot. */
@@ -86,11 +88,11 @@ export class InkController {
     return { trace, commitEdit };
   }
 
-  /** On a large drawing, a paper-coloured active path hides the erased ink until the gesture ends. */
+  /** With much ink, the active path covers the erased area until the gesture ends. */
   private createEraserGesture(): InkGesture {
     const draft = this.document.getDraft();
     let { strokes } = draft;
-    const isDeferred = draft.kind === "drawing" && countPoints(strokes) > MAX_LIVE_ERASE_POINT_COUNT;
+    const isDeferred = countPoints(strokes) > MAX_LIVE_ERASE_POINT_COUNT_BY_KIND[draft.kind];
     const commitEdit = (): void => this.applyStrokes(strokes, trace);
     const trace: GestureTrace = new GestureTrace(Infinity, (start, end) => {
       strokes = eraseStrokes(strokes, { start, end, radiusPx: ERASER_RADIUS_PX });

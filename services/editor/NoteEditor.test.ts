@@ -64,9 +64,12 @@ describe("ink", () => {
     expect(getDraft().strokes).toBe(strokes);
   });
 
-  it("masks a large drawing during an eraser gesture, and cuts it at the end", async () => {
-    const strokes = [0.2, 0.8].map((y) => createStroke(createZigzag(1000, y)));
-    const { editor, getDraft } = await openEditor(createDraft({ strokes }));
+  it.each([
+    ["drawing", 1000],
+    ["photo", 3000],
+  ])("covers dense ink on a %s during an eraser gesture, and cuts it at the end", async (kind, pointCount) => {
+    const strokes = [0.2, 0.8].map((y) => createStroke(createZigzag(pointCount, y)));
+    const { editor, getDraft } = await openEditor(createDraft({ kind, strokes }));
     editor.selectTool({ isEraser: true });
     editor.beginInkGesture([0, 0.2]);
     editor.ink.extendGesture([1, 0.2]);
