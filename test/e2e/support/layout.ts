@@ -34,7 +34,7 @@ export function findReachabilityProblems(control: Element): string[] {
   while (scrollView && !/auto|scroll/.test(getComputedStyle(scrollView).overflowY))
     scrollView = scrollView.parentElement;
   const initialScrollTop = scrollView?.scrollTop ?? 0;
-  const problems = Object.entries({ top: 0.1, centre: 0.5, bottom: 0.9 }).flatMap(([partName, heightFraction]) => {
+  const problems = Object.entries({ top: 0.1, center: 0.5, bottom: 0.9 }).flatMap(([partName, heightFraction]) => {
     const getPoint = () => {
       const { left, top, width, height } = control.getBoundingClientRect();
       return [left + width / 2, top + height * heightFraction] as const;
