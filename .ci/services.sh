@@ -27,6 +27,11 @@ install_system_packages() {
   local packages=()
   [[ -n "${CHROMIUM_PATH:-}" ]] || has_command chromium || packages+=(chromium)
   [[ -n "${DATABASE_URL:-}" ]] || has_command pg_ctlcluster || packages+=(postgresql)
+  # The layout tests measure Japanese, Arabic and emoji text.
+  local font_package
+  for font_package in fonts-noto-cjk fonts-noto-core fonts-noto-color-emoji; do
+    dpkg --status "$font_package" &>/dev/null || packages+=("$font_package")
+  done
   ((${#packages[@]} > 0)) || return 0
   run_as_root apt-get update
   run_as_root env DEBIAN_FRONTEND=noninteractive apt-get install --yes --no-install-recommends "${packages[@]}"
