@@ -69,8 +69,10 @@ export async function queryRows<Row extends object>(
     name = `statement_${statementNameByText.size}`;
     statementNameByText.set(text, name);
   }
-  const result = await database.query<Row>({ name, text, values }).catch(rethrowDatabaseError);
-  // V8 allocates pg's query callback in the old generation, so `result` outlives this call until a full collection.
+  const query = { name, text, values: [...values] };
+  const result = await database.query<Row>(query).catch(rethrowDatabaseError);
+  // V8 allocates pg's query callback in the old generation, so `query` and `result` live until a full collection.
+  query.values.length = 0;
   return result.rows.splice(0);
 }
 

@@ -5,7 +5,7 @@ import http from "node:http";
 import { type AddressInfo, isIPv6 } from "node:net";
 import { type Logger, pino } from "pino";
 
-import { createApp } from "./app";
+import { createApp, createMessageClasses } from "./app";
 import type { Config } from "./config";
 import { createPool } from "./db";
 import { type Clock, type Context, systemClock } from "./lib/context";
@@ -63,9 +63,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, middleware = [], readSocketToken = readBearerToken } = options;
   const context = await createContext(options);
   const hub = new RealtimeHub(context);
+  const app = createApp(context, hub, middleware);
   const httpServer = http
-    .createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS })
-    .on("request", createApp(context, hub, middleware))
+    .createServer({
+      ...createMessageClasses(app),
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+    })
+    .on("request", app)
     .on("upgrade", createUpgradeHandler(context, hub, readSocketToken));
   const requestTracker = new RequestTracker(httpServer);
 
