@@ -1,7 +1,6 @@
 import {
   type CreateAccountRequest,
   type RecoverAccountRequest,
-  SERVICE_NAME,
   type SessionResponse,
   type SignInRequest,
   type UpdateUserRequest,
@@ -32,10 +31,7 @@ export class AccountService {
     const serverUrl = parseServerUrl(input);
     if (!serverUrl) return "invalid";
     if (serverUrl.startsWith("http:") && !platform.allowsHttpServer) return "insecure";
-    const health = await this.createClient(serverUrl, null)
-      .getHealth()
-      .catch(() => null);
-    if (health?.service !== SERVICE_NAME) return "unreachable";
+    if (!(await this.createClient(serverUrl, null).checkHealth())) return "unreachable";
     await this.context.serverUrl.updateValue(() => serverUrl);
     return "changed";
   }

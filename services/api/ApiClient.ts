@@ -22,6 +22,7 @@ import {
   type Plant,
   type Profile,
   type RecoverAccountRequest,
+  SERVICE_NAME,
   type SessionResponse,
   type SignInRequest,
   type UpdateUserRequest,
@@ -36,10 +37,12 @@ import { HttpClient } from "./HttpClient";
 
 const DOWNLOAD_OPTIONS = { timeoutMs: 2 * MINUTE_MS };
 
-/** One method per route. Each resolves to the response body. */
+/** One method per route. Unless noted, each resolves to the response body. */
 export class ApiClient extends HttpClient {
-  getHealth(): Promise<{ service: string }> {
-    return this.sendRequest("GET", "/health");
+  /** Resolves to whether a healthy Lovesprig server answers. Never rejects. */
+  async checkHealth(): Promise<boolean> {
+    const health = await this.sendRequest<{ service: string }>("GET", "/health").catch(() => null);
+    return health?.service === SERVICE_NAME;
   }
 
   createAccount(json: CreateAccountRequest): Promise<AccountResponse> {

@@ -1,4 +1,4 @@
-import { SECOND_MS, SERVICE_NAME } from "@lovesprig/core";
+import { SECOND_MS } from "@lovesprig/core";
 import NetInfo, { NetInfoStateType } from "@react-native-community/netinfo";
 
 import { ApiClient } from "@/services/api/ApiClient";
@@ -19,8 +19,7 @@ export function createConnectivity(fetch: Fetch, lifecycle: Lifecycle): Connecti
 
   async function probeServer(): Promise<void> {
     if (isOnline.getValue()) return;
-    const health = await api.getHealth().catch(() => null);
-    if (health?.service === SERVICE_NAME) isOnline.setValue(true);
+    if (await api.checkHealth()) isOnline.setValue(true);
   }
 
   isOnline.subscribe(() => {
