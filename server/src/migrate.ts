@@ -4,20 +4,26 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 import { ConfigError } from "./config";
-import { getConnectionConfig } from "./db";
+import { configureSession, getConnectionConfig } from "./db";
 
 /** Resolves to the same directory from `src/` and from `dist/`. */
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.url));
 
-/** Waits for any other instance that is migrating, then applies the pending migrations in one transaction. */
-export async function applyMigrations(databaseUrl: string, logger: Logger): Promise<void> {
-  const client = new pg.Client({ ...getConnectionConfig(databaseUrl), statement_timeout: 0, query_timeout: 0 });
+async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({ ...getConnectionConfig(databaseUrl), query_timeout: 0 });
   // A connection error also rejects the running query.
   client.on("error", () => {});
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
+  await client.connect();
+  return client;
+}
+
+/** Waits for any other instance that is migrating, then applies the pending migrations in one transaction. */
+export async function applyMigrations(databaseUrl: string, logger: Logger): Promise<void> {
+  const client = await connectClient(databaseUrl).catch((error: NodeJS.ErrnoException) => {
     throw new ConfigError(`DATABASE_URL: Cannot connect (${error.message || error.code})`);
   });
   try {
+    await configureSession(client, { statement_timeout: 0 });
     const migrations = await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,

@@ -2,7 +2,7 @@ import { SECOND_MS } from "@lovesprig/core";
 import pg from "pg";
 import type { Logger } from "pino";
 
-import { getConnectionConfig } from "../../db";
+import { configureSession, getConnectionConfig } from "../../db";
 import { describeError } from "../errors";
 import { type Notification, NOTIFICATION_CHANNEL } from "./notifications";
 
@@ -47,6 +47,7 @@ export class NotificationListener {
     const subscribe = (): Promise<unknown> => client.query(`LISTEN ${NOTIFICATION_CHANNEL}`);
     try {
       await client.connect();
+      await configureSession(client);
       await subscribe();
     } catch (error) {
       void client.end();
