@@ -72,6 +72,19 @@ it.each([
   expect((await sanitizeBytes(bytes, "jpeg")).equals(expected)).toBe(true);
 });
 
+it("keeps the colour transform of an Adobe segment with private data, and of a JFIF segment with a thumbnail", async () => {
+  const cmykJpeg = await sharp(jpeg).toColourspace("cmyk").toBuffer();
+  const adobeOffset = cmykJpeg.indexOf("Adobe");
+  const extendedJpeg = insertBytes(cmykJpeg, adobeOffset + 12, SECRET.padEnd(19));
+  extendedJpeg.writeUInt16BE(2 + 31, adobeOffset - 2);
+  const jfifFields = "JFIF\0\x01\x01\0\0\x01\0\x01";
+
+  expect(await sanitizeBytes(extendedJpeg, "jpeg")).toEqual(cmykJpeg);
+  expect(await sanitizeBytes(addJpegSegment(0xe0, `${jfifFields}\x01\x01RGB`), "jpeg")).toEqual(
+    addJpegSegment(0xe0, `${jfifFields}\0\0`),
+  );
+});
+
 it.each([
   ["tEXt", addPngChunk("tEXt", `Location\0${SECRET}`)],
   ["zTXt", addPngChunk("zTXt", "Location\0\0", deflateSync(SECRET))],

@@ -25,9 +25,13 @@ const MARKER = {
 };
 const JPEG_SIGNATURE = Buffer.from([MARKER_PREFIX, MARKER.SOI]);
 const JPEG_TERMINATOR = Buffer.from([MARKER_PREFIX, MARKER.EOI]);
-/** A longer JFIF payload embeds a thumbnail. */
-const JFIF_PAYLOAD_BYTES = 14;
-const ADOBE_PAYLOAD_BYTES = 12;
+/** The marker and length fields. */
+const SEGMENT_HEADER_BYTES = 4;
+/** The identifier, version and density. The thumbnail's width, height and pixels follow. */
+const JFIF_FIELD_BYTES = 12;
+const EMPTY_JFIF_THUMBNAIL = Buffer.from([0, 0]);
+/** The identifier, version, flags and colour transform. Some encoders append private data. */
+const ADOBE_FIELD_BYTES = 12;
 
 function hasPrefix(bytes: Buffer, prefix: Buffer | string): boolean {
   return bytes.subarray(0, prefix.length).equals(Buffer.from(prefix));
@@ -55,22 +59,31 @@ export function stripPngMetadata(bytes: Buffer, keepColorProfile: boolean): Buff
   return Buffer.concat(parts);
 }
 
-function isRetainedJpegSegment(marker: number, payload: Buffer, keepColorProfile: boolean): boolean {
+function createJpegSegment(marker: number, ...fields: Buffer[]): Buffer {
+  const segment = Buffer.concat([Buffer.from([MARKER_PREFIX, marker, 0, 0]), ...fields]);
+  segment.writeUInt16BE(segment.length - 2, 2);
+  return segment;
+}
+
+/** Returns the part of `segment` that affects decoding. JFIF and Adobe segments declare the colour transform. */
+function stripJpegSegment(marker: number, segment: Buffer, keepColorProfile: boolean): Buffer | null {
+  const payload = segment.subarray(SEGMENT_HEADER_BYTES);
   switch (marker) {
     case MARKER.APP0:
-      return hasPrefix(payload, "JFIF\0") && payload.length === JFIF_PAYLOAD_BYTES;
+      return hasPrefix(payload, "JFIF\0")
+        ? createJpegSegment(marker, payload.subarray(0, JFIF_FIELD_BYTES), EMPTY_JFIF_THUMBNAIL)
+        : null;
     case MARKER.APP2:
-      return hasPrefix(payload, "ICC_PROFILE\0") && keepColorProfile;
+      return hasPrefix(payload, "ICC_PROFILE\0") && keepColorProfile ? segment : null;
     case MARKER.APP14:
-      // Declares the colour transform.
-      return hasPrefix(payload, "Adobe") && payload.length === ADOBE_PAYLOAD_BYTES;
+      return hasPrefix(payload, "Adobe") ? createJpegSegment(marker, payload.subarray(0, ADOBE_FIELD_BYTES)) : null;
     case MARKER.SOS:
     case MARKER.DQT:
     case MARKER.DRI:
-      return true;
+      return segment;
     default:
       // Frame headers and entropy coding tables.
-      return marker >= MARKER.SOF0 && marker <= MARKER.SOF15;
+      return marker >= MARKER.SOF0 && marker <= MARKER.SOF15 ? segment : null;
   }
 }
 
@@ -97,8 +110,8 @@ export function stripJpegMetadata(bytes: Buffer, keepColorProfile: boolean): Buf
     if (marker === MARKER.EOI) return Buffer.concat([...parts, JPEG_TERMINATOR]);
     const payloadEnd = offset + 2 + bytes.readUInt16BE(offset + 2);
     const end = marker === MARKER.SOS ? findScanEnd(bytes, payloadEnd) : payloadEnd;
-    const payload = bytes.subarray(offset + 4, payloadEnd);
-    if (isRetainedJpegSegment(marker, payload, keepColorProfile)) parts.push(bytes.subarray(offset, end));
+    const segment = stripJpegSegment(marker, bytes.subarray(offset, end), keepColorProfile);
+    if (segment) parts.push(segment);
     offset = end;
   }
 }
