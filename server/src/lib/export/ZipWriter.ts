@@ -1,38 +1,46 @@
 import { once } from "node:events";
 import { addAbortSignal, Readable, type Writable } from "node:stream";
-import { finished } from "node:stream/promises";
-import { ZipFile } from "yazl";
+import ZipStream, { type FileDataInput } from "zip-stream";
 
-/** A `compressionLevel` of 0 stores the content as it is. */
-type EntryOptions = { mtime: Date; compressionLevel: number };
+/** At the default level, deflating the stroke coordinates takes longer than the rest of the export. */
+const COMPRESSION_LEVEL = 2;
 
 /** Streams a ZIP archive to `destination` one entry at a time, no faster than `destination` drains. */
 export class ZipWriter {
-  private readonly zipFile = new ZipFile();
+  private readonly zipStream = new ZipStream({ zlib: { level: COMPRESSION_LEVEL } });
   private readonly abortController = new AbortController();
-  private currentSource = Readable.from([]);
 
   constructor(private readonly destination: Writable) {
     if (destination.destroyed) this.abortController.abort();
     destination.once("close", () => this.abortController.abort());
-    this.zipFile.on("error", (error) => destination.destroy(error));
-    this.zipFile.outputStream.pipe(destination);
+    this.zipStream.on("error", (error) => destination.destroy(error));
+    this.zipStream.pipe(destination);
   }
 
-  /** Rejects if `content` throws or `destination` closes. */
-  async writeEntry(name: string, content: Buffer | AsyncIterable<string>, options: EntryOptions): Promise<void> {
+  /**
+   * Rejects if `content` throws or `destination` closes. A streaming reader must find the end of each entry without
+   * the central directory, so a Buffer is stored with its size in front, and content of unknown size is deflated.
+   */
+  async writeEntry(name: string, content: Buffer | AsyncIterable<string>, date: Date): Promise<void> {
     const { signal } = this.abortController;
     signal.throwIfAborted();
-    // `finished` must not receive `signal`: it would remove its error listener, and a later error would end the process.
-    this.currentSource = addAbortSignal(signal, Readable.from(content, { objectMode: false }));
-    // yazl retains every entry's callback, so the callback must not capture `content`.
-    this.zipFile.addReadStreamLazy(name, options, (callback) => callback(null, this.currentSource));
-    await finished(this.currentSource);
-    if (this.destination.writableNeedDrain) await once(this.destination, "drain", { signal });
+    const source = Buffer.isBuffer(content)
+      ? content
+      : addAbortSignal(signal, Readable.from(content, { objectMode: false }));
+    await this.appendEntry(source, { name, date, store: Buffer.isBuffer(source) });
+    while (this.destination.writableNeedDrain) await once(this.destination, "drain", { signal });
   }
 
   /** Writes the central directory and ends `destination`. */
   end(): void {
-    this.zipFile.end();
+    this.zipStream.finalize();
+  }
+
+  private appendEntry(source: Buffer | Readable, options: FileDataInput): Promise<void> {
+    return new Promise((resolve, reject) => {
+      // The callback waits for the entry's output to be read, which never happens after `destination` has closed.
+      if (source instanceof Readable) source.on("error", reject);
+      this.zipStream.entry(source, options, (error) => (error ? reject(error) : resolve()));
+    });
   }
 }

@@ -29,6 +29,8 @@ time { display: block; font-size: 13px; }
 img { display: block; width: 100%; height: auto; border-bottom: 1px solid var(--tint); }
 figcaption p { margin-top: 6px; font-size: 15px; white-space: pre-wrap; }
 figcaption a { display: inline-block; margin-top: 6px; font-size: 13px; font-weight: 700; }
+small { display: block; margin-top: 6px; font-size: 12px; color: var(--muted); }
+.missing { display: grid; align-content: center; aspect-ratio: 4 / 5; padding: 16px; text-align: center; background: var(--tint); }
 .heart { float: right; }
 .empty { padding: 48px 0; text-align: center; color: var(--muted); }
 @media print { li { break-inside: avoid; } h2 { break-after: avoid; } }

@@ -48,21 +48,39 @@ function renderMilestones(milestones: Milestone[]): string {
   return `<h2>Our dates</h2>\n<ul class="dates">${items.join("\n")}</ul>\n`;
 }
 
-function renderNote(note: ExportedNote, senderName: string, timeLabel: string): string {
+function renderPicture(note: ExportedNote, senderName: string, missingFiles: ReadonlySet<string>): string {
+  if (missingFiles.has(note.renderFile)) {
+    return `<p class="missing">This picture is missing from the server<small>${note.renderFile}</small></p>`;
+  }
   const altText = note.description ?? `${note.kind === "photo" ? "Photo" : "Drawing"} from ${senderName}`;
+  return `<a href="${note.renderFile}"><img src="${note.renderFile}" alt="${escapeHtml(altText)}"
+width="${RENDER_WIDTH_PX}" height="${RENDER_HEIGHT_PX}" loading="lazy"></a>`;
+}
+
+function renderPhotoLink(imageFile: string, missingFiles: ReadonlySet<string>): string {
+  return missingFiles.has(imageFile)
+    ? `<small>The original photo is missing from the server: ${imageFile}</small>`
+    : `<a href="${imageFile}">Original photo</a>`;
+}
+
+function renderNote(
+  note: ExportedNote,
+  senderName: string,
+  timeLabel: string,
+  missingFiles: ReadonlySet<string>,
+): string {
   return `<li><figure>
-<a href="${note.renderFile}"><img src="${note.renderFile}" alt="${escapeHtml(altText)}"
-width="${RENDER_WIDTH_PX}" height="${RENDER_HEIGHT_PX}" loading="lazy"></a>
+${renderPicture(note, senderName, missingFiles)}
 <figcaption>${note.liked ? '<span class="heart" role="img" aria-label="Hearted">♥</span>' : ""}
 <strong dir="auto">${escapeHtml(senderName)}</strong><time datetime="${note.createdAt}">${timeLabel}</time>
 ${note.texts.map(({ text }) => `<p dir="auto">${escapeHtml(text)}</p>`).join("")}
-${note.imageFile ? `<a href="${note.imageFile}">Original photo</a>` : ""}</figcaption>
+${note.imageFile ? renderPhotoLink(note.imageFile, missingFiles) : ""}</figcaption>
 </figure></li>
 `;
 }
 
 /** Yields a page that needs only the archive's images. Times are in the exporting member's zone. */
-export async function* renderAlbum(source: ExportSource): AsyncIterable<string> {
+export async function* renderAlbum(source: ExportSource, missingFiles: ReadonlySet<string>): AsyncIterable<string> {
   const { user, couple } = source.member;
   const { timeZone } = user;
   const monthFormat = new Intl.DateTimeFormat(LOCALE, { month: "long", year: "numeric", timeZone });
@@ -77,7 +95,7 @@ export async function* renderAlbum(source: ExportSource): AsyncIterable<string> 
     if (month !== currentMonth) yield `${currentMonth ? "</ul>\n" : ""}<h2>${month}</h2>\n<ul>\n`;
     currentMonth = month;
     const sender = note.senderId === user.id ? user : couple.partner;
-    yield renderNote(note, sender.displayName, timeFormat.format(createdAt));
+    yield renderNote(note, sender.displayName, timeFormat.format(createdAt), missingFiles);
   }
   yield currentMonth ? "</ul>\n" : '<p class="empty">No notes yet</p>\n';
   yield `</main>\n<footer>Saved from Lovesprig on ${formatDate(source.exportedAt, timeZone)}</footer>\n</body>\n</html>\n`;

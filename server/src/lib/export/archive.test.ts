@@ -116,8 +116,22 @@ it("returns 503 for a store failure at the start, and aborts the download for on
   interceptRead(notes[1].renderKey, () => Promise.reject(new Error("EIO")));
   await expect(sendRequest(recipient, "GET /export")).rejects.toThrow(TypeError);
 
-  await mediaStore.removeFiles([notes[0].renderKey]);
+  vi.mocked(mediaStore.readFile).mockRejectedValue(new Error("EIO"));
   expect(await getOutcome(recipient, "GET /export")).toBe("503 UNAVAILABLE");
+});
+
+it("names the files that the store has lost, and holds everything else", async () => {
+  const [sender] = await createCouple(server);
+  const notes = [await sendNote(sender, { kind: "photo" }), await sendNote(sender, { kind: "photo" })];
+  await mediaStore.removeFiles([notes[0].renderKey, notes[1].imageKey]);
+
+  const { files, data, album } = await downloadArchive(sender);
+
+  const [first, second] = data.notes;
+  expect(data).toMatchObject({ notes, missingFiles: [first.renderFile, second.imageFile] });
+  expect(Object.keys(files)).toEqual([first.imageFile, second.renderFile, "data.json", "index.html"]);
+  expect(new Set(album.match(/(?<=(?:src|href)=")[^"]*/g))).toEqual(new Set([first.imageFile, second.renderFile]));
+  for (const fileName of data.missingFiles) expect(album).toContain(fileName);
 });
 
 it("aborts the download when the partner's account is deleted midway", async () => {

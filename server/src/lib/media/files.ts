@@ -21,12 +21,18 @@ async function hasMediaRow({ pool }: Context, key: string): Promise<boolean> {
   return (await queryRow(pool, "SELECT FROM media WHERE key = $1", [key])) !== null;
 }
 
-/** Throws `NOT_FOUND` for deleted media. A missing file whose row exists is a store failure. */
-export async function readOriginal(context: Context, key: string): Promise<Buffer> {
+/** Throws `NOT_FOUND` for deleted media. Returns null if the media exists and the store has lost its file. */
+export async function findOriginal(context: Context, key: string): Promise<Buffer | null> {
   const bytes = await context.mediaStore.readFile(key).catch(rethrowStoreError);
-  if (bytes) return bytes;
-  if (await hasMediaRow(context, key)) rethrowStoreError(new Error(`The store has no file for media key ${key}`));
-  throw createNotFoundError("Image");
+  if (!bytes && !(await hasMediaRow(context, key))) throw createNotFoundError("Image");
+  return bytes;
+}
+
+/** Like `findOriginal`, but a lost file is a store failure. */
+export async function readOriginal(context: Context, key: string): Promise<Buffer> {
+  return (
+    (await findOriginal(context, key)) ?? rethrowStoreError(new Error(`The store has no file for media key ${key}`))
+  );
 }
 
 /**
