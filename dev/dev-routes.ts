@@ -7,4 +7,4 @@ export const DEV_ROUTES = {
 } as const;
 
 /** The response of each preview route. */
-export type PreviewState = { phoneOrigins: string[]; clockOffsetMs: number };
+export type PreviewState = { phoneOrigins: string[]; clockOffsetMs: number; testLoginPassword: string };

@@ -1,5 +1,6 @@
 export type TestLogin = { username: string; displayName: string };
 
+/** `npm run dev:phone` replaces it with a random one for its database. */
 export const TEST_LOGIN_PASSWORD = "lovesprig";
 
 export const PAIRED_LOGINS = [

@@ -11,7 +11,7 @@ import {
   getPhoneUrl,
   type PhoneCommand,
 } from "../browser/phone-protocol";
-import { TEST_LOGIN_PASSWORD } from "../test-logins";
+import type { PreviewState } from "../dev-routes";
 
 type PhoneSectionProps = {
   name: string;
@@ -19,8 +19,8 @@ type PhoneSectionProps = {
   now: Date;
   /** The server's offset, which the phone follows. */
   clockOffsetMs: number;
-  /** Resolves to whether the test login is ready for use. */
-  restoreLogin: (username: string) => Promise<boolean>;
+  /** Resolves to null unless the test login is ready for use. */
+  restoreLogin: (username: string) => Promise<PreviewState | null>;
 };
 
 /** One phone and its controls. The phone owns its settings; the controls show the state that it posts. */
@@ -54,9 +54,10 @@ export function PhoneSection({ name, origin, now, clockOffsetMs, restoreLogin }:
   }
 
   async function signIn(username: string): Promise<void> {
-    if (!(await restoreLogin(username))) return;
+    const previewState = await restoreLogin(username);
+    if (!previewState) return;
     updateSettings({ isAppOpen: true, isAirplaneMode: false });
-    sendCommand({ type: "signIn", credentials: { username, password: TEST_LOGIN_PASSWORD } });
+    sendCommand({ type: "signIn", credentials: { username, password: previewState.testLoginPassword } });
   }
 
   return (

@@ -6,8 +6,8 @@ type PreviewServer = {
   state: PreviewState | null;
   /** Whether the most recent request failed. */
   hasFailed: boolean;
-  /** A `body` makes it a POST. Resolves to whether it succeeded. */
-  sendRequest: (path: string, body?: object) => Promise<boolean>;
+  /** A `body` makes it a POST. Resolves to the new state, or to null on a failure. */
+  sendRequest: (path: string, body?: object) => Promise<PreviewState | null>;
 };
 
 async function fetchState(path: string, body?: object): Promise<PreviewState> {
@@ -27,7 +27,7 @@ export function usePreviewServer(): PreviewServer {
         .then((nextState) => {
           if (nextState) setState(nextState);
           setHasFailed(!nextState);
-          return nextState !== null;
+          return nextState;
         }),
     [],
   );

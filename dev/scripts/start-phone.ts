@@ -6,7 +6,7 @@ import { findFreePortRange } from "./ports";
 import { linkChildProcess, runDevScript } from "./run-dev-script";
 import { LOOPBACK_HOST } from "../server/port-forwarder";
 import { startSeededServer } from "../server/seeded-server";
-import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from "../test-logins";
+import { TEST_LOGINS } from "../test-logins";
 
 const PREFERRED_PORT = 4200;
 
@@ -19,10 +19,10 @@ function findLanAddress(): string {
 void runDevScript(async (databaseUrl) => {
   const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME || findLanAddress();
   const port = await findFreePortRange(PREFERRED_PORT, 2);
-  const server = await startSeededServer({ databaseUrl, host, port, appOrigins: [] });
+  const server = await startSeededServer({ databaseUrl, host, port, appOrigins: [], isShared: true });
   console.log(`Server: ${server.url}`);
   console.log(
-    `Test logins: ${TEST_LOGINS.map(({ username }) => username).join(", ")}; password: ${TEST_LOGIN_PASSWORD}`,
+    `Test logins: ${TEST_LOGINS.map(({ username }) => username).join(", ")}; password: ${server.testLoginPassword}`,
   );
   if (server.clock.offsetMs > 0)
     console.log(`The preview advanced this database's clock to ${server.clock.getNow().toLocaleString()}.`);

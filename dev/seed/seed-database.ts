@@ -7,7 +7,7 @@ import { createTestAccount, deleteTestAccounts } from "./test-accounts";
 import type { RunningServer } from "../../server/src/server";
 import { callApi, pairAccounts, type TestMember } from "../../test/support/api-requests";
 import type { OffsetClock } from "../server/OffsetClock";
-import { PAIRED_LOGINS, UNPAIRED_LOGINS } from "../test-logins";
+import { PAIRED_LOGINS, TEST_LOGIN_PASSWORD, UNPAIRED_LOGINS } from "../test-logins";
 
 type Partners = [TestMember, TestMember];
 
@@ -29,12 +29,15 @@ function listMilestones(today: string): MilestoneFields[] {
   ];
 }
 
-async function createPartners(server: RunningServer, clock: OffsetClock): Promise<Partners> {
+async function createPartners(server: RunningServer, clock: OffsetClock, password: string): Promise<Partners> {
   const { offsetMs } = clock;
   clock.offsetMs -= COUPLE_AGE_MS;
   try {
     const [inviter, invitee] = PAIRED_LOGINS;
-    return await pairAccounts(await createTestAccount(server, inviter), await createTestAccount(server, invitee));
+    return await pairAccounts(
+      await createTestAccount(server, inviter, password),
+      await createTestAccount(server, invitee, password),
+    );
   } finally {
     clock.offsetMs = offsetMs;
   }
@@ -52,10 +55,14 @@ async function sendNotes({ context }: RunningServer, [first, second]: Partners):
 }
 
 /** Creates the test logins and returns the couple. It first removes what an interrupted run left. `clock` is the server's. */
-export async function seedDatabase(server: RunningServer, clock: OffsetClock): Promise<Partners> {
+export async function seedDatabase(
+  server: RunningServer,
+  clock: OffsetClock,
+  password = TEST_LOGIN_PASSWORD,
+): Promise<Partners> {
   await deleteTestAccounts(server);
-  for (const login of UNPAIRED_LOGINS) await createTestAccount(server, login);
-  const partners = await createPartners(server, clock);
+  for (const login of UNPAIRED_LOGINS) await createTestAccount(server, login, password);
+  const partners = await createPartners(server, clock, password);
   const [author] = partners;
   await sendNotes(server, partners);
   await callApi(author, "PUT /plant", { name: "Basil" });

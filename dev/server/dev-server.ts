@@ -24,7 +24,10 @@ export async function startDevServer({ environment, appOrigins, ...options }: De
   const server = await startServer({
     ...options,
     config: parseConfig({ LOG_LEVEL: process.env.LOG_LEVEL ?? "warn", ...SANDBOX_BILLING_VARIABLES, ...environment }),
-    middleware: [cors({ origin: appOrigins, maxAge: PREFLIGHT_MAX_AGE_SECONDS }), router],
+    middleware: [
+      cors({ origin: appOrigins, exposedHeaders: "Retry-After", maxAge: PREFLIGHT_MAX_AGE_SECONDS }),
+      router,
+    ],
     readSocketToken: (request) => readBearerToken(request) ?? request.headers["sec-websocket-protocol"],
   });
   router.use(createBillingSandbox(server));

@@ -2,7 +2,7 @@ import { DAY_MS } from "@lovesprig/core";
 import { json, Router } from "express";
 import { z } from "zod";
 
-import { updateDevState } from "./dev-schema";
+import { loadDevState, updateDevState } from "./dev-schema";
 import { LOOPBACK_HOST, startPortForwarder } from "./port-forwarder";
 import { type SeededServer, startSeededServer } from "./seeded-server";
 import { createNotFoundError } from "../../server/src/lib/errors";
@@ -30,19 +30,24 @@ export type PreviewOptions = {
 
 function createControlRouter(server: SeededServer, phoneOrigins: string[]): Router {
   const { clock, context } = server;
-  const getState = (): PreviewState => ({ phoneOrigins, clockOffsetMs: clock.offsetMs });
+  // The password is read each time, because `npm run dev:phone` can replace it while the preview runs.
+  async function loadState(): Promise<PreviewState> {
+    const { testLoginPassword } = await loadDevState(context.pool);
+    return { phoneOrigins, clockOffsetMs: clock.offsetMs, testLoginPassword };
+  }
   return Router()
-    .get(DEV_ROUTES.preview, (_request, response) => void response.json(getState()))
+    .get(DEV_ROUTES.preview, async (_request, response) => void response.json(await loadState()))
     .post(DEV_ROUTES.clock, json(), async (request, response) => {
       clock.offsetMs += parseInput(advanceClockSchema, request.body).durationMs;
       await updateDevState(context.pool, { clockOffsetMs: clock.offsetMs });
-      response.json(getState());
+      response.json(await loadState());
     })
     .post(DEV_ROUTES.testLogin, json(), async (request, response) => {
       const login = TEST_LOGINS.find(({ username }) => username === request.body?.username);
       if (!login) throw createNotFoundError("Test login");
-      await restoreTestAccount(server, login);
-      response.json(getState());
+      const state = await loadState();
+      await restoreTestAccount(server, login, state.testLoginPassword);
+      response.json(state);
     });
 }
 

@@ -1,11 +1,33 @@
-import { createDatabaseMediaStore, loadDevState, updateDevState } from "./dev-schema";
+import type { Pool } from "pg";
+
+import { createDatabaseMediaStore, ensureDevSchema, loadDevState, updateDevState } from "./dev-schema";
 import { type DevServer, startDevServer } from "./dev-server";
 import { OffsetClock } from "./OffsetClock";
 import { createPool } from "../../server/src/db";
+import { generateCode } from "../../server/src/lib/secrets";
 import { seedDatabase } from "../seed/seed-database";
+import { resetTestCredentials } from "../seed/test-accounts";
+import { TEST_LOGIN_PASSWORD } from "../test-logins";
 
-export type SeededServerOptions = { databaseUrl: string; host: string; port: number; appOrigins: string[] };
-export type SeededServer = DevServer & { clock: OffsetClock };
+const PRIVATE_PASSWORD_LENGTH = 12;
+
+export type SeededServerOptions = {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  appOrigins: string[];
+  /** Whether other machines may reach the server. */
+  isShared?: boolean;
+};
+export type SeededServer = DevServer & { clock: OffsetClock; testLoginPassword: string };
+
+/** Replaces the published password of the test logins, once for each database. */
+async function ensurePrivatePassword(pool: Pool): Promise<void> {
+  if ((await loadDevState(pool)).testLoginPassword !== TEST_LOGIN_PASSWORD) return;
+  const testLoginPassword = generateCode(PRIVATE_PASSWORD_LENGTH).toLowerCase();
+  await resetTestCredentials(pool, testLoginPassword);
+  await updateDevState(pool, { testLoginPassword });
+}
 
 /** Starts the dev server on a lasting database, with its stored clock offset, and seeds it on the first run. */
 export async function startSeededServer({
@@ -13,9 +35,12 @@ export async function startSeededServer({
   host,
   port,
   appOrigins,
+  isShared = false,
 }: SeededServerOptions): Promise<SeededServer> {
   const pool = createPool(databaseUrl);
-  const { isSeeded, clockOffsetMs } = await loadDevState(pool);
+  await ensureDevSchema(pool);
+  if (isShared) await ensurePrivatePassword(pool);
+  const { isSeeded, clockOffsetMs, testLoginPassword } = await loadDevState(pool);
   const clock = new OffsetClock(clockOffsetMs);
   const server = await startDevServer({
     clock,
@@ -24,8 +49,8 @@ export async function startSeededServer({
     environment: { DATABASE_URL: databaseUrl, HOST: host, PORT: String(port), LOVESPRIG_RATE_LIMIT_MULTIPLIER: "10" },
   });
   if (!isSeeded) {
-    await seedDatabase(server, clock);
+    await seedDatabase(server, clock, testLoginPassword);
     await updateDevState(pool, { isSeeded: true });
   }
-  return { ...server, clock, stop: () => server.stop().finally(() => pool.end()) };
+  return { ...server, clock, testLoginPassword, stop: () => server.stop().finally(() => pool.end()) };
 }

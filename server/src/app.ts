@@ -4,6 +4,7 @@ import { IncomingMessage, type ServerOptions, ServerResponse } from "node:http";
 
 import type { Context } from "./lib/context";
 import type { RealtimeHub } from "./lib/realtime/RealtimeHub";
+import { isLocalProxy } from "./middleware/client-address";
 import { handleError, rejectUnknownRoute } from "./middleware/error-handler";
 import { createRequestLogger } from "./middleware/request-logger";
 import { createMounts } from "./routes";
@@ -16,7 +17,7 @@ const disableCaching: RequestHandler = (_request, response, next) => {
 
 export function createApp(context: Context, hub: RealtimeHub, middleware: RequestHandler[]): Express {
   const app = express();
-  app.set("trust proxy", context.config.trustedProxyCount);
+  app.set("trust proxy", context.config.trustedProxyCount ?? isLocalProxy);
   app.disable("etag");
   app.disable("x-powered-by");
   app.use(

@@ -14,9 +14,10 @@ it("applies the defaults, and treats an empty string as unset", () => {
     logLevel: "info",
     mediaDirectory: path.resolve("data/media"),
     s3: null,
+    acceptsMediaLoss: false,
     coupleQuotaBytes: 21_474_836_480,
     isRegistrationOpen: true,
-    trustedProxyCount: 0,
+    trustedProxyCount: null,
     rateLimitMultiplier: 1,
     billing: { secret: null, offer: null, manageUrl: null },
   });

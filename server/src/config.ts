@@ -15,11 +15,12 @@ const environmentSchema = z.object({
   PORT: integerSchema.min(0).max(65_535).default(4000),
   LOG_LEVEL: z.enum(["trace", "debug", "info", "warn", "error", "fatal", "silent"]).default("info"),
   LOVESPRIG_MEDIA_DIRECTORY: z.string().default("./data/media"),
+  LOVESPRIG_ACCEPT_MEDIA_LOSS: z.stringbool().default(false),
   LOVESPRIG_S3_ENDPOINT: httpUrlSchema.optional(),
   LOVESPRIG_S3_BUCKET: z.string().optional(),
   LOVESPRIG_COUPLE_QUOTA_BYTES: integerSchema.positive().default(DEFAULT_COUPLE_QUOTA_BYTES),
   LOVESPRIG_REGISTRATION_OPEN: z.stringbool().default(true),
-  LOVESPRIG_TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
+  LOVESPRIG_TRUSTED_PROXY_COUNT: integerSchema.min(0).optional(),
   LOVESPRIG_RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   LOVESPRIG_BILLING_SECRET: z
     .string()
@@ -52,9 +53,12 @@ export type Config = {
   mediaDirectory: string;
   /** Null selects `mediaDirectory`. */
   s3: S3Config | null;
+  /** Allows a start although the media store has none of the images that the database names. */
+  acceptsMediaLoss: boolean;
   coupleQuotaBytes: number;
   isRegistrationOpen: boolean;
-  trustedProxyCount: number;
+  /** Null trusts one proxy, and only if it connects from a loopback address. */
+  trustedProxyCount: number | null;
   rateLimitMultiplier: number;
   /** Both URLs may contain a `{userId}` placeholder. */
   billing: { secret: string | null; offer: Offer | null; manageUrl: string | null };
@@ -105,9 +109,10 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     logLevel: variables.LOG_LEVEL,
     mediaDirectory: path.resolve(variables.LOVESPRIG_MEDIA_DIRECTORY),
     s3: parseS3Config(variables),
+    acceptsMediaLoss: variables.LOVESPRIG_ACCEPT_MEDIA_LOSS,
     coupleQuotaBytes: variables.LOVESPRIG_COUPLE_QUOTA_BYTES,
     isRegistrationOpen: variables.LOVESPRIG_REGISTRATION_OPEN,
-    trustedProxyCount: variables.LOVESPRIG_TRUSTED_PROXY_COUNT,
+    trustedProxyCount: variables.LOVESPRIG_TRUSTED_PROXY_COUNT ?? null,
     rateLimitMultiplier: variables.LOVESPRIG_RATE_LIMIT_MULTIPLIER,
     billing: {
       secret: variables.LOVESPRIG_BILLING_SECRET ?? null,

@@ -13,6 +13,7 @@ import { startMaintenanceLoop } from "./lib/maintenance";
 import { createDirectoryStore } from "./lib/media/directory-store";
 import { createS3Store } from "./lib/media/s3-store";
 import type { MediaStore } from "./lib/media/store";
+import { verifyMediaStore } from "./lib/media/store-verification";
 import { createRateLimiters } from "./lib/rate-limits";
 import { RealtimeHub } from "./lib/realtime/RealtimeHub";
 import { readBearerToken } from "./middleware/authentication";
@@ -52,13 +53,13 @@ async function createContext({ config, clock, logger, mediaStore }: ServerOption
     clock: clock ?? systemClock,
     logger: logger ?? pino({ level: config.logLevel }),
     mediaStore:
-      mediaStore ?? (await (config.s3 ? createS3Store(config.s3) : createDirectoryStore(config.mediaDirectory))),
+      mediaStore ?? (config.s3 ? await createS3Store(config.s3) : createDirectoryStore(config.mediaDirectory)),
     rateLimiters: createRateLimiters(pool, config.rateLimitMultiplier),
     pendingVariants: new Map(),
   };
 }
 
-/** Applies pending migrations, then listens. */
+/** Applies pending migrations and verifies the media store, then listens. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { config, middleware = [], readSocketToken = readBearerToken } = options;
   const context = await createContext(options);
@@ -76,6 +77,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   try {
     await applyMigrations(config.databaseUrl, context.logger);
+    await verifyMediaStore(context);
+    await context.mediaStore.initialize?.();
     await hub.start();
     await once(httpServer.listen(config.port, config.host), "listening");
   } catch (error) {

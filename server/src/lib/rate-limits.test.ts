@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@lovesprig/core";
-import { afterAll, describe, expect, it } from "vitest";
+import { afterAll, describe, expect, it, onTestFinished } from "vitest";
 
 import { countOutcomes } from "@/test/support/concurrency";
 import {
@@ -17,7 +17,7 @@ import {
 const setupServer = await startTestServer();
 afterAll(setupServer.stop);
 const server = await startSecondInstance(setupServer, {
-  environment: { LOVESPRIG_RATE_LIMIT_MULTIPLIER: "1", LOVESPRIG_TRUSTED_PROXY_COUNT: "1" },
+  environment: { LOVESPRIG_RATE_LIMIT_MULTIPLIER: "1" },
 });
 afterAll(server.stop);
 
@@ -64,6 +64,29 @@ describe("failed credentials", () => {
     }
     expect(await signInFromAddress("192.0.2.3", username, "wrong")).toBe("401 SIGN_IN_FAILED");
     expect(await signInFromAddress("192.0.2.3", username, "wrong")).toBe(LIMITED);
+  });
+
+  it.each(["203.0.113.8:PORT", "[2001:db8:7::1]:PORT", "::ffff:203.0.113.9:PORT", "client-PORT"])(
+    "counts %s as one address, whatever its port",
+    async (pattern) => {
+      const counts = await countOutcomes(11, (index) =>
+        signInFromAddress(pattern.replace("PORT", String(50_000 + index)), "nobody", "wrong"),
+      );
+      expect(counts).toEqual({ "401 SIGN_IN_FAILED": 10, [LIMITED]: 1 });
+    },
+  );
+
+  it("ignores X-Forwarded-For when no proxy is trusted", async () => {
+    const environment = { LOVESPRIG_RATE_LIMIT_MULTIPLIER: "0.1", LOVESPRIG_TRUSTED_PROXY_COUNT: "0" };
+    const directServer = await startSecondInstance(setupServer, { environment });
+    onTestFinished(directServer.stop);
+    const credentials = { username: "nobody", password: "wrong" };
+
+    const counts = await countOutcomes(2, (index) =>
+      getOutcome(directServer, "POST /auth/session", credentials, { "x-forwarded-for": `198.51.100.${index}` }),
+    );
+
+    expect(counts).toEqual({ "401 SIGN_IN_FAILED": 1, [LIMITED]: 1 });
   });
 
   it("admits 100 failures per IPv6 /64 across usernames", async () => {

@@ -55,7 +55,8 @@ export async function reserveAttempt(limiter: RateLimiterPostgres, subject: stri
   if (consumedPoints <= limiter.points) return refundAttempt;
   await refundAttempt();
   const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / SECOND_MS));
-  throw new ApiError("RATE_LIMITED", "Too many attempts, try again later", { retryAfterSeconds });
+  const message = `The rate limit ${limiter.keyPrefix} allows ${limiter.points} attempts; retry in ${retryAfterSeconds} s`;
+  throw new ApiError("RATE_LIMITED", message, { retryAfterSeconds });
 }
 
 /**

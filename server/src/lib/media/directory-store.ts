@@ -33,20 +33,33 @@ export function getStoredFilePath(rootDirectory: string, name: string): string {
   return path.join(rootDirectory, name.slice(0, SHARD_PREFIX_LENGTH), name);
 }
 
-export async function createDirectoryStore(rootDirectory: string): Promise<MediaStore> {
+/**
+ * Only `initialize` creates the temporary directory, so it also marks the root as this store. Without it, as below an
+ * unmounted volume, every operation rejects: no write is misplaced, and no file passes for missing or removed.
+ */
+export function createDirectoryStore(rootDirectory: string): MediaStore {
   const temporaryDirectory = path.join(rootDirectory, "tmp");
   const getFilePath = (name: string): string => getStoredFilePath(rootDirectory, name);
-  const createdPath = await fs.mkdir(rootDirectory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
-  if (createdPath) await syncDirectory(path.dirname(createdPath));
-  await fs.access(rootDirectory, fs.constants.W_OK);
+  const assertAvailable = (): Promise<void> => fs.access(temporaryDirectory);
 
   return {
+    description: `LOVESPRIG_MEDIA_DIRECTORY (${rootDirectory})`,
+
+    hasFile: async (name) => (await fs.stat(getFilePath(name)).catch(ignoreMissingFile)) !== null,
+
+    async initialize() {
+      const createdPath = await fs.mkdir(rootDirectory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
+      if (createdPath) await syncDirectory(path.dirname(createdPath));
+      await fs.access(rootDirectory, fs.constants.W_OK);
+      await ensureSubdirectory(temporaryDirectory);
+    },
+
     async writeFile(name, bytes) {
       const filePath = getFilePath(name);
       const temporaryPath = path.join(temporaryDirectory, randomUUID());
-      await Promise.all([ensureSubdirectory(temporaryDirectory), ensureSubdirectory(path.dirname(filePath))]);
       try {
         await fs.writeFile(temporaryPath, bytes, { mode: PRIVATE_FILE_MODE, flush: true });
+        await ensureSubdirectory(path.dirname(filePath));
         await fs.rename(temporaryPath, filePath);
       } catch (error) {
         await fs.rm(temporaryPath, { force: true });
@@ -55,12 +68,15 @@ export async function createDirectoryStore(rootDirectory: string): Promise<Media
       await syncDirectory(path.dirname(filePath));
     },
 
-    readFile: (name) => fs.readFile(getFilePath(name)).catch(ignoreMissingFile),
+    async readFile(name) {
+      const bytes = await fs.readFile(getFilePath(name)).catch(ignoreMissingFile);
+      if (!bytes) await assertAvailable();
+      return bytes;
+    },
 
     async removeFiles(names) {
-      // A missing root is an outage. Reporting success would leave the files behind when it returns.
-      await fs.access(rootDirectory);
       await Promise.all(names.map((name) => fs.unlink(getFilePath(name)).catch(ignoreMissingFile)));
+      await assertAvailable();
     },
 
     async removeIncompleteWrites(startedBefore) {

@@ -1,4 +1,6 @@
+import type { DeleteObjectsCommand } from "@aws-sdk/client-s3";
 import { SECOND_MS } from "@lovesprig/core";
+import { createHash } from "node:crypto";
 
 import type { MediaStore } from "./store";
 import type { S3Config } from "../../config";
@@ -8,6 +10,23 @@ const OPERATION_TIMEOUT_MS = 8 * SECOND_MS;
 
 function createSendOptions(): { abortSignal: AbortSignal } {
   return { abortSignal: AbortSignal.timeout(OPERATION_TIMEOUT_MS) };
+}
+
+/**
+ * DeleteObjects requires a checksum, and some stores accept only Content-MD5. The SDK sends CRC32 by default, and with
+ * `ChecksumAlgorithm: "MD5"` it announces an `x-amz-checksum-*` header that it then omits.
+ */
+function replaceChecksumWithMd5({ middlewareStack }: DeleteObjectsCommand): void {
+  middlewareStack.add(
+    (next) => (parameters) => {
+      const { headers, body } = parameters.request as { headers: Record<string, string>; body: string };
+      for (const name of Object.keys(headers)) if (/^x-amz-(sdk-)?checksum-/.test(name)) delete headers[name];
+      headers["content-md5"] = createHash("md5").update(body).digest("base64");
+      return next(parameters);
+    },
+    // After the SDK has added its checksum, and before it signs the headers.
+    { step: "build", priority: "low" },
+  );
 }
 
 export async function createS3Store({ endpoint, bucket, region, credentials }: S3Config): Promise<MediaStore> {
@@ -24,6 +43,18 @@ export async function createS3Store({ endpoint, bucket, region, credentials }: S
   });
 
   return {
+    description: `LOVESPRIG_S3_BUCKET (${bucket})`,
+
+    async hasFile(name) {
+      try {
+        await client.send(new s3.HeadObjectCommand({ Bucket: bucket, Key: name }), createSendOptions());
+        return true;
+      } catch (error) {
+        if (error instanceof s3.NotFound) return false;
+        throw error;
+      }
+    },
+
     async writeFile(name, bytes) {
       await client.send(new s3.PutObjectCommand({ Bucket: bucket, Key: name, Body: bytes }), createSendOptions());
     },
@@ -44,6 +75,7 @@ export async function createS3Store({ endpoint, bucket, region, credentials }: S
         Bucket: bucket,
         Delete: { Objects: names.map((name) => ({ Key: name })), Quiet: true },
       });
+      replaceChecksumWithMd5(command);
       const [failure] = (await client.send(command, createSendOptions())).Errors ?? [];
       if (failure) throw new Error(`DeleteObjects failed for ${failure.Key} with ${failure.Code}`);
     },

@@ -1,9 +1,12 @@
 import { S3 } from "@aws-sdk/client-s3";
 import { HOUR_MS } from "@lovesprig/core";
-import { randomBytes, randomUUID } from "node:crypto";
+import { createHash, randomBytes, randomUUID } from "node:crypto";
+import { once } from "node:events";
 import fs from "node:fs/promises";
+import http from "node:http";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { text } from "node:stream/consumers";
 import { describe, expect, it, onTestFinished } from "vitest";
 
 import { startTcpProxy } from "@/test/support/tcp-proxy";
@@ -19,8 +22,10 @@ async function createDirectoryFixture() {
   const directory = await fs.mkdtemp(path.join(tmpdir(), "lovesprig-store-"));
   const removeDirectory = () => fs.rm(directory, { recursive: true });
   onTestFinished(removeDirectory);
+  const store = createDirectoryStore(directory);
+  await store.initialize();
   return {
-    store: await createDirectoryStore(directory),
+    store,
     environment: { LOVESPRIG_MEDIA_DIRECTORY: directory },
     startOutage: () => removeDirectory().then(() => fs.writeFile(directory, "")),
   };
@@ -50,7 +55,9 @@ function defineContractTests(createFixture) {
   it("returns the bytes that were written, and null for an unknown name", async () => {
     const { store } = await createFixture();
     expect(await store.readFile(name)).toBeNull();
+    expect(await store.hasFile(name)).toBe(false);
     await store.writeFile(name, bytes);
+    expect(await store.hasFile(name)).toBe(true);
     expect((await store.readFile(name)).equals(bytes)).toBe(true);
   });
 
@@ -79,6 +86,7 @@ function defineContractTests(createFixture) {
     await startOutage();
     await expect(store.writeFile(name, Buffer.from("content"))).rejects.toThrow();
     await expect(store.readFile(name)).rejects.toThrow();
+    await expect(store.hasFile(name)).rejects.toThrow();
     await expect(store.removeFiles([name])).rejects.toThrow();
   });
 
@@ -100,13 +108,21 @@ function defineContractTests(createFixture) {
 describe("directory store", () => {
   defineContractTests(createDirectoryFixture);
 
-  it("refuses a write while its root is missing, so that no file lands below an unmounted volume", async () => {
+  it("rejects every operation while its volume is unmounted, and leaves the mount point empty", async () => {
     const { store, environment } = await createDirectoryFixture();
-    await fs.rmdir(environment.LOVESPRIG_MEDIA_DIRECTORY);
-    await expect(store.writeFile(randomUUID(), Buffer.from("content"))).rejects.toThrow("ENOENT");
+    const mountPoint = environment.LOVESPRIG_MEDIA_DIRECTORY;
+    const name = randomUUID();
+    await store.writeFile(name, Buffer.from("content"));
+    await fs.rename(mountPoint, `${mountPoint}-volume`);
+    await fs.mkdir(mountPoint);
 
-    await fs.mkdir(environment.LOVESPRIG_MEDIA_DIRECTORY);
-    await store.writeFile(randomUUID(), Buffer.from("content"));
+    await expect(store.writeFile(randomUUID(), Buffer.from("content"))).rejects.toThrow("ENOENT");
+    await expect(store.readFile(name)).rejects.toThrow("ENOENT");
+    await expect(store.removeFiles([name])).rejects.toThrow("ENOENT");
+
+    expect(await fs.readdir(mountPoint)).toEqual([]);
+    await fs.rename(`${mountPoint}-volume`, mountPoint);
+    expect(await store.readFile(name)).toEqual(Buffer.from("content"));
   });
 
   it("removes the temporary file of an interrupted write, and spares a write in progress", async () => {
@@ -123,3 +139,26 @@ describe("directory store", () => {
 });
 
 describe.runIf(S3_ENDPOINT)("S3 store", () => defineContractTests(createS3Fixture));
+
+it("gives DeleteObjects a signed Content-MD5 and no other checksum", async () => {
+  const requests = [];
+  const httpServer = http.createServer(async (request, response) => {
+    requests.push({ headers: request.headers, body: await text(request) });
+    response.setHeader("Connection", "close").end("<DeleteResult/>");
+  });
+  await once(httpServer.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => void httpServer.close());
+  const store = await createS3Store({
+    endpoint: `http://127.0.0.1:${httpServer.address().port}`,
+    bucket: "media",
+    region: "us-east-1",
+    credentials: { accessKeyId: "id", secretAccessKey: "key" },
+  });
+
+  await store.removeFiles([randomUUID()]);
+
+  const [{ headers, body }] = requests;
+  expect(headers["content-md5"]).toBe(createHash("md5").update(body).digest("base64"));
+  expect(headers.authorization).toContain("content-md5");
+  expect(Object.keys(headers).join()).not.toContain("checksum");
+});
