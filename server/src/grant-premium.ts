@@ -8,7 +8,7 @@ import { systemClock } from "./lib/context";
 
 const MAX_DAY_COUNT = 36_500;
 const USAGE = `Usage: grant-premium <username> <days>
-Sets the user's premium to end <days> from now (at most ${MAX_DAY_COUNT}). 0 ends it at once.`;
+Sets the user's grant to end <days> from now (at most ${MAX_DAY_COUNT}). 0 ends it at once. A purchase is unaffected.`;
 
 const dayCountSchema = z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(MAX_DAY_COUNT));
 const { data: parsedArguments } = z.tuple([usernameSchema, dayCountSchema]).safeParse(process.argv.slice(2));

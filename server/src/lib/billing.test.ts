@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@lovesprig/core";
 import fc from "fast-check";
+import { pino } from "pino";
 import { afterAll, beforeEach, expect, it, onTestFinished } from "vitest";
 
 import {
@@ -18,7 +19,11 @@ import {
   subscribeAccount,
 } from "@/test/support/test-server";
 
+import { grantPremium } from "./billing";
+
+const warnings = [];
 const server = await startTestServer({
+  logger: pino({ level: "warn" }, { write: (line) => warnings.push(JSON.parse(line)) }),
   environment: {
     LOVESPRIG_BILLING_PRICE_LABEL: "€2.99 a month",
     LOVESPRIG_BILLING_CHECKOUT_URL: "https://pay.example/checkout?user={userId}",
@@ -77,6 +82,46 @@ it("ends premium on a refund, and ignores a replay of the purchase", async () =>
   await sendBillingEvent(server, { ...purchase, premiumUntil: null, occurredAt: "2027-01-02T00:00:00Z" });
   expect(await getOutcome(server, "POST /billing/events", body, headers)).toBe("204");
   expect(await getCouple(partner)).toMatchObject(NO_PREMIUM);
+});
+
+it("applies the later of distinct events that tie, and logs each event that it ignores", async () => {
+  const unpaid = { ...purchase, premiumUntil: null, willRenew: false };
+  const stale = { ...unpaid, occurredAt: "2026-12-31T00:00:00Z" };
+  const reformatted = { ...purchase, premiumUntil: "2027-02-01T09:00:00+09:00" };
+
+  for (const event of [unpaid, purchase, unpaid, reformatted, stale]) await sendBillingEvent(server, event);
+
+  expect(await getSubscription(payer)).toMatchObject({ premiumUntil: FEBRUARY, willRenew: true });
+  expect(warnings.filter(({ event }) => event?.userId === payer.user.id)).toMatchObject([
+    { reason: "duplicate", event: unpaid },
+    { reason: "duplicate", event: reformatted },
+    { reason: "stale", event: stale },
+  ]);
+});
+
+it("refuses an event from the future, and tolerates a provider's clock that is a minute ahead", async () => {
+  await expect(sendBillingEvent(server, { ...purchase, occurredAt: FEBRUARY })).rejects.toThrow(
+    "400 VALIDATION_FAILED: occurredAt",
+  );
+  expect(await getCouple(payer)).toMatchObject(NO_PREMIUM);
+
+  await sendBillingEvent(server, { ...purchase, occurredAt: "2027-01-10T00:01:00Z" });
+  expect((await getCouple(payer)).premiumUntil).toBe(FEBRUARY);
+});
+
+it("ends premium at the later of the grant and the purchase, whichever changes", async () => {
+  const grantDays = (dayCount) => grantPremium(server.context, payer.user.username, dayCount);
+  await sendBillingEvent(server, purchase);
+  for (const dayCount of [7, 0]) expect(await grantDays(dayCount)).toBe(FEBRUARY);
+  expect(await getSubscription(payer)).toMatchObject({ premiumUntil: FEBRUARY, willRenew: true });
+
+  expect(await grantDays(50)).toBe(MARCH);
+  await sendBillingEvent(server, { ...purchase, premiumUntil: null, occurredAt: "2027-01-02T00:00:00Z" });
+  await subscribeAccount(server, payer, 10);
+  expect(await getCouple(partner)).toMatchObject({ premiumUntil: MARCH, premiumPayerId: payer.user.id });
+
+  server.clock.setNow(FEBRUARY);
+  expect(await getSubscription(payer)).toMatchObject({ premiumUntil: MARCH, willRenew: false });
 });
 
 it("refuses an unsigned, tampered, wrongly signed or outdated event", async () => {

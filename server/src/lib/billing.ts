@@ -5,29 +5,43 @@ import {
   DAY_MS,
   type Instant,
   isPremiumActive,
+  MINUTE_MS,
 } from "@lovesprig/core";
 import type { IncomingHttpHeaders } from "node:http";
-import type { Pool } from "pg";
+import { isDeepStrictEqual } from "node:util";
 import { Webhook } from "standardwebhooks";
 
-import { queryRow, runTransaction } from "../db";
+import { queryRow, queryRows, runTransaction, type Transaction } from "../db";
 import type { Context } from "./context";
 import { ApiError } from "./errors";
 import { publishEvents } from "./realtime/notifications";
 import { type Account, getAccount } from "./users";
 import { parseInput } from "./validation";
 
+/** The tolerance for the provider's clock, which Standard Webhooks also applies to `webhook-timestamp`. */
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+
+type PurchaseState = Pick<BillingEvent, "premiumUntil" | "willRenew">;
+/** `tiedStates` are those of the earlier events that have the same `occurredAt`. */
+type PurchaseRow = PurchaseState & { occurredAt: Instant | null; tiedStates: PurchaseState[] };
+type EventOutcome = "applied" | "unknownUser" | "stale" | "duplicate";
+
 export function getBillingStatus(
   { config, clock }: Context,
-  { user, premiumUntil, willRenew }: Account,
+  { user, premiumUntil, paidUntil, willRenew }: Account,
 ): BillingStatus {
   const { offer, manageUrl } = config.billing;
+  const now = clock.getNow();
   const expandUrl = (template: string): string => template.replaceAll("{userId}", user.id);
   return {
     offer: offer && { ...offer, checkoutUrl: expandUrl(offer.checkoutUrl) },
     subscription:
-      premiumUntil && isPremiumActive(premiumUntil, clock.getNow())
-        ? { premiumUntil, willRenew, manageUrl: manageUrl && expandUrl(manageUrl) }
+      premiumUntil && isPremiumActive(premiumUntil, now)
+        ? {
+            premiumUntil,
+            willRenew: willRenew && isPremiumActive(paidUntil, now),
+            manageUrl: manageUrl && expandUrl(manageUrl),
+          }
         : null,
   };
 }
@@ -50,35 +64,69 @@ export function verifyBillingEvent({ config }: Context, body: Buffer, headers: I
   return parseInput(billingEventSchema, payload);
 }
 
-/** Returns false, with no effect, for an unknown user or an event that is not later than the stored one. */
-export function applyBillingEvent(pool: Pool, event: BillingEvent): Promise<boolean> {
-  return runTransaction(pool, async (transaction) => {
-    const row = await queryRow(
-      transaction,
-      `UPDATE users SET premium_until = $2, premium_will_renew = $3, billing_occurred_at = $4
-       WHERE id = $1 AND (billing_occurred_at IS NULL OR billing_occurred_at < $4) RETURNING 1`,
-      [event.userId, event.premiumUntil && new Date(event.premiumUntil), event.willRenew, new Date(event.occurredAt)],
-    );
-    if (!row) return false;
-    const { couple } = await getAccount(transaction, event.userId);
-    if (couple) await publishEvents(transaction, couple, [{ type: "couple.updated" }]);
-    return true;
-  });
+async function publishPremiumChange(transaction: Transaction, userId: string): Promise<Account> {
+  const account = await getAccount(transaction, userId);
+  if (account.couple) await publishEvents(transaction, account.couple, [{ type: "couple.updated" }]);
+  return account;
 }
 
-/** Applies a billing event that occurs now and does not renew. Returns its `premiumUntil`, null for 0 days. */
-export async function grantPremium(
+async function storeBillingEvent(transaction: Transaction, event: BillingEvent): Promise<EventOutcome> {
+  const row = await queryRow<PurchaseRow>(
+    transaction,
+    `SELECT premium_until AS "premiumUntil", premium_will_renew AS "willRenew", billing_occurred_at AS "occurredAt",
+       billing_tied_states AS "tiedStates"
+     FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+    [event.userId],
+  );
+  if (!row) return "unknownUser";
+  const { occurredAt, tiedStates, ...storedState } = row;
+  const intervalMs = occurredAt ? Date.parse(event.occurredAt) - Date.parse(occurredAt) : Infinity;
+  if (intervalMs < 0) return "stale";
+
+  // A retry may have a new `webhook-id`, so the state identifies an event among those of one `occurredAt`.
+  const premiumUntil = event.premiumUntil && new Date(event.premiumUntil);
+  const state: PurchaseState = { premiumUntil: premiumUntil && premiumUntil.toISOString(), willRenew: event.willRenew };
+  const earlierStates = intervalMs === 0 ? [...tiedStates, storedState] : [];
+  if (earlierStates.some((earlierState) => isDeepStrictEqual(earlierState, state))) return "duplicate";
+
+  await queryRows(
+    transaction,
+    `UPDATE users SET premium_until = $2, premium_will_renew = $3, billing_occurred_at = $4, billing_tied_states = $5
+     WHERE id = $1`,
+    [event.userId, premiumUntil, event.willRenew, new Date(event.occurredAt), JSON.stringify(earlierStates)],
+  );
+  await publishPremiumChange(transaction, event.userId);
+  return "applied";
+}
+
+/** The greatest `occurredAt` wins, and of distinct events that tie, the later arrival. An ignored event is logged. */
+export async function applyBillingEvent({ pool, clock, logger }: Context, event: BillingEvent): Promise<void> {
+  const now = clock.getNow();
+  if (Date.parse(event.occurredAt) > now.getTime() + MAX_CLOCK_SKEW_MS) {
+    throw new ApiError(
+      "VALIDATION_FAILED",
+      `occurredAt: ${event.occurredAt} is in the future; the server's time is ${now.toISOString()}`,
+    );
+  }
+  const outcome = await runTransaction(pool, (transaction) => storeBillingEvent(transaction, event));
+  if (outcome !== "applied") logger.warn({ reason: outcome, event }, "Billing event ignored");
+}
+
+/** Replaces the user's grant, and leaves their purchase as it is. Returns the end of their premium, or null for none. */
+export function grantPremium(
   { pool, clock }: Pick<Context, "pool" | "clock">,
   username: string,
   dayCount: number,
 ): Promise<Instant | null> {
-  const user = await queryRow<{ id: string }>(pool, "SELECT id FROM users WHERE username = $1", [username]);
-  if (!user) throw new Error(`No user has the username "${username}"`);
   const now = clock.getNow();
-  const premiumUntil = dayCount > 0 ? new Date(now.getTime() + dayCount * DAY_MS).toISOString() : null;
-  const event = { userId: user.id, premiumUntil, willRenew: false, occurredAt: now.toISOString() };
-  if (!(await applyBillingEvent(pool, event))) {
-    throw new Error(`Nothing changed: "${username}" has a billing event whose occurredAt is after ${event.occurredAt}`);
-  }
-  return premiumUntil;
+  return runTransaction(pool, async (transaction) => {
+    const user = await queryRow<{ id: string }>(
+      transaction,
+      "UPDATE users SET granted_until = $2 WHERE username = $1 RETURNING id",
+      [username, dayCount > 0 ? new Date(now.getTime() + dayCount * DAY_MS) : null],
+    );
+    if (!user) throw new Error(`No user has the username "${username}"`);
+    const { premiumUntil } = await publishPremiumChange(transaction, user.id);
+    return isPremiumActive(premiumUntil, now) ? premiumUntil : null;
+  });
 }

@@ -5,6 +5,7 @@ import type { Context } from "./context";
 import { describeError } from "./errors";
 import { deleteExpiredInvites } from "./invites";
 import { processFileRemovals, queueFileRemoval } from "./media/removals";
+import { updateRetainedBytes } from "./quota";
 import { deleteExpiredRateLimits } from "./rate-limits";
 import { waitForDelay } from "./timers";
 
@@ -54,9 +55,18 @@ const deleteUnclaimedUploads: Task = async (context, signal) => {
   );
 };
 
+const releaseRetainedBytes: Task = async (context, signal) => {
+  const couples = await queryRows<{ id: string }>(
+    context.pool,
+    "SELECT id FROM couples WHERE retained_bytes > 0 AND dissolved_at IS NULL",
+  );
+  await updateEachCouple(context, couples, signal, updateRetainedBytes);
+};
+
 const TASKS: Record<string, Task> = {
   purgeDissolvedCouples,
   deleteUnclaimedUploads,
+  releaseRetainedBytes,
   deleteExpiredInvites,
   deleteExpiredRateLimits,
   processFileRemovals,

@@ -13,6 +13,7 @@ import { runCoupleTransaction } from "./couples";
 import { ApiError, createNotPairedError } from "./errors";
 import { findNoteRow, serializeNote } from "./notes";
 import { serializePlant } from "./plants";
+import { createQuotaError, USED_BYTES_SQL } from "./quota";
 import { NOTIFICATION_CHANNEL, serializeDelivery } from "./realtime/notifications";
 import type { Member } from "./users";
 
@@ -25,6 +26,7 @@ const IS_UNCLAIMED_UPLOAD = "(couple_id = $2 AND uploader_id = $3 AND note_id IS
  */
 const SELECT_STATE = `
   SELECT xmin AS "rowVersion", plant, EXISTS (SELECT FROM notes WHERE id = $1) AS "isIdUsed",
+    ${USED_BYTES_SQL}::float8 AS "usedBytes",
     (SELECT content_type FROM media WHERE key = $4 AND ${IS_UNCLAIMED_UPLOAD}) AS "renderType",
     (SELECT content_type FROM media WHERE key = $5 AND ${IS_UNCLAIMED_UPLOAD}) AS "imageType"
   FROM couples WHERE id = $2 AND dissolved_at IS NULL`;
@@ -32,12 +34,13 @@ const SELECT_STATE = `
 /** Advances the couple, inserts the note, claims its uploads and notifies. With a stale row version it does nothing. */
 const INSERT_NOTE = `
   WITH couple AS (
-    UPDATE couples SET revision = revision + 1, last_note_ordinal = last_note_ordinal + 1, plant = $12
+    UPDATE couples SET revision = revision + 1, last_note_ordinal = last_note_ordinal + 1, plant = $12,
+      note_bytes = note_bytes + $15::integer
     WHERE id = $2 AND xmin = $13::xid RETURNING revision, last_note_ordinal
   ), inserted AS (
     INSERT INTO notes (id, couple_id, sender_id, render_key, image_key, kind, strokes, texts, background_style,
-                       description, created_at, revision, ordinal)
-    SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, revision, last_note_ordinal FROM couple
+                       description, created_at, byte_size, revision, ordinal)
+    SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $15, revision, last_note_ordinal FROM couple
   ), claimed AS (
     UPDATE media SET note_id = $1 WHERE key IN ($4, $5) AND EXISTS (SELECT FROM couple)
   )
@@ -47,6 +50,7 @@ type CreationState = {
   rowVersion: string;
   plant: StoredPlant;
   isIdUsed: boolean;
+  usedBytes: number;
   renderType: string | null;
   imageType: string | null;
 };
@@ -75,7 +79,7 @@ function rethrowInsertError(error: unknown): never {
 /** Returns null, without any effect, if the couple's row changed between the read and the write. */
 async function attemptCreation(
   database: Queryable,
-  { clock }: Context,
+  { clock, config }: Context,
   member: Member,
   { strokes, ...fields }: CreateNoteRequest,
 ): Promise<CreationResult | null> {
@@ -91,6 +95,10 @@ async function attemptCreation(
   }
   assertUploadType("renderKey", state.renderType, "image/png");
   if (fields.imageKey) assertUploadType("imageKey", state.imageType, "image/jpeg");
+  const strokesJson = JSON.stringify(strokes);
+  const textsJson = JSON.stringify(fields.texts);
+  const byteSize = Buffer.byteLength(strokesJson) + Buffer.byteLength(textsJson + (fields.description ?? ""));
+  if (state.usedBytes + byteSize > config.coupleQuotaBytes) throw createQuotaError(byteSize, config.coupleQuotaBytes);
 
   const createdAt = now.toISOString();
   const note: Note = { ...fields, senderId: user.id, seenAt: null, liked: false, createdAt, deletedAt: null };
@@ -107,14 +115,15 @@ async function attemptCreation(
   const row = await queryRow(database, INSERT_NOTE, [
     ...identifiers,
     note.kind,
-    JSON.stringify(strokes),
-    JSON.stringify(note.texts),
+    strokesJson,
+    textsJson,
     note.backgroundStyle,
     note.description,
     createdAt,
     storedPlant,
     state.rowVersion,
     payload,
+    byteSize,
   ]).catch(rethrowInsertError);
   return row && { note, plant, isCreated: true };
 }

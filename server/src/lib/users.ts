@@ -20,13 +20,20 @@ export type StoredCouple = {
   createdAt: Instant;
 };
 
-/** `premiumUntil` and `willRenew` describe the user's own subscription, which may have lapsed. */
-export type Account = { user: User; premiumUntil: Instant | null; willRenew: boolean; couple: StoredCouple | null };
+export type Account = {
+  user: User;
+  /** The later end of the user's own purchase and grant. It may have passed. */
+  premiumUntil: Instant | null;
+  /** `paidUntil` and `willRenew` describe the purchase alone. */
+  paidUntil: Instant | null;
+  willRenew: boolean;
+  couple: StoredCouple | null;
+};
 export type Member = Account & { couple: StoredCouple };
 
 /** The couple and partner columns are null when `coupleId` is. */
 type AccountRow = User &
-  Pick<Account, "premiumUntil" | "willRenew"> &
+  Pick<Account, "premiumUntil" | "paidUntil" | "willRenew"> &
   Pick<StoredCouple, "partnerPremiumUntil" | "widgetStyle"> & {
     isInviter: boolean;
     pairedAt: Instant;
@@ -40,6 +47,7 @@ function mapAccountRow(row: AccountRow): Account {
   return {
     user: { id, username, displayName, timeZone, coupleId, notifyNotes, notifyDates, notifyPlant, createdAt },
     premiumUntil: row.premiumUntil,
+    paidUntil: row.paidUntil,
     willRenew: row.willRenew,
     couple: coupleId
       ? {
@@ -57,10 +65,12 @@ function mapAccountRow(row: AccountRow): Account {
 /** Returns a function that loads a user, couple and partner in one query. `userIdSql` derives the user id from `$1`. */
 export function createAccountFinder(userIdSql: string): (database: Queryable, key: string) => Promise<Account | null> {
   const text = `
-    SELECT ${USER_COLUMNS}, users.premium_until AS "premiumUntil", users.premium_will_renew AS "willRenew",
+    SELECT ${USER_COLUMNS}, greatest(users.premium_until, users.granted_until) AS "premiumUntil",
+      users.premium_until AS "paidUntil", users.premium_will_renew AS "willRenew",
       couples.inviter_id = users.id AS "isInviter", couples.widget_style AS "widgetStyle",
       couples.created_at AS "pairedAt", partner.id AS "partnerId", partner.display_name AS "partnerName",
-      partner.time_zone AS "partnerTimeZone", partner.premium_until AS "partnerPremiumUntil"
+      partner.time_zone AS "partnerTimeZone",
+      greatest(partner.premium_until, partner.granted_until) AS "partnerPremiumUntil"
     FROM users
     LEFT JOIN couples ON couples.id = users.couple_id
     LEFT JOIN users partner ON partner.couple_id = users.couple_id AND partner.id <> users.id

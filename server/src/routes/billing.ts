@@ -11,7 +11,7 @@ export function createBillingRouter(context: Context): Router {
       response.json(getBillingStatus(context, getSession(response)));
     })
     .post("/events", parseSignedBody, async (request, response) => {
-      await applyBillingEvent(context.pool, verifyBillingEvent(context, getRawBody(request), request.headers));
+      await applyBillingEvent(context, verifyBillingEvent(context, getRawBody(request), request.headers));
       response.status(204).end();
     });
 }

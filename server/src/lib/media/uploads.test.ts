@@ -78,10 +78,10 @@ it("stores nothing of a truncated, empty or oversized image", async () => {
   await uploadMedia(member, await createDrawingPng({ width: 8, height: 2048 }));
 });
 
-describe("with a quota of three images", () => {
+describe("with a quota of three images and a small note", () => {
   let limitedServer;
   beforeEach(async () => {
-    const environment = { LOVESPRIG_COUPLE_QUOTA_BYTES: String(3 * png.length) };
+    const environment = { LOVESPRIG_COUPLE_QUOTA_BYTES: String(3 * png.length + 500) };
     limitedServer = await startSecondInstance(server, { environment });
     return limitedServer.stop;
   });

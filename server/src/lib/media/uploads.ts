@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { queryRow } from "../../db";
 import type { Context } from "../context";
 import { assertCoupleActive, runCoupleTransaction } from "../couples";
-import { ApiError, createNotPairedError } from "../errors";
+import { createNotPairedError } from "../errors";
+import { createQuotaError, USED_BYTES_SQL } from "../quota";
 import type { Member } from "../users";
 import { writeMediaFile } from "./files";
 import { sanitizeImage } from "./images";
@@ -13,7 +14,7 @@ import { queueFileRemoval } from "./removals";
 const INSERT_MEDIA_WITHIN_QUOTA = `
   WITH couple AS (
     UPDATE couples SET media_bytes = media_bytes + $5::integer
-    WHERE id = $2 AND dissolved_at IS NULL AND media_bytes + $5::integer <= $7 RETURNING id
+    WHERE id = $2 AND dissolved_at IS NULL AND ${USED_BYTES_SQL} + $5::integer <= $7 RETURNING id
   )
   INSERT INTO media (key, couple_id, uploader_id, content_type, byte_size, created_at, write_started_at)
   SELECT $1, id, $3, $4, $5, $6, $6 FROM couple RETURNING 1`;
@@ -38,7 +39,7 @@ export async function uploadMedia(
   ]);
   if (!row) {
     await assertCoupleActive(context, member);
-    throw new ApiError("QUOTA_EXCEEDED", "Your shared storage is full. Delete some older notes to make room.");
+    throw createQuotaError(bytes.length, context.config.coupleQuotaBytes);
   }
 
   try {
