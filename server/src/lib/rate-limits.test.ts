@@ -58,7 +58,7 @@ describe("failed credentials", () => {
       token,
     } = await createAccount(setupServer);
     const body = { username, recoveryKey: "wrong", currentPassword: "wrong", password: "wrong password" };
-    for (const route of ["POST /auth/recovery", "PUT /me/password", "POST /me/recovery-key"]) {
+    for (const route of ["POST /auth/session", "PUT /me/password", "POST /me/recovery-key"]) {
       await countOutcomes(3, () => sendFromAddress("192.0.2.3", route, body, token));
       expect(await signInFromAddress("192.0.2.3", username, TEST_PASSWORD)).toBe("200");
     }
