@@ -14,6 +14,7 @@ import {
 } from "./limits";
 import type { Instant } from "./scalars";
 import { countGraphemes, createNameSchema, createTextSchema } from "./text";
+import { foldTypedInput } from "./typed-input";
 
 export const SERVICE_NAME = "lovesprig";
 
@@ -29,13 +30,19 @@ export type User = {
   createdAt: Instant;
 };
 
-export type Profile = { user: User; couple: Couple | null };
+export type Profile = {
+  user: User;
+  couple: Couple | null;
+  /** The user's most recently dissolved couple. */
+  endedCoupleId: string | null;
+};
+
 export type SessionResponse = { token: string; user: User };
 export type AccountResponse = SessionResponse & { recoveryKey: string };
 
 const USERNAME_LENGTH_MESSAGE = `Use ${MIN_USERNAME_LENGTH} to ${MAX_USERNAME_LENGTH} characters`;
 
-const canonicalUsernameSchema = z.string().normalize("NFKC").trim().toLowerCase();
+const canonicalUsernameSchema = z.string().overwrite(foldTypedInput).trim().toLowerCase();
 
 export const usernameSchema = canonicalUsernameSchema
   .min(MIN_USERNAME_LENGTH, USERNAME_LENGTH_MESSAGE)

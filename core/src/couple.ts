@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { canonicalizeCode } from "./codes";
 import type { Plant } from "./plant";
-import type { Instant } from "./scalars";
+import { idSchema, type Instant } from "./scalars";
 import { createTextSchema } from "./text";
 
 const MAX_ENTERED_CODE_LENGTH = 64;
@@ -20,6 +20,8 @@ export type Couple = {
   /** Null without premium. */
   premiumUntil: Instant | null;
   premiumPayerId: string | null;
+  /** Null unless the partner has an active subscription. */
+  partnerSubscription: { premiumUntil: Instant; willRenew: boolean } | null;
   widgetStyle: WidgetStyle;
   status: "active" | "dissolved";
   createdAt: Instant;
@@ -37,3 +39,5 @@ export const pairSchema = z.object({
 });
 
 export const updateCoupleSchema = z.object({ widgetStyle: z.enum(WIDGET_STYLES) });
+
+export const unpairSchema = z.object({ coupleId: idSchema.optional() });

@@ -28,7 +28,11 @@ export const ERROR_STATUS_BY_CODE = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
 
-export type ErrorBody = { code: ErrorCode; message: string };
+export const SESSION_END_REASONS = ["signedOut", "passwordChanged", "accountDeleted", "expired", "replaced"] as const;
+export type SessionEndReason = (typeof SESSION_END_REASONS)[number];
+
+/** `reason` accompanies `UNAUTHORIZED` when the server knows why the session ended. */
+export type ErrorBody = { code: ErrorCode; message: string; reason?: SessionEndReason };
 
 /** Messages that the server returns and the app displays verbatim. */
 export const FIXED_ERROR_MESSAGES = {

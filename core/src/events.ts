@@ -17,3 +17,10 @@ export type RealtimeEvent =
   | { type: "couple.dissolved" };
 
 export type PushEvent = { type: "push" };
+
+export const SOCKET_CLOSE_CODES = { shutdown: 1001, unavailable: 1013, revoked: 4401, replaced: 4429 } as const;
+
+/** Whether `event` can change a widget, notification or reminder on a closed phone of the user with `userId`. */
+export function requiresPush(event: RealtimeEvent, userId: string): boolean {
+  return event.type !== "note.updated" || event.note.senderId !== userId;
+}

@@ -16,3 +16,4 @@ export * from "./stroke-path";
 export * from "./stroke-points";
 export * from "./stroke-size";
 export * from "./text";
+export * from "./typed-input";

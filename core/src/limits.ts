@@ -37,6 +37,9 @@ export const MAX_PASSWORD_LENGTH = 128;
 export const MIN_PUSH_TOKEN_LENGTH = 32;
 export const MAX_PUSH_TOKEN_LENGTH = 256;
 
+export const MAX_SESSION_COUNT = 20;
+export const SESSION_IDLE_TTL_MS = 365 * DAY_MS;
+
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_TTL_MS = DAY_MS;
 export const RECOVERY_KEY_LENGTH = 24;

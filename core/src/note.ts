@@ -14,7 +14,7 @@ import {
   THUMBNAIL_WIDTH_PX,
 } from "./limits";
 import type { Plant } from "./plant";
-import { colorSchema, idSchema, type Instant } from "./scalars";
+import { colorSchema, idSchema, type Instant, instantSchema } from "./scalars";
 import { createTextSchema, isBlank } from "./text";
 
 export const NOTE_KINDS = ["drawing", "photo"] as const;
@@ -66,6 +66,7 @@ export const createNoteSchema = z
     renderKey: opaqueStringSchema,
     backgroundStyle: z.enum(BACKGROUND_STYLES).default("plain"),
     description: descriptionSchema.nullish().transform((description) => description || null),
+    sentAt: instantSchema.optional(),
   })
   .refine(hasRequiredContent, {
     path: ["texts"],
@@ -77,6 +78,8 @@ export const createNoteSchema = z
   });
 
 export const noteReactionSchema = z.object({ seen: z.literal(true), liked: z.boolean() }).partial();
+
+export const deleteNoteQuerySchema = z.object({ cancel: z.stringbool().default(false) });
 
 export const listNotesQuerySchema = z
   .object({
@@ -128,7 +131,16 @@ export type Tombstone = { id: string; deletedAt: Instant };
 
 export type CreateNoteResponse = { note: Note | Tombstone; plant: Plant };
 export type NotePage = { notes: Note[]; nextPageToken: string | null; syncCursor: string; lockedNoteCount: number };
-export type NoteChanges = { notes: (Note | Tombstone)[]; syncCursor: string; hasMore: boolean };
+export type NoteChanges = {
+  notes: (Note | Tombstone)[];
+  syncCursor: string;
+  hasMore: boolean;
+  /** Notes created before this instant are locked. */
+  historyStart: Instant;
+  lockedNoteCount: number;
+};
+/** The partner's latest note and the caller's own. Each is on a widget, so both are readable at any age. */
+export type LatestNotes = { note: Note | null; ownNote: Note | null };
 
 export function hasRequiredContent({ kind, strokes, texts }: Pick<NoteContent, "kind" | "strokes" | "texts">): boolean {
   return texts.length > 0 || (kind === "drawing" && strokes.length > 0);

@@ -15,7 +15,6 @@ import {
 const START = new Date("2027-05-31T20:00:00Z");
 const TOKYO = { id: "tokyo", timeZone: "Asia/Tokyo" };
 const LOS_ANGELES = { id: "los-angeles", timeZone: "America/Los_Angeles" };
-const MEMBERS = [TOKYO, LOS_ANGELES];
 const NEW_PLANT = createStoredPlant(START);
 
 const getInstant = (elapsedMs) => new Date(START.getTime() + elapsedMs);
@@ -26,8 +25,8 @@ describe("health", () => {
   it("decays from 45 to 35 in 10 hours, and a note raises it to 50", () => {
     const plant = { ...NEW_PLANT, health: 45 };
     const now = getInstant(10 * HOUR_MS);
-    expect(evaluatePlant(plant, MEMBERS, now)).toMatchObject({ health: 35, state: "thirsty" });
-    expect(evaluatePlant(applyNote(plant, TOKYO, LOS_ANGELES, now), MEMBERS, now)).toMatchObject({
+    expect(evaluatePlant(plant, now)).toMatchObject({ health: 35, state: "thirsty" });
+    expect(evaluatePlant(applyNote(plant, TOKYO, LOS_ANGELES, now), now)).toMatchObject({
       health: 50,
       state: "healthy",
     });
@@ -63,7 +62,7 @@ describe("health", () => {
   it("keeps the stage of a wilted plant and revives it with a note", () => {
     const plant = { ...NEW_PLANT, growthPoints: 500 };
     const now = getInstant(30 * DAY_MS);
-    expect(evaluatePlant(plant, MEMBERS, now)).toMatchObject({ health: 0, state: "wilted", stage: "blooming" });
+    expect(evaluatePlant(plant, now)).toMatchObject({ health: 0, state: "wilted", stage: "blooming" });
     expect(applyNote(plant, TOKYO, LOS_ANGELES, now).health).toBe(15);
   });
 });
@@ -94,35 +93,5 @@ describe("growth", () => {
     );
     expect(plant.growthPoints).toBe(20 + 10 + 20);
     expect(applyNote(plant, LOS_ANGELES, TOKYO, new Date("2027-06-02T00:02+09:00")).growthPoints).toBe(70);
-  });
-});
-
-describe("streak", () => {
-  it("stays 2 after the device moves from Tokyo to Los Angeles", () => {
-    const partner = { ...TOKYO, id: "partner" };
-    const plant = applyNotes(["2027-06-01T08:00+09:00", "2027-06-02T22:00+09:00"], TOKYO, partner);
-    const movedMembers = [TOKYO, partner].map(({ id }) => ({ id, timeZone: LOS_ANGELES.timeZone }));
-    expect(evaluatePlant(plant, movedMembers, new Date("2027-06-03T09:00+09:00")).streakDays).toBe(2);
-  });
-
-  it("counts every day on which one partner writes, at any local time", () => {
-    fc.assert(
-      fc.property(fc.array(fc.nat(DAY_MS - 1), { minLength: 1, maxLength: 20 }), (timesOfDayMs) => {
-        const instants = timesOfDayMs.map(
-          (timeMs, index) => Date.parse("2027-06-01T00:00-07:00") + index * DAY_MS + timeMs,
-        );
-        const plant = applyNotes(instants, LOS_ANGELES, TOKYO);
-        return evaluatePlant(plant, MEMBERS, new Date(instants.at(-1))).streakDays === instants.length;
-      }),
-    );
-  });
-
-  it("is live through the day after the last note, then restarts at 1", () => {
-    const partner = { ...TOKYO, id: "partner" };
-    const plant = applyNotes(["2027-06-01T08:00+09:00", "2027-06-02T08:00+09:00"], TOKYO, partner);
-    const expiry = new Date("2027-06-04T00:00+09:00");
-    expect(evaluatePlant(plant, [TOKYO, partner], new Date(expiry.getTime() - 1)).streakDays).toBe(2);
-    expect(evaluatePlant(plant, [TOKYO, partner], expiry).streakDays).toBe(0);
-    expect(evaluatePlant(applyNote(plant, partner, TOKYO, expiry), [TOKYO, partner], expiry).streakDays).toBe(1);
   });
 });

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { getCalendarDate } from "./calendar";
 import { HOUR_MS, MAX_PLANT_NAME_LENGTH } from "./limits";
 import type { Instant } from "./scalars";
-import { extendStreak, getLiveStreakDays, type Streak } from "./streak";
+import { addStreakNote, EMPTY_STREAK_HISTORY, getLiveStreak, type StreakHistory } from "./streak";
 import { createNameSchema } from "./text";
 
 export const MAX_HEALTH = 100;
@@ -35,21 +35,18 @@ export type Plant = PlantHealth & {
   stage: PlantStage;
   state: PlantState;
   streakDays: number;
+  /** Null without a streak. */
+  streakExpiresAt: Instant | null;
+  bestStreakDays: number;
   lastNoteAt: Instant | null;
 };
 
 export type PlantMember = { id: string; timeZone: string };
 
-export type MemberActivity = {
-  /** This member's own last note. */
-  lastSentAt: Instant | null;
-  /** Counts the notes of both partners, in this member's calendar. */
-  streak: Streak;
-};
-
 /** The state that the server stores. */
 export type StoredPlant = Pick<Plant, "name" | "health" | "updatedAt" | "growthPoints" | "lastNoteAt"> & {
-  activityByMemberId: Record<string, MemberActivity>;
+  activityByMemberId: Record<string, { lastSentAt: Instant | null }>;
+  streakHistory: StreakHistory;
 };
 
 export type StageProgress = { nextStage: PlantStage; remainingPoints: number; fraction: number };
@@ -65,6 +62,7 @@ export function createStoredPlant(now: Date): StoredPlant {
     growthPoints: 0,
     lastNoteAt: null,
     activityByMemberId: {},
+    streakHistory: EMPTY_STREAK_HISTORY,
   };
 }
 
@@ -113,29 +111,42 @@ function isFirstNoteOfDay(lastSentAt: Instant | null, now: Date, timeZone: strin
   return lastSentAt === null || getCalendarDate(new Date(lastSentAt), timeZone) < getCalendarDate(now, timeZone);
 }
 
-export function applyNote(plant: StoredPlant, sender: PlantMember, recipient: PlantMember, now: Date): StoredPlant {
-  const sentAt = now.toISOString();
-  const getLastSentAt = ({ id }: PlantMember): Instant | null => plant.activityByMemberId[id]?.lastSentAt ?? null;
-  const getStreak = ({ id, timeZone }: PlantMember): Streak =>
-    extendStreak(plant.activityByMemberId[id]?.streak, getCalendarDate(now, timeZone));
-  const bonusPoints = isFirstNoteOfDay(getLastSentAt(sender), now, sender.timeZone) ? FIRST_NOTE_BONUS_POINTS : 0;
+/** Only the streak uses `sentAt`. */
+export function applyNote(
+  plant: StoredPlant,
+  sender: PlantMember,
+  recipient: PlantMember,
+  now: Date,
+  sentAt: Date = now,
+): StoredPlant {
+  const arrivedAt = now.toISOString();
+  const lastSentAt = plant.activityByMemberId[sender.id]?.lastSentAt ?? null;
+  const bonusPoints = isFirstNoteOfDay(lastSentAt, now, sender.timeZone) ? FIRST_NOTE_BONUS_POINTS : 0;
   return {
-    name: plant.name,
+    ...plant,
     health: Math.min(MAX_HEALTH, applyDecay(plant, now).health + HEALTH_PER_NOTE),
-    updatedAt: sentAt,
+    updatedAt: arrivedAt,
     growthPoints: plant.growthPoints + GROWTH_POINTS_PER_NOTE + bonusPoints,
-    lastNoteAt: sentAt,
-    activityByMemberId: {
-      [sender.id]: { lastSentAt: sentAt, streak: getStreak(sender) },
-      [recipient.id]: { lastSentAt: getLastSentAt(recipient), streak: getStreak(recipient) },
-    },
+    lastNoteAt: arrivedAt,
+    activityByMemberId: { ...plant.activityByMemberId, [sender.id]: { lastSentAt: arrivedAt } },
+    streakHistory: addStreakNote(plant.streakHistory, [sender.timeZone, recipient.timeZone], sentAt, now),
   };
 }
 
-export function evaluatePlant(storedPlant: StoredPlant, members: readonly PlantMember[], now: Date): Plant {
-  const { activityByMemberId, ...plant } = applyDecay(storedPlant, now);
-  const streaks = members.map(({ id, timeZone }) =>
-    getLiveStreakDays(activityByMemberId[id]?.streak, getCalendarDate(now, timeZone)),
-  );
-  return { ...plant, stage: getPlantStage(plant.growthPoints), streakDays: Math.max(0, ...streaks) };
+export function evaluatePlant(storedPlant: StoredPlant, now: Date): Plant {
+  const { activityByMemberId: _activityByMemberId, streakHistory, ...plant } = applyDecay(storedPlant, now);
+  const streak = getLiveStreak(streakHistory, now);
+  return {
+    ...plant,
+    stage: getPlantStage(plant.growthPoints),
+    streakDays: streak?.dayCount ?? 0,
+    streakExpiresAt: streak?.expiresAt ?? null,
+    bestStreakDays: streakHistory.bestDayCount,
+  };
+}
+
+/** Continues a plant that the server sent: its health decays and its streak expires. */
+export function advancePlant(plant: Plant, now: Date): Plant {
+  const hasStreakExpired = plant.streakExpiresAt !== null && plant.streakExpiresAt <= now.toISOString();
+  return { ...applyDecay(plant, now), ...(hasStreakExpired && { streakDays: 0, streakExpiresAt: null }) };
 }

@@ -1,13 +1,11 @@
 import { z } from "zod";
 
 import { DAY_MS, FREE_HISTORY_DAYS } from "./limits";
-import { idSchema, type Instant } from "./scalars";
+import { idSchema, type Instant, instantSchema } from "./scalars";
 
 export type Offer = { priceLabel: string; checkoutUrl: string };
 export type Subscription = { premiumUntil: Instant; willRenew: boolean; manageUrl: string | null };
 export type BillingStatus = { offer: Offer | null; subscription: Subscription | null };
-
-const instantSchema = z.iso.datetime({ offset: true });
 
 export const billingEventSchema = z.object({
   userId: idSchema,

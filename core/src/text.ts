@@ -7,6 +7,8 @@ import { MAX_CODE_UNITS_PER_GRAPHEME } from "./limits";
 const UNSTORABLE_PATTERN = /[\0\p{Surrogate}]/u;
 const LINE_BREAK_PATTERN = /[\r\n\t\u2028\u2029]+/g;
 const VISIBLE_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\p{Control}]/u;
+const RIGHT_TO_LEFT_PATTERN =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u200f\u202b\u202e\u2067\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
 export { countGraphemes };
 
@@ -18,6 +20,11 @@ export function isWithinLength(text: string, maxLength: number): boolean {
 
 export function isBlank(text: string): boolean {
   return !VISIBLE_PATTERN.test(text);
+}
+
+/** Keeps right-to-left `text` from reordering the left-to-right sentence that it is inserted into. */
+export function isolateDirection(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u200e\u2068${text}\u2069` : text;
 }
 
 export function getUtf8ByteLength(text: string): number {

@@ -84,6 +84,7 @@ describe.each(Object.entries(IMPLEMENTATIONS))("the %s, through the app's API cl
       partner: { id: recipient.user.id, displayName: "Mia", timeZone: "Asia/Tokyo", utcOffsetMinutes: 540 },
       premiumUntil: null,
       premiumPayerId: null,
+      partnerSubscription: null,
       widgetStyle: "classic",
       status: "active",
       createdAt: INSTANT,
@@ -95,10 +96,16 @@ describe.each(Object.entries(IMPLEMENTATIONS))("the %s, through the app's API cl
       stage: "seed",
       state: "healthy",
       streakDays: 0,
+      streakExpiresAt: null,
+      bestStreakDays: 0,
       lastNoteAt: null,
       updatedAt: INSTANT,
     });
-    expect(await sender.api.getProfile()).toEqual({ user: { ...sender.user, coupleId: couple.id }, couple });
+    expect(await sender.api.getProfile()).toEqual({
+      user: { ...sender.user, coupleId: couple.id },
+      couple,
+      endedCoupleId: null,
+    });
   });
 
   it("reports pairing and session errors", async () => {
@@ -133,12 +140,12 @@ describe.each(Object.entries(IMPLEMENTATIONS))("the %s, through the app's API cl
       deletedAt: null,
     });
     expect(plant).toMatchObject({ growthPoints: 20, streakDays: 1 });
-    expect(await recipient.api.getLatestNote()).toEqual({ note });
+    expect(await recipient.api.getLatestNotes()).toEqual({ ownNote: null, note });
     expect(await recipient.api.getNote(note.id)).toEqual({ note: { ...note, strokes } });
     expect(await recipient.api.downloadMedia(note.renderKey)).toEqual(renderBytes);
 
     // Frames are ordered, so a duplicate would precede those of the dissolution.
-    await sender.api.dissolveCouple();
+    await sender.api.dissolveCouple(fields.coupleId);
     await vi.waitFor(() => {
       expect(events.map(({ type }) => type)).toEqual(["ready", "note.created", "plant.updated", "couple.dissolved"]);
       expect(pushes).toEqual([{ type: "ready" }, { type: "push" }, { type: "push" }]);
@@ -179,6 +186,8 @@ describe.each(Object.entries(IMPLEMENTATIONS))("the %s, through the app's API cl
       notes: [],
       syncCursor: changes.syncCursor,
       hasMore: false,
+      historyStart: expect.any(String),
+      lockedNoteCount: 0,
     });
     await expectError(recipient.api.getNote(firstNote.id), 404, "NOT_FOUND");
     await expectError((await createCouple()).sender.api.listNoteChanges(changes.syncCursor), 400, "VALIDATION_FAILED");

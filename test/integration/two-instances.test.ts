@@ -90,8 +90,10 @@ it.for([0, 1])("delivers every event and push of instance %i on both instances",
   // A socket's close follows all of its frames.
   for (const account of accounts) await callApi(account, "DELETE /auth/session");
   await Promise.all(pushSockets.map(({ closed }) => closed));
-  // Two notes, a deletion, three milestone changes, the widget style and the dissolution.
-  expect(pushSockets.map(({ frames }) => frames.slice(1))).toEqual([[], Array(8).fill({ type: "push" })]);
+  // Every change is pushed to both, except the heart to the note's sender.
+  expect(pushSockets.map(({ frames }) => frames.slice(1))).toEqual(
+    [12, 13].map((count) => Array(count).fill({ type: "push" })),
+  );
 });
 
 it.for(

@@ -28,8 +28,9 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
       if (!(await lockAccountData(transaction, userId))) return null;
       const { couple } = await getAccount(transaction, userId);
       // Revoked first, so that only the partner receives `couple.dissolved`.
-      await revokeUserSessions(transaction, userId);
-      if (couple) await dissolveCouple(transaction, couple, context.clock.getNow());
+      const now = context.clock.getNow();
+      await revokeUserSessions(transaction, userId, { reason: "accountDeleted", now });
+      if (couple) await dissolveCouple(transaction, couple, now);
       const keys = await queueFileRemoval(transaction, "uploader_id = $1", [userId]);
       await queryBulkRows(
         transaction,

@@ -1,3 +1,4 @@
+import { PUSH_PATH } from "@lovesprig/core";
 import fc from "fast-check";
 import { afterAll, describe, expect, it } from "vitest";
 
@@ -7,6 +8,7 @@ import {
   createAccount,
   createCouple,
   createMilestoneBody,
+  createSession,
   findTablesContaining,
   getOutcome,
   listMediaFiles,
@@ -124,4 +126,25 @@ it("never deadlocks when both members write, pay, unpair and delete their accoun
     for (const { user } of members) expect(await findTablesContaining(server, user.id)).toEqual([]);
   });
   await fc.assert(property, { numRuns: 10, endOnFailure: true });
+});
+
+it("refuses to unpair a later couple than the one that the request names", async () => {
+  const [member] = await createCouple(server);
+  const body = { coupleId: member.coupleId };
+  await callApi(member, "POST /unpair", body);
+  expect(await callApi(member, "GET /me")).toMatchObject({ couple: null, endedCoupleId: member.coupleId });
+  const [{ coupleId }] = await pairAccounts(member, await createAccount(server));
+  expect(await getOutcome(member, "POST /unpair", body)).toBe("409 COUPLE_MISMATCH");
+  expect((await callApi(member, "GET /me")).couple.id).toBe(coupleId);
+});
+
+it.each([
+  ["POST /unpair", undefined],
+  ["PATCH /me", { notifyPlant: false }],
+  ["PUT /plant", { name: "Fern" }],
+])("pushes %s to the caller's other phones", async (route, body) => {
+  const [member] = await createCouple(server);
+  const socket = await openSocket(await registerPushToken(await createSession(member)), PUSH_PATH);
+  await callApi(member, route, body);
+  expect(await socket.waitForFrame("push")).toEqual({ type: "push" });
 });

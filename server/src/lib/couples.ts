@@ -12,6 +12,7 @@ import { queryRow, queryRows, runTransaction, type Transaction } from "../db";
 import type { Context } from "./context";
 import { ApiError, createNotPairedError } from "./errors";
 import { publishEvents } from "./realtime/notifications";
+import { PLANT_COLUMN } from "./stored-plants";
 import { type Account, isPaired, lockUsers, type Member, type StoredCouple } from "./users";
 
 type Premium = Pick<Couple, "premiumUntil" | "premiumPayerId">;
@@ -35,13 +36,17 @@ export function hasPremium(member: Member, now: Date): boolean {
 }
 
 export function serializeCouple(member: Member, now: Date): Couple {
-  const { id, memberIds, partner, widgetStyle, createdAt } = member.couple;
+  const { id, memberIds, partner, partnerPremiumUntil, partnerRenewsAt, widgetStyle, createdAt } = member.couple;
   const premium = getPremium(member, now);
   return {
     id,
     memberIds,
     partner: { ...partner, utcOffsetMinutes: getUtcOffsetMinutes(now, partner.timeZone) },
     ...premium,
+    partnerSubscription:
+      partnerPremiumUntil && isPremiumActive(partnerPremiumUntil, now)
+        ? { premiumUntil: partnerPremiumUntil, willRenew: isPremiumActive(partnerRenewsAt, now) }
+        : null,
     widgetStyle: premium.premiumUntil ? widgetStyle : FREE_WIDGET_STYLE,
     status: "active",
     createdAt,
@@ -49,7 +54,8 @@ export function serializeCouple(member: Member, now: Date): Couple {
 }
 
 export function getProfile(account: Account, now: Date): Profile {
-  return { user: account.user, couple: isPaired(account) ? serializeCouple(account, now) : null };
+  const { user, endedCoupleId } = account;
+  return { user, couple: isPaired(account) ? serializeCouple(account, now) : null, endedCoupleId };
 }
 
 /** Throws `NOT_PAIRED` if the couple has dissolved since the request was authenticated. */
@@ -70,7 +76,7 @@ export function runCoupleTransaction<Result>(
   return runTransaction(pool, async (transaction) => {
     const couple = await queryRow<LockedCouple>(
       transaction,
-      `SELECT plant, revision, last_note_ordinal AS "lastNoteOrdinal", widget_style AS "widgetStyle"
+      `SELECT ${PLANT_COLUMN}, revision, last_note_ordinal AS "lastNoteOrdinal", widget_style AS "widgetStyle"
        FROM couples WHERE id = $1 AND dissolved_at IS NULL FOR NO KEY UPDATE`,
       [member.couple.id],
     );
@@ -88,7 +94,7 @@ export async function setWidgetStyle(context: Context, member: Member, widgetSty
   await runCoupleTransaction(context, member, async (transaction, previous) => {
     if (previous.widgetStyle === widgetStyle) return;
     await queryRows(transaction, "UPDATE couples SET widget_style = $2 WHERE id = $1", [couple.id, widgetStyle]);
-    await publishEvents(transaction, couple, [{ type: "couple.updated" }], { pushToPartner: true });
+    await publishEvents(transaction, couple, [{ type: "couple.updated" }]);
   });
   return serializeCouple({ ...member, couple: { ...couple, widgetStyle } }, now);
 }
@@ -102,10 +108,16 @@ export async function dissolveCouple(transaction: Transaction, couple: StoredCou
   );
   if (!row) return;
   await lockUsers(transaction, couple.memberIds);
-  await queryRows(transaction, "UPDATE users SET couple_id = NULL WHERE couple_id = $1", [couple.id]);
-  await publishEvents(transaction, couple, [{ type: "couple.dissolved" }], { pushToPartner: true });
+  await queryRows(transaction, "UPDATE users SET couple_id = NULL, ended_couple_id = $1 WHERE couple_id = $1", [
+    couple.id,
+  ]);
+  await publishEvents(transaction, couple, [{ type: "couple.dissolved" }]);
 }
 
-export async function unpairAccount({ pool, clock }: Context, { couple }: Account): Promise<void> {
-  if (couple) await runTransaction(pool, (transaction) => dissolveCouple(transaction, couple, clock.getNow()));
+/** `coupleId` is the couple that the user confirmed leaving. */
+export async function unpairAccount({ pool, clock }: Context, { couple }: Account, coupleId?: string): Promise<void> {
+  if (!couple) return;
+  if (coupleId !== undefined && coupleId !== couple.id)
+    throw new ApiError("COUPLE_MISMATCH", `coupleId: Expected ${couple.id}, received ${coupleId}`);
+  await runTransaction(pool, (transaction) => dissolveCouple(transaction, couple, clock.getNow()));
 }

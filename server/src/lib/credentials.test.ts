@@ -49,7 +49,11 @@ describe("account creation", () => {
       notifyPlant: true,
       createdAt: expect.stringMatching(/^\d{4}-.+\.\d{3}Z$/),
     });
-    expect(await callApi({ url: server.url, token: body.token }, "GET /me")).toEqual({ user: body.user, couple: null });
+    expect(await callApi({ url: server.url, token: body.token }, "GET /me")).toEqual({
+      user: body.user,
+      couple: null,
+      endedCoupleId: null,
+    });
   });
 
   it("gives a username to one of several concurrent requests", async () => {
@@ -158,4 +162,37 @@ describe("recovery", () => {
     expect(await attemptRecovery(account, account.recoveryKey)).toBe("401 SIGN_IN_FAILED");
     expect(await attemptRecovery(account, recoveryKey)).toBe("200");
   });
+});
+
+it("repeats a registration until the account is used, with a recovery key that works", async () => {
+  const body = createAccountBody();
+  const { user } = await createAccount(server, body);
+  expect(await getOutcome(server, "POST /auth/account", { ...body, password: "another password" })).toBe(
+    "409 USERNAME_TAKEN",
+  );
+  const account = await createAccount(server, body);
+  expect((await callApi(account, "GET /me")).user).toEqual(user);
+  expect(await getOutcome(server, "POST /auth/account", body)).toBe("409 USERNAME_TAKEN");
+  expect(await getOutcome(server, "POST /auth/recovery", { ...body, recoveryKey: account.recoveryKey })).toBe("200");
+});
+
+it("repeats a password change in the session that made it", async () => {
+  const account = await createAccount(server);
+  const body = { currentPassword: TEST_PASSWORD, password: "a new password" };
+  expect(await getOutcome(account, "PUT /me/password", { currentPassword: "wrong", password: TEST_PASSWORD })).toBe(
+    "403 WRONG_PASSWORD",
+  );
+  await callApi(account, "PUT /me/password", body);
+  expect(await getOutcome(account, "PUT /me/password", body)).toBe("204");
+});
+
+it("accepts the recovery key while wrong passwords are rate limited", async () => {
+  const limitedServer = await startSecondInstance(server, { environment: { LOVESPRIG_RATE_LIMIT_MULTIPLIER: "1" } });
+  onTestFinished(limitedServer.stop);
+  const { user, recoveryKey } = await createAccount(server);
+  const body = { username: user.username, password: "a forgotten password" };
+  for (let attemptCount = 0; attemptCount < 10; attemptCount += 1)
+    await getOutcome(limitedServer, "POST /auth/session", body);
+  expect(await getOutcome(limitedServer, "POST /auth/session", body)).toBe("429 RATE_LIMITED");
+  expect(await getOutcome(limitedServer, "POST /auth/recovery", { ...body, recoveryKey })).toBe("200");
 });

@@ -26,37 +26,39 @@ function generateRecoveryKey(): { recoveryKey: string; recoveryKeyHash: string }
   return { recoveryKey: formatRecoveryKey(code), recoveryKeyHash: hashSecret(code) };
 }
 
+/** Each kind of credential has its own count, so that a forgotten password never blocks the recovery key. */
 function limitCredentialFailures<Result>(
   { rateLimiters }: Context,
+  credentialKind: "password" | "recoveryKey",
   username: string,
   address: string,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
   return limitFailures(
     [
-      [rateLimiters.credentialFailuresByAddress, address],
-      [rateLimiters.credentialFailuresByUsernameAndAddress, `${address} ${username}`],
+      [rateLimiters.credentialFailuresByAddress, `${credentialKind} ${address}`],
+      [rateLimiters.credentialFailuresByUsernameAndAddress, `${credentialKind} ${address} ${username}`],
     ],
     ["SIGN_IN_FAILED"],
     attempt,
   );
 }
 
+/** Succeeds if any of `passwords` is the password of `username`. */
 function checkPassword(
   context: Context,
   username: string,
-  password: string,
+  passwords: string[],
   address: string,
 ): Promise<VerifiedPassword> {
-  return limitCredentialFailures(context, username, address, async () => {
+  return limitCredentialFailures(context, "password", username, address, async () => {
     const row = await queryRow<VerifiedPassword>(
       context.pool,
       `SELECT id AS "userId", password_hash AS "passwordHash" FROM users WHERE username = $1`,
       [username],
     );
-    const isMatch = await verifyPassword(row?.passwordHash, password);
-    if (!row || !isMatch) throw createFixedError("SIGN_IN_FAILED");
-    return row;
+    for (const password of passwords) if ((await verifyPassword(row?.passwordHash, password)) && row) return row;
+    throw createFixedError("SIGN_IN_FAILED");
   });
 }
 
@@ -76,23 +78,46 @@ function rethrowAsWrongPassword(error: unknown): never {
   throw hasErrorCode(error, "SIGN_IN_FAILED") ? new ApiError("WRONG_PASSWORD", "That password is not right") : error;
 }
 
+function createUsernameTakenError(username: string): ApiError {
+  return new ApiError("USERNAME_TAKEN", `username: "${username}" is taken`);
+}
+
+/** Returns the password hash of the unused account that an earlier request with these credentials created, if any. */
+async function findRepeatedRegistration(
+  context: Context,
+  { username, password }: SignInRequest,
+  address: string,
+): Promise<string | null> {
+  if (!(await queryRow(context.pool, "SELECT FROM users WHERE username = $1 AND is_unused", [username]))) return null;
+  const { passwordHash } = await checkPassword(context, username, [password], address).catch((error: unknown) => {
+    throw hasErrorCode(error, "SIGN_IN_FAILED") ? createUsernameTakenError(username) : error;
+  });
+  return passwordHash;
+}
+
+/** Until the account is used, the request can be repeated after a lost response, and gives a new recovery key. */
 export async function createAccount(
-  { config, pool, clock, rateLimiters }: Context,
-  { username, password, displayName, timeZone }: CreateAccountRequest,
+  context: Context,
+  request: CreateAccountRequest,
   address: string,
 ): Promise<AccountResponse> {
+  const { config, pool, clock, rateLimiters } = context;
+  const { username, password, displayName, timeZone } = request;
   if (!config.isRegistrationOpen) throw new ApiError("REGISTRATION_CLOSED", "This server is not taking new accounts");
   await reserveAttempt(rateLimiters.accountsByAddress, address);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = (await findRepeatedRegistration(context, request, address)) ?? (await hashPassword(password));
   const { recoveryKey, recoveryKeyHash } = generateRecoveryKey();
   return runTransaction(pool, async (transaction) => {
     const user = await queryRow<User>(
       transaction,
-      `INSERT INTO users (id, username, password_hash, recovery_key_hash, display_name, time_zone, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (username) DO NOTHING RETURNING ${USER_COLUMNS}`,
+      `INSERT INTO users (id, username, password_hash, recovery_key_hash, display_name, time_zone, created_at, is_unused)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, true)
+       ON CONFLICT (username) DO UPDATE SET recovery_key_hash = $4, display_name = $5, time_zone = $6
+         WHERE users.is_unused AND users.password_hash = $3
+       RETURNING ${USER_COLUMNS}`,
       [randomUUID(), username, passwordHash, recoveryKeyHash, displayName, timeZone, clock.getNow()],
     );
-    if (!user) throw new ApiError("USERNAME_TAKEN", "That username is taken");
+    if (!user) throw createUsernameTakenError(username);
     return { token: await createSession(transaction, user.id, clock.getNow()), user, recoveryKey };
   });
 }
@@ -102,7 +127,7 @@ export async function signIn(
   { username, password }: SignInRequest,
   address: string,
 ): Promise<SessionResponse> {
-  const verified = await checkPassword(context, username, password, address);
+  const verified = await checkPassword(context, username, [password], address);
   return runTransaction(context.pool, async (transaction) => {
     const user = await lockVerifiedUser(transaction, verified);
     return { token: await createSession(transaction, user.id, context.clock.getNow()), user };
@@ -114,7 +139,7 @@ export function recoverAccount(
   { username, recoveryKey, password }: RecoverAccountRequest,
   address: string,
 ): Promise<SessionResponse> {
-  return limitCredentialFailures(context, username, address, async () => {
+  return limitCredentialFailures(context, "recoveryKey", username, address, async () => {
     const passwordHash = await hashPassword(password);
     return runTransaction(context.pool, async (transaction) => {
       const user = await queryRow<User>(
@@ -123,24 +148,38 @@ export function recoverAccount(
         [username, hashSecret(recoveryKey), passwordHash],
       );
       if (!user) throw createFixedError("SIGN_IN_FAILED");
-      await revokeUserSessions(transaction, user.id);
-      return { token: await createSession(transaction, user.id, context.clock.getNow()), user };
+      const now = context.clock.getNow();
+      await revokeUserSessions(transaction, user.id, { reason: "passwordChanged", now });
+      return { token: await createSession(transaction, user.id, now), user };
     });
   });
 }
 
+/** A session that has changed the password can repeat the request, when `password` is already the stored one. */
 export async function changePassword(
   context: Context,
   { user, tokenHash }: Session,
   { currentPassword, password }: ChangePasswordRequest,
   address: string,
 ): Promise<void> {
-  const verified = await checkPassword(context, user.username, currentPassword, address).catch(rethrowAsWrongPassword);
+  const canBeRepeat = await queryRow(
+    context.pool,
+    "SELECT FROM sessions WHERE token_hash = $1 AND has_changed_password",
+    [tokenHash],
+  );
+  const passwords = canBeRepeat ? [currentPassword, password] : [currentPassword];
+  const verified = await checkPassword(context, user.username, passwords, address).catch(rethrowAsWrongPassword);
   const passwordHash = await hashPassword(password);
   await runTransaction(context.pool, async (transaction) => {
     await lockVerifiedUser(transaction, verified).catch(rethrowAsWrongPassword);
     await queryRows(transaction, "UPDATE users SET password_hash = $2 WHERE id = $1", [user.id, passwordHash]);
-    await revokeUserSessions(transaction, user.id, tokenHash);
+    await queryRows(transaction, "UPDATE sessions SET has_changed_password = true WHERE token_hash = $1", [tokenHash]);
+    await revokeUserSessions(
+      transaction,
+      user.id,
+      { reason: "passwordChanged", now: context.clock.getNow() },
+      tokenHash,
+    );
   });
 }
 
@@ -150,7 +189,7 @@ export async function replaceRecoveryKey(
   password: string,
   address: string,
 ): Promise<string> {
-  const verified = await checkPassword(context, user.username, password, address).catch(rethrowAsWrongPassword);
+  const verified = await checkPassword(context, user.username, [password], address).catch(rethrowAsWrongPassword);
   const { recoveryKey, recoveryKeyHash } = generateRecoveryKey();
   await runTransaction(context.pool, async (transaction) => {
     await lockVerifiedUser(transaction, verified).catch(rethrowAsWrongPassword);

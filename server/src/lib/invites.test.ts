@@ -48,6 +48,7 @@ it("pairs two users, plants a seed and notifies a socket that was opened earlier
     partner: { id: inviter.user.id, displayName: "Aiko", timeZone: "Asia/Tokyo", utcOffsetMinutes: 540 },
     premiumUntil: null,
     premiumPayerId: null,
+    partnerSubscription: null,
     widgetStyle: "classic",
     status: "active",
     createdAt: "2027-01-15T12:00:00.000Z",

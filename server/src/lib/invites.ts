@@ -1,6 +1,7 @@
 import {
   createStoredPlant,
   DAY_MS,
+  evaluatePlant,
   type Invite,
   INVITE_CODE_LENGTH,
   INVITE_TTL_MS,
@@ -13,10 +14,11 @@ import { queryRow, queryRows, runTransaction, type Transaction } from "../db";
 import type { Context } from "./context";
 import { serializeCouple } from "./couples";
 import { ApiError, createFixedError } from "./errors";
-import { serializePlant } from "./plants";
+import { updateRetainedBytes } from "./quota";
 import { limitFailures } from "./rate-limits";
 import { publishEvents } from "./realtime/notifications";
 import { generateCode } from "./secrets";
+import { PLANT_COLUMN } from "./stored-plants";
 import { assertPaired, getAccount, isPaired, lockUsers, type Member } from "./users";
 
 /** How long an expired code is reported as expired, and not as unknown. */
@@ -88,11 +90,11 @@ async function getPairResponse(
 ): Promise<PairResponse> {
   const row = await queryRow<{ plant: StoredPlant }>(
     transaction,
-    "SELECT plant FROM couples WHERE id = $1 AND invitee_id = $2 AND invite_code = $3",
+    `SELECT ${PLANT_COLUMN} FROM couples WHERE id = $1 AND invitee_id = $2 AND invite_code = $3`,
     [member.couple.id, member.user.id, code],
   );
   if (!row) throw createAlreadyPairedError();
-  return { couple: serializeCouple(member, now), plant: serializePlant(row.plant, member, now) };
+  return { couple: serializeCouple(member, now), plant: evaluatePlant(row.plant, now) };
 }
 
 async function pairUser(transaction: Transaction, userId: string, code: string, now: Date): Promise<PairResponse> {
@@ -107,7 +109,8 @@ async function pairUser(transaction: Transaction, userId: string, code: string, 
   await queryRows(
     transaction,
     `WITH couple AS (
-       INSERT INTO couples (id, inviter_id, invitee_id, invite_code, plant, created_at) VALUES ($1, $2, $3, $4, $5, $6)
+       INSERT INTO couples (id, inviter_id, invitee_id, invite_code, plant, created_at)
+       VALUES ($1, $2, $3, $4, $5::jsonb - 'streakHistory', $6)
      ), voided AS (
        DELETE FROM invites WHERE creator_id IN ($2, $3)
      )
@@ -116,6 +119,7 @@ async function pairUser(transaction: Transaction, userId: string, code: string, 
   );
   const member = await getAccount(transaction, userId);
   assertPaired(member);
+  await updateRetainedBytes(transaction, member.couple.id);
   await publishEvents(transaction, member.couple, [{ type: "couple.created" }]);
   return getPairResponse(transaction, member, code, now);
 }

@@ -41,13 +41,19 @@ it("purges every row and file of a couple 30 days after it dissolves, and nothin
   await callApi(member, "POST /unpair");
 
   await runMaintenanceAfter(30 * DAY_MS - 1);
-  expect(await findTablesContaining(server, member.coupleId)).toEqual(["couples", "media", "milestones", "notes"]);
+  expect(await findTablesContaining(server, member.coupleId)).toEqual([
+    "couples",
+    "media",
+    "milestones",
+    "notes",
+    "users",
+  ]);
   expect(await listMediaFiles(server)).toHaveLength(6);
 
   await runMaintenanceAfter(1);
-  for (const text of [member.coupleId, ...notes.map(({ renderKey }) => renderKey)]) {
-    expect(await findTablesContaining(server, text)).toEqual([]);
-  }
+  // A user keeps the id of the couple that ended last.
+  expect(await findTablesContaining(server, member.coupleId)).toEqual(["users"]);
+  for (const { renderKey } of notes) expect(await findTablesContaining(server, renderKey)).toEqual([]);
   expect(await listMediaFiles(server)).toEqual([retainedNote.renderKey]);
   expect(await findTablesContaining(server, retainedNote.id)).toEqual(["media", "notes"]);
   expect(await getOutcome(member, "GET /me")).toBe("200");

@@ -17,7 +17,7 @@ const MILESTONE_COLUMNS = `
   created_by AS "createdBy", created_at AS "createdAt"`;
 
 function publishChange(transaction: Transaction, { couple }: Member): Promise<void> {
-  return publishEvents(transaction, couple, [{ type: "milestones.updated" }], { pushToPartner: true });
+  return publishEvents(transaction, couple, [{ type: "milestones.updated" }]);
 }
 
 export function listMilestones(database: Queryable, { couple }: Member): Promise<Milestone[]> {

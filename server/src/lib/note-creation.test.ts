@@ -47,9 +47,9 @@ it.each(["drawing", "photo"])("gives one form of a %s note in the response, the 
   }
   expect((await callApi(recipient, "GET /notes")).notes).toEqual([note]);
   expect((await callApi(recipient, "GET /notes?since=0")).notes).toEqual([note]);
-  expect(await callApi(recipient, "GET /notes/latest")).toEqual({ note });
+  expect(await callApi(recipient, "GET /notes/latest")).toEqual({ ownNote: null, note });
   expect(await callApi(recipient, `GET /notes/${note.id.toUpperCase()}`)).toEqual({ note: { ...note, strokes } });
-  expect(await callApi(sender, "GET /notes/latest")).toEqual({ note: null });
+  expect(await callApi(sender, "GET /notes/latest")).toEqual({ ownNote: note, note: null });
 });
 
 it("makes one note, one push and one plant change from twenty concurrent posts and a later retry", async () => {

@@ -2,6 +2,7 @@ import {
   applyNote,
   type CreateNoteRequest,
   type CreateNoteResponse,
+  evaluatePlant,
   type Note,
   type StoredPlant,
 } from "@lovesprig/core";
@@ -12,9 +13,9 @@ import type { Context } from "./context";
 import { runCoupleTransaction } from "./couples";
 import { ApiError, createNotPairedError } from "./errors";
 import { findNoteRow, serializeNote } from "./notes";
-import { serializePlant } from "./plants";
 import { createQuotaError, USED_BYTES_SQL } from "./quota";
 import { NOTIFICATION_CHANNEL, serializeDelivery } from "./realtime/notifications";
+import { formatPlantAssignments, PLANT_COLUMN } from "./stored-plants";
 import type { Member } from "./users";
 
 /** IS TRUE keeps these conditions out of index selection: only the primary key is selective at every size. */
@@ -25,8 +26,8 @@ const IS_UNCLAIMED_UPLOAD = "(couple_id = $2 AND uploader_id = $3 AND note_id IS
  * row: a new note, the removal of an upload, a plant rename and a dissolution.
  */
 const SELECT_STATE = `
-  SELECT xmin AS "rowVersion", plant, EXISTS (SELECT FROM notes WHERE id = $1) AS "isIdUsed",
-    ${USED_BYTES_SQL}::float8 AS "usedBytes",
+  SELECT xmin AS "rowVersion", ${PLANT_COLUMN}, $1 = ANY(cancelled_note_ids) AS "isCancelled",
+    EXISTS (SELECT FROM notes WHERE id = $1) AS "isIdUsed", ${USED_BYTES_SQL}::float8 AS "usedBytes",
     (SELECT content_type FROM media WHERE key = $4 AND ${IS_UNCLAIMED_UPLOAD}) AS "renderType",
     (SELECT content_type FROM media WHERE key = $5 AND ${IS_UNCLAIMED_UPLOAD}) AS "imageType"
   FROM couples WHERE id = $2 AND dissolved_at IS NULL`;
@@ -34,8 +35,8 @@ const SELECT_STATE = `
 /** Advances the couple, inserts the note, claims its uploads and notifies. With a stale row version it does nothing. */
 const INSERT_NOTE = `
   WITH couple AS (
-    UPDATE couples SET revision = revision + 1, last_note_ordinal = last_note_ordinal + 1, plant = $12,
-      note_bytes = note_bytes + $15::integer
+    UPDATE couples SET revision = revision + 1, last_note_ordinal = last_note_ordinal + 1,
+      note_bytes = note_bytes + $15::integer, ${formatPlantAssignments("$12")}
     WHERE id = $2 AND xmin = $13::xid RETURNING revision, last_note_ordinal
   ), inserted AS (
     INSERT INTO notes (id, couple_id, sender_id, render_key, image_key, kind, strokes, texts, background_style,
@@ -49,6 +50,7 @@ const INSERT_NOTE = `
 type CreationState = {
   rowVersion: string;
   plant: StoredPlant;
+  isCancelled: boolean;
   isIdUsed: boolean;
   usedBytes: number;
   renderType: string | null;
@@ -81,7 +83,7 @@ async function attemptCreation(
   database: Queryable,
   { clock, config }: Context,
   member: Member,
-  { strokes, ...fields }: CreateNoteRequest,
+  { strokes, sentAt, ...fields }: CreateNoteRequest,
 ): Promise<CreationResult | null> {
   const { user, couple } = member;
   const identifiers = [fields.id, couple.id, user.id, fields.renderKey, fields.imageKey];
@@ -91,7 +93,11 @@ async function attemptCreation(
   if (state.isIdUsed) {
     const existing = await findNoteRow(database, couple.id, fields.id);
     if (existing?.senderId !== user.id) throw createIdConflictError();
-    return { note: serializeNote(existing), plant: serializePlant(state.plant, member, now), isCreated: false };
+    return { note: serializeNote(existing), plant: evaluatePlant(state.plant, now), isCreated: false };
+  }
+  if (state.isCancelled) {
+    const tombstone = { id: fields.id, deletedAt: now.toISOString() };
+    return { note: tombstone, plant: evaluatePlant(state.plant, now), isCreated: false };
   }
   assertUploadType("renderKey", state.renderType, "image/png");
   if (fields.imageKey) assertUploadType("imageKey", state.imageType, "image/jpeg");
@@ -102,16 +108,12 @@ async function attemptCreation(
 
   const createdAt = now.toISOString();
   const note: Note = { ...fields, senderId: user.id, seenAt: null, liked: false, createdAt, deletedAt: null };
-  const storedPlant = applyNote(state.plant, user, couple.partner, now);
-  const plant = serializePlant(storedPlant, member, now);
-  const payload = serializeDelivery(
-    couple,
-    [
-      { type: "note.created", note },
-      { type: "plant.updated", plant },
-    ],
-    { pushToPartner: true },
-  );
+  const storedPlant = applyNote(state.plant, user, couple.partner, now, new Date(sentAt ?? now));
+  const plant = evaluatePlant(storedPlant, now);
+  const payload = serializeDelivery(couple, [
+    { type: "note.created", note },
+    { type: "plant.updated", plant },
+  ]);
   const row = await queryRow(database, INSERT_NOTE, [
     ...identifiers,
     note.kind,

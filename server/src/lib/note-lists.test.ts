@@ -1,4 +1,4 @@
-import { DAY_MS } from "@lovesprig/core";
+import { DAY_MS, getFreeHistoryStart } from "@lovesprig/core";
 import fc from "fast-check";
 import { afterAll, describe, expect, it } from "vitest";
 
@@ -82,7 +82,7 @@ it("misses and repeats nothing when a page and catch-up run beside concurrent po
 });
 
 describe("without premium", () => {
-  it("locks notes after 30 days, but keeps the partner's latest readable outside the lists", async () => {
+  it("locks notes after 30 days, but keeps each partner's latest readable outside the lists", async () => {
     const [sender, recipient] = await createCouple(server);
     const [olderNote, latestNote] = await sendNotes(sender, 2);
     server.clock.setNow(new Date(Date.parse(latestNote.createdAt) + 30 * DAY_MS));
@@ -97,9 +97,11 @@ describe("without premium", () => {
 
     expect(await callApi(recipient, "GET /notes")).toMatchObject({ notes: [], lockedNoteCount: 2 });
     expect(await readNote(recipient, olderNote)).toEqual(Array(3).fill("403 PREMIUM_REQUIRED"));
-    expect(await readNote(sender, latestNote)).toEqual(Array(3).fill("403 PREMIUM_REQUIRED"));
+    expect(await readNote(sender, olderNote)).toEqual(Array(3).fill("403 PREMIUM_REQUIRED"));
+    expect(await readNote(sender, latestNote)).toEqual(Array(3).fill("200"));
+    expect(await callApi(sender, "GET /notes/latest")).toEqual({ note: null, ownNote: latestNote });
     expect(await readNote(recipient, latestNote)).toEqual(Array(3).fill("200"));
-    expect(await callApi(recipient, "GET /notes/latest")).toEqual({ note: latestNote });
+    expect(await callApi(recipient, "GET /notes/latest")).toEqual({ note: latestNote, ownNote: null });
     expect(await getOutcome(await createWidgetToken(recipient), "GET /widget/note")).toBe("200");
     expect(await getOutcome(recipient, `PATCH /notes/${latestNote.id}`, { liked: true })).toBe("200");
     expect(await getOutcome(recipient, `PATCH /notes/${olderNote.id}`, { liked: true })).toBe("403 PREMIUM_REQUIRED");
@@ -117,6 +119,8 @@ describe("without premium", () => {
 
     expect(firstBatch).toMatchObject({ notes: [], hasMore: true });
     expect(lastBatch).toEqual({
+      historyStart: getFreeHistoryStart(server.clock.getNow()).toISOString(),
+      lockedNoteCount: 2,
       notes: [recentNote, { id: deletedNote.id, deletedAt: expect.any(String) }],
       syncCursor: (await callApi(recipient, "GET /notes")).syncCursor,
       hasMore: false,

@@ -17,14 +17,16 @@ import type { Member } from "./users";
 
 // Each list is one statement, so its notes and its cursor come from one snapshot.
 
+const LOCKED_COUNT_COLUMN = `
+  coalesce((
+    SELECT ordinal FROM notes WHERE couple_id = $1 AND created_at < $2 ORDER BY created_at DESC LIMIT 1
+  ), 0) - coalesce((
+    SELECT tombstone_ordinal FROM notes
+    WHERE couple_id = $1 AND created_at < $2 AND deleted_at IS NOT NULL ORDER BY created_at DESC LIMIT 1
+  ), 0) AS "lockedNoteCount"`;
+
 const SELECT_PAGE = `
-  SELECT ${SYNC_POSITION_COLUMNS},
-    coalesce((
-      SELECT ordinal FROM notes WHERE couple_id = $1 AND created_at < $2 ORDER BY created_at DESC LIMIT 1
-    ), 0) - coalesce((
-      SELECT tombstone_ordinal FROM notes
-      WHERE couple_id = $1 AND created_at < $2 AND deleted_at IS NOT NULL ORDER BY created_at DESC LIMIT 1
-    ), 0) AS "lockedNoteCount",
+  SELECT ${SYNC_POSITION_COLUMNS}, ${LOCKED_COUNT_COLUMN},
     array_to_json(ARRAY(
       SELECT page FROM (
         SELECT ${NOTE_COLUMNS} FROM notes
@@ -35,17 +37,17 @@ const SELECT_PAGE = `
   FROM couples WHERE id = $1 AND dissolved_at IS NULL`;
 
 const SELECT_CHANGES = `
-  SELECT ${SYNC_POSITION_COLUMNS},
+  SELECT ${SYNC_POSITION_COLUMNS}, ${LOCKED_COUNT_COLUMN},
     array_to_json(ARRAY(
       SELECT change FROM (
         SELECT ${NOTE_COLUMNS}, revision FROM notes
-        WHERE couple_id = $1 AND revision > $2::bigint ORDER BY revision LIMIT $3
+        WHERE couple_id = $1 AND revision > $3::bigint ORDER BY revision LIMIT $4
       ) change
     )) AS changes
   FROM couples WHERE id = $1 AND dissolved_at IS NULL`;
 
 type PageRow = SyncPosition & { lockedNoteCount: number; notes: Note[] };
-type ChangesRow = SyncPosition & { changes: (NoteRow & { revision: number })[] };
+type ChangesRow = SyncPosition & { lockedNoteCount: number; changes: (NoteRow & { revision: number })[] };
 
 export async function listNotePage(
   { pool, clock }: Context,
@@ -75,19 +77,26 @@ export async function listNoteChanges(
   since: string,
   limit: number,
 ): Promise<NoteChanges> {
-  const row = await queryRow<ChangesRow>(pool, SELECT_CHANGES, [member.couple.id, parseSyncRevision(since), limit + 1]);
+  const historyStart = getHistoryStart(member, clock.getNow());
+  const row = await queryRow<ChangesRow>(pool, SELECT_CHANGES, [
+    member.couple.id,
+    historyStart,
+    parseSyncRevision(since),
+    limit + 1,
+  ]);
   if (!row) throw createNotPairedError();
   assertCursorValid(since, row);
 
   const changes = row.changes.slice(0, limit);
   const hasMore = row.changes.length > limit;
   const lastChange = changes.at(-1);
-  const historyStart = getHistoryStart(member, clock.getNow());
   return {
     notes: changes
       .filter(({ deletedAt, createdAt }) => deletedAt !== null || createdAt >= historyStart)
       .map(({ revision: _revision, ...note }) => serializeNote(note)),
     syncCursor: formatSyncCursor(hasMore && lastChange ? lastChange.revision : row.revision, row.epoch),
     hasMore,
+    historyStart,
+    lockedNoteCount: row.lockedNoteCount,
   };
 }

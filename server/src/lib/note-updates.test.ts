@@ -10,6 +10,7 @@ import {
   getOutcome,
   listMediaFiles,
   openSocket,
+  prepareNote,
   sendNote,
   startTestServer,
 } from "@/test/support/test-server";
@@ -65,7 +66,7 @@ it("lets only the sender delete a note, and erases its content and files", async
   expect((await callApi(recipient, `GET /notes?since=${syncCursor}`)).notes).toEqual([
     { id, deletedAt: expect.any(String) },
   ]);
-  expect(await callApi(recipient, "GET /notes/latest")).toEqual({ note: previousNote });
+  expect(await callApi(recipient, "GET /notes/latest")).toEqual({ ownNote: null, note: previousNote });
   expect(await callApi(sender, "GET /plant")).toEqual(expectedPlant);
   expect(await listMediaFiles(server)).toEqual(expectedFiles);
   expect(await findTablesContaining(server, "erase me")).toEqual([]);
@@ -73,4 +74,22 @@ it("lets only the sender delete a note, and erases its content and files", async
   for (const route of [`GET /notes/${id}`, `DELETE /notes/${id}`, `GET /media/${renderKey}?width=320`]) {
     expect(await getOutcome(recipient, route)).toBe("404 NOT_FOUND");
   }
+});
+
+it("cancels a note whether its post arrives before, during or after the cancellation", async () => {
+  const [sender, recipient] = await createCouple(server);
+  const [earlyNote, concurrentNote, lateNote] = [
+    await sendNote(sender),
+    await prepareNote(sender),
+    await prepareNote(sender),
+  ];
+  const cancelNote = ({ id }) => callApi(sender, `DELETE /notes/${id}?cancel=true`);
+  await cancelNote(earlyNote);
+  await Promise.all([callApi(sender, "POST /notes", concurrentNote), cancelNote(concurrentNote)]);
+  await cancelNote(lateNote);
+  expect((await callApi(sender, "POST /notes", lateNote)).note).toEqual({
+    id: lateNote.id,
+    deletedAt: expect.any(String),
+  });
+  expect((await callApi(recipient, "GET /notes")).notes).toEqual([]);
 });

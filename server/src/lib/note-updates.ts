@@ -16,7 +16,10 @@ const UPDATE_REACTION = `
   UPDATE notes SET seen_at = $3, liked = $4, revision = (SELECT revision FROM couple) WHERE id = $2`;
 
 const REPLACE_WITH_TOMBSTONE = `
-  WITH couple AS (${INCREMENT_REVISION}), previous_tombstone AS (
+  WITH couple AS (
+    UPDATE couples SET revision = revision + 1, note_bytes = note_bytes - (SELECT byte_size FROM notes WHERE id = $2)
+    WHERE id = $1 RETURNING revision
+  ), previous_tombstone AS (
     SELECT tombstone_ordinal FROM notes
     WHERE couple_id = $1 AND deleted_at IS NOT NULL AND created_at < $3 ORDER BY created_at DESC LIMIT 1
   ), later_tombstones AS (
@@ -26,8 +29,12 @@ const REPLACE_WITH_TOMBSTONE = `
   UPDATE notes SET deleted_at = $4, revision = (SELECT revision FROM couple),
     tombstone_ordinal = coalesce((SELECT tombstone_ordinal FROM previous_tombstone), 0) + 1,
     kind = NULL, strokes = NULL, texts = NULL, image_key = NULL, render_key = NULL,
-    background_style = NULL, description = NULL, seen_at = NULL, liked = false
+    background_style = NULL, description = NULL, seen_at = NULL, liked = false, byte_size = 0
   WHERE id = $2`;
+
+/** Only a post that is still in flight needs the record, so a few ids suffice. */
+const RECORD_CANCELLATION = `
+  UPDATE couples SET cancelled_note_ids = ($2::uuid || array_remove(cancelled_note_ids, $2))[:20] WHERE id = $1`;
 
 export function reactToNote(context: Context, member: Member, noteId: string, reaction: NoteReaction): Promise<Note> {
   const { user, couple } = member;
@@ -49,18 +56,27 @@ export function reactToNote(context: Context, member: Member, noteId: string, re
   });
 }
 
-/** The sender can delete a note of any age. The plant keeps what the note gave it. */
-export async function deleteNote(context: Context, member: Member, noteId: string): Promise<void> {
+/**
+ * The sender can delete a note of any age. The plant keeps what the note gave it.
+ * With `cancel`, a note that has not arrived is deleted in advance.
+ */
+export async function deleteNote(
+  context: Context,
+  member: Member,
+  noteId: string,
+  { cancel }: { cancel: boolean },
+): Promise<void> {
   const { user, couple } = member;
   const mediaKeys = await runCoupleTransaction(context, member, async (transaction) => {
     const note = await findNoteRow(transaction, couple.id, noteId);
+    if (!note && cancel) return queryRows<never>(transaction, RECORD_CANCELLATION, [couple.id, noteId]);
     const isSender = note?.senderId === user.id;
     if (!note || (note.deletedAt && !isSender)) throw createNotFoundError("Note");
     if (!isSender) throw new ApiError("NOT_SENDER", "Only the sender can delete a note");
     if (note.deletedAt) return [];
 
     await queryRows(transaction, REPLACE_WITH_TOMBSTONE, [couple.id, noteId, note.createdAt, context.clock.getNow()]);
-    await publishEvents(transaction, couple, [{ type: "note.deleted", noteId }], { pushToPartner: true });
+    await publishEvents(transaction, couple, [{ type: "note.deleted", noteId }]);
     return queueFileRemoval(transaction, "note_id = $1", [noteId]);
   });
   await attemptFileRemoval(context, mediaKeys);

@@ -2,6 +2,7 @@ import {
   FREE_HISTORY_DAYS,
   getFreeHistoryStart,
   type Instant,
+  type LatestNotes,
   type Note,
   type NoteWithStrokes,
   type Tombstone,
@@ -51,17 +52,27 @@ export function findNoteWithStrokes(
   );
 }
 
-export async function findLatestPartnerNote(database: Queryable, { couple }: Account): Promise<Note | null> {
-  if (!couple) return null;
+function findLatestNote(database: Queryable, coupleId: string, senderId: string): Promise<Note | null> {
   return queryRow<Note>(
     database,
     `SELECT ${NOTE_COLUMNS} FROM notes
      WHERE sender_id = $2 AND couple_id = $1 AND deleted_at IS NULL ORDER BY created_at DESC LIMIT 1`,
-    [couple.id, couple.partner.id],
+    [coupleId, senderId],
   );
 }
 
-/** Throws `PREMIUM_REQUIRED` for a note beyond the free history, unless it is the partner's latest. */
+export async function findLatestPartnerNote(database: Queryable, { couple }: Account): Promise<Note | null> {
+  return couple && findLatestNote(database, couple.id, couple.partner.id);
+}
+
+export async function findLatestNotes(database: Queryable, member: Member): Promise<LatestNotes> {
+  return {
+    note: await findLatestPartnerNote(database, member),
+    ownNote: await findLatestNote(database, member.couple.id, member.user.id),
+  };
+}
+
+/** Throws `PREMIUM_REQUIRED` for a note beyond the free history, unless it is its sender's latest. */
 export async function assertNoteUnlocked(
   database: Queryable,
   member: Member,
@@ -69,7 +80,7 @@ export async function assertNoteUnlocked(
   now: Date,
 ): Promise<void> {
   if (note.createdAt >= getHistoryStart(member, now)) return;
-  if ((await findLatestPartnerNote(database, member))?.id === note.id) return;
+  if (Object.values(await findLatestNotes(database, member)).some((latestNote) => latestNote?.id === note.id)) return;
   throw new ApiError("PREMIUM_REQUIRED", `Notes older than ${FREE_HISTORY_DAYS} days need Premium`);
 }
 

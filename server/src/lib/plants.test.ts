@@ -34,6 +34,8 @@ it("counts every one of both partners' concurrent notes, with one daily bonus ea
     stage: "sprout",
     state: "healthy",
     streakDays: 1,
+    streakExpiresAt: "2027-05-03T00:00:00.000Z",
+    bestStreakDays: 1,
     lastNoteAt: "2027-05-01T00:00:00.009Z",
     updatedAt: "2027-05-01T00:00:00.009Z",
   });
@@ -63,4 +65,30 @@ it("accepts a name and no other field", async () => {
   }
   expect(await getPlant(partner)).toEqual(expected);
   expect((await callApi(partner, "PUT /plant", { name: null })).plant.name).toBeNull();
+});
+
+it("counts a note for the day of its sentAt, also after the partner's later note", async () => {
+  const [member, partner] = await createCouple(server);
+  for (const day of [1, 2]) {
+    server.clock.setNow(`2027-05-0${day}T12:00:00Z`);
+    await sendNote(member);
+  }
+  server.clock.setNow("2027-05-04T00:05:00Z");
+  await sendNote(partner);
+  expect((await getPlant(member)).streakDays).toBe(1);
+  await sendNote(member, { sentAt: "2027-05-03T23:50:00Z" });
+  expect(await getPlant(partner)).toMatchObject({
+    streakDays: 4,
+    bestStreakDays: 4,
+    streakExpiresAt: "2027-05-06T00:00:00.000Z",
+  });
+});
+
+it("extends the streak on westward travel, and never shortens it", async () => {
+  const [member, partner] = await createCouple(server);
+  await sendNote(member);
+  for (const timeZone of ["America/Los_Angeles", "Asia/Tokyo"]) {
+    await callApi(partner, "PATCH /me", { timeZone });
+    expect((await getPlant(member)).streakExpiresAt).toBe("2027-05-03T07:00:00.000Z");
+  }
 });

@@ -1,3 +1,4 @@
+import { MAX_SESSION_COUNT, SESSION_IDLE_TTL_MS } from "@lovesprig/core";
 import sharp from "sharp";
 import { afterAll, describe, expect, it, onTestFinished } from "vitest";
 
@@ -15,8 +16,11 @@ import {
   sendRequest,
   startSecondInstance,
   startTestServer,
+  TEST_PASSWORD,
   uploadMedia,
 } from "@/test/support/test-server";
+
+import { deleteExpiredSessions } from "./sessions";
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -104,4 +108,35 @@ describe("widget token", () => {
     expect(await getOutcome(first, "GET /widget/note")).toBe("401 UNAUTHORIZED");
     expect(await getOutcome(second, "GET /widget/note")).toBe("204");
   });
+});
+
+it.each([
+  ["passwordChanged", "PUT /me/password", { currentPassword: TEST_PASSWORD, password: "a new password" }],
+  ["accountDeleted", "DELETE /account", undefined],
+])("gives the reason %s to another session after %s", async (reason, route, body) => {
+  const account = await createAccount(server);
+  const otherSession = await createSession(account);
+  await callApi(account, route, body);
+  expect((await sendRequest(otherSession, "GET /me")).body).toMatchObject({ code: "UNAUTHORIZED", reason });
+});
+
+it("expires a session after a year without use, counting its widget's requests as use", async () => {
+  onTestFinished(() => server.clock.setNow(null));
+  const account = await createAccount(server);
+  const [idleSession, widget] = [await createSession(account), await createWidgetToken(account)];
+  server.clock.advanceTime(SESSION_IDLE_TTL_MS / 2);
+  await callApi(widget, "GET /widget/note");
+  server.clock.advanceTime(SESSION_IDLE_TTL_MS / 2);
+  expect((await sendRequest(idleSession, "GET /me")).body.reason).toBe("expired");
+  await deleteExpiredSessions(server.context);
+  expect(await getOutcome(account, "GET /me")).toBe("200");
+  server.clock.setNow(null);
+  expect((await sendRequest(idleSession, "GET /me")).body.reason).toBe("expired");
+});
+
+it("replaces the least recently used session at the limit", async () => {
+  const sessions = [await createAccount(server)];
+  while (sessions.length <= MAX_SESSION_COUNT) sessions.push(await createSession(sessions[0]));
+  expect((await sendRequest(sessions[0], "GET /me")).body.reason).toBe("replaced");
+  expect(await getOutcome(sessions[1], "GET /me")).toBe("200");
 });

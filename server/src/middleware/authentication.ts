@@ -3,7 +3,7 @@ import type { IncomingMessage } from "node:http";
 
 import type { Context } from "../lib/context";
 import { createUnauthorizedError } from "../lib/errors";
-import { findSession, type Session, type TokenScope } from "../lib/sessions";
+import { authenticateToken, type Session, type TokenScope } from "../lib/sessions";
 import { assertPaired, type Member } from "../lib/users";
 
 export function readBearerToken(request: IncomingMessage): string | undefined {
@@ -13,9 +13,8 @@ export function readBearerToken(request: IncomingMessage): string | undefined {
 export function createAuthenticator(context: Context, scope: TokenScope = "session"): RequestHandler {
   return async (request, response, next) => {
     const token = readBearerToken(request);
-    const session = token && (await findSession(context.pool, scope, token));
-    if (!session) throw createUnauthorizedError();
-    response.locals.session = session;
+    if (!token) throw createUnauthorizedError();
+    response.locals.session = await authenticateToken(context, scope, token);
     next();
   };
 }

@@ -1,4 +1,4 @@
-import { pairSchema, updateCoupleSchema } from "@lovesprig/core";
+import { pairSchema, unpairSchema, updateCoupleSchema } from "@lovesprig/core";
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
@@ -31,8 +31,8 @@ export function createCoupleRouter(context: Context): Router {
 }
 
 export function createUnpairRouter(context: Context): Router {
-  return Router().post("/", async (_request, response) => {
-    await unpairAccount(context, getSession(response));
+  return Router().post("/", parseJsonBody, async (request, response) => {
+    await unpairAccount(context, getSession(response), parseInput(unpairSchema, request.body ?? {}).coupleId);
     response.status(204).end();
   });
 }

@@ -6,7 +6,7 @@ import type { Context } from "../lib/context";
 import { getProfile } from "../lib/couples";
 import { changePassword, replaceRecoveryKey } from "../lib/credentials";
 import { replaceWidgetToken, setPushToken } from "../lib/sessions";
-import { updateUser } from "../lib/users";
+import { updateUser } from "../lib/user-updates";
 import { parseInput } from "../lib/validation";
 import { getSession } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";

@@ -1,11 +1,17 @@
-import { createNoteSchema, idParametersSchema, listNotesQuerySchema, noteReactionSchema } from "@lovesprig/core";
+import {
+  createNoteSchema,
+  deleteNoteQuerySchema,
+  idParametersSchema,
+  listNotesQuerySchema,
+  noteReactionSchema,
+} from "@lovesprig/core";
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
 import { createNote } from "../lib/note-creation";
 import { listNoteChanges, listNotePage } from "../lib/note-lists";
 import { deleteNote, reactToNote } from "../lib/note-updates";
-import { findLatestPartnerNote, getNoteWithStrokes } from "../lib/notes";
+import { findLatestNotes, getNoteWithStrokes } from "../lib/notes";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
 import { parseJsonBody, parseNoteBody } from "../middleware/body-parsers";
@@ -26,7 +32,7 @@ export function createNotesRouter(context: Context): Router {
       );
     })
     .get("/latest", async (_request, response) => {
-      response.json({ note: await findLatestPartnerNote(context.pool, getMember(response)) });
+      response.json(await findLatestNotes(context.pool, getMember(response)));
     })
     .get("/:id", async (request, response) => {
       const { id } = parseInput(idParametersSchema, request.params);
@@ -38,7 +44,8 @@ export function createNotesRouter(context: Context): Router {
       response.json({ note: await reactToNote(context, getMember(response), id, reaction) });
     })
     .delete("/:id", async (request, response) => {
-      await deleteNote(context, getMember(response), parseInput(idParametersSchema, request.params).id);
+      const { id } = parseInput(idParametersSchema, request.params);
+      await deleteNote(context, getMember(response), id, parseInput(deleteNoteQuerySchema, request.query));
       response.status(204).end();
     });
 }

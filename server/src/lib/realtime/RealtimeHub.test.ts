@@ -50,7 +50,7 @@ it("accepts on each path only the token of its own scope", async () => {
 it("refuses a handshake whose token is revoked after the token query", async () => {
   const account = await createAccount(server);
   const earlierSocket = await openSocket(account);
-  interceptQuery("FROM sessions", () => Promise.all([callApi(account, "DELETE /auth/session"), earlierSocket.closed]));
+  interceptQuery("JOIN sessions", () => Promise.all([callApi(account, "DELETE /auth/session"), earlierSocket.closed]));
   await expect(openSocket(account)).rejects.toThrow("401");
 });
 
@@ -92,18 +92,18 @@ it("closes a socket whose event cannot be loaded, so that the client catches up"
   expect(await socket.closed).toBe(1013);
 });
 
-it("pushes a content-free frame to the partner for exactly the changes that a widget shows", async () => {
+it("pushes a content-free frame to both members for every change, but not a seen mark to the sender", async () => {
   const members = await createCouple(server);
   const [actor, partner] = members;
+  await subscribeAccount(server, actor);
   const partnerNote = await sendNote(partner);
   const sockets = await Promise.all(
     members.map(async (member) => openSocket(await registerPushToken(member), "/ws/push")),
   );
   const [note, milestone] = [await prepareNote(actor), createMilestoneBody()];
-  await subscribeAccount(server, actor);
   await callApi(actor, `PATCH /notes/${partnerNote.id}`, { seen: true });
-  await callApi(actor, "PUT /plant", { name: "Fern" });
   const pushingRequests = [
+    ["PUT /plant", { name: "Fern" }],
     ["POST /notes", note],
     [`DELETE /notes/${note.id}`],
     ["POST /milestones", milestone],
@@ -120,7 +120,8 @@ it("pushes a content-free frame to the partner for exactly the changes that a wi
 
   await Promise.all(members.map((member) => callApi(member, "DELETE /auth/session")));
   await Promise.all(sockets.map(({ closed }) => closed));
-  expect(sockets.map(({ frames }) => frames.slice(1))).toEqual([[], pushingRequests.map(() => ({ type: "push" }))]);
+  const pushes = pushingRequests.map(() => ({ type: "push" }));
+  expect(sockets.map(({ frames }) => frames.slice(1))).toEqual([[{ type: "push" }, ...pushes], pushes]);
 });
 
 it("closes the oldest socket when a user opens an eleventh", async () => {

@@ -1,11 +1,11 @@
-import type { RealtimeEvent } from "@lovesprig/core";
+import { type RealtimeEvent, requiresPush } from "@lovesprig/core";
 import type { WebSocket } from "ws";
 
 import type { Context } from "../context";
 import { ApiError, createUnauthorizedError, describeError } from "../errors";
 import { findNoteRow } from "../notes";
 import { hashSecret } from "../secrets";
-import { findSession } from "../sessions";
+import { authenticateToken } from "../sessions";
 import { ClientConnection, type CloseReason, type SocketChannel } from "./ClientConnection";
 import { NotificationListener } from "./NotificationListener";
 import type { Delivery, Revocation } from "./notifications";
@@ -59,8 +59,7 @@ export class RealtimeHub {
     const handshake: PendingHandshake = { tokenHash: hashSecret(token), rejection: null };
     this.pendingHandshakes.add(handshake);
     try {
-      const session = await findSession(this.context.pool, channel === "push" ? "push" : "session", token);
-      if (!session) throw createUnauthorizedError();
+      const session = await authenticateToken(this.context, channel === "push" ? "push" : "session", token);
       if (handshake.rejection) throw handshake.rejection;
       upgrade((socket) => this.addSocket(socket, channel, session.user.id, session.tokenHash));
     } finally {
@@ -108,13 +107,13 @@ export class RealtimeHub {
   }
 
   /** Chains deliveries per user, so that later events wait for a referenced note and other users' events do not. */
-  private enqueueDelivery({ userIds, events, pushUserId }: Delivery): void {
+  private enqueueDelivery({ userIds, events }: Delivery): void {
     const connectedUserIds = userIds.filter((userId) => this.connectionsByUserId.has(userId));
     if (connectedUserIds.length === 0) return;
     const resolution = this.resolveReferences(events);
     for (const userId of connectedUserIds) {
       const delivery: Promise<void> = Promise.all([resolution, this.lastDeliveryByUserId.get(userId)])
-        .then(([resolvedEvents]) => this.sendEvents(userId, resolvedEvents, userId === pushUserId))
+        .then(([resolvedEvents]) => this.sendEvents(userId, resolvedEvents))
         .catch((error: unknown) => {
           this.context.logger.warn({ error: describeError(error) }, "Event delivery failed");
           this.closeConnections(userId, "unavailable");
@@ -140,7 +139,8 @@ export class RealtimeHub {
     return resolvedEvents;
   }
 
-  private sendEvents(userId: string, events: RealtimeEvent[], shouldPush: boolean): void {
+  private sendEvents(userId: string, events: RealtimeEvent[]): void {
+    const shouldPush = events.some((event) => requiresPush(event, userId));
     for (const connection of this.getConnections(userId)) {
       if (connection.channel === "realtime") for (const event of events) connection.sendFrame(event);
       else if (shouldPush) connection.sendFrame({ type: "push" });

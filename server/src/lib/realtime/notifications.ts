@@ -14,26 +14,20 @@ export type NoteReference = {
   noteId: string;
 };
 
-export type Delivery = { userIds: string[]; events: (RealtimeEvent | NoteReference)[]; pushUserId: string | null };
+export type Delivery = { userIds: string[]; events: (RealtimeEvent | NoteReference)[] };
 export type Revocation = { userId: string; tokenHash: string };
 export type Notification = ({ kind: "delivery" } & Delivery) | ({ kind: "revocation" } & Revocation);
 
-type Recipients = { memberIds: string[]; partner: { id: string } };
-type DeliveryOptions = { pushToPartner?: boolean };
+type Recipients = { memberIds: string[] };
 
 function replaceNoteWithReference(event: RealtimeEvent): RealtimeEvent | NoteReference {
   if (!("note" in event)) return event;
   return { type: "note.reference", eventType: event.type, coupleId: event.note.coupleId, noteId: event.note.id };
 }
 
-/** Returns the NOTIFY payload that sends `events` to both members' sockets on every instance. */
-export function serializeDelivery(
-  { memberIds, partner }: Recipients,
-  events: RealtimeEvent[],
-  { pushToPartner = false }: DeliveryOptions = {},
-): string {
-  const pushUserId = pushToPartner ? partner.id : null;
-  const notification: Notification = { kind: "delivery", userIds: memberIds, events, pushUserId };
+/** Returns the NOTIFY payload that sends `events` to the recipients' sockets on every instance. */
+export function serializeDelivery({ memberIds }: Recipients, events: RealtimeEvent[]): string {
+  const notification: Notification = { kind: "delivery", userIds: memberIds, events };
   const payload = JSON.stringify(notification);
   if (Buffer.byteLength(payload) < PAYLOAD_LIMIT_BYTES) return payload;
   return JSON.stringify({ ...notification, events: events.map(replaceNoteWithReference) });
@@ -44,9 +38,8 @@ export async function publishEvents(
   transaction: Transaction,
   recipients: Recipients,
   events: RealtimeEvent[],
-  options?: DeliveryOptions,
 ): Promise<void> {
-  const payload = serializeDelivery(recipients, events, options);
+  const payload = serializeDelivery(recipients, events);
   await queryRows(transaction, "SELECT pg_notify($1, $2)", [NOTIFICATION_CHANNEL, payload]);
 }
 
