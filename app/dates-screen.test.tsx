@@ -58,3 +58,13 @@ it("gives a row's count a line height at which iOS does not clip its digits", as
   const [descentEm, digitHeightEm] = [0.353, 0.72];
   expect(lineHeight).toBeGreaterThanOrEqual((descentEm + digitHeightEm) * fontSize);
 });
+
+it("does not promise a reminder while notifications are denied", async () => {
+  const { database, partner, device } = await createPairedDevice(
+    ({ notifications }) => (notifications.grantsPermission = false),
+  );
+  database.saveMilestone(partner, { title: "Trip", date: "2027-06-01", remindYearly: true });
+  await renderApp(device);
+  act(() => device.platform.emitLink("lovesprig://dates"));
+  await expectText("Notifications are off");
+});

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildTexts } from "@/test/support/note-fixtures";
 import { reportImageEvent, reportLayout } from "@/test/support/note-screens";
 import { renderApp } from "@/test/support/render-app";
+import { pressButton } from "@/test/support/screen-actions";
 import { createPairedDevice } from "@/test/support/test-device";
 
 const findPartnerNote = () => screen.findByTestId("partner-note");
@@ -19,6 +20,19 @@ describe("the partner's note", () => {
 
     await act(async () => device.platform.state.isForeground.setValue(true));
     await waitFor(() => expect(database.listNotes(partner)[0]?.seenAt).not.toBeNull());
+  });
+
+  it("is not seen while a dialog covers it", async () => {
+    const { device, database, partner, server } = await createPairedDevice(
+      (platform) => (platform.background.supportsInstantDelivery = true),
+    );
+    database.createNote(partner, { kind: "photo" });
+    await renderApp(device);
+    await reportImageEvent(await findPartnerNote(), "load");
+    await act(() => device.services.sync.syncDevice());
+    expect(server.countRequests("PATCH /notes/:id")).toBe(0);
+    await pressButton("No thanks");
+    await waitFor(() => expect(server.countRequests("PATCH /notes/:id")).toBe(1));
   });
 
   it("stays on screen until its successor has loaded", async () => {

@@ -1,9 +1,10 @@
-import { DAY_MS, MAX_PAGE_SIZE } from "@lovesprig/core";
+import { DAY_MS, MAX_PAGE_SIZE, SECOND_MS } from "@lovesprig/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildTexts } from "@/test/support/note-fixtures";
 import { openNoteLink, reportLayout } from "@/test/support/note-screens";
 import { renderApp } from "@/test/support/render-app";
+import { advanceTimers, expectText, pressButton } from "@/test/support/screen-actions";
 import { createPairedDevice } from "@/test/support/test-device";
 
 async function expectViewedNote(text: string) {
@@ -82,26 +83,41 @@ describe("a link", () => {
 });
 
 describe("the position", () => {
-  it("survives arrivals and deletions, moves on from a deleted note, and closes after the last", async () => {
+  it("survives arrivals and deletions, and shows no other note when the partner deletes this one", async () => {
     const { device, database, partner } = await createPairedDevice();
     const createNote = (text: string) => database.createNote(partner, buildTexts(text)).id;
-    const [firstId, secondId, thirdId] = [createNote("first"), createNote("second"), createNote("third")];
+    const [, secondId, thirdId] = [createNote("first"), createNote("second"), createNote("third")];
     await renderApp(device);
     await openNoteLink(device, secondId);
     await expectViewedNote("second");
 
     database.deleteNote(partner, thirdId);
     await waitFor(() => expect(screen.getByRole("button", { name: "Previous note" })).toBeDisabled());
-    const fourthId = createNote("fourth");
+    createNote("fourth");
     await waitFor(() => expect(screen.getByRole("button", { name: "Previous note" })).toBeEnabled());
     await expectViewedNote("second");
 
     database.deleteNote(partner, secondId);
-    await expectViewedNote("first");
-    database.deleteNote(partner, firstId);
-    await expectViewedNote("fourth");
-    database.deleteNote(partner, fourthId);
-    expect(await screen.findByText("No notes yet — send the first one")).toBeOnTheScreen();
+    await expectText("This note was deleted");
+    expect(screen.queryByTestId("note-pager")).toBeNull();
+  });
+
+  it("moves on from a note that the user cancels or deletes, at any age, and closes after the last", async () => {
+    const { device, database, user, server } = await createPairedDevice();
+    database.createNote(user, { createdAt: getPastInstant(31), ...buildTexts("old") });
+    server.addFault({ route: "POST /media", errorCode: "UNAVAILABLE" });
+    const noteId = await device.sendNote(buildTexts("queued"));
+    await renderApp(device);
+    await expectText(/^Lovesprig is unavailable/);
+    await openNoteLink(device, noteId);
+    await expectViewedNote("queued");
+    await pressButton("Cancel");
+    await pressButton("Discard");
+    await expectViewedNote("old");
+    await pressButton("Delete");
+    await pressButton("Delete");
+    await expectText("No notes yet — send the first one");
+    expect(database.listNotes(user)).toEqual([]);
   });
 
   it("stays on an unsent note while it is delivered", async () => {
@@ -118,4 +134,16 @@ describe("the position", () => {
     await screen.findByRole("button", { name: "Delete" });
     await expectViewedNote("first");
   });
+});
+
+it("reports a replay that the server does not answer within 10 s", async () => {
+  jest.useFakeTimers();
+  const { device, database, user, server } = await createPairedDevice();
+  const note = database.createNote(user);
+  server.addFault({ route: "GET /notes/:id", delayMs: Infinity });
+  await renderApp(device);
+  await openNoteLink(device, note.id);
+  await pressButton("Replay");
+  await advanceTimers(10 * SECOND_MS);
+  expect(screen.getByText(/^Can’t reach Lovesprig/)).toBeOnTheScreen();
 });

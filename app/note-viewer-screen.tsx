@@ -1,4 +1,4 @@
-import type { NoteWithStrokes } from "@lovesprig/core";
+import type { Stroke } from "@lovesprig/core";
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -33,12 +33,17 @@ function NoteHeader({ note }: NoteHeaderProps): ReactNode {
   return <Header title={senderName} subtitle={time} left={<BackButton />} />;
 }
 
-type NoteViewerProps = { notes: readonly ListedNote[]; note: ListedNote; onSelect: (noteId: string) => void };
+type NoteViewerProps = {
+  notes: readonly ListedNote[];
+  note: ListedNote;
+  onSelect: (noteId: string) => void;
+  onRemove: () => void;
+};
 
-function NoteViewer({ notes, note, onSelect }: NoteViewerProps): ReactNode {
+function NoteViewer({ notes, note, onSelect, onRemove }: NoteViewerProps): ReactNode {
   const isScreenVisible = useIsScreenVisible();
   const [pageNumber, setPageNumber] = useState(0);
-  const [requestedReplay, setRequestedReplay] = useState<NoteWithStrokes | null>(null);
+  const [requestedReplay, setRequestedReplay] = useState<{ id: string; strokes: Stroke[] } | null>(null);
   if (requestedReplay && requestedReplay.id !== note.id) setRequestedReplay(null);
   const index = notes.indexOf(note);
   const remainingCount = notes.length - 1 - index;
@@ -63,8 +68,9 @@ function NoteViewer({ notes, note, onSelect }: NoteViewerProps): ReactNode {
           <NotePage
             note={pageNote}
             pageHeight={pageHeight}
+            onRemove={onRemove}
             isVisible={isCurrent && isScreenVisible}
-            requestedReplay={isCurrent ? requestedReplay : null}
+            requestedReplay={isCurrent ? requestedReplay?.strokes : null}
             onReplayEnd={() => setRequestedReplay(null)}
           />
         )}
@@ -77,7 +83,12 @@ function NoteViewer({ notes, note, onSelect }: NoteViewerProps): ReactNode {
           onPress={() => stepPage(-1)}
           style={styles.stepButton}
         />
-        <NoteToolbar key={note.id} note={note} onReplay={setRequestedReplay} />
+        <NoteToolbar
+          key={note.id}
+          note={note}
+          onReplay={(strokes) => setRequestedReplay({ id: note.id, strokes })}
+          onRemove={onRemove}
+        />
         <IconButton
           icon="arrow-forward"
           label="Next note"
@@ -94,12 +105,12 @@ function NoteViewer({ notes, note, onSelect }: NoteViewerProps): ReactNode {
 export function NoteViewerScreen({ navigation, route }: StackScreenProps<"NoteViewer">): ReactNode {
   const { noteId } = route.params;
   const selectNote = useCallback((nextNoteId: string) => navigation.setParams({ noteId: nextNoteId }), [navigation]);
-  const { notes, note, isLastNoteRemoved, lookup } = useViewedNote(noteId, selectNote);
+  const { notes, note, isLastNoteRemoved, lookup, expectRemoval } = useViewedNote(noteId, selectNote);
   useEffect(() => {
     if (isLastNoteRemoved) navigation.goBack();
   }, [isLastNoteRemoved, navigation]);
 
-  if (note) return <NoteViewer notes={notes} note={note} onSelect={selectNote} />;
+  if (note) return <NoteViewer notes={notes} note={note} onSelect={selectNote} onRemove={expectRemoval} />;
   return (
     <Screen>
       <Header title="Note" left={<BackButton />} />

@@ -4,7 +4,13 @@ import { setStringAsync } from "expo-clipboard";
 
 import { InMemoryServer } from "@/test/fakes/InMemoryServer";
 import { renderApp } from "@/test/support/render-app";
-import { advanceTimers, expectText, pressButton, queryButton } from "@/test/support/screen-actions";
+import {
+  acknowledgeConsequences,
+  advanceTimers,
+  expectText,
+  pressButton,
+  queryButton,
+} from "@/test/support/screen-actions";
 import { TestDevice } from "@/test/support/test-device";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -79,6 +85,7 @@ it("lets an unpaired subscriber cancel, and then delete the account", async () =
   await pressButton("Delete account");
   await expectText("You lose the Premium time you have left.");
   expect(queryButton("Export")).toBeNull();
+  await acknowledgeConsequences();
   await pressButton("Delete account");
   await expectText("Create an account");
   expect(database.usersByUsername.has("mia")).toBe(false);

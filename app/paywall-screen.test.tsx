@@ -98,3 +98,30 @@ it("offers a retry when the offer cannot be loaded", async () => {
   await pressButton("Try again");
   await expectText("$2.99 a month");
 });
+
+it("shows the end date and the offer when the paying partner has cancelled", async () => {
+  const { database, partner, device } = await createPairedDevice();
+  database.setSubscription(partner, PREMIUM_UNTIL, false);
+  await openPaywall(device);
+  await expectText("Ends on Mar 1, 2027");
+  await pressButton("Subscribe");
+  await expectText("You’re subscribed");
+  expect(screen.queryByText(/subscribes too/)).toBeNull();
+});
+
+it("warns the partner whose subscription lasts longer that both pay", async () => {
+  const { database, user, partner, device } = await createPairedDevice();
+  database.setSubscription(partner, PREMIUM_UNTIL);
+  database.setSubscription(user, "2028-01-01T00:00:00.000Z");
+  await openPaywall(device);
+  await expectText(/subscribes too/);
+});
+
+it("remembers a pending payment after the screen has closed", async () => {
+  const { device } = await createPairedDevice(({ state }) => (state.purchaseResult = "pending"));
+  await openPaywall(device);
+  await pressButton("Subscribe");
+  await pressButton("Close");
+  await pressButton("Subscription");
+  await expectText("Reopen checkout");
+});

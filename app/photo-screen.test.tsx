@@ -116,3 +116,14 @@ if (Platform.OS === "android")
     expect(screen.getByRole("button", { name: "Take a photo" })).toBeOnTheScreen();
     expect(temporaryFiles.size).toBe(0);
   });
+
+it("resumes Crop after a link has closed it", async () => {
+  const { device } = await startApp();
+  await takePhoto();
+  await act(async () => device.platform.emitLink("lovesprig://home"));
+  expect(screen.queryByRole("button", { name: "Use photo" })).toBeNull();
+  await pressButton("Photo");
+  await pressButton("Use photo");
+  await screen.findByLabelText("Your words");
+  expect(await device.getScope().drafts.loadPendingCrop()).toBeNull();
+});

@@ -9,6 +9,7 @@ import { SourceView } from "@/components/photo/source-view";
 import { type PhotoPicker, usePhotoPicker } from "@/components/photo/use-photo-picker";
 import { IconButton } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/dialog";
+import { Screen } from "@/components/ui/screen";
 import { useStore } from "@/hooks/use-store";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import type { Bytes } from "@/services/platform";
@@ -32,24 +33,25 @@ function PhotoSteps({ editor, picker, onDiscard }: PhotoStepsProps): ReactNode {
   const [isChangingPhoto, setIsChangingPhoto] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  function closeCrop(): void {
+  function closeCrop(): Promise<void> {
     setIsConfirmingDiscard(false);
-    picker.clearPhoto();
+    return picker.clearPhoto();
   }
 
   function returnToPreviousStep(): void {
     if (!picker.photo) setIsChangingPhoto(false);
-    else if (picker.isOnlyCopy) setIsConfirmingDiscard(true);
-    else closeCrop();
+    else if (picker.photo.isOnlyCopy) setIsConfirmingDiscard(true);
+    else void closeCrop();
   }
-  useAndroidBackButton(picker.photo !== null || isChangingPhoto, returnToPreviousStep);
+  useAndroidBackButton(Boolean(picker.photo) || isChangingPhoto, returnToPreviousStep);
 
   async function confirmCrop(jpegBytes: Bytes): Promise<void> {
     await editor.replacePhoto(jpegBytes);
     setIsChangingPhoto(false);
-    closeCrop();
+    await closeCrop();
   }
 
+  if (picker.photo === undefined) return <Screen aria-busy />;
   if (picker.photo)
     return (
       <>

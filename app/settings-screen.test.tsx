@@ -2,7 +2,14 @@ import { DAY_MS, SECOND_MS } from "@lovesprig/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "@/test/support/render-app";
-import { advanceTimers, expectText, fillFields, pressButton, queryButton } from "@/test/support/screen-actions";
+import {
+  acknowledgeConsequences,
+  advanceTimers,
+  expectText,
+  fillFields,
+  pressButton,
+  queryButton,
+} from "@/test/support/screen-actions";
 import { createPairedDevice, type TestDevice } from "@/test/support/test-device";
 
 beforeEach(() => jest.useFakeTimers());
@@ -138,19 +145,24 @@ it.each(["Sign out", "Unpair", "Delete account"])(
 it.each([
   ["Unpair", "POST /unpair", /subscription stays with you/],
   ["Delete account", "DELETE /account", /subscription keeps renewing/],
-])("%s mentions the subscription, waits for an export, and reports a failure", async (action, route, expectedText) => {
-  const { server, database, user, device } = await createPairedDevice();
-  database.setSubscription(user, new Date(Date.now() + DAY_MS).toISOString());
-  server.addFault({ route: "GET /export", delayMs: Infinity });
-  server.addFault({ route, errorCode: "UNAVAILABLE" });
-  await openSettings(device);
-  await pressButton(action);
-  await expectText(expectedText);
-  await pressButton("Export notes first");
-  expect(screen.getByLabelText(action)).toBeDisabled();
-  await pressButton("Stop");
-  await pressButton(action);
-  await expectText(/^Lovesprig is unavailable/);
-  expect(device.getScope().coupleId).toBe(user.coupleId);
-  expect(device.platform.state.sharedItems).toEqual([]);
-});
+])(
+  "%s mentions the subscription, waits for an acknowledgement and an export, and reports a failure",
+  async (action, route, expectedText) => {
+    const { server, database, user, device } = await createPairedDevice();
+    database.setSubscription(user, new Date(Date.now() + DAY_MS).toISOString());
+    server.addFault({ route: "GET /export", delayMs: Infinity });
+    server.addFault({ route, errorCode: "UNAVAILABLE" });
+    await openSettings(device);
+    await pressButton(action);
+    await expectText(expectedText);
+    expect(screen.getByLabelText(action)).toBeDisabled();
+    await acknowledgeConsequences();
+    await pressButton("Export notes first");
+    expect(screen.getByLabelText(action)).toBeDisabled();
+    await pressButton("Stop");
+    await pressButton(action);
+    await expectText(/^Lovesprig is unavailable/);
+    expect(device.getScope().coupleId).toBe(user.coupleId);
+    expect(device.platform.state.sharedItems).toEqual([]);
+  },
+);

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { FakePlatform } from "@/test/fakes/fake-platform";
 import { type Fault, InMemoryServer } from "@/test/fakes/InMemoryServer";
 import { renderApp } from "@/test/support/render-app";
-import { advanceTimers, expectText, fillFields, pressButton } from "@/test/support/screen-actions";
+import { advanceTimers, expectText, fillFields, pressButton, tapButton } from "@/test/support/screen-actions";
 import { createPairedDevice, TestDevice } from "@/test/support/test-device";
 
 const FAILURE_MESSAGE = "Sign-in failed, try again";
@@ -69,11 +69,25 @@ describe("signing in", () => {
     expect(device.platform.secureStorage.items.size).toBe(0);
   });
 
-  it("explains a revoked session", async () => {
+  it.each([
+    ["passwordChanged", "Your password was changed"],
+    ["accountDeleted", "This account was deleted"],
+  ])("explains, after a restart, a session that ended in the background as %s", async (reason, expectedText) => {
     const { database, user, device } = await createPairedDevice();
-    database.revokeSessions(user);
+    database.revokeSessions(user, reason);
+    await device.services.sync.runBackgroundSync();
+    await device.restartApp();
     await renderApp(device);
-    await expectText("You were signed out");
+    await expectText(expectedText);
+  });
+
+  it("gives the wait of a rate limit", async () => {
+    const server = new InMemoryServer();
+    server.addFault({ errorCode: "RATE_LIMITED", retryAfterSeconds: 841 });
+    await renderApp(new TestDevice(server));
+    await fillFields({ Username: "mia", Password: "password" });
+    await pressButton("Sign in");
+    await expectText("Sign-in failed, try again in 15 minutes");
   });
 });
 
@@ -145,3 +159,22 @@ describe("creating an account", () => {
     expect([...device.platform.secureStorage.items.values()].join()).not.toContain(groups.join(""));
   });
 });
+
+it.each([120, 500])(
+  "shows the recovery key although Create account is tapped again after %i ms",
+  async (intervalMs) => {
+    jest.useFakeTimers();
+    const device = new TestDevice(new InMemoryServer());
+    await renderApp(device);
+    await pressButton("Create an account");
+    await fillFields({ "Your name": "Mia", Username: "mia", Password: "long enough" });
+    await advanceTimers(intervalMs * 100);
+    await tapButton("Create account");
+    await advanceTimers(intervalMs);
+    await tapButton("I’ve saved it");
+    await advanceTimers(1000);
+    expect(device.services.session.getValue().unconfirmedRecoveryKey).not.toBeNull();
+    await tapButton("I’ve saved it");
+    await expectText("Pair with your partner");
+  },
+);

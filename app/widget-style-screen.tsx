@@ -1,4 +1,5 @@
 import { FREE_WIDGET_STYLE, WIDGET_STYLES, type WidgetStyle } from "@lovesprig/core";
+import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,7 +15,7 @@ import { WidgetStyleOption } from "@/components/widgets/widget-style-option";
 import { SPACING } from "@/constants/theme";
 import { WIDGET_STYLE_LABELS } from "@/constants/widget-styles";
 import { useCouple } from "@/hooks/use-couple";
-import { useSyncedMutation } from "@/hooks/use-synced-mutation";
+import { useServices } from "@/hooks/use-services";
 import { useWidgetProps } from "@/hooks/use-widget-props";
 import { getErrorMessage } from "@/services/api/error-messages";
 
@@ -27,7 +28,8 @@ export function WidgetStyleScreen({ navigation }: StackScreenProps<"WidgetStyle"
   const [previewedStyle, setPreviewedStyle] = useState<WidgetStyle | null>(null);
   const selectedStyle = previewedStyle ?? couple.widgetStyle;
   const widgets = useWidgetProps(selectedStyle);
-  const styleUpdate = useSyncedMutation(["profile"], (api, style: WidgetStyle) => api.setWidgetStyle(style));
+  const services = useServices();
+  const styleUpdate = useMutation({ mutationFn: (style: WidgetStyle) => services.couple.setWidgetStyle(style) });
   const isLocked = (style: WidgetStyle): boolean => !hasPremium && style !== FREE_WIDGET_STYLE;
 
   function describeAvailability(style: WidgetStyle): string {

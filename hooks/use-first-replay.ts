@@ -1,12 +1,12 @@
-import type { NoteWithStrokes } from "@lovesprig/core";
+import type { Stroke } from "@lovesprig/core";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { ListedNote } from "@/services/notes/note-list";
 
+import { useCouple } from "./use-couple";
 import { useIsOnline } from "./use-device-state";
-import { useServices } from "./use-services";
 import { useTimeout } from "./use-timeout";
 
 /** How long a visible note is concealed while its strokes load. */
@@ -16,20 +16,20 @@ type FirstReplay = {
   /** True until the replay ends or is abandoned. The finished note must be concealed meanwhile. */
   isPending: boolean;
   /** Non-null while the replay should play. */
-  content: NoteWithStrokes | null;
+  strokes: Stroke[] | null;
   endReplay: () => void;
 };
 
 /** The automatic replay of a drawing that the user has not seen yet. */
 export function useFirstReplay(note: ListedNote, isUnseen: boolean, isVisible: boolean): FirstReplay {
-  const { api } = useServices();
+  const { images } = useCouple();
   const isOnline = useIsOnline();
   const isMotionReduced = useReducedMotion();
   const [hasEnded, setHasEnded] = useState(false);
   const isEnabled = isUnseen && note.kind === "drawing" && isOnline && !isMotionReduced && !hasEnded;
   const { data, isError } = useQuery({
     queryKey: ["note-strokes", note.id],
-    queryFn: () => api.getNote(note.id),
+    queryFn: () => images.getStrokes(note.id),
     enabled: isEnabled,
     staleTime: Infinity,
     gcTime: 0,
@@ -38,5 +38,5 @@ export function useFirstReplay(note: ListedNote, isUnseen: boolean, isVisible: b
   const isDue = isPending && isVisible;
   const endReplay = (): void => setHasEnded(true);
   useTimeout(endReplay, isDue && !data ? STROKES_TIMEOUT_MS : null);
-  return { isPending, content: isDue && data ? data.note : null, endReplay };
+  return { isPending, strokes: isDue && data ? data : null, endReplay };
 }

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { isPermanentError } from "@/services/api/errors";
-import { getBackoffDelayMs } from "@/services/async/backoff";
+import { getRetryDelayMs } from "@/services/async/backoff";
 import { getNoteImageUri } from "@/services/notes/note-image-uri";
 import type { ListedNote } from "@/services/notes/note-list";
 
@@ -37,7 +37,7 @@ export function useNoteImage(note: ListedNote, variant: DisplayVariant): NoteIma
     // Keeps the outbox's render on screen while the delivered note downloads.
     placeholderData: keepPreviousData,
     refetchInterval: ({ state: { error, errorUpdateCount } }) =>
-      canRetry && error !== null && !isPermanentError(error) && getBackoffDelayMs(errorUpdateCount),
+      canRetry && error !== null && !isPermanentError(error) && getRetryDelayMs(errorUpdateCount, error),
   });
   const fallback = useQuery({
     queryKey: ["note-image", note.id, "fallback", variant],

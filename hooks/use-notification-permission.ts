@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { useCouple } from "./use-couple";
 import { useIsForeground } from "./use-device-state";
 import { useServices } from "./use-services";
 
@@ -23,4 +24,9 @@ export function useNotificationPermission(): NotificationPermissionState {
       void sync.applyEffects();
     },
   };
+}
+
+export function useCanNotifyOfDates(): boolean {
+  const { isDenied } = useNotificationPermission();
+  return useCouple().user.notifyDates && !isDenied;
 }

@@ -1,9 +1,13 @@
+import type { SessionEndReason } from "@lovesprig/core";
 import { QueryClient } from "@tanstack/react-query";
 
 import type { Session } from "./account/session";
 import { ApiClient } from "./api/ApiClient";
+import { ApiError } from "./api/errors";
+import type { Endpoint } from "./api/HttpClient";
 import { Store } from "./async/Store";
 import { CoupleScopeManager } from "./couple/CoupleScopeManager";
+import { EMPTY_REMINDER_LOG, migrateReminderTimes, type ReminderLog } from "./notifications/reminder-log";
 import type { Platform, WidgetSnapshot } from "./platform";
 import { PersistedStore } from "./storage/PersistedStore";
 import { DEFAULT_PREFERENCES, type Preferences } from "./storage/preferences";
@@ -23,8 +27,15 @@ export type ServiceContext = {
   /** The address that the next sign-in uses. */
   serverUrl: PersistedStore<string | null>;
   session: PersistedStore<Session | null>;
-  /** True from a 401 until the next sign-in. */
-  isSessionRevoked: Store<boolean>;
+  /** The 401 that ended the session in this process. */
+  sessionError: Store<ApiError | null>;
+  /** Why the server ended the last session; null after a sign-out on this device. */
+  sessionEndReason: PersistedStore<SessionEndReason | "unknown" | null>;
+  /** Sessions that were signed out on this device and that their server does not know of yet. */
+  pendingRevocations: PersistedStore<readonly Endpoint[]>;
+  /** The couples that this device saw end. It outlives sign-out. */
+  endedCoupleIds: PersistedStore<readonly string[]>;
+  reminderLog: PersistedStore<ReminderLog>;
   preferences: PersistedStore<Preferences>;
   widgetSnapshot: PersistedStore<WidgetSnapshot>;
   /** Sends the device's zone if it changed since this device last sent it. */
@@ -38,10 +49,27 @@ async function restoreStoredState({
   session,
   preferences,
   widgetSnapshot,
+  sessionEndReason,
+  pendingRevocations,
+  endedCoupleIds,
+  reminderLog,
+  platform,
   cache,
   coupleScopes,
 }: ServiceContext): Promise<void> {
-  await Promise.all([serverUrl, session, preferences, widgetSnapshot].map((store) => store.restoreValue()));
+  await migrateReminderTimes(platform.storage);
+  await Promise.all(
+    [
+      serverUrl,
+      session,
+      preferences,
+      widgetSnapshot,
+      sessionEndReason,
+      pendingRevocations,
+      endedCoupleIds,
+      reminderLog,
+    ].map((store) => store.restoreValue()),
+  );
   await cache.restoreData(session.getValue()?.userId ?? null);
   const { profile } = cache.getData();
   if (profile) await coupleScopes.switchScope(profile);
@@ -61,11 +89,11 @@ export function createServiceContext(platform: Platform): ServiceContext {
   const serverUrl = new PersistedStore(storage, STORAGE_KEYS.serverUrl, platform.defaultServerUrl);
   const session = new PersistedStore<Session | null>(platform.secureStorage, STORAGE_KEYS.session, null);
   const preferences = new PersistedStore(storage, STORAGE_KEYS.preferences, DEFAULT_PREFERENCES);
-  const isSessionRevoked = new Store(false);
+  const sessionError = new Store<ApiError | null>(null);
   const api = new ApiClient({
     fetch: platform.fetch,
     getEndpoint: session.getValue,
-    onUnauthorized: () => isSessionRevoked.setValue(true),
+    onUnauthorized: (error) => sessionError.setValue(sessionError.getValue() ?? error),
   });
   const reportTimeZone = createTimeZoneReporter({ platform, api, preferences });
 
@@ -82,7 +110,19 @@ export function createServiceContext(platform: Platform): ServiceContext {
     queryClient,
     serverUrl,
     session,
-    isSessionRevoked,
+    sessionError,
+    sessionEndReason: new PersistedStore<SessionEndReason | "unknown" | null>(
+      storage,
+      STORAGE_KEYS.sessionEndReason,
+      null,
+    ),
+    pendingRevocations: new PersistedStore<readonly Endpoint[]>(
+      platform.secureStorage,
+      STORAGE_KEYS.pendingRevocations,
+      [],
+    ),
+    endedCoupleIds: new PersistedStore<readonly string[]>(storage, STORAGE_KEYS.endedCoupleIds, []),
+    reminderLog: new PersistedStore(storage, STORAGE_KEYS.reminderLog, EMPTY_REMINDER_LOG),
     preferences,
     cache: new DeviceCache(queryClient, storage),
     coupleScopes: new CoupleScopeManager({ platform, api, reportTimeZone }),

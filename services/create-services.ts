@@ -1,10 +1,14 @@
 import { AccountService } from "./account/AccountService";
 import { createServiceContext, type ServiceContext } from "./context";
+import { CoupleService } from "./couple/CoupleService";
+import { MilestoneService } from "./milestones/MilestoneService";
+import { NoteService } from "./notes/NoteService";
 import { dismissStaleNotifications, notifyOfNewNotes } from "./notifications/note-notifications";
 import { applyBackgroundSettings, registerPushToken } from "./notifications/push-registration";
 import { reconcileReminders } from "./notifications/reconcile-reminders";
+import { PlantService } from "./plant/PlantService";
 import type { Billing, Platform } from "./platform";
-import { prefetchThumbnails } from "./sync/prefetch-thumbnails";
+import { createNotePrefetcher } from "./sync/prefetch-notes";
 import { startSyncTriggers } from "./sync/sync-triggers";
 import { SyncService } from "./sync/SyncService";
 import { updateWidgetCredential } from "./widgets/widget-credential";
@@ -12,6 +16,10 @@ import { WidgetPublisher } from "./widgets/WidgetPublisher";
 
 export type Services = ServiceContext & {
   account: AccountService;
+  couple: CoupleService;
+  milestones: MilestoneService;
+  notes: NoteService;
+  plant: PlantService;
   sync: SyncService;
   billing: Billing;
   /** Stops timers, sockets and requests. Stored data stays. */
@@ -25,24 +33,31 @@ export type Services = ServiceContext & {
 export function createServices(platform: Platform): Services {
   const context = createServiceContext(platform);
   const widgetPublisher = new WidgetPublisher(context);
-  const sync = new SyncService(context, [
+  const sync: SyncService = new SyncService(context, [
     () => widgetPublisher.updateWidgets(),
     () => widgetPublisher.showLatestNote(),
     () => updateWidgetCredential(context),
     () => notifyOfNewNotes(context).then(() => dismissStaleNotifications(context)),
     () => reconcileReminders(context),
     () => registerPushToken(context).finally(() => applyBackgroundSettings(context)),
-    () => prefetchThumbnails(context),
+    createNotePrefetcher(context, () => sync.loadOlderNotes()),
+    async () => void account.revocationTask.requestRun(),
   ]);
+  const account: AccountService = new AccountService(context, sync);
   const stopSyncTriggers = startSyncTriggers(context, sync);
   return {
     ...context,
     sync,
-    account: new AccountService(context, sync),
+    account,
+    couple: new CoupleService(context, sync),
+    milestones: new MilestoneService(context.api, sync),
+    notes: new NoteService(context, sync),
+    plant: new PlantService(context.api, sync),
     billing: platform.createBilling(context.api),
     stop: async () => {
       stopSyncTriggers();
       sync.stop();
+      account.revocationTask.stop();
       context.api.cancelRequests();
       await context.coupleScopes.closeScope();
     },

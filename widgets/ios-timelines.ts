@@ -24,7 +24,7 @@ export function createNoteTimeline(
   return [imageUri, null].map((uri) => ({
     date: now,
     // Without `noteId`, a tap opens the latest note, which may be newer than the snapshot.
-    props: createWidgetProps({ ...snapshot, noteId: null }, { today, imageUri: uri }).note,
+    props: createWidgetProps(uri ? { ...snapshot, noteId: null } : snapshot, { today, imageUri: uri }).note,
   }));
 }
 

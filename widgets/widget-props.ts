@@ -49,11 +49,13 @@ export function createWidgetProps(snapshot: WidgetSnapshot, { today, imageUri }:
       date: createMessage(title, "to count your days together"),
     };
   }
+  const placeholder =
+    noteId !== null && snapshot.latestImagePath === null
+      ? createMessage(`A note from ${senderName}`, "Tap to open it", { target: "note", noteId })
+      : createMessage("No notes yet", `Notes from ${senderName} will appear here`);
   return {
     note:
-      imageUri === null
-        ? createMessage("No notes yet", `Notes from ${senderName} will appear here`)
-        : createProps({ type: "note", imageUri, senderName }, { target: "note", noteId }),
+      imageUri === null ? placeholder : createProps({ type: "note", imageUri, senderName }, { target: "note", noteId }),
     date:
       nextMilestoneTitle === null || milestoneDate === null
         ? createMessage("No dates yet", "Add your first date", { target: "dates" })

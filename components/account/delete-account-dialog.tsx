@@ -24,6 +24,7 @@ export function DeleteAccountDialog({ archiveExport, onClose }: DeleteAccountDia
       icon="trash"
       title="Delete your account?"
       confirmLabel="Delete account"
+      isIrreversible
       isConfirmDisabled={isPending || archiveExport?.state.phase === "downloading"}
       runAction={() => account.deleteAccount().then(() => showToast("Your account was deleted"))}
       onClose={onClose}

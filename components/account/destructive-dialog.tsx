@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
+import { Checkbox } from "@/components/ui/checkbox";
 import { ConfirmDialog } from "@/components/ui/dialog";
 import type { IconName } from "@/components/ui/icon";
 import { getErrorMessage } from "@/services/api/error-messages";
@@ -12,20 +13,40 @@ type DestructiveDialogProps = AccountDialogProps & {
   title: string;
   confirmLabel: string;
   isConfirmDisabled?: boolean;
+  /** Requires an acknowledgement before the confirmation. */
+  isIrreversible?: boolean;
   /** Its success replaces the current screen, which unmounts the dialog. */
   runAction: () => Promise<void>;
   children: ReactNode;
 };
 
-export function DestructiveDialog({ runAction, ...props }: DestructiveDialogProps): ReactNode {
+export function DestructiveDialog({
+  runAction,
+  isIrreversible,
+  isConfirmDisabled,
+  children,
+  ...props
+}: DestructiveDialogProps): ReactNode {
   const { mutate, isPending, error } = useMutation({ mutationFn: runAction });
+  const [isAcknowledged, setIsAcknowledged] = useState(!isIrreversible);
   return (
     <ConfirmDialog
       {...props}
       isDestructive
       isPending={isPending}
-      error={error && getErrorMessage(error)}
+      isConfirmDisabled={isConfirmDisabled || !isAcknowledged}
+      error={error && getErrorMessage(error, { COUPLE_MISMATCH: "This pairing has already ended" })}
       onConfirm={mutate}
-    />
+    >
+      {children}
+      {isIrreversible && (
+        <Checkbox
+          label="I understand this can’t be undone"
+          value={isAcknowledged}
+          disabled={isPending}
+          onChange={setIsAcknowledged}
+        />
+      )}
+    </ConfirmDialog>
   );
 }

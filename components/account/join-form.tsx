@@ -13,11 +13,11 @@ import { CODE_PROPS } from "./field-props";
 import { SubmitButton } from "./submit-button";
 
 export function JoinForm(): ReactNode {
-  const { account } = useServices();
+  const { couple } = useServices();
   const form = useRequestForm({
     schema: joinFormSchema,
     defaultValues: { code: "" },
-    sendRequest: ({ code }) => account.joinCouple(code).then(() => playHaptic("success")),
+    sendRequest: ({ code }) => couple.joinCouple(code).then(() => playHaptic("success")),
     describeFailure: (error) =>
       hasErrorCode(error, "CODE_EXPIRED", "CODE_NOT_FOUND", "SELF_PAIRING") && { fieldName: "code" },
   });

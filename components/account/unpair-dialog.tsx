@@ -11,7 +11,7 @@ import { type AccountDialogProps, DestructiveDialog } from "./destructive-dialog
 import { ExportControl } from "./export-control";
 
 export function UnpairDialog({ onClose }: AccountDialogProps): ReactNode {
-  const { account } = useServices();
+  const services = useServices();
   const { user, couple, hasPremium } = useCouple();
   const archiveExport = useArchiveExport();
   const subscription = useSubscription().data;
@@ -25,8 +25,9 @@ export function UnpairDialog({ onClose }: AccountDialogProps): ReactNode {
       icon="heart-dislike"
       title={`Unpair from ${couple.partner.displayName}?`}
       confirmLabel="Unpair"
+      isIrreversible
       isConfirmDisabled={archiveExport.state.phase === "downloading"}
-      runAction={() => account.dissolveCouple()}
+      runAction={() => services.couple.dissolveCouple(couple.id)}
       onClose={onClose}
     >
       <ConsequenceList>

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { useCanNotifyOfDates } from "@/hooks/use-notification-permission";
 import { formatCalendarDate } from "@/services/format-time";
 
 import { DayCountText } from "./day-count-text";
@@ -38,10 +39,11 @@ function OptionsButton({ milestone: { id, title }, onShowOptions, style }: Optio
 }
 
 export function WidgetMilestoneCard({ milestone, today, onEdit, onShowOptions }: MilestoneItemProps): ReactNode {
+  const canNotify = useCanNotifyOfDates();
   return (
     <View>
       <Touchable
-        aria-label={`${describeMilestone(milestone, today)}, ${WIDGET_BADGE.label}`}
+        aria-label={`${describeMilestone(milestone, today, canNotify)}, ${WIDGET_BADGE.label}`}
         onPress={() => onEdit(milestone.id)}
       >
         <MilestoneHero milestone={milestone} today={today} badge={WIDGET_BADGE} />
@@ -52,12 +54,13 @@ export function WidgetMilestoneCard({ milestone, today, onEdit, onShowOptions }:
 }
 
 export function MilestoneRow({ milestone, today, onEdit, onShowOptions }: MilestoneItemProps): ReactNode {
+  const canNotify = useCanNotifyOfDates();
   // Large text needs the row's whole width, so the count moves below the title.
   const isCountAtRight = useWindowDimensions().fontScale <= MAX_FONT_SCALE.compact;
   return (
     <Card style={styles.row}>
       <Touchable
-        aria-label={describeMilestone(milestone, today)}
+        aria-label={describeMilestone(milestone, today, canNotify)}
         onPress={() => onEdit(milestone.id)}
         style={styles.rowButton}
       >

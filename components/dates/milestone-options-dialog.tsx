@@ -9,7 +9,6 @@ import { ErrorMessage } from "@/components/ui/error-message";
 import { useShowToast } from "@/components/ui/toast";
 import { SPACING } from "@/constants/theme";
 import { useServices } from "@/hooks/use-services";
-import { useSyncedMutation } from "@/hooks/use-synced-mutation";
 import { getErrorMessage } from "@/services/api/error-messages";
 import { formatCalendarDate } from "@/services/format-time";
 
@@ -27,12 +26,13 @@ export function MilestoneOptionsDialog({
   onEdit,
   onClose,
 }: MilestoneOptionsDialogProps): ReactNode {
-  const { preferences } = useServices();
+  const { preferences, milestones } = useServices();
   const showToast = useShowToast();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const deletion = useSyncedMutation(["milestones"], (api) =>
-    api.deleteMilestone(id).then(() => showToast("Date deleted")),
-  );
+  const deletion = useMutation({
+    mutationFn: () => milestones.deleteMilestone(id),
+    onSuccess: () => showToast("Date deleted"),
+  });
   const widgetSelection = useMutation({
     mutationFn: () => preferences.updateFields({ widgetMilestoneId: id }),
     onSuccess: () => {

@@ -5,18 +5,20 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
+import { useCanNotifyOfDates } from "@/hooks/use-notification-permission";
 
 import { describeReminder } from "./milestone-labels";
 
 type ReminderCaptionProps = { milestone: MilestoneFields; today: CalendarDate; isCentered?: boolean };
 
 export function ReminderCaption({ milestone, today, isCentered }: ReminderCaptionProps): ReactNode {
-  const description = describeReminder(milestone, today);
+  const canNotify = useCanNotifyOfDates();
+  const description = describeReminder(milestone, today, canNotify);
   if (!description) return null;
   // An inline icon ignores the font scale, and iOS would take the whole line's height from it.
   return (
     <View style={[styles.row, isCentered && styles.centeredRow]}>
-      <Icon name="notifications" size={12} />
+      <Icon name={canNotify ? "notifications" : "notifications-off"} size={12} />
       <Text variant="caption" color="textMuted" style={styles.description}>
         {description}
       </Text>

@@ -1,26 +1,24 @@
-import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { ConfirmDialog } from "@/components/ui/dialog";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/use-couple";
-import { getErrorMessage } from "@/services/api/error-messages";
-import type { OutboxEntry } from "@/services/outbox/outbox-entry";
+import type { ListedNote } from "@/services/notes/note-list";
 
-type FailedNoteActionsProps = { entry: OutboxEntry };
+import { RemoveNoteDialog } from "./remove-note-dialog";
 
-/** The reason why `entry` failed, with "Retry" and "Discard". */
-export function FailedNoteActions({ entry }: FailedNoteActionsProps): ReactNode {
+type FailedNoteActionsProps = { note: ListedNote; onRemove?: () => void };
+
+/** The reason why `note` failed, with "Retry" and "Discard". */
+export function FailedNoteActions({ note, onRemove }: FailedNoteActionsProps): ReactNode {
   const { outbox } = useCouple();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useMutation({ mutationFn: () => outbox.removeEntry(entry.id) });
   return (
     <View style={styles.container}>
       <Text variant="caption" role="alert">
-        {entry.failureReason}
+        {note.outboxEntry?.failureReason ?? "It waited a whole day for a connection."}
       </Text>
       <View style={styles.buttons}>
         <Button
@@ -28,7 +26,7 @@ export function FailedNoteActions({ entry }: FailedNoteActionsProps): ReactNode 
           icon="refresh"
           variant="secondary"
           isCompact
-          onPress={() => outbox.retryEntry(entry.id)}
+          onPress={() => outbox.retryEntry(note.id)}
           style={styles.button}
         />
         <Button
@@ -39,20 +37,7 @@ export function FailedNoteActions({ entry }: FailedNoteActionsProps): ReactNode 
           style={styles.button}
         />
       </View>
-      {isConfirming && (
-        <ConfirmDialog
-          icon="trash"
-          isDestructive
-          title="Discard this note?"
-          message="It hasn’t been sent, and you can’t get it back."
-          confirmLabel="Discard"
-          cancelLabel="Keep"
-          isPending={removal.isPending}
-          error={removal.error && getErrorMessage(removal.error)}
-          onConfirm={removal.mutate}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <RemoveNoteDialog note={note} onConfirm={onRemove} onClose={() => setIsConfirming(false)} />}
     </View>
   );
 }

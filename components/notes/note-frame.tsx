@@ -1,4 +1,4 @@
-import { NOTE_ASPECT_RATIO, type NoteWithStrokes } from "@lovesprig/core";
+import { NOTE_ASPECT_RATIO, type Stroke } from "@lovesprig/core";
 import { type ReactNode, useEffect, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
@@ -21,7 +21,7 @@ export type NoteFrameProps = {
   /** Whether the user can see the frame. Only then does a new note replay and become seen. */
   isVisible: boolean;
   /** Strokes to replay on demand, until `onReplayEnd`. */
-  requestedReplay?: NoteWithStrokes | null;
+  requestedReplay?: Stroke[] | null;
   onReplayEnd?: () => void;
   /** Called once the note or its replay is displayed. */
   onReady?: () => void;
@@ -48,10 +48,10 @@ export function NoteFrame({
   const [isImageLoaded, setIsImageLoaded] = useState(false);
   const [height, setHeight] = useState(0);
 
-  const replayContent = requestedReplay ?? firstReplay.content;
-  const isImageConcealed = firstReplay.isPending || replayContent !== null;
+  const replayStrokes = requestedReplay ?? firstReplay.strokes;
+  const isImageConcealed = firstReplay.isPending || replayStrokes !== null;
   const isImageDisplayed = isImageLoaded && !isImageConcealed;
-  const isReady = isImageDisplayed || replayContent !== null;
+  const isReady = isImageDisplayed || replayStrokes !== null;
   const shouldMarkSeen = isUnseen && isVisible && isImageDisplayed;
   useEffect(() => {
     if (isReady) onReady?.();
@@ -85,9 +85,13 @@ export function NoteFrame({
         {onPress ? <Touchable {...imageProps} onPress={onPress} /> : <View {...imageProps} accessible role="img" />}
         {isImageConcealed && (
           <Pressable role="button" aria-label="Skip replay" onPress={endReplay} style={styles.replayLayer}>
-            {replayContent && height > 0 && (
+            {replayStrokes && height > 0 && (
               <View testID="note-replay">
-                <NoteReplay note={replayContent} width={height * NOTE_ASPECT_RATIO} onFinish={endReplay} />
+                <NoteReplay
+                  note={{ ...note, strokes: replayStrokes }}
+                  width={height * NOTE_ASPECT_RATIO}
+                  onFinish={endReplay}
+                />
               </View>
             )}
           </Pressable>

@@ -1,24 +1,25 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 
+import { useCouple } from "@/hooks/use-couple";
 import { useServices } from "@/hooks/use-services";
+import { reportUnexpectedError } from "@/services/api/errors";
+import type { PendingCrop } from "@/services/couple/DraftStore";
 import { type PickedPhoto, pickPhoto } from "@/services/photo/pick-photo";
-import { type MeasuredPhoto, measurePhoto } from "@/services/photo/process-photo";
+import { measurePhoto } from "@/services/photo/process-photo";
 import type { PhotoSource } from "@/services/platform";
-import { deleteTemporaryFile } from "@/services/temporary-files";
+import { consumeTemporaryFile } from "@/services/temporary-files";
 
 const PHOTO_SOURCES: PhotoSource[] = ["camera", "gallery"];
 
 export type PhotoPicker = {
-  /** The photo to crop. Its file is deleted when it is cleared or replaced, and on unmount. */
-  photo: MeasuredPhoto | null;
-  /** True when `photo` may come from the camera, which does not save it to the gallery. */
-  isOnlyCopy: boolean;
+  /** The photo to crop, which is stored until it is cleared. Undefined while that is being read. */
+  photo: (PendingCrop & { uri: string }) | null | undefined;
   deniedSources: PhotoSource[];
   pendingSource: PhotoSource | null;
   failedSource: PhotoSource | null;
   openPicker: (source: PhotoSource) => void;
-  clearPhoto: () => void;
+  clearPhoto: () => Promise<void>;
 };
 
 type PickRequest = { source: PhotoSource; recoveredPhoto?: PickedPhoto };
@@ -26,7 +27,8 @@ type PickRequest = { source: PhotoSource; recoveredPhoto?: PickedPhoto };
 /** `recoveredPhoto` is treated as if it had just been picked. */
 export function usePhotoPicker(recoveredPhoto?: PickedPhoto): PhotoPicker {
   const { photoPermissions, temporaryFiles, lifecycle } = useServices().platform;
-  const [photo, setPhoto] = useState<MeasuredPhoto | null>(null);
+  const { drafts } = useCouple();
+  const pendingCrop = useQuery({ queryKey: ["pendingCrop"], queryFn: () => drafts.loadPendingCrop(), gcTime: 0 });
 
   const { data: denials, refetch } = useQuery({
     queryKey: ["photoAccessDenials"],
@@ -41,25 +43,28 @@ export function usePhotoPicker(recoveredPhoto?: PickedPhoto): PhotoPicker {
       void refetch();
       const pickedPhoto = hasAccess && (request.recoveredPhoto ?? (await pickPhoto(request.source)));
       if (!pickedPhoto) return;
-      try {
-        setPhoto(await measurePhoto(pickedPhoto));
-      } catch (error) {
-        await deleteTemporaryFile(temporaryFiles, pickedPhoto.uri);
-        throw error;
-      }
+      await consumeTemporaryFile(temporaryFiles, pickedPhoto.uri, async () => {
+        const { uri, ...fields } = await measurePhoto(pickedPhoto);
+        // The camera does not save to the gallery, and the source of a recovered photo is unknown.
+        const isOnlyCopy = request.source === "camera" || request.recoveredPhoto !== undefined;
+        const fileExtension = /\.(\w{3,4})$/.exec(uri)?.[1] ?? "jpg";
+        await drafts.savePendingCrop(await temporaryFiles.readBytes(uri), fileExtension, { ...fields, isOnlyCopy });
+      });
+      await pendingCrop.refetch();
     },
   });
 
   useEffect(() => recoveredPhoto && mutate({ source: "gallery", recoveredPhoto }), [mutate, recoveredPhoto]);
-  useEffect(() => () => void (photo && deleteTemporaryFile(temporaryFiles, photo.uri)), [photo, temporaryFiles]);
 
   return {
-    photo,
-    isOnlyCopy: variables?.source === "camera" || variables?.recoveredPhoto !== undefined,
+    photo: pendingCrop.isError ? null : pendingCrop.data,
     deniedSources: PHOTO_SOURCES.filter((_, index) => denials?.[index]),
     pendingSource: isPending ? variables.source : null,
     failedSource: isError ? variables.source : null,
     openPicker: (source) => mutate({ source }),
-    clearPhoto: () => setPhoto(null),
+    clearPhoto: async () => {
+      await drafts.deletePendingCrop().catch(reportUnexpectedError);
+      await pendingCrop.refetch();
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_PLANT_NAME_LENGTH, plantNameSchema } from "@lovesprig/core";
+import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
@@ -9,7 +10,7 @@ import { ButtonPair } from "@/components/ui/button-pair";
 import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { ErrorMessage } from "@/components/ui/error-message";
 import { FormField } from "@/components/ui/text-field";
-import { useSyncedMutation } from "@/hooks/use-synced-mutation";
+import { useServices } from "@/hooks/use-services";
 import { getErrorMessage } from "@/services/api/error-messages";
 
 const formSchema = z.object({ name: plantNameSchema });
@@ -22,10 +23,11 @@ export function PlantNameDialog({ name, onClose }: PlantNameDialogProps): ReactN
     handleSubmit,
     formState: { isDirty },
   } = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: name ?? "" } });
+  const { plant } = useServices();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { mutate, isPending, error } = useSyncedMutation(["plant"], (api, newName: string | null) =>
-    api.setPlantName(newName),
-  );
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (newName: string | null) => plant.renamePlant(newName),
+  });
   const saveName = (newName: string | null): void => mutate(newName, { onSuccess: onClose });
   const submitForm = handleSubmit((values) => saveName(values.name));
   const cancelEditing = (): void => (isDirty ? setIsConfirmingDiscard(true) : onClose());

@@ -8,12 +8,11 @@ import { SummaryCard } from "@/components/ui/summary-card";
 import { Text } from "@/components/ui/text";
 import { type ColorName, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/use-clock";
-import { useCouple } from "@/hooks/use-couple";
 import { formatQuantity } from "@/services/format-quantity";
 import { formatPastInstant } from "@/services/format-time";
 
 import { STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
-import { getCareAdvice, getCurrentStreakDays } from "./plant-status";
+import { getCareAdvice } from "./plant-status";
 import { ProgressBar } from "./progress-bar";
 
 type MeterProps = {
@@ -71,10 +70,8 @@ type PlantStatsProps = { plant: Plant };
 
 export function PlantStats({ plant }: PlantStatsProps): ReactNode {
   const clock = useClock();
-  const { partner } = useCouple().couple;
   const { icon, color, label } = STATE_APPEARANCES[plant.state];
   const progress = getStageProgress(plant.growthPoints);
-  const streakDays = getCurrentStreakDays(plant, clock, partner.utcOffsetMinutes);
   return (
     <>
       <Card style={styles.meters}>
@@ -102,7 +99,7 @@ export function PlantStats({ plant }: PlantStatsProps): ReactNode {
         />
       </Card>
       <View style={styles.tiles}>
-        <StatTile icon="flame" label="Streak" value={formatQuantity(streakDays, "day")} />
+        <StatTile icon="flame" label="Streak" value={formatQuantity(plant.streakDays, "day")} />
         <StatTile
           isWide
           icon="mail"

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useContext } from "react";
 import { StyleSheet } from "react-native";
 
 import { NoticeCard } from "@/components/account/notice-card";
@@ -8,6 +8,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { SPACING } from "@/constants/theme";
 import { useAccountQuery } from "@/hooks/use-account-query";
 import { useClock } from "@/hooks/use-clock";
+import { CoupleContext } from "@/hooks/use-couple";
 import { useIsOnline } from "@/hooks/use-device-state";
 import { useServices } from "@/hooks/use-services";
 import { usePayingPartner, useSubscription } from "@/hooks/use-subscription";
@@ -23,6 +24,7 @@ export function PremiumStatus(): ReactNode {
   const isOnline = useIsOnline();
   const { timeZone } = useClock();
   const payingPartner = usePayingPartner();
+  const partnerSubscription = useContext(CoupleContext)?.couple.partnerSubscription;
   const subscription = useSubscription();
   const offer = useAccountQuery("offer", () => billing.getOffer());
   const error = subscription.error ?? offer.error;
@@ -34,7 +36,7 @@ export function PremiumStatus(): ReactNode {
         title={subscription.data.willRenew ? "You’re subscribed" : "You still have Premium"}
         message={formatSubscriptionTerm(subscription.data, timeZone)}
       >
-        {payingPartner && (
+        {subscription.data.willRenew && partnerSubscription?.willRenew && (
           <Banner icon="people" message="Your partner subscribes too. One subscription is enough for you both." />
         )}
         <ManageSubscriptionButton
@@ -42,6 +44,17 @@ export function PremiumStatus(): ReactNode {
           label={subscription.data.willRenew ? "Manage or cancel" : "Manage subscription"}
         />
       </NoticeCard>
+    );
+  if (payingPartner && partnerSubscription?.willRenew === false)
+    return (
+      <>
+        <NoticeCard
+          icon="heart"
+          title={`Premium, thanks to ${payingPartner.displayName}`}
+          message={formatSubscriptionTerm(partnerSubscription, timeZone)}
+        />
+        {offer.data && <PurchasePanel offer={offer.data} />}
+      </>
     );
   if (payingPartner)
     return (

@@ -14,13 +14,15 @@ import { useShowToast } from "@/components/ui/toast";
 import { useIsOnline } from "@/hooks/use-device-state";
 import { useServices } from "@/hooks/use-services";
 import { useShowError } from "@/hooks/use-show-error";
+import { useIsPaymentPending } from "@/hooks/use-subscription";
 import { getErrorMessage } from "@/services/api/error-messages";
 
 type OfferCardProps = { offer: Offer };
 
 /** A pending purchase completes through a profile sync, which refetches the subscription and replaces this card. */
 function OfferCard({ offer }: OfferCardProps): ReactNode {
-  const { billing, sync } = useServices();
+  const { billing, sync, preferences, platform } = useServices();
+  const isPaymentPending = useIsPaymentPending();
   const isOnline = useIsOnline();
   const {
     mutate,
@@ -29,7 +31,12 @@ function OfferCard({ offer }: OfferCardProps): ReactNode {
     isPending,
   } = useMutation({
     mutationFn: () => billing.purchaseSubscription(),
-    onSuccess: (purchaseResult) => purchaseResult === "granted" && sync.syncDevice().then(() => playHaptic("success")),
+    onSuccess: async (purchaseResult) => {
+      await preferences.updateFields({
+        checkoutStartedAt: purchaseResult === "pending" ? platform.clock.getNow().toISOString() : null,
+      });
+      if (purchaseResult === "granted") await sync.syncDevice().then(() => playHaptic("success"));
+    },
   });
   return (
     <AccountCard>
@@ -42,7 +49,7 @@ function OfferCard({ offer }: OfferCardProps): ReactNode {
         </Text>
       </View>
       {!isOnline && <Banner icon="cloud-offline" message="You’re offline. Reconnect to subscribe." />}
-      {result === "pending" && (
+      {isPaymentPending && (
         <Banner icon="hourglass" message="Waiting for your payment. Premium turns on as soon as it’s confirmed." />
       )}
       {result === "refused" && <ErrorMessage message="The purchase didn’t go through. Try again." />}
@@ -51,8 +58,8 @@ function OfferCard({ offer }: OfferCardProps): ReactNode {
         <Banner icon="checkmark-circle" color="success" message="Thank you! Premium is turning on." />
       ) : (
         <Button
-          label={result === "pending" ? "Reopen checkout" : "Subscribe"}
-          variant={result === "pending" ? "secondary" : "primary"}
+          label={isPaymentPending ? "Reopen checkout" : "Subscribe"}
+          variant={isPaymentPending ? "secondary" : "primary"}
           isLoading={isPending}
           disabled={!isOnline}
           onPress={mutate}

@@ -30,7 +30,12 @@ export function Text({ variant = "body", color = "text", align = "left", style, 
       textBreakStrategy={isCentered ? "balanced" : "highQuality"}
       lineBreakStrategyIOS="standard"
       {...props}
-      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, getWrapStyle(isCentered), style]}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color], textAlign: align, maxWidth: "100%" },
+        getWrapStyle(isCentered),
+        style,
+      ]}
     />
   );
 }

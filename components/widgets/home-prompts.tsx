@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/use-couple";
 import { useInstantDelivery } from "@/hooks/use-instant-delivery";
-import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
+import { useIsScreenActive } from "@/hooks/use-is-screen-visible";
 import { useServices } from "@/hooks/use-services";
 import { useStore } from "@/hooks/use-store";
 import { createStylesHook } from "@/hooks/use-theme";
@@ -45,7 +45,7 @@ function InstantDeliveryQuestion(): ReactNode {
   const { shouldAsk, setEnabled } = useInstantDelivery();
   const { partner } = useCouple().couple;
   // Home stays mounted below other screens, where a dialog would interrupt a drawing.
-  if (!useIsScreenVisible() || !shouldAsk) return null;
+  if (!useIsScreenActive() || !shouldAsk) return null;
   return (
     <ConfirmDialog
       icon="flash"

@@ -1,9 +1,12 @@
-import { MINUTE_MS, SECOND_MS } from "@lovesprig/core";
+import { MINUTE_MS, SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
 
 import { NetworkError } from "@/services/api/errors";
+import { openPushSocket } from "@/services/realtime/push-socket";
 import { SIGNED_OUT_SNAPSHOT } from "@/services/widgets/widget-snapshot";
 import { InMemoryServer } from "@/test/fakes/InMemoryServer";
 import { createDraft, createPairedDevice, TestDevice } from "@/test/support/test-device";
+
+import { formatInvitation } from "./shared-messages";
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
@@ -24,6 +27,8 @@ describe("signed out", () => {
   it.each([
     [" Lovesprig.Example/ ", "changed"],
     ["HTTPS://lovesprig.example:443/health?x=1", "changed"],
+    [formatInvitation("KB27AC", "https://lovesprig.example"), "changed"],
+    ["“lovesprig。example”. ", "changed"],
     ["http://lovesprig.example", "insecure"],
     ["other.example", "unreachable"],
     ["ftp://lovesprig.example", "invalid"],
@@ -108,10 +113,74 @@ describe("a device that holds a couple's data", () => {
     expect(server.connections.size).toBe(0);
   });
 
-  it("is cleared by an offline sign-out", async () => {
+  it("is cleared by an offline sign-out, and revokes the session at the next connection", async () => {
     device.platform.state.isOnline.setValue(false);
     await device.services.account.signOut();
     expect(listRemainingValues()).toEqual([]);
+    await device.restartApp();
+    expect(database.sessionsByToken.size).toBe(1);
+    device.platform.state.isOnline.setValue(true);
+    await advanceTime();
+    expect(database.sessionsByToken.size).toBe(0);
+    expect(device.platform.secureStorage.items.size).toBe(0);
+  });
+
+  it("keeps unsent notes when a session is revoked after an account deletion failed offline", async () => {
+    device.platform.state.isOnline.setValue(false);
+    await expect(device.services.account.deleteAccount()).rejects.toThrow(NetworkError);
+    database.revokeSessions(user);
+    device.platform.state.isOnline.setValue(true);
+    await advanceTime();
+    expect(listRemainingValues()).toEqual(["unsent text", "draft text"]);
+  });
+
+  it("has a notice after sign-in when the partner unpaired in between", async () => {
+    await device.services.account.signOut();
+    database.dissolveCouple(partner);
+    await device.signIn(user.username);
+    expect(device.services.preferences.getValue().hasDissolutionNotice).toBe(true);
+  });
+
+  it("ends a couple again that a restored database brings back", async () => {
+    const { coupleId } = user;
+    database.dissolveCouple(partner);
+    await advanceTime();
+    await device.services.account.signOut();
+    user.coupleId = partner.coupleId = coupleId;
+    database.endedCoupleIdByUser.clear();
+    await device.signIn(user.username);
+    expect(partner.coupleId).toBeNull();
+    expect(listRemainingValues()).toEqual([]);
+  });
+
+  it("registers its tokens again when the server rejects its cursor", async () => {
+    const session = database.sessionsByToken.get(device.services.session.getValue().token);
+    session.pushToken = null;
+    database.getCoupleRecord(user).revision = 0;
+    await device.services.sync.runBackgroundSync();
+    expect([...database.sessionsByToken.values()]).toMatchObject([{ pushToken: expect.any(String) }]);
+    expect(server.countRequests("POST /me/widget-token")).toBe(2);
+  });
+
+  it.each([
+    ["unpairs", () => database.dissolveCouple(user), []],
+    [
+      "recovers the account",
+      () => {
+        database.revokeSessions(user);
+        for (const connection of server.connections) connection.disconnect(SOCKET_CLOSE_CODES.revoked);
+      },
+      ["unsent text", "draft text"],
+    ],
+  ])("follows at once, while closed, when the user %s on another phone", async (_action, runAction, expectedValues) => {
+    const { platform } = device;
+    platform.state.isForeground.setValue(false);
+    const socket = openPushSocket(platform, platform.state.backgroundSettings.pushAddress, platform.emitPush);
+    await advanceTime();
+    runAction();
+    await advanceTime();
+    socket.close();
+    expect(listRemainingValues()).toEqual(expectedValues);
   });
 
   it("drops responses that are in flight during sign-out", async () => {
@@ -127,7 +196,7 @@ describe("a device that holds a couple's data", () => {
     await device.services.account.deleteAccount();
     await advanceTime(MINUTE_MS);
     expect(listRemainingValues()).toEqual([]);
-    expect(device.services.isSessionRevoked.getValue()).toBe(false);
+    expect(device.services.sessionEndReason.getValue()).toBeNull();
   });
 
   it.each([
@@ -139,11 +208,11 @@ describe("a device that holds a couple's data", () => {
     await runNextStep(device.services);
     await advanceTime();
     expect(listRemainingValues()).toEqual([]);
-    expect(device.services.isSessionRevoked.getValue()).toBe(false);
+    expect(device.services.session.getValue()).toBeNull();
   });
 
   it("is cleared by unpairing, without a notice", async () => {
-    await device.services.account.dissolveCouple();
+    await device.services.couple.dissolveCouple(user.coupleId);
     await advanceTime();
     expect(listRemainingValues()).toEqual([]);
     expect(device.services.preferences.getValue().hasDissolutionNotice).toBe(false);
@@ -161,7 +230,7 @@ describe("a device that holds a couple's data", () => {
   describe("after a 401", () => {
     beforeEach(async () => {
       database.revokeSessions(user);
-      for (const connection of server.connections) connection.disconnect();
+      for (const connection of server.connections) connection.disconnect(SOCKET_CLOSE_CODES.revoked);
       await advanceTime();
     });
 

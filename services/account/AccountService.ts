@@ -1,27 +1,36 @@
-import {
-  type CreateAccountRequest,
-  type RecoverAccountRequest,
-  type SessionResponse,
-  type SignInRequest,
-  type UpdateUserRequest,
+import type {
+  CreateAccountRequest,
+  RecoverAccountRequest,
+  SessionEndReason,
+  SessionResponse,
+  SignInRequest,
+  UpdateUserRequest,
 } from "@lovesprig/core";
 
 import { ApiClient } from "@/services/api/ApiClient";
 import { ApiError, hasErrorCode, reportUnexpectedError } from "@/services/api/errors";
 import { parseServerUrl } from "@/services/api/server-url";
+import { RetryingTask } from "@/services/async/RetryingTask";
 import type { ServiceContext } from "@/services/context";
 import type { SyncService } from "@/services/sync/SyncService";
 
+/** A keychain item holds about 2 KB. */
+const MAX_PENDING_REVOCATION_COUNT = 10;
+
 export type ServerChangeResult = "changed" | "invalid" | "insecure" | "unreachable";
 
-/** The operations that change the account, or start or end a session or a pairing. */
+/** The operations that change the account, or start or end a session. */
 export class AccountService {
+  /** Revokes the tokens of the sessions that were signed out on this device. */
+  readonly revocationTask = new RetryingTask(() => this.sendRevocations());
+
   constructor(
     private readonly context: ServiceContext,
     private readonly sync: SyncService,
   ) {
-    context.isSessionRevoked.subscribe(() => {
-      if (context.isSessionRevoked.getValue()) this.handleRevocation().catch(reportUnexpectedError);
+    context.sessionError.subscribe(() => {
+      const error = context.sessionError.getValue();
+      if (error) this.handleRevocation(error.reason ?? "unknown").catch(reportUnexpectedError);
     });
   }
 
@@ -70,54 +79,58 @@ export class AccountService {
     void this.sync.applyEffects();
   }
 
-  async joinCouple(code: string): Promise<void> {
-    await this.context.api.redeemInvite(code);
-    await this.sync.syncDevice();
-  }
-
-  /** Runs exclusively, so that the resulting `couple.dissolved` event is not taken for the partner's action. */
-  dissolveCouple(): Promise<void> {
-    const { api, cache } = this.context;
-    return this.sync.runExclusively(async () => {
-      await api.dissolveCouple();
-      const user = cache.getData().profile?.user;
-      if (user) await this.sync.applyProfile({ user: { ...user, coupleId: null }, couple: null });
-    });
-  }
-
-  /** Deletes unsent notes and drafts too. Works offline: revocation on the server is not awaited. */
+  /** Deletes unsent notes and drafts too. Works offline: the token is revoked at the next connection. */
   async signOut(): Promise<void> {
-    const session = this.context.session.getValue();
-    await this.endSession(() => this.context.coupleScopes.switchScope(null));
-    if (session) this.createClient(session.serverUrl, session.token).deleteSession().catch(reportUnexpectedError);
+    const { session, pendingRevocations, coupleScopes } = this.context;
+    const activeSession = session.getValue();
+    if (activeSession) {
+      const { serverUrl, token } = activeSession;
+      await pendingRevocations.updateValue((endpoints) =>
+        [...endpoints, { serverUrl, token }].slice(-MAX_PENDING_REVOCATION_COUNT),
+      );
+    }
+    await this.endSession(() => coupleScopes.switchScope(null));
+    void this.revocationTask.requestRun();
   }
 
   /** Uses a separate client, because a concurrent request's 401 cancels every request of the shared one. */
   async deleteAccount(): Promise<void> {
     const session = this.context.session.getValue();
     if (!session) return;
-    await this.context.session.updateFields({ isDeletionPending: true });
-    try {
-      await this.createClient(session.serverUrl, session.token).deleteAccount();
-    } catch (error) {
-      const isAlreadyDeleted = session.isDeletionPending && hasErrorCode(error, "UNAUTHORIZED");
-      if (error instanceof ApiError && error.status < 500)
-        await this.context.session.updateFields({ isDeletionPending: isAlreadyDeleted });
-      if (!isAlreadyDeleted) throw error;
-    }
-    await this.completeDeletion();
+    await this.createClient(session.serverUrl, session.token)
+      .deleteAccount()
+      .catch((error: unknown) => {
+        // The response to an earlier attempt was lost.
+        if (!(error instanceof ApiError && error.reason === "accountDeleted")) throw error;
+      });
+    await this.handleRevocation("accountDeleted");
+    await this.context.sessionEndReason.resetValue();
   }
 
-  private async completeDeletion(): Promise<void> {
-    await this.endSession(() => this.context.coupleScopes.switchScope(null));
-    this.context.isSessionRevoked.setValue(false);
+  /** Unsent notes and drafts are kept for the next sign-in, unless there can be none. */
+  private async handleRevocation(reason: SessionEndReason | "unknown"): Promise<void> {
+    const { sessionEndReason, coupleScopes, reminderLog } = this.context;
+    const isDeleted = reason === "accountDeleted";
+    await Promise.all([
+      sessionEndReason.updateValue(() => reason),
+      this.endSession(() => (isDeleted ? coupleScopes.switchScope(null) : coupleScopes.suspendScope())),
+    ]);
+    if (isDeleted) await reminderLog.resetValue();
   }
 
-  private handleRevocation(): Promise<void> {
-    const { session, coupleScopes } = this.context;
-    return session.getValue()?.isDeletionPending
-      ? this.completeDeletion()
-      : this.endSession(() => coupleScopes.suspendScope());
+  private async sendRevocations(): Promise<void> {
+    const { pendingRevocations, restoreState } = this.context;
+    await restoreState();
+    await Promise.all(
+      pendingRevocations.getValue().map(async ({ serverUrl, token }) => {
+        await this.createClient(serverUrl, token)
+          .deleteSession()
+          .catch((error: unknown) => {
+            if (!hasErrorCode(error, "UNAUTHORIZED")) throw error;
+          });
+        await pendingRevocations.updateValue((endpoints) => endpoints.filter((endpoint) => endpoint.token !== token));
+      }),
+    );
   }
 
   private createClient(serverUrl: string | null, token: string | null): ApiClient {
@@ -130,13 +143,13 @@ export class AccountService {
   private async startSession(
     authenticate: (api: ApiClient) => Promise<SessionResponse & { recoveryKey?: string }>,
   ): Promise<void> {
-    const { session, isSessionRevoked, restoreState } = this.context;
+    const { session, sessionError, sessionEndReason, restoreState } = this.context;
     await restoreState();
     const serverUrl = this.context.serverUrl.getValue() ?? "";
     const { token, user, recoveryKey = null } = await authenticate(this.createClient(serverUrl, null));
     if (session.getValue()) await this.signOut();
     await this.sync.runExclusively(async () => {
-      isSessionRevoked.setValue(false);
+      sessionError.setValue(null);
       this.sync.hasFailed.setValue(false);
       await session.updateValue(() => ({
         serverUrl,
@@ -145,8 +158,8 @@ export class AccountService {
         pushToken: null,
         widgetToken: null,
         unconfirmedRecoveryKey: recoveryKey,
-        isDeletionPending: false,
       }));
+      await sessionEndReason.resetValue();
     });
     await this.sync.syncDevice();
   }

@@ -61,3 +61,13 @@ it("reports a failed download, and succeeds on the next attempt", async () => {
   await archiveExport.shareArchive();
   expect(device.platform.state.sharedItems).toHaveLength(1);
 });
+
+it("downloads again once a note has arrived", async () => {
+  const { server, database, partner, device } = await createPairedDevice();
+  const archiveExport = createExport(device);
+  await archiveExport.shareArchive();
+  database.createNote(partner);
+  await jest.advanceTimersByTimeAsync(0);
+  await archiveExport.shareArchive();
+  expect(server.countRequests("GET /export")).toBe(2);
+});

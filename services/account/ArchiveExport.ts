@@ -11,7 +11,8 @@ export type ExportState =
   | { phase: "downloading" | "ready"; receivedByteCount: number }
   | { phase: "failed"; error: unknown };
 
-type Archive = { path: string; receivedByteCount: number };
+/** `dataVersion` identifies the couple's data at the start of the download. */
+type Archive = { path: string; receivedByteCount: number; dataVersion: string };
 
 /** Downloads the couple's archive and passes it to the share sheet. At most one archive is kept in `files`. */
 export class ArchiveExport {
@@ -20,20 +21,21 @@ export class ArchiveExport {
   private controller: AbortController | null = null;
 
   constructor(
-    private readonly context: Pick<ServiceContext, "api" | "platform">,
+    private readonly context: Pick<ServiceContext, "api" | "platform" | "cache">,
     private readonly files: FileStorage,
   ) {}
 
   /**
-   * Reuses this instance's download, because the server limits exports per hour. The file is not deleted afterwards:
-   * on Android the receiving app can read it after the share sheet has closed. Never rejects.
+   * Reuses a download that is still current, because the server limits exports per hour. The file is not deleted
+   * afterwards: on Android the receiving app can read it after the share sheet has closed. Never rejects.
    */
   async shareArchive(): Promise<void> {
     if (this.controller) return;
     const { signal } = (this.controller = new AbortController());
     try {
-      const isDownloaded = this.archive && (await this.files.getFileUri(this.archive.path));
-      if (!this.archive || !isDownloaded) this.archive = await this.downloadArchive(signal);
+      const isCurrent =
+        this.archive?.dataVersion === this.getDataVersion() && (await this.files.getFileUri(this.archive.path));
+      if (!this.archive || !isCurrent) this.archive = await this.downloadArchive(signal);
       const { path, receivedByteCount } = this.archive;
       const uri = await this.files.getFileUri(path);
       if (!uri) throw new Error(`The downloaded archive ${path} does not exist`);
@@ -50,10 +52,19 @@ export class ArchiveExport {
     this.controller?.abort();
   }
 
+  private getDataVersion(): string {
+    const { profile, feed, plant, milestones } = this.context.cache.getData();
+    return JSON.stringify([profile, feed?.syncCursor, plant?.name, milestones]);
+  }
+
   private async downloadArchive(signal: AbortSignal): Promise<Archive> {
     const { api, platform } = this.context;
     const today = getCalendarDate(platform.clock.getNow(), platform.clock.getTimeZone());
-    const archive = { path: `${EXPORT_DIRECTORY}/lovesprig-${today}.zip`, receivedByteCount: 0 };
+    const archive = {
+      path: `${EXPORT_DIRECTORY}/lovesprig-${today}.zip`,
+      receivedByteCount: 0,
+      dataVersion: this.getDataVersion(),
+    };
     const onProgress = (receivedByteCount: number): void => {
       archive.receivedByteCount = receivedByteCount;
       this.state.setValue({ phase: "downloading", receivedByteCount });

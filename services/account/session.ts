@@ -7,6 +7,4 @@ export type Session = {
   widgetToken: string | null;
   /** A new recovery key, kept until the user confirms having saved it. */
   unconfirmedRecoveryKey: string | null;
-  /** True while `DELETE /account` has no known outcome, so that a following 401 counts as the deletion. */
-  isDeletionPending: boolean;
 };

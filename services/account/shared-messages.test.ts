@@ -35,3 +35,7 @@ it("reads the key from a whole pasted recovery message", () => {
     }),
   );
 });
+
+it.each(["KB٢٧AC", "KB27AC. ", "ｋｂ２７ａｃ", "“kb-२७-ac”", "My code is KB۲۷AC"])("reads the code %j", (code) => {
+  expect(joinFormSchema.parse({ code })).toEqual({ code: "KB27AC" });
+});

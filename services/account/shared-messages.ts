@@ -1,4 +1,4 @@
-import { INVITE_CODE_LENGTH, pairSchema, recoverAccountSchema } from "@lovesprig/core";
+import { foldTypedInput, INVITE_CODE_LENGTH, pairSchema, recoverAccountSchema } from "@lovesprig/core";
 import { z } from "zod";
 
 const INVITE_CODE_PREFIX = "My code is";
@@ -19,7 +19,7 @@ export function formatRecoveryMessage(recoveryKey: string, username: string | nu
 
 /** Reduces a whole pasted message to the first capture group of `pattern`, and leaves other input unchanged. */
 function createExtractionSchema(pattern: string): z.ZodString {
-  return z.string().overwrite((input) => new RegExp(pattern, "i").exec(input)?.[1] ?? input);
+  return z.string().overwrite((input) => new RegExp(pattern, "i").exec(foldTypedInput(input))?.[1] ?? input);
 }
 
 export const joinFormSchema = z.object({

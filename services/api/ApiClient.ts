@@ -8,6 +8,7 @@ import {
   type CreateNoteRequest,
   type CreateNoteResponse,
   type Invite,
+  type LatestNotes,
   MAX_PAGE_SIZE,
   type MediaContentType,
   type Milestone,
@@ -31,11 +32,18 @@ import {
   type WidgetStyle,
 } from "@lovesprig/core";
 
-import type { Bytes } from "@/services/platform";
+import type { Bytes, HttpResponse } from "@/services/platform";
 
 import { HttpClient } from "./HttpClient";
 
-const DOWNLOAD_OPTIONS = { timeoutMs: 2 * MINUTE_MS };
+const DOWNLOAD_OPTIONS = { bodyTimeoutMs: 2 * MINUTE_MS };
+
+/** A captive portal answers with its own page and status 200. */
+async function readImageBody(response: HttpResponse): Promise<Bytes> {
+  const contentType = response.headers.get("Content-Type");
+  if (!contentType?.startsWith("image/")) throw new Error(`Expected an image, received Content-Type ${contentType}`);
+  return new Uint8Array(await response.arrayBuffer());
+}
 
 /** One method per route. Unless noted, each resolves to the response body. */
 export class ApiClient extends HttpClient {
@@ -101,26 +109,21 @@ export class ApiClient extends HttpClient {
     return this.sendRequest("PATCH", "/couple", { json: { widgetStyle } });
   }
 
-  dissolveCouple(): Promise<void> {
-    return this.sendRequest("POST", "/unpair");
+  dissolveCouple(coupleId: string): Promise<void> {
+    return this.sendRequest("POST", "/unpair", { json: { coupleId } });
   }
 
-  uploadMedia(bytes: Bytes, contentType: MediaContentType): Promise<{ key: string }> {
-    return this.sendRequest("POST", "/media", { media: { bytes, contentType } });
+  uploadMedia(bytes: Bytes, contentType: MediaContentType, signal?: AbortSignal): Promise<{ key: string }> {
+    return this.sendRequest("POST", "/media", { media: { bytes, contentType }, signal });
   }
 
   downloadMedia(key: string, width?: VariantWidth): Promise<Bytes> {
     const path = `/media/${key}${width ? `?width=${width}` : ""}`;
-    return this.sendRequest(
-      "GET",
-      path,
-      DOWNLOAD_OPTIONS,
-      async (response) => new Uint8Array(await response.arrayBuffer()),
-    );
+    return this.sendRequest("GET", path, DOWNLOAD_OPTIONS, readImageBody);
   }
 
-  createNote(json: CreateNoteRequest): Promise<CreateNoteResponse> {
-    return this.sendRequest("POST", "/notes", { json });
+  createNote(json: CreateNoteRequest, signal?: AbortSignal): Promise<CreateNoteResponse> {
+    return this.sendRequest("POST", "/notes", { json, signal });
   }
 
   listNotes(pageToken?: string | null): Promise<NotePage> {
@@ -131,7 +134,7 @@ export class ApiClient extends HttpClient {
     return this.sendRequest("GET", `/notes?limit=${MAX_PAGE_SIZE}&since=${syncCursor}`);
   }
 
-  getLatestNote(): Promise<{ note: Note | null }> {
+  getLatestNotes(): Promise<LatestNotes> {
     return this.sendRequest("GET", "/notes/latest");
   }
 
@@ -145,6 +148,11 @@ export class ApiClient extends HttpClient {
 
   deleteNote(noteId: string): Promise<void> {
     return this.sendRequest("DELETE", `/notes/${noteId}`);
+  }
+
+  /** Deletes the note, also if it arrives later. */
+  cancelNote(noteId: string): Promise<void> {
+    return this.sendRequest("DELETE", `/notes/${noteId}?cancel=true`);
   }
 
   getPlant(): Promise<{ plant: Plant }> {

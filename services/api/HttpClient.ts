@@ -1,4 +1,4 @@
-import { type ErrorBody, type MediaContentType, SECOND_MS } from "@lovesprig/core";
+import { clamp, type ErrorBody, HOUR_MS, type MediaContentType, SECOND_MS } from "@lovesprig/core";
 
 import type { Bytes, Fetch, HttpResponse } from "@/services/platform";
 
@@ -8,28 +8,40 @@ export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** The slowest uplink on which an upload must complete, per request. */
 const MIN_UPLOAD_BYTES_PER_SECOND = 5 * 1024;
 
+const MAX_RETRY_AFTER_MS = HOUR_MS;
+
 export type Endpoint = { serverUrl: string; token: string | null };
 
 export type RequestOptions = {
   json?: unknown;
   media?: { bytes: Bytes; contentType: MediaContentType };
-  timeoutMs?: number;
+  /** Applies from the arrival of the response headers. */
+  bodyTimeoutMs?: number;
+  signal?: AbortSignal;
 };
 
 export type HttpClientOptions = {
   fetch: Fetch;
   /** Returns null when no server address is set. */
   getEndpoint: () => Endpoint | null;
-  onUnauthorized?: () => void;
+  onUnauthorized?: (error: ApiError) => void;
 };
 
 async function readJsonBody<T>(response: HttpResponse): Promise<T> {
   return (response.status === 204 ? undefined : JSON.parse(await response.text())) as T;
 }
 
+/** `Retry-After` is a number of seconds or, from some proxies, a date. */
+function parseRetryAfterMs({ headers }: HttpResponse): number {
+  const value = headers.get("Retry-After") ?? "0";
+  const delayMs = /^\d+$/.test(value) ? Number(value) * SECOND_MS : Date.parse(value) - Date.now();
+  return clamp(delayMs || 0, 0, MAX_RETRY_AFTER_MS);
+}
+
 /** Adds authentication and timeouts to `fetch`, and maps every failure to one of the types in `errors.ts`. */
 export class HttpClient {
   private readonly activeControllers = new Set<AbortController>();
+  private readonly refusalByRequestKey = new Map<string, { error: ApiError; refusedAtMs: number }>();
 
   constructor(private readonly options: HttpClientOptions) {}
 
@@ -49,35 +61,46 @@ export class HttpClient {
     for (const controller of controllers) controller.abort();
   }
 
-  /** The timeout also covers `readBody`. */
+  /** Until the `Retry-After` of a refusal has elapsed, the same request fails again without being sent. */
   async sendRequest<T>(
     method: string,
     path: string,
-    { json, media, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions = {},
+    { json, media, bodyTimeoutMs = REQUEST_TIMEOUT_MS, signal }: RequestOptions = {},
     readBody: (response: HttpResponse) => Promise<T> = readJsonBody,
   ): Promise<T> {
     const { fetch, onUnauthorized } = this.options;
     const { url, headers } = this.getRequestTarget(path);
+    const requestKey = `${method} ${url} ${headers.Authorization}`;
+    this.assertRetryAllowed(requestKey);
     const body = media?.bytes ?? (json === undefined ? undefined : JSON.stringify(json));
     if (body !== undefined) headers["Content-Type"] = media?.contentType ?? "application/json";
 
     const controller = new AbortController();
     const uploadMs = Math.floor((body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_SECOND) * SECOND_MS;
-    const timer = setTimeout(() => controller.abort(), timeoutMs + uploadMs);
+    let timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS + uploadMs);
     const assertActive = (): void => {
-      if (!this.activeControllers.has(controller)) throw new CancellationError(`${method} ${path} was cancelled`);
+      if (signal?.aborted || !this.activeControllers.has(controller))
+        throw new CancellationError(`${method} ${path} was cancelled`);
     };
     this.activeControllers.add(controller);
     try {
-      const response = await fetch(url, { method, headers, body, signal: controller.signal });
-      if (response.status >= 300)
-        throw new ApiError(response.status, await readJsonBody<ErrorBody>(response).catch(() => null));
+      assertActive();
+      const combinedSignal = signal ? AbortSignal.any([signal, controller.signal]) : controller.signal;
+      const response = await fetch(url, { method, headers, body, signal: combinedSignal });
+      clearTimeout(timer);
+      timer = setTimeout(() => controller.abort(), bodyTimeoutMs);
+      if (response.status >= 300) {
+        const errorBody = await readJsonBody<ErrorBody>(response).catch(() => null);
+        const error = new ApiError(response.status, errorBody, parseRetryAfterMs(response));
+        if (error.retryAfterMs > 0) this.refusalByRequestKey.set(requestKey, { error, refusedAtMs: Date.now() });
+        throw error;
+      }
       const result = await readBody(response);
       assertActive();
       return result;
     } catch (error) {
       assertActive();
-      if (headers.Authorization && hasErrorCode(error, "UNAUTHORIZED")) onUnauthorized?.();
+      if (headers.Authorization && hasErrorCode(error, "UNAUTHORIZED")) onUnauthorized?.(error);
       throw error instanceof ApiError
         ? error
         : new NetworkError(`${method} ${path} did not complete`, { cause: error });
@@ -85,5 +108,15 @@ export class HttpClient {
       clearTimeout(timer);
       this.activeControllers.delete(controller);
     }
+  }
+
+  private assertRetryAllowed(requestKey: string): void {
+    const refusal = this.refusalByRequestKey.get(requestKey);
+    if (!refusal) return;
+    const { status, code, message, retryAfterMs } = refusal.error;
+    // The absolute value bounds the delay when the device's clock is set back.
+    const remainingMs = retryAfterMs - Math.abs(Date.now() - refusal.refusedAtMs);
+    if (remainingMs > 0) throw new ApiError(status, { code: code ?? undefined, message }, remainingMs);
+    this.refusalByRequestKey.delete(requestKey);
   }
 }

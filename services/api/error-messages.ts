@@ -1,6 +1,8 @@
-import { type ErrorCode, FIXED_ERROR_MESSAGES } from "@lovesprig/core";
+import { type ErrorCode, FIXED_ERROR_MESSAGES, HOUR_MS, MINUTE_MS } from "@lovesprig/core";
 
-import { ApiError, NetworkError } from "./errors";
+import { formatQuantity } from "@/services/format-quantity";
+
+import { ApiError, getRetryAfterMs, NetworkError } from "./errors";
 
 export type ErrorMessages = Partial<Record<ErrorCode, string>>;
 
@@ -19,13 +21,20 @@ const MESSAGE_BY_CODE: ErrorMessages = {
   WRONG_PASSWORD: "That password isn’t right",
 };
 
+/** A file download does not expose `Retry-After`. No rate limit has a longer window than this. */
+const DEFAULT_RETRY_DELAY_MS = HOUR_MS;
+
+export function formatRetryDelay(error: unknown): string {
+  return formatQuantity(Math.ceil((getRetryAfterMs(error) || DEFAULT_RETRY_DELAY_MS) / MINUTE_MS), "minute");
+}
+
 /** Returns the text that users see for `error`. */
 export function getErrorMessage(error: unknown, overrides: ErrorMessages = {}): string {
   if (error instanceof NetworkError) return "Can’t reach Lovesprig. Check your connection and try again.";
   if (error instanceof ApiError) {
     const message = error.code && (overrides[error.code] ?? MESSAGE_BY_CODE[error.code]);
     if (message) return message;
-    if (error.status === 429) return "Too many tries. Wait a while, then try again.";
+    if (error.status === 429) return `Too many tries. Try again in ${formatRetryDelay(error)}.`;
     if (error.status >= 500) return "Lovesprig is unavailable right now. Try again soon.";
   }
   return "Something went wrong. Try again.";

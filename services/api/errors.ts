@@ -1,18 +1,28 @@
-import { ERROR_STATUS_BY_CODE, type ErrorBody, type ErrorCode } from "@lovesprig/core";
+import {
+  ERROR_STATUS_BY_CODE,
+  type ErrorBody,
+  type ErrorCode,
+  SESSION_END_REASONS,
+  type SessionEndReason,
+} from "@lovesprig/core";
 
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 413, 429];
+const RETRYABLE_CLIENT_CODES: ErrorCode[] = ["UNAUTHORIZED", "PAYLOAD_TOO_LARGE", "RATE_LIMITED"];
 
 /** A non-2xx response. `code` is null when the body is not the API's, as from a proxy. */
 export class ApiError extends Error {
   readonly code: ErrorCode | null;
+  readonly reason: SessionEndReason | null;
 
   constructor(
     readonly status: number,
     body?: Partial<ErrorBody> | null,
+    /** From the `Retry-After` header; 0 without one. */
+    readonly retryAfterMs: number = 0,
   ) {
     super(body?.message ?? `Request failed with status ${status}`);
     this.name = "ApiError";
-    this.code = body?.code && body.code in ERROR_STATUS_BY_CODE ? body.code : null;
+    this.code = body?.code && ERROR_STATUS_BY_CODE[body.code] === status ? body.code : null;
+    this.reason = SESSION_END_REASONS.find((reason) => reason === body?.reason) ?? null;
   }
 }
 
@@ -26,18 +36,22 @@ export class CancellationError extends Error {
   override readonly name = "CancellationError";
 }
 
-export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError & { code: ErrorCode } {
   return error instanceof ApiError && error.code !== null && codes.includes(error.code);
 }
 
-/** True when repeating the same request cannot succeed. A 401 can, after the next sign-in. */
+/** True when the API says that repeating the same request cannot succeed. A 401 can, after the next sign-in. */
 export function isPermanentError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    error.status >= 400 &&
+    error.code !== null &&
     error.status < 500 &&
-    !RETRYABLE_CLIENT_STATUSES.includes(error.status)
+    !RETRYABLE_CLIENT_CODES.includes(error.code)
   );
+}
+
+export function getRetryAfterMs(error: unknown): number {
+  return error instanceof ApiError ? error.retryAfterMs : 0;
 }
 
 /** Request failures are expected on a phone; anything else indicates a defect or a storage fault. */

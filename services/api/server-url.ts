@@ -1,10 +1,15 @@
+import { foldTypedInput } from "@lovesprig/core";
+
 import type { SocketAddress } from "@/services/platform";
 
 const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:\/\//i;
+const EMBEDDED_URL_PATTERN = /https?:\/\/\S+(?=\s*$)/im;
+const SURROUNDING_PUNCTUATION_PATTERN = /^["'(<]+|["')>.,;!?]+$/g;
 
-/** Returns the base URL for a typed or pasted address, or null if it is not an HTTP(S) address. The scheme defaults to HTTPS. */
+/** Returns the base URL for a typed address or a pasted invitation, or null if it is not an HTTP(S) address. The scheme defaults to HTTPS. */
 export function parseServerUrl(input: string): string | null {
-  const address = input.normalize("NFKC").trim();
+  const text = foldTypedInput(input).trim();
+  const address = (EMBEDDED_URL_PATTERN.exec(text)?.[0] ?? text).replace(SURROUNDING_PUNCTUATION_PATTERN, "");
   if (/\s/.test(address)) return null;
   try {
     const url = new URL(SCHEME_PATTERN.test(address) ? address : `https://${address}`);

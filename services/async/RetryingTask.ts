@@ -1,6 +1,6 @@
 import { reportUnexpectedError } from "@/services/api/errors";
 
-import { getBackoffDelayMs } from "./backoff";
+import { getRetryDelayMs } from "./backoff";
 import { SerialQueue } from "./SerialQueue";
 
 /** Runs an idempotent task serially, merges the requests made during a run into one more run, and retries a failure with backoff. */
@@ -36,7 +36,7 @@ export class RetryingTask {
       if (this.isStopped) return false;
       reportUnexpectedError(error);
       this.failureCount += 1;
-      this.retryTimer = setTimeout(() => void this.requestRun(), getBackoffDelayMs(this.failureCount));
+      this.retryTimer = setTimeout(() => void this.requestRun(), getRetryDelayMs(this.failureCount, error));
       return false;
     }
   }

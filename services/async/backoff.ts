@@ -1,8 +1,17 @@
 import { MINUTE_MS, SECOND_MS } from "@lovesprig/core";
 
-const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+import { getRetryAfterMs } from "@/services/api/errors";
 
-/** Returns 2 s, 4 s, 8 s… for `failureCount` 1, 2, 3…, capped at `maxDelayMs`. */
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+const JITTER_FRACTION = 0.25;
+
+/** Returns 2 s, 4 s, 8 s… for `failureCount` 1, 2, 3…, each varied by `JITTER_FRACTION` and capped at `maxDelayMs`. */
 export function getBackoffDelayMs(failureCount: number, maxDelayMs: number = MAX_RETRY_DELAY_MS): number {
-  return Math.min(maxDelayMs, 2 ** failureCount * SECOND_MS);
+  const stepMs = Math.min(maxDelayMs, 2 ** failureCount * SECOND_MS);
+  return Math.min(maxDelayMs, stepMs * (1 + JITTER_FRACTION * (2 * Math.random() - 1)));
+}
+
+/** Like `getBackoffDelayMs`, but never less than the `Retry-After` of `error`. */
+export function getRetryDelayMs(failureCount: number, error: unknown): number {
+  return Math.max(getBackoffDelayMs(failureCount), getRetryAfterMs(error) * (1 + JITTER_FRACTION * Math.random()));
 }

@@ -12,6 +12,12 @@ export type Draft = NoteContent & {
   pendingInput?: PendingInput;
 };
 
+/** A picked photo that is not cropped yet. */
+export type PendingCrop = { path: string; mimeType?: string; width: number; height: number; isOnlyCopy: boolean };
+
+const CROP_DIRECTORY = "drafts/crop";
+const CROP_RECORD_PATH = `${CROP_DIRECTORY}/crop.json`;
+
 function getDirectory(kind: NoteKind): string {
   return `drafts/${kind}`;
 }
@@ -63,6 +69,28 @@ export class DraftStore {
 
   readPhoto(photoPath: string): Promise<Bytes | null> {
     return this.files.readBytes(photoPath);
+  }
+
+  /** Replaces any earlier pending crop. The record is written last, so it never names a partial file. */
+  savePendingCrop(bytes: Bytes, fileExtension: string, fields: Omit<PendingCrop, "path">): Promise<void> {
+    const path = `${CROP_DIRECTORY}/${this.createUuid()}.${fileExtension}`;
+    return this.queue.runTask(async () => {
+      await this.files.deletePath(CROP_DIRECTORY);
+      await this.files.writeFile(path, bytes);
+      await this.files.writeFile(CROP_RECORD_PATH, JSON.stringify({ ...fields, path }));
+    });
+  }
+
+  loadPendingCrop(): Promise<(PendingCrop & { uri: string }) | null> {
+    return this.queue.runTask(async () => {
+      const crop = JSON.parse((await this.files.readText(CROP_RECORD_PATH)) ?? "null") as PendingCrop | null;
+      const uri = crop && (await this.files.getFileUri(crop.path));
+      return crop && uri ? { ...crop, uri } : null;
+    });
+  }
+
+  deletePendingCrop(): Promise<void> {
+    return this.queue.runTask(() => this.files.deletePath(CROP_DIRECTORY));
   }
 
   /** Also deletes every photo saved for the draft. */

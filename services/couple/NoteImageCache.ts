@@ -1,7 +1,7 @@
-import { type Note, RENDER_WIDTH_PX, THUMBNAIL_WIDTH_PX } from "@lovesprig/core";
+import { type Note, RENDER_WIDTH_PX, type Stroke, THUMBNAIL_WIDTH_PX } from "@lovesprig/core";
 
 import type { ApiClient } from "@/services/api/ApiClient";
-import { CancellationError } from "@/services/api/errors";
+import { CancellationError, reportUnexpectedError } from "@/services/api/errors";
 import { ConcurrencyLimiter } from "@/services/async/ConcurrencyLimiter";
 import type { Bytes, FileStorage } from "@/services/platform";
 
@@ -15,8 +15,16 @@ const VARIANTS = {
   original: { fileName: "Lovesprig note.png", width: undefined },
 } as const;
 
+const STROKES_FILE_NAME = "strokes.json";
+const SHARED_COPY_FILE_NAME = "Lovesprig note.webp";
+
 export type ImageVariant = keyof typeof VARIANTS;
 export type NoteReference = Pick<Note, "id" | "renderKey">;
+
+/** From the smallest to the largest. */
+const VARIANT_NAMES = Object.keys(VARIANTS) as ImageVariant[];
+
+export type SharedImage = { uri: string; mimeType: "image/png" | "image/webp" };
 
 function getDirectory(noteId: string): string {
   return `${IMAGES_DIRECTORY}/${noteId}`;
@@ -26,7 +34,7 @@ function getImagePath(noteId: string, variant: ImageVariant): string {
   return `${getDirectory(noteId)}/${VARIANTS[variant].fileName}`;
 }
 
-/** Stores renders as files per note, so that they work offline and can be deleted with their note. */
+/** Stores renders and strokes as files per note, so that they work offline and can be deleted with their note. */
 export class NoteImageCache {
   private readonly requestByPath = new Map<string, Promise<string>>();
   private readonly deletedNoteIds = new Set<string>();
@@ -56,13 +64,42 @@ export class NoteImageCache {
     });
   }
 
+  /** A larger variant substitutes for a missing one. */
   getCachedImageUri(noteId: string, variant: ImageVariant): Promise<string | null> {
-    return this.files.getFileUri(getImagePath(noteId, variant));
+    return this.findVariant(noteId, variant, (path) => this.files.getFileUri(path));
   }
 
   async readImage(note: NoteReference, variant: ImageVariant): Promise<Bytes> {
     await this.getImageUri(note, variant);
-    return requireImage(await this.files.readBytes(getImagePath(note.id, variant)), note);
+    return requireImage(await this.findVariant(note.id, variant, (path) => this.files.readBytes(path)), note);
+  }
+
+  /** Resolves to the original, or to a copy of the displayed image when the original cannot be downloaded. */
+  async getSharedImage(note: NoteReference): Promise<SharedImage> {
+    try {
+      return { uri: await this.getImageUri(note, "original"), mimeType: "image/png" };
+    } catch (error) {
+      const bytes = await this.files.readBytes(getImagePath(note.id, "full"));
+      if (!bytes) throw error;
+      return {
+        uri: requireImage(await this.storeFile(note.id, SHARED_COPY_FILE_NAME, bytes), note),
+        mimeType: "image/webp",
+      };
+    }
+  }
+
+  /** Keeps the render of a note that this device sent. */
+  async storeOriginal(noteId: string, bytes: Bytes): Promise<void> {
+    await this.storeFile(noteId, VARIANTS.original.fileName, bytes);
+  }
+
+  /** Downloads the strokes unless they are cached. */
+  async getStrokes(noteId: string): Promise<Stroke[]> {
+    const json = await this.files.readText(`${getDirectory(noteId)}/${STROKES_FILE_NAME}`);
+    if (json !== null) return JSON.parse(json) as Stroke[];
+    const { strokes } = (await this.api.getNote(noteId)).note;
+    await this.storeFile(noteId, STROKES_FILE_NAME, JSON.stringify(strokes)).catch(reportUnexpectedError);
+    return strokes;
   }
 
   deleteImages(noteId: string): Promise<void> {
@@ -81,12 +118,31 @@ export class NoteImageCache {
   private async loadImage(note: NoteReference, variant: ImageVariant): Promise<string> {
     const cachedUri = await this.getCachedImageUri(note.id, variant);
     if (cachedUri) return cachedUri;
-    await this.files.writeFile(
-      getImagePath(note.id, variant),
-      await this.api.downloadMedia(note.renderKey, VARIANTS[variant].width),
+    const { fileName, width } = VARIANTS[variant];
+    return requireImage(
+      await this.storeFile(note.id, fileName, await this.api.downloadMedia(note.renderKey, width)),
+      note,
     );
-    if (this.deletedNoteIds.has(note.id)) await this.deleteImages(note.id);
-    return requireImage(await this.getCachedImageUri(note.id, variant), note);
+  }
+
+  /** Resolves to the file's URI, or to null if the note was deleted meanwhile. */
+  private async storeFile(noteId: string, fileName: string, content: string | Bytes): Promise<string | null> {
+    const path = `${getDirectory(noteId)}/${fileName}`;
+    await this.files.writeFile(path, content);
+    if (this.deletedNoteIds.has(noteId)) await this.deleteImages(noteId);
+    return this.files.getFileUri(path);
+  }
+
+  private async findVariant<T>(
+    noteId: string,
+    smallestVariant: ImageVariant,
+    readFile: (path: string) => Promise<T | null>,
+  ): Promise<T | null> {
+    for (const variant of VARIANT_NAMES.slice(VARIANT_NAMES.indexOf(smallestVariant))) {
+      const result = await readFile(getImagePath(noteId, variant));
+      if (result !== null) return result;
+    }
+    return null;
   }
 }
 

@@ -1,6 +1,6 @@
 import { CancellationError } from "@/services/api/errors";
 import type { CoupleScope } from "@/services/couple/CoupleScopeManager";
-import type { ImageVariant } from "@/services/couple/NoteImageCache";
+import type { ImageVariant, SharedImage } from "@/services/couple/NoteImageCache";
 
 import type { ListedNote } from "./note-list";
 
@@ -16,4 +16,9 @@ export async function getNoteImageUri(
   const uri = await outbox.getRenderUri(note.id);
   if (uri === null) throw new CancellationError(`Note ${note.id} is no longer in the outbox`);
   return uri;
+}
+
+export async function getSharedNoteImage(scope: CoupleScope, note: ListedNote): Promise<SharedImage> {
+  if (!note.outboxEntry) return scope.images.getSharedImage(note);
+  return { uri: await getNoteImageUri(scope, note, "original"), mimeType: "image/png" };
 }

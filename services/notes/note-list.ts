@@ -22,6 +22,10 @@ function convertOutboxEntry(outboxEntry: OutboxEntry, senderId: string): ListedN
   };
 }
 
+export function isUnsent({ outboxEntry }: ListedNote): boolean {
+  return outboxEntry !== undefined && outboxEntry.deliveryState !== "sent";
+}
+
 /** Newest first. An entry stays in the outbox briefly after its note reaches the feed, and is then omitted. */
 export function listOutboxNotes(
   entries: readonly OutboxEntry[],

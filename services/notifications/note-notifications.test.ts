@@ -16,6 +16,14 @@ beforeEach(async () => {
 });
 
 describe("note notifications", () => {
+  it("isolates a right-to-left name from its sentence", async () => {
+    setForeground(false);
+    partner.displayName = "ليلى";
+    database.createNote(partner);
+    await device.platform.emitPush();
+    expect(device.platform.notifications.history[0].title).toBe("\u200e\u2068ليلى\u2069 sent you a note");
+  });
+
   it("raises one per note, however many paths report it, naming the sender and not the content", async () => {
     setForeground(false);
     const socket = openPushSocket(

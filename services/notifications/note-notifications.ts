@@ -1,3 +1,5 @@
+import { isolateDirection } from "@lovesprig/core";
+
 import { formatAppLink } from "@/services/app-links";
 import type { ServiceContext } from "@/services/context";
 
@@ -26,7 +28,7 @@ export async function notifyOfNewNotes({ platform, cache, preferences }: Service
       await notifications.showNotification({
         identifier: IDENTIFIER_PREFIX + note.id,
         channel: "notes",
-        title: `${couple.partner.displayName} sent you a note`,
+        title: `${isolateDirection(couple.partner.displayName)} sent you a note`,
         body: "Tap to open it",
         url: formatAppLink({ target: "note", noteId: note.id }),
       });

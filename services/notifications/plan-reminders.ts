@@ -7,7 +7,7 @@ import {
   getInstantAtLocalHour,
   getNextOccurrence,
   getThirstyAt,
-  type Instant,
+  HOUR_MS,
   type Milestone,
   type Plant,
   type User,
@@ -15,19 +15,28 @@ import {
 
 import { formatAppLink } from "@/services/app-links";
 import { formatQuantity } from "@/services/format-quantity";
+import { getRetryDeadline, type OutboxEntry } from "@/services/outbox/outbox-entry";
 import type { LocalNotification, ScheduledNotification } from "@/services/platform";
+
+import type { ReminderLog } from "./reminder-log";
 
 /** iOS keeps at most 64 pending notifications. */
 export const MAX_REMINDER_COUNT = 60;
 const REMINDER_HOUR = 9;
 const OCCURRENCES_PER_MILESTONE = 3;
 const MIN_PLANT_REMINDER_INTERVAL_MS = DAY_MS;
+/** Notes that fail within this time of each other share one notification. */
+const MIN_OUTBOX_REMINDER_INTERVAL_MS = HOUR_MS;
+
+export const PLANT_REMINDER_PREFIX = "plant:";
+export const OUTBOX_REMINDER_PREFIX = "outbox:";
 
 export type ReminderInput = {
   user: Pick<User, "notifyDates" | "notifyPlant">;
   milestones: readonly Milestone[];
   plant: Plant | null;
-  lastPlantReminderAt: Instant | null;
+  outboxEntries: readonly OutboxEntry[];
+  deliveredAtById: ReminderLog["deliveredAtById"];
   now: Date;
   timeZone: string;
 };
@@ -79,15 +88,20 @@ function planMilestoneReminders(
     }));
 }
 
-function planPlantReminders({ plant, lastPlantReminderAt }: ReminderInput): ScheduledNotification[] {
+/** One reminder each time the plant becomes thirsty, deferred until the minimum interval after the previous one. */
+function planPlantReminders({ plant, deliveredAtById }: ReminderInput): ScheduledNotification[] {
   if (!plant) return [];
-  const triggerAt = getThirstyAt(plant).toISOString();
-  const intervalMs = lastPlantReminderAt === null ? Infinity : Date.parse(triggerAt) - Date.parse(lastPlantReminderAt);
-  // An interval of 0 is the last reminder itself, which may be due but not yet delivered.
-  if (intervalMs !== 0 && intervalMs < MIN_PLANT_REMINDER_INTERVAL_MS) return [];
+  const thirstyAt = getThirstyAt(plant).toISOString();
+  // The latest note left the plant thirsty.
+  if (plant.lastNoteAt && thirstyAt <= plant.lastNoteAt) return [];
+  const identifier = PLANT_REMINDER_PREFIX + thirstyAt;
+  const earliestTimesMs = Object.entries(deliveredAtById)
+    .filter(([deliveredId]) => deliveredId.startsWith(PLANT_REMINDER_PREFIX))
+    .map(([, deliveredAt]) => Date.parse(deliveredAt) + MIN_PLANT_REMINDER_INTERVAL_MS);
+  const triggerAt = new Date(Math.max(Date.parse(thirstyAt), ...earliestTimesMs)).toISOString();
   return [
     {
-      identifier: `plant:${triggerAt}`,
+      identifier,
       channel: "plant",
       // A closed app may not know of the partner's latest note.
       title: `${plant.name ?? "Your plant"} may be thirsty`,
@@ -98,11 +112,32 @@ function planPlantReminders({ plant, lastPlantReminderAt }: ReminderInput): Sche
   ];
 }
 
-/** Returns every valid reminder, including those whose `triggerAt` has passed but that may not be delivered yet. */
+function planOutboxReminders({ outboxEntries }: ReminderInput): ScheduledNotification[] {
+  const deadlinesMs = outboxEntries
+    .filter(({ deliveryState }) => deliveryState !== "sent")
+    .map((entry) => getRetryDeadline(entry).getTime())
+    .sort((left, right) => left - right);
+  const reminders: ScheduledNotification[] = [];
+  let previousDeadlineMs = -Infinity;
+  for (const deadlineMs of deadlinesMs) {
+    if (deadlineMs - previousDeadlineMs < MIN_OUTBOX_REMINDER_INTERVAL_MS) continue;
+    previousDeadlineMs = deadlineMs;
+    const triggerAt = new Date(deadlineMs).toISOString();
+    reminders.push({
+      identifier: OUTBOX_REMINDER_PREFIX + triggerAt,
+      channel: "notes",
+      title: "Your note wasn’t sent",
+      body: "It’s safe on this phone. Tap to try again.",
+      url: formatAppLink({ target: "home" }),
+      triggerAt,
+    });
+  }
+  return reminders;
+}
+
+/** Returns every valid reminder, including those that are due or delivered. */
 export function planReminders(input: ReminderInput): ScheduledNotification[] {
-  const plantReminders = input.user.notifyPlant ? planPlantReminders(input) : [];
-  const milestoneReminders = input.user.notifyDates
-    ? planMilestoneReminders(input, MAX_REMINDER_COUNT - plantReminders.length)
-    : [];
-  return [...plantReminders, ...milestoneReminders];
+  const reminders = [...planOutboxReminders(input), ...(input.user.notifyPlant ? planPlantReminders(input) : [])];
+  const remainingCount = Math.max(0, MAX_REMINDER_COUNT - reminders.length);
+  return [...reminders, ...(input.user.notifyDates ? planMilestoneReminders(input, remainingCount) : [])];
 }

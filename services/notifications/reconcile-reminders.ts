@@ -1,7 +1,8 @@
 import type { ServiceContext } from "@/services/context";
 import type { ScheduledNotification } from "@/services/platform";
 
-import { planReminders } from "./plan-reminders";
+import { OUTBOX_REMINDER_PREFIX, planReminders, PLANT_REMINDER_PREFIX } from "./plan-reminders";
+import { recordDeliveries } from "./reminder-log";
 
 function isSameNotification(left: ScheduledNotification, right: ScheduledNotification): boolean {
   return (["identifier", "title", "body", "triggerAt"] as const).every((field) => left[field] === right[field]);
@@ -11,44 +12,60 @@ function isSameNotification(left: ScheduledNotification, right: ScheduledNotific
 export async function reconcileReminders({
   platform: { notifications, clock },
   cache,
-  preferences,
+  coupleScopes,
+  reminderLog,
 }: ServiceContext): Promise<void> {
-  const [{ isGranted }, scheduledReminders] = await Promise.all([
+  const [{ isGranted }, scheduledReminders, presentedIds] = await Promise.all([
     notifications.getPermission(),
     notifications.listScheduledNotifications(),
+    notifications.listPresentedIdentifiers(),
   ]);
   const { profile, plant, milestones } = cache.getData();
   const now = clock.getNow();
-  const isFuture = (instant: string): boolean => instant > now.toISOString();
-
-  const { scheduledPlantReminderAt, lastPlantReminderAt: storedReminderAt } = preferences.getValue();
-  const lastPlantReminderAt =
-    scheduledPlantReminderAt && !isFuture(scheduledPlantReminderAt) ? scheduledPlantReminderAt : storedReminderAt;
+  const scheduledIds = scheduledReminders.map(({ identifier }) => identifier);
+  const deliveredAtById = recordDeliveries(reminderLog.getValue(), scheduledIds, presentedIds, now);
   const plannedReminders =
     profile?.couple && isGranted
       ? planReminders({
           user: profile.user,
           milestones: milestones ?? [],
           plant,
-          lastPlantReminderAt,
+          outboxEntries: coupleScopes.getValue()?.outbox.entries.getValue() ?? [],
+          deliveredAtById,
           now,
           timeZone: clock.getTimeZone(),
         })
       : [];
-  const futureReminders = plannedReminders.filter(({ triggerAt }) => isFuture(triggerAt));
-  if (profile) {
-    await preferences.updateFields({
-      lastPlantReminderAt,
-      scheduledPlantReminderAt: futureReminders.find(({ channel }) => channel === "plant")?.triggerAt ?? null,
-    });
-  }
+  const isPlanned = (identifier: string): boolean =>
+    plannedReminders.some((reminder) => reminder.identifier === identifier);
+  const retainedReminders = scheduledReminders.filter(({ identifier }) => isPlanned(identifier));
+  const newReminders = plannedReminders.filter(
+    (reminder) =>
+      reminder.triggerAt > now.toISOString() &&
+      !(reminder.identifier in deliveredAtById) &&
+      !scheduledReminders.some((scheduled) => isSameNotification(scheduled, reminder)),
+  );
+  const writeLog = (reminders: ScheduledNotification[]): Promise<void> =>
+    reminderLog.updateValue(() => ({
+      deliveredAtById,
+      triggerAtByScheduledId: Object.fromEntries(
+        reminders.map(({ identifier, triggerAt }) => [identifier, triggerAt]).sort(),
+      ),
+    }));
 
-  for (const { identifier } of scheduledReminders) {
-    if (!plannedReminders.some((reminder) => reminder.identifier === identifier))
-      await notifications.cancelScheduledNotification(identifier);
-  }
-  for (const reminder of futureReminders) {
-    if (!scheduledReminders.some((scheduled) => isSameNotification(scheduled, reminder)))
-      await notifications.scheduleNotification(reminder);
+  // The log never names a reminder that is not scheduled, or a crash would make it count as delivered.
+  await writeLog(retainedReminders);
+  for (const identifier of scheduledIds)
+    if (!isPlanned(identifier)) await notifications.cancelScheduledNotification(identifier);
+  for (const reminder of newReminders) await notifications.scheduleNotification(reminder);
+  await writeLog([...retainedReminders, ...newReminders]);
+
+  // These describe a state, so they become untrue when it ends.
+  for (const identifier of presentedIds) {
+    if (
+      [PLANT_REMINDER_PREFIX, OUTBOX_REMINDER_PREFIX].some((prefix) => identifier.startsWith(prefix)) &&
+      !isPlanned(identifier)
+    )
+      await notifications.dismissNotification(identifier);
   }
 }

@@ -10,7 +10,8 @@ const INPUT = {
   user: { notifyDates: true, notifyPlant: true },
   milestones: [],
   plant: null,
-  lastPlantReminderAt: null,
+  outboxEntries: [],
+  deliveredAtById: {},
   now: NOW,
   timeZone: "UTC",
 };
@@ -86,6 +87,17 @@ describe("reconcileReminders", () => {
       .filter((reminder) => reminder.channel === channel)
       .map(({ triggerAt }) => (Date.parse(triggerAt) - NOW.getTime()) / HOUR_MS);
 
+  function deliverDueReminders(elapsedHours) {
+    jest.setSystemTime(NOW.getTime() + elapsedHours * HOUR_MS);
+    for (const reminder of notifications.scheduled.values()) {
+      if (Date.parse(reminder.triggerAt) > Date.now()) continue;
+      notifications.scheduled.delete(reminder.identifier);
+      notifications.showNotification(reminder);
+    }
+  }
+  const saveAnniversary = () =>
+    database.saveMilestone(partner, { title: "Anniversary", date: "2020-01-09", remindYearly: true });
+
   beforeEach(async () => {
     jest.useFakeTimers({ now: NOW });
     ({ database, user, partner, device } = await createPairedDevice());
@@ -119,14 +131,48 @@ describe("reconcileReminders", () => {
     expect(listTriggerHours("dates")).toEqual([]);
   });
 
-  it("reminds of the plant at most once in 24 h", async () => {
-    expect(listTriggerHours("plant")).toEqual([61]);
+  it("defers the plant's next reminder to 24 h after the last, also across a new sign-in", async () => {
+    deliverDueReminders(61);
     await syncAt(62);
-    expect(listTriggerHours("plant")).toEqual([61]);
-    // Health rises from 38 to 53, so the plant is thirsty again 15 h after the first reminder.
-    await syncAt(62, () => database.createNote(user));
-    expect(listTriggerHours("plant")).toEqual([]);
-    await syncAt(63, () => database.createNote(partner));
+    expect(notifications.presentedIdentifiers.size).toBe(1);
+    // Health rises from 35 to 50, so the plant is thirsty again 15 h after the first reminder.
+    await syncAt(65, () => database.createNote(user));
+    expect(notifications.presentedIdentifiers.size).toBe(0);
+    expect(listTriggerHours("plant")).toEqual([85]);
+    await device.services.account.signOut();
+    await device.signIn(user.username);
+    expect(listTriggerHours("plant")).toEqual([85]);
+    await syncAt(66, () => database.createNote(partner));
     expect(listTriggerHours("plant")).toEqual([91]);
+  });
+
+  it("does not repeat a reminder after a flight from Tokyo to Los Angeles", async () => {
+    device.platform.state.timeZone.setValue("Asia/Tokyo");
+    await syncAt(0, saveAnniversary);
+    deliverDueReminders(12);
+    device.platform.state.timeZone.setValue("America/Los_Angeles");
+    await syncAt(24);
+    deliverDueReminders(60);
+    expect(notifications.history.map(({ body }) => body)).toEqual(["7 years tomorrow", "7 years today"]);
+  });
+
+  it.each([true, false])(
+    "shows each reminder once when the clock is set 72 h ahead and back (delivered early: %s)",
+    async (isDeliveredEarly) => {
+      await syncAt(0, saveAnniversary);
+      if (isDeliveredEarly) deliverDueReminders(72);
+      await syncAt(72);
+      await syncAt(1);
+      deliverDueReminders(100);
+      expect(notifications.history.map(({ channel }) => channel).sort()).toEqual(["dates", "dates", "plant"]);
+    },
+  );
+
+  it("schedules every reminder again when the system has lost them", async () => {
+    await syncAt(0, saveAnniversary);
+    const reminders = new Map(notifications.scheduled);
+    notifications.scheduled.clear();
+    await syncAt(1);
+    expect(notifications.scheduled).toEqual(reminders);
   });
 });

@@ -18,7 +18,17 @@ const setOnline = (isOnline) => device.platform.state.isOnline.setValue(isOnline
 const sendPhoto = async () =>
   device.sendNote({ kind: "photo", photoPath: await device.getScope().drafts.savePhoto(PHOTO_BYTES) });
 
+async function queueNotes(noteCount) {
+  setOnline(false);
+  const noteIds = [];
+  while (noteIds.length < noteCount) noteIds.push(await device.sendNote());
+  setOnline(true);
+  return noteIds;
+}
+
 beforeEach(async () => {
+  // The middle of the jitter range.
+  jest.spyOn(Math, "random").mockReturnValue(0.5);
   jest.useFakeTimers({ now: Date.parse("2027-06-01T12:00:00Z") });
   ({ server, database, user, partner, device } = await createPairedDevice());
   await advanceTime();
@@ -59,13 +69,13 @@ describe("delivery", () => {
     expect(getStates()).toEqual(["sent"]);
   });
 
-  it("times out a hanging upload, sends the next note meanwhile, and retries the first", async () => {
+  it("times out a hanging upload, and retries it before the next note", async () => {
     server.addFault({ route: "POST /media", count: 1, delayMs: Infinity });
     const [firstId, secondId] = [await device.sendNote(), await device.sendNote()];
     await advanceTime(10 * SECOND_MS);
-    expect(listReceivedIds()).toEqual([secondId]);
+    expect(listReceivedIds()).toEqual([]);
     await advanceTime(2 * SECOND_MS);
-    expect(listReceivedIds()).toEqual([secondId, firstId]);
+    expect(listReceivedIds()).toEqual([firstId, secondId]);
   });
 
   it("gives a large upload a longer timeout", async () => {
@@ -124,6 +134,84 @@ describe("delivery", () => {
   });
 });
 
+describe("order", () => {
+  it.each([1, 2, 3])("survives %i dropped requests", async (count) => {
+    server.addFault({ route: "POST /media", count, dropsRequest: true });
+    const noteIds = await queueNotes(3);
+    await advanceTime(MINUTE_MS);
+    expect(listReceivedIds()).toEqual(noteIds);
+  });
+
+  it("survives an outage that ends after any number of requests", async () => {
+    for (let count = 1; count <= 30; count += 1) {
+      server.addFault({ count, dropsRequest: true });
+      const noteIds = await queueNotes(2);
+      await advanceTime(60 * MINUTE_MS);
+      expect(listReceivedIds().slice(-2)).toEqual(noteIds);
+    }
+  });
+
+  it("lets later notes overtake one that fails a fourth time on a working server", async () => {
+    let failingId;
+    const removeFault = server.addFault({
+      route: "POST /notes",
+      proxyStatus: 413,
+      matchesRequest: ({ body }) => body.includes((failingId ??= getEntries()[0].id)),
+    });
+    const [firstId, ...laterIds] = await queueNotes(3);
+    while (listReceivedIds().length === 0) await advanceTime(SECOND_MS);
+    expect(listReceivedIds()).toEqual(laterIds);
+    expect(server.countRequests("POST /notes")).toBe(4 + laterIds.length);
+    removeFault();
+    await advanceTime(MINUTE_MS);
+    expect(listReceivedIds()).toEqual([...laterIds, firstId]);
+  });
+
+  it("counts a note for the streak on the day of Send", async () => {
+    await device.sendNote();
+    await advanceTime();
+    setOnline(false);
+    jest.setSystemTime(Date.parse("2027-06-02T23:50:00Z"));
+    await device.sendNote();
+    await advanceTime(15 * MINUTE_MS);
+    setOnline(true);
+    await advanceTime();
+    expect(device.getData().plant.streakDays).toBe(2);
+  });
+});
+
+describe("cancellation", () => {
+  it.each([
+    ["waits in backoff", { route: "POST /media", count: 1, errorCode: "UNAVAILABLE" }],
+    ["is uploading", { route: "POST /media", count: 1, delayMs: Infinity }],
+    ["awaits the response to its post", { route: "POST /notes", count: 1, delayMs: Infinity }],
+    ["lost the response to its post", { route: "POST /notes", count: 1, dropsResponse: true }],
+  ])("removes a note that %s, across an offline restart", async (_state, fault) => {
+    for (const connection of server.connections) connection.isSilent = true;
+    server.addFault({ ...fault });
+    const noteId = await device.sendNote();
+    await advanceTime();
+    setOnline(false);
+    await device.getScope().outbox.cancelEntry(noteId);
+    const nextId = await device.sendNote();
+    await device.restartApp();
+    setOnline(true);
+    await advanceTime();
+    expect(listReceivedIds()).toEqual([nextId]);
+    expect(device.listNoteIds()).toEqual([nextId]);
+    expect(device.getScope().outbox.cancelledNoteIds.getValue()).toEqual([]);
+  });
+
+  it("aborts the upload, so that the next note goes at once", async () => {
+    server.addFault({ route: "POST /media", count: 1, delayMs: Infinity });
+    const [firstId, secondId] = await queueNotes(2);
+    await advanceTime();
+    await device.getScope().outbox.cancelEntry(firstId);
+    await advanceTime();
+    expect(listReceivedIds()).toEqual([secondId]);
+  });
+});
+
 describe("failure", () => {
   it.each(["UNAVAILABLE", "RATE_LIMITED", "PAYLOAD_TOO_LARGE"])(
     "backs off from 2 s to a cap of 5 min after %s",
@@ -166,12 +254,41 @@ describe("failure", () => {
     expect(listReceivedIds()).toEqual([noteId]);
   });
 
-  it("still sends a note after three days offline", async () => {
+  it("fails 24 h after Send while offline, with a notification, and Retry keeps the order", async () => {
     setOnline(false);
-    const noteId = await device.sendNote();
-    await advanceTime(3 * DAY_MS);
+    const deadline = new Date(Date.now() + DAY_MS).toISOString();
+    const noteIds = [await device.sendNote(), await device.sendNote()];
+    const listReminders = () =>
+      [...device.platform.notifications.scheduled.values()].filter(({ channel }) => channel === "notes");
+    await advanceTime(DAY_MS - 1);
+    expect(getStates()).toEqual(["queued", "queued"]);
+    await advanceTime(1);
+    expect(getStates()).toEqual(["failed", "failed"]);
+    expect(listReminders()).toMatchObject([{ title: "Your note wasn’t sent", triggerAt: deadline }]);
+
     setOnline(true);
     await advanceTime();
+    expect(listReceivedIds()).toEqual([]);
+    await device.getScope().outbox.retryEntry(noteIds[1]);
+    await advanceTime();
+    expect(listReceivedIds()).toEqual(noteIds);
+    expect(listReminders()).toEqual([]);
+  });
+
+  it.each([401, 403, 404])("treats a proxy's %i as an outage", async (proxyStatus) => {
+    server.addFault({ route: "POST /media", count: 6, proxyStatus });
+    const noteIds = await queueNotes(2);
+    await advanceTime(10 * MINUTE_MS);
+    expect(listReceivedIds()).toEqual(noteIds);
+  });
+
+  it("waits for Retry-After, also across foregrounding", async () => {
+    server.addFault({ route: "POST /media", count: 1, errorCode: "UNAVAILABLE", retryAfterSeconds: 20 });
+    const noteId = await device.sendNote();
+    await advanceTime(19 * SECOND_MS);
+    await device.services.sync.runBackgroundSync();
+    expect(server.countRequests("POST /media")).toBe(1);
+    await advanceTime(5 * SECOND_MS);
     expect(listReceivedIds()).toEqual([noteId]);
   });
 
@@ -184,7 +301,7 @@ describe("failure", () => {
     expect(getEntries()).toMatchObject([
       { deliveryState: "failed", failureReason: expect.stringContaining("storage is full") },
     ]);
-    await device.getScope().outbox.removeEntry(noteId);
+    await device.getScope().outbox.cancelEntry(noteId);
     expect(getEntries()).toEqual([]);
     expect(device.platform.documentFiles.files.size).toBe(0);
   });

@@ -1,41 +1,43 @@
-import type { ApiClient } from "@/services/api/ApiClient";
-import { reportUnexpectedError } from "@/services/api/errors";
-import { getBackoffDelayMs } from "@/services/async/backoff";
+import { DAY_MS } from "@lovesprig/core";
+
+import { isPermanentError, reportUnexpectedError } from "@/services/api/errors";
+import { getRetryDelayMs } from "@/services/async/backoff";
 import { RetryingTask } from "@/services/async/RetryingTask";
 import { type ReadableStore, Store } from "@/services/async/Store";
 import type { Draft } from "@/services/couple/DraftStore";
 import type { Bytes, Platform } from "@/services/platform";
 
-import { getFailureChanges, type OutboxEntry } from "./outbox-entry";
-import type { OutboxStore } from "./OutboxStore";
+import { getFailureChanges, getRetryDeadline, isOutageError, isPending, type OutboxEntry } from "./outbox-entry";
+import { type PostDependencies, postEntry } from "./post-entry";
 
-const UPLOADS = {
-  renderKey: { fileName: "render.png", contentType: "image/png" },
-  imageKey: { fileName: "photo.jpg", contentType: "image/jpeg" },
-} as const;
+/** An entry can be overtaken once it has failed this often for a reason that may be its own. */
+const OVERTAKING_FAILURE_COUNT = 3;
 
-type OutboxDependencies = {
+type OutboxDependencies = PostDependencies & {
   platform: Pick<Platform, "clock" | "connectivity" | "background" | "createUuid">;
-  api: ApiClient;
-  store: OutboxStore;
-  coupleId: string;
-  /** The first-note bonus depends on the sender's zone, so the server must have it before a note. */
-  reportTimeZone: () => Promise<void>;
 };
 
-/** Delivers queued notes in order. An entry in backoff does not block later ones. */
+type FailureCounts = { total: number; excludingOutages: number };
+type AttemptResult = "completed" | "failure" | "outage";
+
+/** Delivers notes in the order of Send. An entry holds up later ones, unless the server works and only it fails. */
 export class Outbox {
   /** In sending order. A `sent` entry stays until the sync has put its note in the feed. */
   readonly entries: ReadableStore<readonly OutboxEntry[]>;
-  /** Increases each time an entry becomes `sent` or `failed`. */
+  /** Notes whose cancellation the server does not have yet. */
+  readonly cancelledNoteIds: ReadableStore<readonly string[]>;
+  /** Increases each time the server accepts or refuses a note, or accepts a cancellation. */
   readonly completionCount = new Store(0);
-  private readonly flushTask = new RetryingTask(() => this.deliverDueEntries());
-  private readonly failureCountByEntryId = new Map<string, number>();
-  private readonly backoffTimerByEntryId = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly flushTask = new RetryingTask(() => this.processEntries());
+  private readonly failureCountsByNoteId = new Map<string, FailureCounts>();
+  private readonly backoffTimers: ReturnType<typeof setTimeout>[] = [];
+  private deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+  private activeAttempt: { entryId: string; controller: AbortController } | null = null;
   private isStopped = false;
 
   constructor(private readonly dependencies: OutboxDependencies) {
     this.entries = dependencies.store.entries;
+    this.cancelledNoteIds = dependencies.store.cancelledNoteIds;
   }
 
   /** Resolves to the note's id once it is durable and its draft is deleted. Delivery continues afterwards. */
@@ -43,7 +45,7 @@ export class Outbox {
     const { platform, store } = this.dependencies;
     const noteId = platform.createUuid();
     await store.addEntry(noteId, draft, renderBytes, platform.clock.getNow().toISOString());
-    void this.flushEntries();
+    this.retryNow();
     return noteId;
   }
 
@@ -52,26 +54,39 @@ export class Outbox {
     await this.flushTask.requestRun();
   }
 
-  /** Makes every entry in backoff due. */
+  /** Makes the entries due. The API client still enforces a `Retry-After`. */
   cancelBackoff(): void {
-    for (const timer of this.backoffTimerByEntryId.values()) clearTimeout(timer);
-    this.backoffTimerByEntryId.clear();
+    for (const timer of this.backoffTimers.splice(0)) clearTimeout(timer);
   }
 
-  /** Queues a failed entry again, with a new retry window. */
+  /** Queues a failed entry again with a new retry window, together with the failed entries before it. */
   async retryEntry(entryId: string): Promise<void> {
     const { platform, store } = this.dependencies;
-    await store.updateEntry(entryId, {
-      deliveryState: "queued",
-      failureReason: null,
-      retryWindowStart: platform.clock.getNow().toISOString(),
-    });
-    void this.flushEntries();
+    const entries = this.entries.getValue();
+    const retryWindowStart = platform.clock.getNow().toISOString();
+    for (const { id, deliveryState } of entries.slice(0, entries.findIndex((entry) => entry.id === entryId) + 1)) {
+      if (deliveryState !== "failed") continue;
+      this.failureCountsByNoteId.delete(id);
+      await store.updateEntry(id, { deliveryState: "queued", failureReason: null, retryWindowStart });
+    }
+    this.retryNow();
   }
 
-  removeEntry(entryId: string): Promise<void> {
-    this.failureCountByEntryId.delete(entryId);
-    return this.dependencies.store.removeEntry(entryId);
+  /** Resolves once the cancellation is durable. If the note has reached the server, it is deleted there. */
+  async cancelEntry(entryId: string): Promise<void> {
+    await this.dependencies.store.cancelEntry(entryId);
+    if (this.activeAttempt?.entryId === entryId) this.activeAttempt.controller.abort();
+    this.failureCountsByNoteId.delete(entryId);
+    this.retryNow();
+  }
+
+  /** Removes an entry whose note is in the feed. `storeRender` can keep its picture. */
+  async completeEntry(entryId: string, storeRender: (bytes: Bytes) => Promise<void>): Promise<void> {
+    const { store } = this.dependencies;
+    await store.readImage(entryId, "render.png").then(storeRender).catch(reportUnexpectedError);
+    await store.removeEntry(entryId);
+    // An entry in backoff is completed when only its response was lost.
+    if (this.failureCountsByNoteId.delete(entryId)) this.retryNow();
   }
 
   getRenderUri(entryId: string): Promise<string | null> {
@@ -81,79 +96,116 @@ export class Outbox {
   stop(): void {
     this.isStopped = true;
     this.flushTask.stop();
+    // The API client may hold another user's token from now on.
+    this.activeAttempt?.controller.abort();
     this.cancelBackoff();
+    clearTimeout(this.deadlineTimer);
   }
 
-  private findDueEntry(): OutboxEntry | undefined {
-    if (this.isStopped || !this.dependencies.platform.connectivity.isOnline()) return undefined;
-    return this.entries
-      .getValue()
-      .find(({ id, deliveryState }) => deliveryState === "queued" && !this.backoffTimerByEntryId.has(id));
+  private retryNow(): void {
+    this.cancelBackoff();
+    void this.flushEntries();
   }
 
-  private async deliverDueEntries(): Promise<void> {
-    if (!this.findDueEntry()) return;
+  private canSend(): boolean {
+    return !this.isStopped && this.dependencies.platform.connectivity.isOnline();
+  }
+
+  private async processEntries(): Promise<void> {
+    await this.failExpiredEntries();
+    const hasWork = this.entries.getValue().some(isPending) || this.cancelledNoteIds.getValue().length > 0;
+    if (!hasWork || !this.canSend() || this.backoffTimers.length > 0) return;
     await this.dependencies.platform.background.runWithoutSuspension(async () => {
-      for (let entry = this.findDueEntry(); entry; entry = this.findDueEntry()) await this.attemptDelivery(entry);
+      await this.sendCancellations();
+      await this.deliverEntries();
     });
   }
 
-  private async attemptDelivery(entry: OutboxEntry): Promise<void> {
+  private async failExpiredEntries(): Promise<void> {
     const { platform, store } = this.dependencies;
-    let changes: Partial<OutboxEntry> = { deliveryState: "sent" };
+    let nextDelayMs = Infinity;
+    for (const entry of this.entries.getValue().filter(isPending)) {
+      const remainingMs = getRetryDeadline(entry).getTime() - platform.clock.getNow().getTime();
+      if (remainingMs > 0) nextDelayMs = Math.min(nextDelayMs, remainingMs, DAY_MS);
+      else await store.updateEntry(entry.id, { deliveryState: "failed" });
+    }
+    clearTimeout(this.deadlineTimer);
+    if (nextDelayMs < Infinity && !this.isStopped)
+      this.deadlineTimer = setTimeout(() => void this.flushEntries(), nextDelayMs);
+  }
+
+  private async sendCancellations(): Promise<void> {
+    const { api, store } = this.dependencies;
+    for (const noteId of this.cancelledNoteIds.getValue()) {
+      if (!this.canSend()) return;
+      try {
+        await api.cancelNote(noteId);
+      } catch (error) {
+        if (!isPermanentError(error)) return void this.startBackoff(noteId, error);
+      }
+      await store.completeCancellation(noteId);
+      this.reportCompletion(noteId);
+    }
+  }
+
+  private async deliverEntries(): Promise<void> {
+    const overtakenIds = new Set<string>();
+    const cancelledNoteIds = this.cancelledNoteIds.getValue();
+    // A new cancellation has requested another run, which sends it first.
+    while (this.canSend() && cancelledNoteIds === this.cancelledNoteIds.getValue()) {
+      const [entry, nextEntry] = this.entries
+        .getValue()
+        .filter((entry) => isPending(entry) && !overtakenIds.has(entry.id));
+      if (!entry) return;
+      // Without the health check, an outage that ends between two entries' attempts would reorder them.
+      const canBeOvertaken =
+        nextEntry !== undefined &&
+        (this.failureCountsByNoteId.get(entry.id)?.excludingOutages ?? 0) >= OVERTAKING_FAILURE_COUNT &&
+        (await this.dependencies.api.checkHealth());
+      const result = await this.attemptDelivery(entry);
+      if (result === "failure" && canBeOvertaken) overtakenIds.add(entry.id);
+      else if (result !== "completed") return;
+    }
+  }
+
+  private async attemptDelivery(entry: OutboxEntry): Promise<AttemptResult> {
+    const { store } = this.dependencies;
+    const controller = new AbortController();
+    // A cancellation removes the entry, and so does the sync when an earlier attempt turns out to have succeeded.
+    const isObsolete = (): boolean => this.isStopped || !this.entries.getValue().some(({ id }) => id === entry.id);
+    this.activeAttempt = { entryId: entry.id, controller };
     try {
       await store.updateEntry(entry.id, { deliveryState: "uploading" });
-      await this.postEntry(entry);
+      if (isObsolete()) return "completed";
+      await postEntry(this.dependencies, entry, controller.signal);
+      await store.updateEntry(entry.id, { deliveryState: "sent", failureReason: null });
     } catch (error) {
-      // The sync removes an entry, with its files, when an earlier attempt turns out to have succeeded.
-      if (!this.entries.getValue().some(({ id }) => id === entry.id)) return;
+      if (isObsolete()) return "completed";
       reportUnexpectedError(error);
-      changes = getFailureChanges(entry, error, platform.clock.getNow(), platform.connectivity.isOnline());
+      const changes = getFailureChanges(error);
+      const result = changes.deliveryState === "queued" && this.startBackoff(entry.id, error);
+      await store.updateEntry(entry.id, this.canSend() || !result ? changes : { ...changes, failureReason: null });
+      if (result) return result;
     }
-    if (this.isStopped) return;
-    if (changes.deliveryState === "queued") this.startBackoff(entry.id);
-    await store.updateEntry(entry.id, changes);
-    if (changes.deliveryState === "queued") return;
-    this.failureCountByEntryId.delete(entry.id);
+    this.reportCompletion(entry.id);
+    return "completed";
+  }
+
+  private reportCompletion(noteId: string): void {
+    this.failureCountsByNoteId.delete(noteId);
     this.completionCount.setValue(this.completionCount.getValue() + 1);
   }
 
-  private async postEntry(entry: OutboxEntry): Promise<void> {
-    const { api, store, coupleId, reportTimeZone } = this.dependencies;
-    const { id, kind, texts, backgroundStyle, description } = entry;
-    await reportTimeZone();
-    const uploads = [
-      this.uploadImage(entry, "renderKey"),
-      kind === "photo" ? this.uploadImage(entry, "imageKey") : null,
-    ] as const;
-    // Waiting for both keeps a retry from repeating an upload that is still in progress.
-    await Promise.allSettled(uploads);
-    const [renderKey, imageKey] = await Promise.all(uploads);
-    const strokes = await store.readStrokes(id);
-    // After `stop`, the API client may hold another user's token.
-    if (!this.isStopped)
-      await api.createNote({ id, coupleId, kind, strokes, texts, backgroundStyle, description, renderKey, imageKey });
-  }
-
-  private async uploadImage(entry: OutboxEntry, field: keyof typeof UPLOADS): Promise<string> {
-    const { api, store } = this.dependencies;
-    const existingKey = entry[field];
-    if (existingKey) return existingKey;
-    const { key } = await api.uploadMedia(
-      await store.readImage(entry.id, UPLOADS[field].fileName),
-      UPLOADS[field].contentType,
-    );
-    await store.updateEntry(entry.id, { [field]: key });
-    return key;
-  }
-
-  private startBackoff(entryId: string): void {
-    const failureCount = (this.failureCountByEntryId.get(entryId) ?? 0) + 1;
-    this.failureCountByEntryId.set(entryId, failureCount);
-    const timer = setTimeout(() => {
-      this.backoffTimerByEntryId.delete(entryId);
-      void this.flushEntries();
-    }, getBackoffDelayMs(failureCount));
-    this.backoffTimerByEntryId.set(entryId, timer);
+  private startBackoff(noteId: string, error: unknown): AttemptResult {
+    // Reconnection resumes delivery.
+    if (!this.canSend()) return "outage";
+    const isOutage = isOutageError(error);
+    const { total, excludingOutages } = this.failureCountsByNoteId.get(noteId) ?? { total: 0, excludingOutages: 0 };
+    this.failureCountsByNoteId.set(noteId, {
+      total: total + 1,
+      excludingOutages: excludingOutages + (isOutage ? 0 : 1),
+    });
+    this.backoffTimers.push(setTimeout(() => this.retryNow(), getRetryDelayMs(total + 1, error)));
+    return isOutage ? "outage" : "failure";
   }
 }

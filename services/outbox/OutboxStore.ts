@@ -7,6 +7,7 @@ import type { Draft, DraftStore } from "@/services/couple/DraftStore";
 import type { ScopedStorage } from "@/services/couple/ScopedStorage";
 import type { Bytes } from "@/services/platform";
 import { readJsonItem, writeJsonItem } from "@/services/storage/json-storage";
+import { PersistedStore } from "@/services/storage/PersistedStore";
 
 import type { OutboxEntry } from "./outbox-entry";
 
@@ -31,14 +32,17 @@ function requireFile<T>(content: T | null, path: string): T {
 export class OutboxStore {
   /** In sending order. */
   readonly entries = new Store<readonly OutboxEntry[]>([]);
+  readonly cancelledNoteIds: PersistedStore<readonly string[]>;
   private readonly queue = new SerialQueue();
 
   constructor(
     private readonly storage: ScopedStorage,
     private readonly drafts: DraftStore,
-  ) {}
+  ) {
+    this.cancelledNoteIds = new PersistedStore<readonly string[]>(storage.items, "cancelledNoteIds", []);
+  }
 
-  /** Also completes an addition or a removal that a crash interrupted. */
+  /** Also completes an addition, a cancellation or a removal that a crash interrupted. */
   async restoreEntries(): Promise<void> {
     const { items, documentFiles } = this.storage;
     const keys = (await items.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
@@ -56,6 +60,8 @@ export class OutboxStore {
         )
         .sort((left, right) => left.sequenceNumber - right.sequenceNumber),
     );
+    await this.cancelledNoteIds.restoreValue();
+    for (const noteId of this.cancelledNoteIds.getValue()) await this.removeEntry(noteId);
   }
 
   /** Moves `draft` into the outbox. If this rejects, nothing was queued and the draft is intact. */
@@ -100,6 +106,16 @@ export class OutboxStore {
       await this.writeEntry(updatedEntry).catch(reportUnexpectedError);
       this.entries.setValue(entries);
     });
+  }
+
+  /** Replaces the entry with its id in `cancelledNoteIds`. */
+  async cancelEntry(entryId: string): Promise<void> {
+    await this.cancelledNoteIds.updateValue((noteIds) => [...new Set([...noteIds, entryId])]);
+    await this.removeEntry(entryId);
+  }
+
+  completeCancellation(noteId: string): Promise<void> {
+    return this.cancelledNoteIds.updateValue((noteIds) => noteIds.filter((id) => id !== noteId));
   }
 
   removeEntry(entryId: string): Promise<void> {

@@ -1,9 +1,11 @@
 import { DAY_MS, type Instant, type NoteContent } from "@lovesprig/core";
 
 import { getErrorMessage } from "@/services/api/error-messages";
-import { hasErrorCode, isPermanentError } from "@/services/api/errors";
+import { ApiError, hasErrorCode, isPermanentError } from "@/services/api/errors";
 
 const RETRY_WINDOW_MS = DAY_MS;
+
+const OUTAGE_STATUSES = [401, 403, 404, 429, 502, 503];
 
 export type DeliveryState = "queued" | "uploading" | "sent" | "failed";
 
@@ -13,9 +15,10 @@ export type OutboxEntry = Omit<NoteContent, "strokes"> & {
   /** The sending order; independent of the device clock. */
   sequenceNumber: number;
   queuedAt: Instant;
+  /** The time of Send or of the latest Retry. */
   retryWindowStart: Instant;
   deliveryState: DeliveryState;
-  /** Shown to the user while `deliveryState` is `failed`. */
+  /** Why the latest attempt failed; shown to the user. */
   failureReason: string | null;
   /** Keys of completed uploads, kept so that a retry does not upload again. */
   renderKey: string | null;
@@ -24,16 +27,22 @@ export type OutboxEntry = Omit<NoteContent, "strokes"> & {
   hasDraft: boolean;
 };
 
-/** Returns the changes to `entry` after an attempt failed with `error`. */
-export function getFailureChanges(
-  entry: OutboxEntry,
-  error: unknown,
-  now: Date,
-  isOnline: boolean,
-): Partial<OutboxEntry> {
+export function isPending({ deliveryState }: OutboxEntry): boolean {
+  return deliveryState === "queued" || deliveryState === "uploading";
+}
+
+/** Returns the instant at which `entry` fails unless it has been sent. */
+export function getRetryDeadline({ retryWindowStart }: OutboxEntry): Date {
+  return new Date(Date.parse(retryWindowStart) + RETRY_WINDOW_MS);
+}
+
+/** Whether `error` affects every note alike, and so says nothing about the one that it occurred for. */
+export function isOutageError(error: unknown): boolean {
+  return error instanceof ApiError && OUTAGE_STATUSES.includes(error.status);
+}
+
+/** Returns the changes to an entry after an attempt failed with `error`. */
+export function getFailureChanges(error: unknown): Partial<OutboxEntry> {
   if (hasErrorCode(error, "MEDIA_NOT_FOUND")) return { deliveryState: "queued", renderKey: null, imageKey: null };
-  const isExpired = isOnline && now.getTime() - Date.parse(entry.retryWindowStart) >= RETRY_WINDOW_MS;
-  return isExpired || isPermanentError(error)
-    ? { deliveryState: "failed", failureReason: getErrorMessage(error) }
-    : { deliveryState: "queued" };
+  return { deliveryState: isPermanentError(error) ? "failed" : "queued", failureReason: getErrorMessage(error) };
 }

@@ -35,7 +35,7 @@ export interface PhotoPermissions {
 
 export interface Sharing {
   shareText(text: string): Promise<void>;
-  shareFile(uri: string, mimeType: "image/png" | "application/zip"): Promise<void>;
+  shareFile(uri: string, mimeType: "image/png" | "image/webp" | "application/zip"): Promise<void>;
 }
 
 export type DatePickerProps = {

@@ -8,13 +8,18 @@ export type HttpRequest = {
   body?: string | Bytes;
   signal: AbortSignal;
 };
-export type HttpResponse = { status: number; text(): Promise<string>; arrayBuffer(): Promise<ArrayBuffer> };
+export type HttpResponse = {
+  status: number;
+  headers: Pick<Headers, "get">;
+  text(): Promise<string>;
+  arrayBuffer(): Promise<ArrayBuffer>;
+};
 export type Fetch = (url: string, request: HttpRequest) => Promise<HttpResponse>;
 
 export type SocketHandlers = {
   onMessage: (data: string) => void;
   /** Also called, asynchronously, when the handshake fails. */
-  onClose: () => void;
+  onClose: (closeCode?: number) => void;
 };
 
 export type SocketAddress = { url: string; token: string };

@@ -8,7 +8,7 @@ export type WidgetSnapshot = {
   /** The partner's display name; set even when there is no note. */
   senderName: string | null;
   noteId: string | null;
-  /** A 768×960 WebP file, relative to the documents storage. */
+  /** A 768×960 WebP file, relative to the documents storage. Null until the note's image is downloaded. */
   latestImagePath: string | null;
   receivedAt: Instant | null;
   nextMilestoneTitle: string | null;

@@ -11,5 +11,7 @@ export function openPushSocket(platform: SocketPlatform, address: SocketAddress,
     heartbeatIntervalMs: PUSH_HEARTBEAT_INTERVAL_MS,
     onReady: onPush,
     onEvent: onPush,
+    // One sync suffices, because it retries until it has an answer.
+    onRefusal: (failureCount) => failureCount === 1 && onPush(),
   });
 }

@@ -44,8 +44,8 @@ export function startRealtime({ platform, session, coupleScopes }: ServiceContex
       heartbeatIntervalMs: REALTIME_HEARTBEAT_INTERVAL_MS,
       onReady: () => void sync.resumeDelivery(),
       onEvent: (event) => handleEvent(event, activeSession),
-      // A socket does not expose its handshake status, so a request detects revocation. It also delivers notes where WebSockets are blocked.
-      onDisconnect: () => void sync.syncDevice(["profile", "feed"]),
+      // This also keeps the app current where WebSockets are blocked.
+      onRefusal: () => void sync.syncDevice(),
     });
   }
 

@@ -1,10 +1,15 @@
-import { type ControlFrame, SECOND_MS } from "@lovesprig/core";
+import { type ControlFrame, SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
 
 import { REQUEST_TIMEOUT_MS } from "@/services/api/HttpClient";
 import { getBackoffDelayMs } from "@/services/async/backoff";
 import type { Platform, Socket, SocketAddress } from "@/services/platform";
 
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+/** A restart closes every client's socket at once, so their first attempts are spread over this time. */
+const RESTART_SPREAD_MS = 10 * SECOND_MS;
+const RESTART_CLOSE_CODES: (number | undefined)[] = [SOCKET_CLOSE_CODES.shutdown, SOCKET_CLOSE_CODES.unavailable];
+/** Shorter, because a lost connection is usually this device's alone. */
+const CONNECTION_LOSS_SPREAD_MS = 3 * SECOND_MS;
 const HEARTBEAT_TOLERANCE_MS = 20 * SECOND_MS;
 
 export type SocketPlatform = Pick<Platform, "openSocket" | "connectivity">;
@@ -15,17 +20,19 @@ type ReconnectingSocketOptions<Event> = {
   /** The subscription is active: every later change produces an event, so this is the time to catch up. */
   onReady: () => void;
   onEvent: (event: Event) => void;
-  onDisconnect?: () => void;
+  /** The handshake failed or the token was revoked. A socket does not expose the status, so a request must find out. */
+  onRefusal: (failureCount: number) => void;
 };
 
 /** Holds a connection while the device is online. A missed heartbeat reconnects, because a half-open socket never closes. */
 export function openReconnectingSocket<Event extends { type: string }>(
   { openSocket, connectivity }: SocketPlatform,
-  { address, heartbeatIntervalMs, onReady, onEvent, onDisconnect }: ReconnectingSocketOptions<Event>,
+  { address, heartbeatIntervalMs, onReady, onEvent, onRefusal }: ReconnectingSocketOptions<Event>,
 ): Socket {
   let activeSocket: Socket | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let isReady = false;
 
   function restartTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
@@ -35,16 +42,21 @@ export function openReconnectingSocket<Event extends { type: string }>(
   function closeSocket(): void {
     const socket = activeSocket;
     activeSocket = null;
+    isReady = false;
     clearTimeout(timer);
     socket?.close();
   }
 
-  function handleFailure(): void {
+  function handleFailure(closeCode?: number): void {
+    const isRefusal = !isReady || closeCode === SOCKET_CLOSE_CODES.revoked;
     closeSocket();
-    // Jitter spreads the reconnections that follow a server restart.
-    restartTimer(connectSocket, getBackoffDelayMs(failureCount, MAX_RECONNECT_DELAY_MS) * (0.5 + Math.random() / 2));
+    if (!isRefusal) {
+      const spreadMs = RESTART_CLOSE_CODES.includes(closeCode) ? RESTART_SPREAD_MS : CONNECTION_LOSS_SPREAD_MS;
+      return restartTimer(connectSocket, Math.random() * spreadMs);
+    }
     failureCount += 1;
-    onDisconnect?.();
+    restartTimer(connectSocket, getBackoffDelayMs(failureCount, MAX_RECONNECT_DELAY_MS));
+    onRefusal(failureCount);
   }
 
   function handleMessage(data: string): void {
@@ -53,6 +65,7 @@ export function openReconnectingSocket<Event extends { type: string }>(
     restartTimer(handleFailure, heartbeatIntervalMs + HEARTBEAT_TOLERANCE_MS);
     if (frame.type === "ready") {
       failureCount = 0;
+      isReady = true;
       onReady();
     } else if (frame.type !== "heartbeat") {
       onEvent(frame as Event);
@@ -64,7 +77,7 @@ export function openReconnectingSocket<Event extends { type: string }>(
     if (!connectivity.isOnline()) return;
     const socket: Socket = openSocket(address, {
       onMessage: (data) => socket === activeSocket && handleMessage(data),
-      onClose: () => socket === activeSocket && handleFailure(),
+      onClose: (closeCode) => socket === activeSocket && handleFailure(closeCode),
     });
     activeSocket = socket;
     restartTimer(handleFailure, REQUEST_TIMEOUT_MS);

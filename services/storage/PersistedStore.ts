@@ -30,8 +30,9 @@ export class PersistedStore<T> implements ReadableStore<T> {
   updateValue(update: (value: T) => T): Promise<void> {
     return this.queue.runTask(async () => {
       const value = update(this.getValue());
-      if (JSON.stringify(value) === JSON.stringify(this.getValue())) return;
-      await writeJsonItem(this.storage, this.key, value === this.defaultValue ? null : value);
+      const json = JSON.stringify(value);
+      if (json === JSON.stringify(this.getValue())) return;
+      await writeJsonItem(this.storage, this.key, json === JSON.stringify(this.defaultValue) ? null : value);
       this.store.setValue(value);
     });
   }

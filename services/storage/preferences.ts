@@ -13,8 +13,8 @@ export type Preferences = {
   reportedTimeZone: string | null;
   /** `createdAt` of the newest note considered for a notification; null until the first sync. */
   notifiedThrough: Instant | null;
-  scheduledPlantReminderAt: Instant | null;
-  lastPlantReminderAt: Instant | null;
+  /** When the user left for a checkout whose payment is not confirmed yet. */
+  checkoutStartedAt: Instant | null;
   /** The plant's growth points when each screen last showed it; null until one has. */
   seenGrowthPoints: { home: number; garden: number } | null;
 };
@@ -27,7 +27,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   hasDissolutionNotice: false,
   reportedTimeZone: null,
   notifiedThrough: null,
-  scheduledPlantReminderAt: null,
-  lastPlantReminderAt: null,
+  checkoutStartedAt: null,
   seenGrowthPoints: null,
 };

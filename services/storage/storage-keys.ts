@@ -6,5 +6,9 @@ export const STORAGE_KEYS = {
   preferences: "lovesprig.v1.preferences",
   cache: "lovesprig.v1.cache",
   widgetSnapshot: "lovesprig.v1.widgetSnapshot",
+  pendingRevocations: "lovesprig.v1.pendingRevocations",
+  sessionEndReason: "lovesprig.v1.sessionEndReason",
+  endedCoupleIds: "lovesprig.v1.endedCoupleIds",
+  reminderLog: "lovesprig.v1.reminderLog",
   couplePrefix: "lovesprig.v1.couple.",
 } as const;

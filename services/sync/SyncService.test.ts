@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from "@lovesprig/core";
+import { DAY_MS, MINUTE_MS, SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
 import fc from "fast-check";
 
 import { STORAGE_KEYS } from "@/services/storage/storage-keys";
@@ -31,7 +31,43 @@ beforeEach(async () => {
   await advanceTime();
 });
 
+it("counts the notes that became locked while the device was offline, and finds the latest among them", async () => {
+  database.createNote(partner);
+  await advanceTime();
+  setOnline(false);
+  const notes = [database.createNote(partner), database.createNote(partner)];
+  jest.setSystemTime(Date.now() + 31 * DAY_MS);
+  setOnline(true);
+  await advanceTime();
+  expect(device.getData().feed).toMatchObject({ notes: [], lockedNoteCount: 3, latestNote: notes[1] });
+});
+
 describe("realtime", () => {
+  it("keeps every resource current where WebSockets are blocked", async () => {
+    const openSocket = (address, handlers) => server.openSocket({ ...address, token: "refused" }, handlers);
+    const blockedDevice = await new TestDevice({ ...server, openSocket }).signIn(user.username);
+    await advanceTime(MINUTE_MS);
+    const note = database.createNote(partner);
+    const milestone = database.saveMilestone(partner, { title: "First date", date: "2024-02-29" });
+    await advanceTime(30 * SECOND_MS);
+    expect(blockedDevice.getData()).toMatchObject({
+      feed: { notes: [note] },
+      plant: { growthPoints: 20 },
+      milestones: [milestone],
+    });
+  });
+
+  it("spreads its reconnection after a server restart, and sends no request before it", async () => {
+    const randomSpy = jest.spyOn(Math, "random").mockReturnValue(0.8);
+    server.requestLog.length = 0;
+    for (const connection of server.connections) connection.disconnect(SOCKET_CLOSE_CODES.shutdown);
+    await advanceTime(8 * SECOND_MS - 1);
+    randomSpy.mockRestore();
+    expect([...server.connections, ...server.requestLog]).toEqual([]);
+    await advanceTime(1);
+    expect(server.connections.size).toBe(1);
+  });
+
   it("applies the partner's note, plant and milestones", async () => {
     const note = database.createNote(partner);
     const milestone = database.saveMilestone(partner, { title: "First date", date: "2024-02-29" });

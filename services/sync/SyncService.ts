@@ -1,13 +1,17 @@
 import type { Couple, Profile } from "@lovesprig/core";
 
+import { reportUnexpectedError } from "@/services/api/errors";
 import { RetryingTask } from "@/services/async/RetryingTask";
 import { SerialQueue } from "@/services/async/SerialQueue";
 import { Store } from "@/services/async/Store";
 import type { ServiceContext } from "@/services/context";
 import type { CoupleScope } from "@/services/couple/CoupleScopeManager";
 
-import { type Resource, RESOURCES } from "./DeviceCache";
+import { type DeviceData, type Resource, RESOURCES } from "./DeviceCache";
 import { fetchFeedUpdate, fetchOlderNotes, isFeedCurrentForPremium } from "./fetch-feed";
+import { listLatestNotes, removeNote } from "./note-feed";
+
+const MAX_ENDED_COUPLE_COUNT = 50;
 
 /** Makes one device feature match the cache. Idempotent; with an empty cache it clears the feature. */
 export type DeviceEffect = () => Promise<void>;
@@ -64,10 +68,10 @@ export class SyncService {
 
   /** Extends the feed by one page. Rejects on failure. */
   loadOlderNotes(): Promise<void> {
-    const { api, cache, platform } = this.context;
+    const { api, cache } = this.context;
     return this.runExclusively(async () => {
       const { feed } = cache.getData();
-      if (feed) await cache.updateData({ feed: await fetchOlderNotes(api, feed, platform.clock.getNow()) });
+      if (feed) await cache.updateData({ feed: await fetchOlderNotes(api, feed) });
     });
   }
 
@@ -81,12 +85,37 @@ export class SyncService {
     return this.queue.runTask(() => this.context.restoreState().then(task));
   }
 
+  /**
+   * Performs a whole write: resolves once the cache holds the response of `request`, whether or not a sync succeeds.
+   * The sync that follows brings any change that the partner made meanwhile.
+   */
+  async commitWrite<Response>(
+    request: Promise<Response>,
+    getChanges: (response: Response, data: DeviceData) => Partial<DeviceData>,
+  ): Promise<void> {
+    const { cache, coupleScopes } = this.context;
+    const scope = coupleScopes.getValue();
+    const response = await request;
+    await this.runExclusively(async () => {
+      if (scope !== coupleScopes.getValue()) return;
+      const changes = getChanges(response, cache.getData());
+      // The server has the change, so a failure to persist it is no failure of the write.
+      await cache.updateData(changes).catch(reportUnexpectedError);
+      void this.applyEffects();
+      void this.syncDevice(RESOURCES.filter((resource) => resource in changes));
+    });
+  }
+
   /** Stores `profile`, first removing everything of a couple that has ended. Call it inside `runExclusively`. */
   async applyProfile(profile: Profile): Promise<void> {
-    const { cache, coupleScopes } = this.context;
+    const { cache, coupleScopes, endedCoupleIds } = this.context;
+    const { endedCoupleId } = profile;
+    if (endedCoupleId)
+      await endedCoupleIds.updateValue((ids) => [...new Set([...ids, endedCoupleId])].slice(-MAX_ENDED_COUPLE_COUNT));
     const previousCouple = cache.getData().profile?.couple;
     if (previousCouple && previousCouple.id !== profile.couple?.id) {
-      await cache.resetData({ user: { ...profile.user, coupleId: null }, couple: null });
+      await cache.resetData({ user: { ...profile.user, coupleId: null }, couple: null, endedCoupleId });
+      await this.discardDeviceTokens();
       void this.applyEffects();
     }
     await coupleScopes.switchScope(profile);
@@ -133,11 +162,22 @@ export class SyncService {
     await Promise.all(refreshes);
   }
 
+  /** A restored database may lack them, so the effects register new ones. */
+  private discardDeviceTokens(): Promise<void> {
+    return this.context.session.updateFields({ pushToken: null, widgetToken: null });
+  }
+
   private async refreshProfile(): Promise<void> {
-    const { api, cache, preferences } = this.context;
-    const profile = await api.getProfile();
-    if (profile.couple ?? cache.getData().profile?.couple)
-      await preferences.updateFields({ hasDissolutionNotice: !profile.couple });
+    const { api, cache, preferences, endedCoupleIds } = this.context;
+    let profile = await api.getProfile();
+    // Only a restored database brings a dissolved couple back.
+    if (profile.couple && endedCoupleIds.getValue().includes(profile.couple.id)) {
+      await api.dissolveCouple(profile.couple.id);
+      profile = await api.getProfile();
+    }
+    const previousProfile = cache.getData().profile;
+    const hadCouple = previousProfile ? previousProfile.couple !== null : Boolean(profile.endedCoupleId);
+    if (profile.couple || hadCouple) await preferences.updateFields({ hasDissolutionNotice: !profile.couple });
     await this.applyProfile(profile);
   }
 
@@ -146,13 +186,18 @@ export class SyncService {
     const shouldReload = this.shouldReloadFeed;
     this.shouldReloadFeed = false;
     const sentEntries = outbox.entries.getValue().filter(({ deliveryState }) => deliveryState === "sent");
-    const { feed, deletedNoteIds } = await fetchFeedUpdate(api, cache.getData().feed, couple, shouldReload);
+    const cachedFeed = cache.getData().feed;
+    const update = await fetchFeedUpdate(api, cachedFeed, couple, shouldReload);
+    const { deletedNoteIds } = update;
+    const feed = outbox.cancelledNoteIds.getValue().reduce(removeNote, update.feed);
+    if (cachedFeed && !deletedNoteIds) await this.discardDeviceTokens();
     // Images are deleted before the cursor advances, so that a crash in between repeats the deletion.
     if (deletedNoteIds) for (const noteId of deletedNoteIds) await images.deleteImages(noteId);
-    else await images.retainImages(feed.latestNote ? [...feed.notes, feed.latestNote] : feed.notes);
+    else await images.retainImages([...feed.notes, ...listLatestNotes(feed)]);
     await cache.updateData({ feed });
 
     const deliveredIds = new Set([...[...sentEntries, ...feed.notes].map(({ id }) => id), ...(deletedNoteIds ?? [])]);
-    for (const { id } of outbox.entries.getValue()) if (deliveredIds.has(id)) await outbox.removeEntry(id);
+    for (const { id } of outbox.entries.getValue())
+      if (deliveredIds.has(id)) await outbox.completeEntry(id, (bytes) => images.storeOriginal(id, bytes));
   }
 }

@@ -2,7 +2,6 @@ import { type Couple, isTombstone, type NoteChanges } from "@lovesprig/core";
 
 import type { ApiClient } from "@/services/api/ApiClient";
 import { hasErrorCode } from "@/services/api/errors";
-import { countExpiredNotes } from "@/services/notes/note-list";
 
 import { appendPage, applyChanges, createFeed, type NoteFeed } from "./note-feed";
 
@@ -11,8 +10,8 @@ export type FeedUpdate = { feed: NoteFeed; deletedNoteIds: string[] | null };
 
 /** Resolves to null when the server rejects `syncCursor`, as it does after a database restore or restart. */
 async function fetchAllChanges(api: ApiClient, syncCursor: string): Promise<NoteChanges | null> {
-  let changes: NoteChanges = { notes: [], syncCursor, hasMore: true };
   try {
+    let changes = await api.listNoteChanges(syncCursor);
     while (changes.hasMore) {
       const page = await api.listNoteChanges(changes.syncCursor);
       changes = { ...page, notes: changes.notes.concat(page.notes) };
@@ -28,6 +27,20 @@ export function isFeedCurrentForPremium(feed: NoteFeed | null, couple: Couple): 
   return feed?.hasPremium === (couple.premiumUntil !== null);
 }
 
+/** An emptied window no longer has a start, so it cannot be kept gapless. */
+function hasWindowStart({ notes, hasOlderNotes }: NoteFeed): boolean {
+  return notes.length > 0 || !hasOlderNotes;
+}
+
+/** Asks the server only for a latest note that can be outside the window. */
+async function addLatestNotes(api: ApiClient, feed: NoteFeed, partnerId: string): Promise<NoteFeed> {
+  const note = feed.notes.find(({ senderId }) => senderId === partnerId) ?? null;
+  const ownNote = feed.notes.find(({ senderId }) => senderId !== partnerId) ?? null;
+  const hasNotesOutsideWindow = feed.hasOlderNotes || feed.lockedNoteCount > 0;
+  const latestNotes = (note && ownNote) || !hasNotesOutsideWindow ? { note, ownNote } : await api.getLatestNotes();
+  return { ...feed, latestNote: note ?? latestNotes.note, ownLatestNote: ownNote ?? latestNotes.ownNote };
+}
+
 /** Catches up even before a reload, because only catch-up reports which cached notes were deleted. */
 export async function fetchFeedUpdate(
   api: ApiClient,
@@ -36,27 +49,20 @@ export async function fetchFeedUpdate(
   shouldReload: boolean,
 ): Promise<FeedUpdate> {
   const changes = cachedFeed && (await fetchAllChanges(api, cachedFeed.syncCursor));
-  let feed =
-    changes && !shouldReload && isFeedCurrentForPremium(cachedFeed, couple) ? applyChanges(cachedFeed, changes) : null;
-  // An emptied window no longer has a start, so it cannot be kept gapless.
-  if (!feed || (feed.notes.length === 0 && feed.hasOlderNotes))
-    feed = createFeed(await api.listNotes(), couple.premiumUntil !== null);
-  const latestNote =
-    feed.notes.find(({ senderId }) => senderId === couple.partner.id) ?? (await api.getLatestNote()).note;
+  const canCatchUp =
+    changes && !shouldReload && isFeedCurrentForPremium(cachedFeed, couple) && hasWindowStart(cachedFeed);
+  let feed = canCatchUp ? applyChanges(cachedFeed, changes) : null;
+  if (!feed || !hasWindowStart(feed)) feed = createFeed(await api.listNotes(), couple.premiumUntil !== null);
   return {
-    feed: JSON.stringify(latestNote) === JSON.stringify(feed.latestNote) ? feed : { ...feed, latestNote },
+    feed: feed === cachedFeed ? feed : await addLatestNotes(api, feed, couple.partner.id),
     deletedNoteIds: changes?.notes.filter(isTombstone).map(({ id }) => id) ?? null,
   };
 }
 
 /** Pages until the window grows: a truncated feed first passes the pages that it already holds. */
-export async function fetchOlderNotes(api: ApiClient, cachedFeed: NoteFeed, now: Date): Promise<NoteFeed> {
+export async function fetchOlderNotes(api: ApiClient, cachedFeed: NoteFeed): Promise<NoteFeed> {
   let feed = cachedFeed;
-  while (feed.hasOlderNotes && feed.notes.length === cachedFeed.notes.length) {
-    const page = await api.listNotes(feed.nextPageToken);
-    // The server's count includes the window's notes that have aged past the free history since they were loaded.
-    const lockedNoteCount = Math.max(0, page.lockedNoteCount - countExpiredNotes(feed.notes, now));
-    feed = { ...appendPage(feed, page), lockedNoteCount };
-  }
+  while (feed.hasOlderNotes && feed.notes.length === cachedFeed.notes.length)
+    feed = appendPage(feed, await api.listNotes(feed.nextPageToken));
   return feed;
 }

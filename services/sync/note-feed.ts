@@ -13,6 +13,8 @@ export type NoteFeed = {
   notes: Note[];
   /** The partner's latest note, which may be older than the window. */
   latestNote: Note | null;
+  /** The user's own latest note, likewise. */
+  ownLatestNote: Note | null;
   syncCursor: string;
   hasOlderNotes: boolean;
   /** Null while `hasOlderNotes` is true means that paging restarts from the first page. */
@@ -39,6 +41,7 @@ export function createFeed(
   return {
     notes,
     latestNote: null,
+    ownLatestNote: null,
     syncCursor,
     hasOlderNotes: nextPageToken !== null,
     nextPageToken,
@@ -47,15 +50,42 @@ export function createFeed(
   };
 }
 
-/** Ignores a change to a note older than the window: adding it would leave a gap, and paging loads its current state. */
-export function applyChanges(feed: NoteFeed, { notes: changes, syncCursor }: NoteChanges): NoteFeed {
-  if (changes.length === 0) return syncCursor === feed.syncCursor ? feed : { ...feed, syncCursor };
+/**
+ * Ignores a change to a note older than the window: adding it would leave a gap, and paging loads its current state.
+ * Drops the notes that have become locked, because catch-up no longer reports their changes.
+ */
+export function applyChanges(
+  feed: NoteFeed,
+  { notes: changes, syncCursor, historyStart = "", lockedNoteCount = feed.lockedNoteCount }: NoteChanges,
+): NoteFeed {
+  if (changes.length === 0 && syncCursor === feed.syncCursor && lockedNoteCount === feed.lockedNoteCount) return feed;
   const windowStart = (feed.hasOlderNotes && feed.notes.at(-1)?.createdAt) || "";
   const notes = mergeNotes(
     feed.notes,
     changes.filter((change) => isTombstone(change) || change.createdAt >= windowStart),
+  ).filter(({ createdAt }) => createdAt >= historyStart);
+  return { ...feed, notes, syncCursor, lockedNoteCount };
+}
+
+/** Newest first. */
+export function listLatestNotes({ latestNote, ownLatestNote }: NoteFeed): Note[] {
+  return mergeNotes(
+    [latestNote, ownLatestNote].flatMap((note) => note ?? []),
+    [],
   );
-  return { ...feed, notes, syncCursor };
+}
+
+/** Applies a deletion ahead of catch-up. */
+export function removeNote(feed: NoteFeed, noteId: string): NoteFeed {
+  const notes = feed.notes.filter(({ id }) => id !== noteId);
+  const replaceLatestNote = (latestNote: Note | null): Note | null =>
+    latestNote?.id === noteId ? (notes.find(({ senderId }) => senderId === latestNote.senderId) ?? null) : latestNote;
+  return {
+    ...feed,
+    notes,
+    latestNote: replaceLatestNote(feed.latestNote),
+    ownLatestNote: replaceLatestNote(feed.ownLatestNote),
+  };
 }
 
 /** Keeps the feed's cursor, and takes only notes older than the window: newer ones arrive through catch-up. */

@@ -15,12 +15,21 @@ export function startSyncTriggers(context: ServiceContext, sync: SyncService): U
     clock.subscribe(() => void sync.syncDevice()),
     preferences.subscribe(() => void sync.applyEffects()),
     push.onReceive(() => sync.runBackgroundSync()),
-    // The profile is included because a rejected note can mean that the couple has ended.
-    coupleScopes.subscribe(() =>
-      coupleScopes
-        .getValue()
-        ?.outbox.completionCount.subscribe(() => void sync.syncDevice(["profile", "feed", "plant"])),
-    ),
+    coupleScopes.subscribe(() => {
+      const outbox = coupleScopes.getValue()?.outbox;
+      // The profile is included because a rejected note can mean that the couple has ended.
+      outbox?.completionCount.subscribe(() => void sync.syncDevice(["profile", "feed", "plant"]));
+      // Each queued note has a reminder for its deadline.
+      let previousDeadlines = "";
+      outbox?.entries.subscribe(() => {
+        const deadlines = outbox.entries
+          .getValue()
+          .map(({ retryWindowStart }) => retryWindowStart)
+          .join();
+        if (deadlines !== previousDeadlines || deadlines === "") void sync.applyEffects();
+        previousDeadlines = deadlines;
+      });
+    }),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

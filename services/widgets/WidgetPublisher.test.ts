@@ -1,6 +1,7 @@
 import { DAY_MS } from "@lovesprig/core";
 
 import { createPairedDevice } from "@/test/support/test-device";
+import { createWidgetProps } from "@/widgets/widget-props";
 
 import { SIGNED_OUT_SNAPSHOT } from "./widget-snapshot";
 
@@ -71,7 +72,7 @@ describe("the note", () => {
     }
   });
 
-  test("is removed on deletion even if the previous image cannot be downloaded", async () => {
+  test("gives way to a placeholder on deletion if the previous image cannot be downloaded", async () => {
     const { server, database, partner, device, runSync, getSnapshot, listImages } = await createFixture();
     const newNote = database.createNote(partner);
     await runSync();
@@ -79,7 +80,8 @@ describe("the note", () => {
     server.addFault({ route: "GET /media/:id", errorCode: "UNAVAILABLE" });
     database.deleteNote(partner, newNote.id);
     await runSync();
-    expect(getSnapshot().noteId).toBeNull();
+    const { content } = createWidgetProps(getSnapshot(), { today: "2027-01-01", imageUri: null }).note;
+    expect(content).toMatchObject({ title: "A note from Noah" });
     expect(await listImages()).toEqual([]);
   });
 
@@ -158,7 +160,7 @@ describe.each<[string, string, (fixture: Fixture) => unknown]>([
       return device.services.sync.syncDevice();
     },
   ],
-  ["unpairing", "unpaired", ({ device }) => device.services.account.dissolveCouple()],
+  ["unpairing", "unpaired", ({ device }) => device.services.couple.dissolveCouple(device.getScope().coupleId)],
   ["the partner's unpairing", "unpaired", ({ database, partner }) => database.dissolveCouple(partner)],
 ])("%s", (_, accountState, endPairing) => {
   async function expectCleared({ state, getSnapshot, listImages }: Fixture) {

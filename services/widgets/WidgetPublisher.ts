@@ -26,7 +26,10 @@ export class WidgetPublisher {
 
   /** Needs no network, so a slow download never delays the removal of a note or a change of date. */
   updateWidgets(): Promise<void> {
-    return this.queue.runTask(() => this.publishSnapshot(this.context.widgetSnapshot.getValue().noteId));
+    return this.queue.runTask(() => {
+      const { noteId, latestImagePath } = this.context.widgetSnapshot.getValue();
+      return this.publishSnapshot(latestImagePath && noteId);
+    });
   }
 
   /** Downloads the image of the partner's latest note, then shows it. */
@@ -34,7 +37,8 @@ export class WidgetPublisher {
     const { platform, cache, coupleScopes, widgetSnapshot } = this.context;
     const note = cache.getData().feed?.latestNote;
     const images = coupleScopes.getValue()?.images;
-    if (!note || !images || note.id === widgetSnapshot.getValue().noteId) return this.updateWidgets();
+    if (!note || !images || getImagePath(note.id) === widgetSnapshot.getValue().latestImagePath)
+      return this.updateWidgets();
     const image = await images.readImage(note, "full");
     await this.queue.runTask(async () => {
       // The sync that replaced `note` has requested another run.
@@ -70,14 +74,14 @@ export class WidgetPublisher {
       cache,
       preferences,
     } = this.context;
-    const { profile, milestones } = cache.getData();
+    const { profile, milestones, feed } = cache.getData();
     const couple = profile?.couple;
     const milestone = selectWidgetMilestone(milestones ?? [], preferences.getValue().widgetMilestoneId);
     return {
       accountState: couple ? "paired" : profile ? "unpaired" : "signedOut",
       style: couple?.widgetStyle ?? FREE_WIDGET_STYLE,
       senderName: couple?.partner.displayName ?? null,
-      noteId: note?.id ?? null,
+      noteId: (note ?? feed?.latestNote)?.id ?? null,
       latestImagePath: note ? getImagePath(note.id) : null,
       receivedAt: note?.createdAt ?? null,
       nextMilestoneTitle: milestone?.title ?? null,

@@ -58,6 +58,7 @@ test("unpairing clears both phones at once, and nothing of it returns with a new
   await openSetting(page, "Unpair");
   await getDialogButton(page, "Export notes first").click();
   await expect(page.getByText("Export ready")).toBeVisible();
+  await page.getByRole("checkbox").click();
   await getDialogButton(page, "Unpair").click();
   await expectPairing(page);
   await expect(formerPartner.page.getByText(DISSOLUTION_NOTICE)).toBeVisible();
@@ -124,6 +125,7 @@ test("deleting an account erases its notes, clears the phone and tells the partn
   await openSetting(page, "Delete account");
   await getDialogButton(page, "End subscription").click();
   await expect(page.getByText("You lose the Premium time you have left.")).toBeVisible();
+  await page.getByRole("checkbox").click();
   await getDialogButton(page, "Delete account").click();
   await expect(partner.page.getByText(DISSOLUTION_NOTICE)).toBeVisible();
 

@@ -40,6 +40,7 @@ async function expectRedHeart(page: Page) {
 }
 
 async function deleteAccount(page: Page, username: string) {
+  await page.getByRole("checkbox").click();
   await getDialogButton(page, "Delete account").click();
   await submitSignIn(page, username, TEST_PASSWORD);
   await expect(page.getByText("Sign-in failed, try again")).toBeVisible();

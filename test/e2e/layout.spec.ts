@@ -1,13 +1,19 @@
+import { MAX_FONT_SCALE, SIZES, TEXT_VARIANTS } from "../../constants/theme";
 import { expect, test, VIEWPORTS } from "./support/fixtures";
 import { findOverflow, findReachabilityProblems, findSmallTargets } from "./support/layout";
 import { runTourSection, type ScreenState, TOUR_SECTIONS } from "./support/tour";
+import { DATES_SECTION } from "./support/tour/garden-sections";
+import { SETTINGS_SECTION } from "./support/tour/settings-sections";
 import { createLongestTexts } from "./support/tour/texts";
-import { MAX_FONT_SCALE, SIZES, TEXT_VARIANTS } from "../../constants/theme";
 
 const PHONE_OPTIONS = { viewport: VIEWPORTS.small, fontScale: 2 };
 /** The keyboard of a 320×568 iPhone, with its suggestion bar. */
 const KEYBOARD_HEIGHT = 253;
-const PHRASES = { Japanese: "初めて二人で京都へ旅行した記念日", Arabic: "عبد الرحمن بن عبد العزيز الهاشمي " };
+const TEXT_CASES = [
+  ["Japanese", "初めて二人で京都へ旅行した記念日", TOUR_SECTIONS],
+  ["Arabic", "عبد الرحمن بن عبد العزيز الهاشمي ", TOUR_SECTIONS],
+  ["one-word", "Wolfeschlegelsteinhausen", [DATES_SECTION, SETTINGS_SECTION]],
+] as const;
 
 async function checkWithKeyboard({ name, page, root, mainAction }: ScreenState) {
   const fields = await root.getByRole("textbox").all();
@@ -48,8 +54,8 @@ test("the simulated font scale enlarges each text up to its limit, and reaches l
   await expect(page.getByRole("button", { name: "Unpair" }).locator("> *")).toHaveCount(2);
 });
 
-for (const [language, phrase] of Object.entries(PHRASES))
-  for (const section of TOUR_SECTIONS)
+for (const [language, phrase, sections] of TEXT_CASES)
+  for (const section of sections)
     test(`${section.name}: fits 320×568 with the longest ${language} texts at 200%`, ({ server, openPhone }) => {
       const texts = createLongestTexts(phrase);
       return runTourSection(section, { server, openPhone, phoneOptions: PHONE_OPTIONS, texts, checkState });

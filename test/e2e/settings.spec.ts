@@ -4,6 +4,7 @@ import { readZip } from "../support/zip";
 import { getDialogButton, openSetting, submitForm } from "./support/account";
 import { getButton } from "./support/editor";
 import { expect, test } from "./support/fixtures";
+import { VIEWPORTS } from "./support/phone";
 
 test("a new name reaches the partner, and a switch is saved only while online", async ({ server, openPhone }) => {
   const [alex, sam] = await server.createCouple();
@@ -41,4 +42,20 @@ test("a free user exports every note, locked ones included, to the share sheet",
   expect(Object.keys(files).filter((path) => path.endsWith(".png"))).toHaveLength(2);
   expect(JSON.parse(String(files["data.json"])).notes).toHaveLength(2);
   expect(String(files["index.html"])).toContain("a locked note");
+});
+
+test("a dialog ignores a tap that arrives as it opens", async ({ server, openPhone }) => {
+  const [alex] = await server.createCouple();
+  const { page } = await openPhone({ account: alex, viewport: VIEWPORTS.small });
+  await page.getByRole("button", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Sign out" }).hover();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.getByRole("button", { name: "Sign out" }).click();
+  const confirmButton = page.locator("[aria-modal]").getByRole("button", { name: "Sign out" });
+  await page.clock.runFor(150);
+  await confirmButton.click({ force: true });
+  await page.clock.runFor(1000);
+  await page.clock.resume();
+  await getDialogButton(page, "Cancel").click();
+  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
 });

@@ -17,6 +17,7 @@ import {
   type Note,
   type Offer,
   type RealtimeEvent,
+  type SessionEndReason,
   type StoredPlant,
   type Stroke,
   type Subscription,
@@ -52,13 +53,16 @@ export function throwApiError(code: ErrorCode): never {
 export class InMemoryDatabase {
   readonly usersByUsername = new Map<string, User>();
   readonly sessionsByToken = new Map<string, { user: User; pushToken: string | null }>();
+  readonly endReasonByToken = new Map<string, SessionEndReason>();
+  readonly endedCoupleIdByUser = new Map<User, string>();
+  readonly cancelledNoteIds = new Set<string>();
   readonly invitesByCreator = new Map<User, Invite>();
   readonly mediaByKey = new Map<string, { bytes: Bytes; coupleId: string; isClaimed: boolean }>();
   readonly subscriptionsByUserId = new Map<string, Subscription>();
   offer: Offer | null = { priceLabel: "$2.99 a month", checkoutUrl: "https://billing.example/checkout" };
   private readonly couplesById = new Map<string, CoupleRecord>();
 
-  constructor(readonly publishEvent: (members: readonly User[], event: RealtimeEvent, actor?: User) => void) {}
+  constructor(readonly publishEvents: (members: readonly User[], ...events: RealtimeEvent[]) => void) {}
 
   findOrCreateUser(username: string): User {
     const user = this.usersByUsername.get(username) ?? {
@@ -82,9 +86,14 @@ export class InMemoryDatabase {
     return { token, user };
   }
 
-  revokeSessions(user: User, retainedToken?: string) {
+  revokeSession(token: string, reason: SessionEndReason) {
+    this.sessionsByToken.delete(token);
+    this.endReasonByToken.set(token, reason);
+  }
+
+  revokeSessions(user: User, reason: SessionEndReason = "passwordChanged", retainedToken?: string) {
     for (const [token, session] of this.sessionsByToken) {
-      if (session.user === user && token !== retainedToken) this.sessionsByToken.delete(token);
+      if (session.user === user && token !== retainedToken) this.revokeSession(token, reason);
     }
   }
 
@@ -105,14 +114,17 @@ export class InMemoryDatabase {
       member.coupleId = id;
       this.invitesByCreator.delete(member);
     }
-    this.publishEvent(members, { type: "couple.created" });
+    this.publishEvents(members, { type: "couple.created" });
   }
 
   dissolveCouple(user: User) {
     if (!user.coupleId) return;
-    const { members } = this.getCoupleRecord(user);
-    for (const member of members) member.coupleId = null;
-    this.publishEvent(members, { type: "couple.dissolved" }, user);
+    const { id, members } = this.getCoupleRecord(user);
+    for (const member of members) {
+      member.coupleId = null;
+      this.endedCoupleIdByUser.set(member, id);
+    }
+    this.publishEvents(members, { type: "couple.dissolved" });
   }
 
   getCoupleRecord(user: User): CoupleRecord {
@@ -127,8 +139,11 @@ export class InMemoryDatabase {
   getCouple(user: User): Couple {
     const { id, members, createdAt, widgetStyle } = this.getCoupleRecord(user);
     const { id: partnerId, displayName, timeZone } = this.getPartner(user);
-    const getPremiumUntil = (member: User) => this.subscriptionsByUserId.get(member.id)?.premiumUntil ?? null;
-    const payer = members.find((member) => isPremiumActive(getPremiumUntil(member), new Date()));
+    const getPremiumUntil = (member: User) => this.getActiveSubscription(member.id)?.premiumUntil ?? "";
+    const payer = members
+      .filter(getPremiumUntil)
+      .sort((left, right) => getPremiumUntil(right).localeCompare(getPremiumUntil(left)))[0];
+    const partnerSubscription = this.getActiveSubscription(partnerId);
     return {
       id,
       createdAt,
@@ -136,13 +151,22 @@ export class InMemoryDatabase {
       partner: { id: partnerId, displayName, timeZone, utcOffsetMinutes: getUtcOffsetMinutes(new Date(), timeZone) },
       premiumUntil: payer ? getPremiumUntil(payer) : null,
       premiumPayerId: payer?.id ?? null,
+      partnerSubscription: partnerSubscription && {
+        premiumUntil: partnerSubscription.premiumUntil,
+        willRenew: partnerSubscription.willRenew,
+      },
       widgetStyle: payer ? widgetStyle : FREE_WIDGET_STYLE,
       status: "active",
     };
   }
 
-  publishToCouple(user: User, event: RealtimeEvent) {
-    if (user.coupleId) this.publishEvent(this.getCoupleRecord(user).members, event, user);
+  publishToCouple(user: User, ...events: RealtimeEvent[]) {
+    if (user.coupleId) this.publishEvents(this.getCoupleRecord(user).members, ...events);
+  }
+
+  getActiveSubscription(userId: string) {
+    const subscription = this.subscriptionsByUserId.get(userId);
+    return subscription && isPremiumActive(subscription.premiumUntil, new Date()) ? subscription : null;
   }
 
   setSubscription(user: User, premiumUntil: string, willRenew = true) {
@@ -151,8 +175,7 @@ export class InMemoryDatabase {
   }
 
   getPlant(user: User) {
-    const { plant, members } = this.getCoupleRecord(user);
-    return evaluatePlant(plant, members, new Date());
+    return evaluatePlant(this.getCoupleRecord(user).plant, new Date());
   }
 
   storeMedia(user: User, bytes: Bytes) {
@@ -167,6 +190,7 @@ export class InMemoryDatabase {
     const {
       id = randomUUID(),
       strokes = [{ color: "#E5322D", width: 12, points: [[0.5, 0.5]] }],
+      sentAt,
       ...overrides
     } = fields;
     const note: Note = {
@@ -186,9 +210,18 @@ export class InMemoryDatabase {
       ...overrides,
     };
     couple.notes.set(id, { note, senderId: sender.id, strokes, revision: ++couple.revision });
-    couple.plant = applyNote(couple.plant, sender, this.getPartner(sender), new Date(note.createdAt));
-    this.publishToCouple(sender, { type: "note.created", note });
-    this.publishToCouple(sender, { type: "plant.updated", plant: this.getPlant(sender) });
+    couple.plant = applyNote(
+      couple.plant,
+      sender,
+      this.getPartner(sender),
+      new Date(note.createdAt),
+      new Date(sentAt ?? note.createdAt),
+    );
+    this.publishToCouple(
+      sender,
+      { type: "note.created", note },
+      { type: "plant.updated", plant: this.getPlant(sender) },
+    );
     return note;
   }
 

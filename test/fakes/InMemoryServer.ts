@@ -4,6 +4,7 @@ import {
   PUSH_PATH,
   REALTIME_HEARTBEAT_INTERVAL_MS,
   type RealtimeEvent,
+  requiresPush,
   type User,
 } from "@lovesprig/core";
 import { URL } from "node:url";
@@ -16,7 +17,6 @@ import { PUBLIC_ROUTES, type RouteResult, SESSION_ROUTES } from "./in-memory-rou
 import { InMemoryDatabase, throwApiError } from "./InMemoryDatabase";
 
 const UUID_PATTERN = /[0-9a-f-]{36}$/;
-const PUSHED_EVENT_TYPES = ["note.created", "note.deleted", "milestones.updated", "couple.dissolved"];
 
 export type Fault = {
   /** Such as `POST /notes` or `GET /media/:id`; every route when absent. */
@@ -25,6 +25,13 @@ export type Fault = {
   count?: number;
   /** Responds with this error instead of processing the request. */
   errorCode?: ErrorCode;
+  /** Responds as a proxy would: with this status and an HTML page. */
+  proxyStatus?: number;
+  retryAfterSeconds?: number;
+  /** Limits the fault to the requests for which it returns true. */
+  matchesRequest?: (request: HttpRequest) => boolean;
+  /** Fails the connection without processing the request. */
+  dropsRequest?: boolean;
   /** Delays the response; `Infinity` waits until the client aborts. */
   delayMs?: number;
   /** Processes the request, then fails the connection. */
@@ -36,7 +43,7 @@ type Connection = {
   isPush: boolean;
   isSilent: boolean;
   sendFrame: (frame: object) => void;
-  disconnect: () => void;
+  disconnect: (closeCode?: number) => void;
 };
 
 function waitUnlessAborted(delayMs: number, signal: AbortSignal) {
@@ -49,7 +56,7 @@ function waitUnlessAborted(delayMs: number, signal: AbortSignal) {
 /** The API and both WebSocket paths in process, so that app tests can use fake timers. */
 export class InMemoryServer {
   readonly url = "https://lovesprig.example";
-  readonly database = new InMemoryDatabase((members, event, actor) => this.publishEvent(members, event, actor));
+  readonly database = new InMemoryDatabase((members, ...events) => this.publishEvents(members, events));
   /** The route of every request received, in order. */
   readonly requestLog: string[] = [];
   readonly connections = new Set<Connection>();
@@ -70,14 +77,32 @@ export class InMemoryServer {
     if (parsedUrl.origin !== this.url) throw new Error(`Host ${parsedUrl.host} is unreachable`);
     const route = `${request.method} ${parsedUrl.pathname.replace(UUID_PATTERN, ":id")}`;
     this.requestLog.push(route);
-    const fault = [...this.faults].find((candidate) => (candidate.route ?? route) === route && candidate.count !== 0);
+    const fault = [...this.faults].find(
+      (candidate) =>
+        (candidate.route ?? route) === route && candidate.count !== 0 && candidate.matchesRequest?.(request) !== false,
+    );
     if (fault?.count) fault.count -= 1;
 
-    const [status, body] = this.handleRequest(route, parsedUrl, request, fault?.errorCode);
-    const bytes = body instanceof Uint8Array ? Buffer.from(body) : Buffer.from(JSON.stringify(body) ?? "");
+    if (fault?.dropsRequest) throw new Error("The connection was reset");
+    const [status, body] = fault?.proxyStatus
+      ? [fault.proxyStatus, "<html></html>"]
+      : this.handleRequest(route, parsedUrl, request, fault?.errorCode);
+    const bytes =
+      body instanceof Uint8Array || typeof body === "string"
+        ? Buffer.from(body)
+        : Buffer.from(JSON.stringify(body) ?? "");
     if (fault?.delayMs) await waitUnlessAborted(fault.delayMs, request.signal);
     if (fault?.dropsResponse) throw new Error("The connection was reset");
-    return { status, text: async () => bytes.toString(), arrayBuffer: async () => new Uint8Array(bytes).buffer };
+    const headers = new Headers({
+      "Content-Type": body instanceof Uint8Array ? "image/webp" : fault?.proxyStatus ? "text/html" : "application/json",
+      ...(fault?.retryAfterSeconds && { "Retry-After": String(fault.retryAfterSeconds) }),
+    });
+    return {
+      status,
+      headers,
+      text: async () => bytes.toString(),
+      arrayBuffer: async () => new Uint8Array(bytes).buffer,
+    };
   };
 
   readonly openSocket: OpenSocket = ({ url, token }, { onMessage, onClose }) => {
@@ -87,7 +112,7 @@ export class InMemoryServer {
       ? [...sessionsByToken.values()].find(({ pushToken }) => pushToken === token)
       : sessionsByToken.get(token);
     if (!session) {
-      void Promise.resolve().then(onClose);
+      void Promise.resolve(undefined).then(onClose);
       return { close: () => {} };
     }
     const connection: Connection = {
@@ -95,9 +120,9 @@ export class InMemoryServer {
       isPush,
       isSilent: false,
       sendFrame: (frame) => void (connection.isSilent || Promise.resolve(JSON.stringify(frame)).then(onMessage)),
-      disconnect: () => {
+      disconnect: (closeCode) => {
         clearInterval(heartbeatTimer);
-        if (this.connections.delete(connection)) void Promise.resolve().then(onClose);
+        if (this.connections.delete(connection)) void Promise.resolve(closeCode).then(onClose);
       },
     };
     const heartbeatTimer = setInterval(
@@ -109,11 +134,11 @@ export class InMemoryServer {
     return { close: connection.disconnect };
   };
 
-  private publishEvent(members: readonly User[], event: RealtimeEvent, actor?: User) {
+  private publishEvents(members: readonly User[], events: RealtimeEvent[]) {
     for (const { user, isPush, sendFrame } of this.connections) {
       if (!members.includes(user)) continue;
-      if (!isPush) sendFrame(event);
-      else if (user !== actor && PUSHED_EVENT_TYPES.includes(event.type)) sendFrame({ type: "push" });
+      if (!isPush) events.forEach((event) => sendFrame(event));
+      else if (events.some((event) => requiresPush(event, user.id))) sendFrame({ type: "push" });
     }
   }
 
@@ -125,6 +150,8 @@ export class InMemoryServer {
       const publicHandler = PUBLIC_ROUTES[route];
       if (publicHandler) return publicHandler({ database, body });
       const token = request.headers.Authorization?.replace("Bearer ", "") ?? "";
+      const reason = database.endReasonByToken.get(token);
+      if (reason) return [401, { code: "UNAUTHORIZED", message: "The session has ended", reason }];
       const { user } = database.sessionsByToken.get(token) ?? throwApiError("UNAUTHORIZED");
       const handler = SESSION_ROUTES[route] ?? throwApiError("NOT_FOUND");
       return (

@@ -10,9 +10,9 @@ export function queryButton(name: string) {
 }
 
 /** Presses the last match, which is the one in the dialog when a dialog repeats its row's name. */
-export async function pressButton(name: string) {
+export async function pressButton(name: string, event?: object) {
   const buttons = await screen.findAllByRole("button", { name: createNamePattern(name), disabled: false });
-  await act(async () => fireEvent.press(buttons.at(-1)!));
+  await act(async () => fireEvent.press(buttons.at(-1)!, event));
 }
 
 export async function fillFields(textByLabel: Record<string, string>) {
@@ -29,4 +29,13 @@ export async function expectText(text: string | RegExp) {
 /** Requires fake timers. */
 export function advanceTimers(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function acknowledgeConsequences() {
+  fireEvent.press(await screen.findByRole("checkbox", { checked: false }));
+}
+
+/** Taps at one fixed position, as the taps of a double tap do. */
+export function tapButton(name: string) {
+  return pressButton(name, { nativeEvent: { pageX: 100, pageY: 400 } });
 }

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { DelayReason } from "@/components/notes/delay-reason";
 import { FailedNoteActions } from "@/components/notes/failed-note-actions";
 import { NoteImage } from "@/components/notes/note-image";
 import { StatusLabel } from "@/components/notes/status-label";
@@ -26,9 +27,9 @@ function OutboxRow({ note, clock, hasSeparator }: OutboxRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { time, accessibleName } = useNoteCaption(note, clock);
-  const failedEntry = note.outboxEntry?.deliveryState === "failed" && note.outboxEntry;
+  const hasFailed = getNoteStatus(note) === "failed";
   return (
-    <View testID="own-note-status" style={[hasSeparator && styles.separator, failedEntry && styles.failedRow]}>
+    <View testID="own-note-status" style={[hasSeparator && styles.separator, hasFailed && styles.failedRow]}>
       <Touchable
         aria-label={`${accessibleName}. ${STATUS_LABELS[getNoteStatus(note)]}`}
         onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })}
@@ -45,7 +46,7 @@ function OutboxRow({ note, clock, hasSeparator }: OutboxRowProps): ReactNode {
         </View>
         <StatusLabel note={note} />
       </Touchable>
-      {failedEntry && <FailedNoteActions entry={failedEntry} />}
+      {hasFailed ? <FailedNoteActions note={note} /> : <DelayReason note={note} style={styles.failedRow} />}
     </View>
   );
 }

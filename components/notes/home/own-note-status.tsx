@@ -7,7 +7,6 @@ import { StatusLabel } from "@/components/notes/status-label";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useCouple } from "@/hooks/use-couple";
 import { useOutboxNotes } from "@/hooks/use-notes";
 import { useResource } from "@/hooks/use-resource";
 import { createStylesHook } from "@/hooks/use-theme";
@@ -20,7 +19,10 @@ const THUMBNAIL_SIZE = 28;
 
 /** An ordinary send needs no list, so it does not move the layout. */
 function needsOutboxCard(outboxNotes: readonly ListedNote[]): boolean {
-  return outboxNotes.length > 1 || outboxNotes.some((note) => getNoteStatus(note) === "failed");
+  return (
+    outboxNotes.length > 1 ||
+    outboxNotes.some((note) => getNoteStatus(note) === "failed" || note.outboxEntry?.failureReason)
+  );
 }
 
 export function UnsentNotes(): ReactNode {
@@ -33,10 +35,9 @@ export function OwnNoteStatus(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const { user } = useCouple();
   const outboxNotes = useOutboxNotes();
   const feed = useResource("feed");
-  const note = outboxNotes[0] ?? feed?.notes.find(({ senderId }) => senderId === user.id);
+  const note = outboxNotes[0] ?? feed?.ownLatestNote;
   if (!note || needsOutboxCard(outboxNotes)) return null;
   return (
     <Touchable

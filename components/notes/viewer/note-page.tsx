@@ -2,6 +2,7 @@ import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { DelayReason } from "@/components/notes/delay-reason";
 import { FailedNoteActions } from "@/components/notes/failed-note-actions";
 import { NoteFrame, type NoteFrameProps } from "@/components/notes/note-frame";
 import { StatusLabel } from "@/components/notes/status-label";
@@ -21,16 +22,19 @@ const TOP_MARGIN_FRACTION = 0.4;
 function computeNoteBounds(note: ListedNote, pageWidth: number, pageHeight: number): ViewStyle {
   const { status, failure, description } = RESERVED_HEIGHTS;
   const availableHeight =
-    pageHeight - status - (getNoteStatus(note) === "failed" ? failure : 0) - (note.description ? description : 0);
+    pageHeight -
+    status -
+    (getNoteStatus(note) === "failed" ? failure : 0) -
+    (note.description || note.outboxEntry?.failureReason ? description : 0);
   const height = Math.min(pageWidth / NOTE_ASPECT_RATIO, Math.max(availableHeight, pageHeight / 2));
   const marginTop = Math.min((pageHeight - status - height) * TOP_MARGIN_FRACTION, availableHeight - height);
   return { width: height * NOTE_ASPECT_RATIO, height, marginTop: Math.max(0, marginTop) };
 }
 
-type NotePageProps = NoteFrameProps & { pageHeight: number };
+type NotePageProps = NoteFrameProps & { pageHeight: number; onRemove: () => void };
 
 /** One page of the full view: the note, its description and, for the user's own, its delivery state. */
-export function NotePage({ pageHeight, ...frameProps }: NotePageProps): ReactNode {
+export function NotePage({ pageHeight, onRemove, ...frameProps }: NotePageProps): ReactNode {
   const { note } = frameProps;
   const { user } = useCouple();
   const width = useContentWidth();
@@ -44,9 +48,10 @@ export function NotePage({ pageHeight, ...frameProps }: NotePageProps): ReactNod
         <NoteFrame {...frameProps} />
       </View>
       {note.senderId === user.id && <StatusLabel note={note} />}
+      <DelayReason note={note} align="center" />
       {note.outboxEntry?.deliveryState === "failed" && (
         <Card style={styles.failure}>
-          <FailedNoteActions entry={note.outboxEntry} />
+          <FailedNoteActions note={note} onRemove={onRemove} />
         </Card>
       )}
       {note.description !== null && (

@@ -36,9 +36,9 @@ export class BrowserNetwork {
     };
     signal.addEventListener("abort", closeSocket);
     socket.onmessage = (event: MessageEvent<string>) => onMessage(event.data);
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
       signal.removeEventListener("abort", closeSocket);
-      onClose();
+      onClose(code);
     };
     return { close: closeSocket };
   };

@@ -49,7 +49,7 @@ it("treats a redirect as a retryable failure", async () => {
 });
 
 it("rejects an image that is shorter than its Content-Length", async () => {
-  mockResponse(200, "RIFF", { "content-length": "5" });
+  mockResponse(200, "RIFF", { "content-length": "5", "content-type": "image/webp" });
   await expect(api.downloadMedia("key")).rejects.toBeInstanceOf(NetworkError);
 });
 
@@ -58,7 +58,7 @@ it.each<Record<string, string>>([
   {},
   { "content-length": "24", "content-encoding": "gzip" },
 ])("accepts a complete image with the headers %j", async (headers) => {
-  mockResponse(200, "RIFF", headers);
+  mockResponse(200, "RIFF", { ...headers, "content-type": "image/webp" });
   expect(await api.downloadMedia("key")).toHaveLength(4);
 });
 

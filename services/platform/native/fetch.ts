@@ -18,6 +18,7 @@ export async function fetchResponse(url: string, request: HttpRequest): Promise<
   );
   return {
     status: response.status,
+    headers: response.headers,
     text: () => runUntilAborted(signal, () => response.text()),
     async arrayBuffer() {
       const body = await runUntilAborted(signal, () => response.arrayBuffer());

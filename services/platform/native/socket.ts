@@ -12,7 +12,7 @@ export function openSocket({ url, token }: SocketAddress, { onMessage, onClose }
     headers: { Authorization: `Bearer ${token}` },
   });
   socket.onmessage = ({ data }) => onMessage(String(data));
-  socket.onclose = () => onClose();
+  socket.onclose = ({ code }) => onClose(code);
   return {
     close() {
       socket.onmessage = null;

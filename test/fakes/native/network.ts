@@ -55,7 +55,11 @@ export function connectToServer(server: InMemoryServer) {
     const body = bytes && headers["Content-Type"] === "application/json" ? Buffer.from(bytes).toString() : bytes;
     const { signal } = new AbortController();
     const response = await server.fetch(url, { method: init.method, headers, body: body ?? undefined, signal });
-    return { status: response.status, body: response.arrayBuffer() };
+    return {
+      status: response.status,
+      headers: { "content-type": response.headers.get("Content-Type") },
+      body: response.arrayBuffer(),
+    };
   });
 
   const socketsById = new Map<number, Socket>();

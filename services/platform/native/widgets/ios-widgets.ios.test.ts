@@ -125,7 +125,8 @@ test.each([
   const { device } = await createFixture();
   simulateExtensionDownload();
   const deletion = jest.spyOn(File.prototype, "delete");
-  await device.services.account[operation]();
+  const { account, couple } = device.services;
+  await (operation === "dissolveCouple" ? couple.dissolveCouple(device.getScope().coupleId) : account[operation]());
   await device.services.sync.applyEffects();
 
   expect((deletion.mock.contexts[0] as File).uri).toBe(credentialFile.uri);

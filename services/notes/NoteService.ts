@@ -1,0 +1,37 @@
+import type { Instant } from "@lovesprig/core";
+
+import { NetworkError, reportUnexpectedError } from "@/services/api/errors";
+import type { ServiceContext } from "@/services/context";
+import { type NoteFeed, removeNote } from "@/services/sync/note-feed";
+import { SyncService } from "@/services/sync/SyncService";
+
+function isBeforeWindow(feed: NoteFeed | null, instant: Instant): boolean {
+  return feed !== null && feed.hasOlderNotes && instant < (feed.notes.at(-1)?.createdAt ?? "");
+}
+
+export class NoteService {
+  constructor(
+    private readonly context: Pick<ServiceContext, "api" | "cache" | "coupleScopes">,
+    private readonly sync: SyncService,
+  ) {}
+
+  async deleteNote(noteId: string): Promise<void> {
+    const { api, coupleScopes } = this.context;
+    await this.sync.commitWrite(api.deleteNote(noteId), (_response, { feed }) => ({
+      feed: feed && removeNote(feed, noteId),
+    }));
+    await coupleScopes.getValue()?.images.deleteImages(noteId).catch(reportUnexpectedError);
+  }
+
+  /**
+   * Brings the note that a widget or notification links to into the feed. A null `noteId` is the partner's latest.
+   * Rejects with `NOT_FOUND` for a deleted note, and with `PREMIUM_REQUIRED` for a locked one.
+   */
+  async loadLinkedNote(noteId: string | null): Promise<void> {
+    const { api, cache } = this.context;
+    if (!(await this.sync.syncDevice(["feed"]))) throw new NetworkError("The feed could not be synchronised");
+    if (noteId === null || cache.getData().feed?.notes.some(({ id }) => id === noteId)) return;
+    const { note } = await api.getNote(noteId);
+    while (isBeforeWindow(cache.getData().feed, note.createdAt)) await this.sync.loadOlderNotes();
+  }
+}

@@ -1,0 +1,13 @@
+import { ApiClient } from "@/services/api/ApiClient";
+import { SyncService } from "@/services/sync/SyncService";
+
+export class PlantService {
+  constructor(
+    private readonly api: ApiClient,
+    private readonly sync: Pick<SyncService, "commitWrite">,
+  ) {}
+
+  renamePlant(name: string | null): Promise<void> {
+    return this.sync.commitWrite(this.api.setPlantName(name), ({ plant }) => ({ plant }));
+  }
+}

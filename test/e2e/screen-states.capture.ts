@@ -1,0 +1,34 @@
+import { mkdir } from "node:fs/promises";
+import path from "node:path";
+import sharp from "sharp";
+
+import { test, VIEWPORTS } from "./support/fixtures";
+import { runTourSection, TOUR_SECTIONS } from "./support/tour";
+
+// `npm run screenshots:states` writes every screen state to contact sheets, for review by eye.
+
+const OUTPUT_DIRECTORY = "screenshots";
+const COLUMN_COUNT = 5;
+const STATES_PER_SHEET = 10;
+
+for (const section of TOUR_SECTIONS)
+  for (const [viewportName, viewport] of Object.entries(VIEWPORTS))
+    for (const colorScheme of ["light", "dark"] as const)
+      test(`${section.name} ${viewportName} ${colorScheme}`, async ({ server, openPhone }, { title }) => {
+        const images: Buffer[] = [];
+        await runTourSection(section, {
+          server,
+          openPhone,
+          phoneOptions: { viewport, colorScheme },
+          checkState: async ({ page }) => void images.push(await page.screenshot()),
+        });
+        await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+        for (let sheetNumber = 1; images.length > 0; sheetNumber += 1) {
+          const inputs = images.splice(0, STATES_PER_SHEET);
+          const join = { across: Math.min(COLUMN_COUNT, inputs.length), shim: 8, background: "#808080" };
+          const fileName = `${title.replace(/\W+/g, "-").toLowerCase()}-${sheetNumber}.png`;
+          await (inputs.length > 1 ? sharp(inputs, { join }) : sharp(inputs[0])).toFile(
+            path.join(OUTPUT_DIRECTORY, fileName),
+          );
+        }
+      });
