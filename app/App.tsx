@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { RepeatedTapBlocker } from "@/components/ui/input-blocker";
 import { ToastHost } from "@/components/ui/toast";
 import { ServicesContext } from "@/hooks/use-services";
 import { createStylesHook } from "@/hooks/use-theme";
@@ -28,6 +29,7 @@ export function App({ services }: AppProps): ReactNode {
                   <RootNavigator />
                 </StartupBoundary>
               </ToastHost>
+              <RepeatedTapBlocker />
             </QueryClientProvider>
           </ServicesContext>
         </KeyboardProvider>

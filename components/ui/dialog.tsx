@@ -1,28 +1,17 @@
-import { type ReactNode, useState } from "react";
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useOverlayRegistration } from "@/hooks/use-is-screen-visible";
 import { createStylesHook } from "@/hooks/use-theme";
-import { useTimeout } from "@/hooks/use-timeout";
 
 import { Button } from "./button";
 import { ErrorMessage } from "./error-message";
 import { IconCircle, type IconName } from "./icon";
+import { InputBlocker, RepeatedTapBlocker } from "./input-blocker";
 import { Text } from "./text";
-
-const INPUT_DELAY_MS = 500;
-
-/** Absorbs the touches that were meant for what stood here before it mounted. */
-function InputBlocker(): ReactNode {
-  const [isActive, setIsActive] = useState(true);
-  useTimeout(() => setIsActive(false), INPUT_DELAY_MS);
-  return (
-    isActive && <View testID="input-blocker" onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
-  );
-}
 
 type DialogProps = {
   title: string;
@@ -85,6 +74,7 @@ export function Dialog({ title, message, icon, isDestructive, onClose, children 
         </ScrollView>
       </KeyboardAvoidingView>
       <InputBlocker key={title} />
+      <RepeatedTapBlocker />
     </Modal>
   );
 }

@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, useContext } from "react";
+import { type ReactNode, useContext, useLayoutEffect } from "react";
 import { type ScrollViewProps, View, type ViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZES, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/use-theme";
+
+import { blockRepeatedTap } from "./input-blocker";
 
 /** Keeps a focused field's error and the submit button above the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
@@ -14,6 +16,7 @@ const KEYBOARD_CLEARANCE = 96;
 export function Screen({ style, ...props }: ViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  useLayoutEffect(() => blockRepeatedTap(), []);
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

@@ -1,19 +1,24 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 
 import { OPACITY } from "@/constants/theme";
-import { useTapFilter } from "@/hooks/use-tap-filter";
+
+import { blockRepeatedTap, recordTap, type Tap } from "./input-blocker";
 
 export type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 
-/** A `Pressable` with the button role and pressed feedback. It ignores a tap that was meant for its predecessor. */
+/** A `Pressable` with the button role and pressed feedback. If a tap removes it, a second tap reaches nothing. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
-  const acceptTap = useTapFilter();
+  const tapRef = useRef<Tap | null>(null);
+  useLayoutEffect(() => () => blockRepeatedTap(tapRef.current), []);
   return (
     <Pressable
       role="button"
       {...props}
-      onPress={(event) => acceptTap(event) && onPress?.(event)}
+      onPress={(event) => {
+        tapRef.current = recordTap(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && { opacity: OPACITY.pressed }]}
     />
   );

@@ -7,7 +7,7 @@ import { expect, test, TEST_PASSWORD } from "./support/fixtures";
 const NEW_PASSWORD = "a brand new password";
 
 async function expectSignInWithNewPasswordOnly(page: Page, username: string) {
-  await expect(page.getByText("You were signed out")).toBeVisible();
+  await expect(page.getByText("Your password was changed")).toBeVisible();
   await submitSignIn(page, username, TEST_PASSWORD);
   await expect(page.getByText("Sign-in failed, try again")).toBeVisible();
   await submitSignIn(page, username, NEW_PASSWORD);

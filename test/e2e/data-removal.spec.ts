@@ -21,7 +21,8 @@ async function createCoupleWithData(server: Stack) {
     date: "2024-05-04",
     remindYearly: true,
   });
-  return { alex, sam, markers: ["our secret", "First kiss", alex.coupleId, ...notes.map(({ id }) => id)] };
+  // The couple's id alone stays; after an underscore it names a storage scope.
+  return { alex, sam, markers: ["our secret", "First kiss", `_${alex.coupleId}`, ...notes.map(({ id }) => id)] };
 }
 
 /** Returns every stored item and the path of every stored file. */

@@ -34,8 +34,3 @@ export function advanceTimers(durationMs: number) {
 export async function acknowledgeConsequences() {
   fireEvent.press(await screen.findByRole("checkbox", { checked: false }));
 }
-
-/** Taps at one fixed position, as the taps of a double tap do. */
-export function tapButton(name: string) {
-  return pressButton(name, { nativeEvent: { pageX: 100, pageY: 400 } });
-}

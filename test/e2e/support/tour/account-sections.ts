@@ -76,6 +76,6 @@ export const PAIRING_SECTION: TourSection = {
     await server.callApi(partner, "POST", "/unpair");
     await inspectState("pairing, ended by the partner", "Join", getButton(page, "Subscription"));
     await server.callApi(user, "PUT", "/me/password", { currentPassword: TEST_PASSWORD, password: "a new password" });
-    await inspectState("sign-in, session revoked", "Sign in", "You were signed out");
+    await inspectState("sign-in, session revoked", "Sign in", "Your password was changed");
   },
 };
