@@ -7,6 +7,7 @@ import { deleteExpiredInvites } from "./invites";
 import { processFileRemovals, queueFileRemoval } from "./media/removals";
 import { updateRetainedBytes } from "./quota";
 import { deleteExpiredRateLimits } from "./rate-limits";
+import { deleteExpiredSessions } from "./sessions";
 import { waitForDelay } from "./timers";
 
 const MAINTENANCE_INTERVAL_MS = 10 * MINUTE_MS;
@@ -69,6 +70,7 @@ const TASKS: Record<string, Task> = {
   releaseRetainedBytes,
   deleteExpiredInvites,
   deleteExpiredRateLimits,
+  deleteExpiredSessions,
   processFileRemovals,
 };
 

@@ -5,6 +5,7 @@ import {
   REALTIME_HEARTBEAT_INTERVAL_MS,
   type RealtimeEvent,
   SECOND_MS,
+  SOCKET_CLOSE_CODES,
 } from "@lovesprig/core";
 import type { WebSocket } from "ws";
 
@@ -13,10 +14,9 @@ export const MAX_BUFFERED_BYTES = 1024 * 1024;
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 
 const HEARTBEAT_INTERVAL_MS_BY_CHANNEL = { realtime: REALTIME_HEARTBEAT_INTERVAL_MS, push: PUSH_HEARTBEAT_INTERVAL_MS };
-const CLOSE_CODE_BY_REASON = { shutdown: 1001, unavailable: 1013, revoked: 4401, replaced: 4429 };
 
 export type SocketChannel = keyof typeof HEARTBEAT_INTERVAL_MS_BY_CHANNEL;
-export type CloseReason = keyof typeof CLOSE_CODE_BY_REASON;
+export type CloseReason = keyof typeof SOCKET_CLOSE_CODES;
 
 /** ws closes the socket after a protocol error. An unhandled event would end the process. */
 function ignoreProtocolError(): void {}
@@ -43,7 +43,7 @@ export class ClientConnection {
   }
 
   close(reason: CloseReason): void {
-    this.socket.close(CLOSE_CODE_BY_REASON[reason], reason);
+    this.socket.close(SOCKET_CLOSE_CODES[reason], reason);
     setTimeout(() => this.socket.terminate(), CLOSE_TIMEOUT_MS).unref();
   }
 
