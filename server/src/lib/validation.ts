@@ -11,29 +11,27 @@ function getCompiledSchema<Schema extends z.core.$ZodType>(schema: Schema): Sche
 }
 
 /**
- * Cuts each array of `input` after its first invalid item. zod reports every invalid item, which for the million
- * items of a 2 MiB body blocks the event loop for seconds.
+ * Cuts each array of `input` in place after its first invalid item. zod reports every invalid item, which for the
+ * million items of a 2 MiB body blocks the event loop for seconds.
  */
-function truncateInvalidArrays(schema: unknown, input: unknown): unknown {
+function truncateInvalidArrays(schema: unknown, input: unknown): void {
   if (Array.isArray(input)) {
-    if (!(schema instanceof z.ZodArray)) return input;
+    if (!(schema instanceof z.ZodArray)) return;
     const itemSchema = getCompiledSchema(schema.element);
-    const items: unknown[] = [];
-    for (const item of input) {
-      items.push(truncateInvalidArrays(schema.element, item));
-      if (!z.validate(itemSchema, items.at(-1))) break;
-    }
-    return items;
+    const invalidIndex = input.findIndex((item) => {
+      truncateInvalidArrays(schema.element, item);
+      return !z.validate(itemSchema, item);
+    });
+    if (invalidIndex !== -1) input.length = invalidIndex + 1;
+  } else if (schema instanceof z.ZodObject && typeof input === "object" && input !== null) {
+    for (const [key, value] of Object.entries(input)) truncateInvalidArrays(schema.shape[key], value);
   }
-  if (!(schema instanceof z.ZodObject) || typeof input !== "object" || input === null) return input;
-  return Object.fromEntries(
-    Object.entries(input).map(([key, value]) => [key, truncateInvalidArrays(schema.shape[key], value)]),
-  );
 }
 
 /** Throws `VALIDATION_FAILED` with the path and message of the first issue. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = getCompiledSchema(schema).safeParse(truncateInvalidArrays(schema, input));
+  truncateInvalidArrays(schema, input);
+  const result = getCompiledSchema(schema).safeParse(input);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new ApiError("VALIDATION_FAILED", `${issue?.path.join(".") || "body"}: ${issue?.message}`);
