@@ -7,6 +7,7 @@ import type { RealtimeHub } from "./lib/realtime/RealtimeHub";
 import { isLocalProxy } from "./middleware/client-address";
 import { handleError, rejectUnknownRoute } from "./middleware/error-handler";
 import { createRequestLogger } from "./middleware/request-logger";
+import { createRequestMetrics } from "./middleware/request-metrics";
 import { createMounts } from "./routes";
 
 /** Image routes override this header. */
@@ -16,6 +17,8 @@ const disableCaching: RequestHandler = (_request, response, next) => {
 };
 
 export function createApp(context: Context, hub: RealtimeHub, middleware: RequestHandler[]): Express {
+  const mounts = createMounts(context, hub);
+  const mountPaths = mounts.map(({ path }) => path);
   const app = express();
   app.set("trust proxy", context.config.trustedProxyCount ?? isLocalProxy);
   app.disable("etag");
@@ -23,12 +26,13 @@ export function createApp(context: Context, hub: RealtimeHub, middleware: Reques
   app.use(
     ...middleware,
     createRequestLogger(context.logger),
+    createRequestMetrics(context.metrics, mountPaths),
     helmet({
       contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
     }),
     disableCaching,
   );
-  for (const { path, guards, router } of createMounts(context, hub)) app.use(path, ...guards, router);
+  for (const { path, guards, router } of mounts) app.use(path, ...guards, router);
   app.use(rejectUnknownRoute, handleError);
   return app;
 }

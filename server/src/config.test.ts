@@ -11,6 +11,7 @@ it("applies the defaults, and treats an empty string as unset", () => {
     databaseUrl: DATABASE_URL,
     host: "127.0.0.1",
     port: 4000,
+    metrics: null,
     logLevel: "info",
     mediaDirectory: path.resolve("data/media"),
     s3: null,

@@ -8,11 +8,14 @@ const httpUrlSchema = z.url({ protocol: /^https?$/, error: "Expected an http:// 
 /** The app refuses to open a payment page without TLS. */
 const httpsUrlSchema = z.url({ protocol: /^https$/, error: "Expected an https:// URL" });
 const integerSchema = z.coerce.number().int();
+const portSchema = integerSchema.min(0).max(65_535);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string("Required").regex(/^postgres(ql)?:\/\//, "Expected a postgres:// URL"),
   HOST: z.string().default("127.0.0.1"),
-  PORT: integerSchema.min(0).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  LOVESPRIG_METRICS_HOST: z.string().default("127.0.0.1"),
+  LOVESPRIG_METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(["trace", "debug", "info", "warn", "error", "fatal", "silent"]).default("info"),
   LOVESPRIG_MEDIA_DIRECTORY: z.string().default("./data/media"),
   LOVESPRIG_ACCEPT_MEDIA_LOSS: z.stringbool().default(false),
@@ -45,10 +48,14 @@ export type S3Config = {
   credentials: { accessKeyId: string; secretAccessKey: string; sessionToken?: string };
 };
 
+export type ListenAddress = { host: string; port: number };
+
 export type Config = {
   databaseUrl: string;
   host: string;
   port: number;
+  /** Null serves no metrics. */
+  metrics: ListenAddress | null;
   logLevel: Variables["LOG_LEVEL"];
   mediaDirectory: string;
   /** Null selects `mediaDirectory`. */
@@ -86,6 +93,11 @@ function parseS3Config(variables: Variables): S3Config | null {
   };
 }
 
+function parseMetricsAddress(variables: Variables): ListenAddress | null {
+  const { LOVESPRIG_METRICS_HOST: host, LOVESPRIG_METRICS_PORT: port } = variables;
+  return port === undefined ? null : { host, port };
+}
+
 function parseOffer(variables: Variables): Offer | null {
   if (!variables.LOVESPRIG_BILLING_PRICE_LABEL && !variables.LOVESPRIG_BILLING_CHECKOUT_URL) return null;
   const purpose = "a billing offer";
@@ -106,6 +118,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     databaseUrl: variables.DATABASE_URL,
     host: variables.HOST,
     port: variables.PORT,
+    metrics: parseMetricsAddress(variables),
     logLevel: variables.LOG_LEVEL,
     mediaDirectory: path.resolve(variables.LOVESPRIG_MEDIA_DIRECTORY),
     s3: parseS3Config(variables),

@@ -8,14 +8,17 @@ import { type Logger, pino } from "pino";
 import { createApp, createMessageClasses } from "./app";
 import type { Config } from "./config";
 import { createPool } from "./db";
+import { AdmissionControl } from "./lib/AdmissionControl";
 import { type Clock, type Context, systemClock } from "./lib/context";
 import { startMaintenanceLoop } from "./lib/maintenance";
 import { createDirectoryStore } from "./lib/media/directory-store";
 import { createS3Store } from "./lib/media/s3-store";
 import type { MediaStore } from "./lib/media/store";
 import { verifyMediaStore } from "./lib/media/store-verification";
+import { createMetrics } from "./lib/metrics";
 import { createRateLimiters } from "./lib/rate-limits";
 import { RealtimeHub } from "./lib/realtime/RealtimeHub";
+import { startMetricsServer } from "./metrics-server";
 import { readBearerToken } from "./middleware/authentication";
 import { applyMigrations } from "./migrate";
 import { RequestTracker } from "./RequestTracker";
@@ -25,6 +28,8 @@ import { createUpgradeHandler, type SocketTokenReader } from "./ws";
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 /** Admits a 3 MiB upload at 42 kbit/s. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+/** Every phone connects again after a restart. Beyond the default of 511, attempts are dropped and retried seconds later. */
+const CONNECTION_BACKLOG = 8192;
 
 export type ServerOptions = {
   config: Config;
@@ -40,6 +45,7 @@ export type ServerOptions = {
 export type RunningServer = {
   port: number;
   url: string;
+  metricsUrl: string | null;
   context: Context;
   /** Waits for requests and background loops, then releases every resource. Idempotent. */
   stop(): Promise<void>;
@@ -47,6 +53,7 @@ export type RunningServer = {
 
 async function createContext({ config, clock, logger, mediaStore }: ServerOptions): Promise<Context> {
   const pool = createPool(config.databaseUrl);
+  const metrics = createMetrics();
   return {
     config,
     pool,
@@ -55,8 +62,14 @@ async function createContext({ config, clock, logger, mediaStore }: ServerOption
     mediaStore:
       mediaStore ?? (config.s3 ? await createS3Store(config.s3) : createDirectoryStore(config.mediaDirectory)),
     rateLimiters: createRateLimiters(pool, config.rateLimitMultiplier),
+    admission: new AdmissionControl(pool, (refusal) => metrics.refusals.inc(refusal)),
+    metrics,
     pendingVariants: new Map(),
   };
+}
+
+function getServerUrl(server: http.Server, host: string): string {
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`;
 }
 
 /** Applies pending migrations and verifies the media store, then listens. */
@@ -74,29 +87,37 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     .on("request", app)
     .on("upgrade", createUpgradeHandler(context, hub, readSocketToken));
   const requestTracker = new RequestTracker(httpServer);
+  let metricsServer: http.Server | undefined;
+  let metricsUrl: string | null = null;
 
   try {
     await applyMigrations(config.databaseUrl, context.logger);
     await verifyMediaStore(context);
     await context.mediaStore.initialize?.();
     await hub.start();
-    await once(httpServer.listen(config.port, config.host), "listening");
+    if (config.metrics) {
+      metricsServer = await startMetricsServer(context, config.metrics);
+      metricsUrl = `${getServerUrl(metricsServer, config.metrics.host)}/metrics`;
+    }
+    await once(httpServer.listen(config.port, config.host, CONNECTION_BACKLOG), "listening");
   } catch (error) {
+    metricsServer?.close();
     await Promise.all([hub.stop(), context.pool.end()]);
     throw error;
   }
 
   const stopMaintenanceLoop = startMaintenanceLoop(context);
   const { port } = httpServer.address() as AddressInfo;
-  const url = `http://${isIPv6(config.host) ? `[${config.host}]` : config.host}:${port}`;
-  context.logger.info({ url }, "Listening");
+  const url = getServerUrl(httpServer, config.host);
+  context.logger.info({ url, metricsUrl }, "Listening");
 
   async function stopServer(): Promise<void> {
     await Promise.all([requestTracker.drainRequests(), hub.stop(), stopMaintenanceLoop()]);
+    metricsServer?.close().closeAllConnections();
     await context.pool.end();
     context.logger.info("Stopped");
   }
 
   let shutdown: Promise<void> | undefined;
-  return { port, url, context, stop: () => (shutdown ??= stopServer()) };
+  return { port, url, metricsUrl, context, stop: () => (shutdown ??= stopServer()) };
 }

@@ -1,7 +1,7 @@
 import { PUSH_PATH, REALTIME_PATH } from "@lovesprig/core";
 import { type IncomingMessage, STATUS_CODES } from "node:http";
 import type { Duplex } from "node:stream";
-import { WebSocketServer } from "ws";
+import { type WebSocket, WebSocketServer } from "ws";
 
 import type { Context } from "./lib/context";
 import { type ApiError, createNotFoundError, createUnauthorizedError, reportError } from "./lib/errors";
@@ -24,6 +24,7 @@ function rejectHandshake(socket: Duplex, error: ApiError): void {
     `HTTP/1.1 ${error.status} ${STATUS_CODES[error.status]}`,
     "Connection: close",
     "Cache-Control: no-store",
+    ...(error.retryAfterSeconds ? [`Retry-After: ${error.retryAfterSeconds}`] : []),
     "Content-Type: application/json",
     `Content-Length: ${Buffer.byteLength(body)}`,
     "",
@@ -37,12 +38,18 @@ function destroySocket(this: Duplex): void {
   this.destroy();
 }
 
+function countSocket({ metrics }: Context, channel: SocketChannel, socket: WebSocket): WebSocket {
+  metrics.sockets.inc({ channel });
+  return socket.on("close", () => metrics.sockets.dec({ channel }));
+}
+
 export function createUpgradeHandler(
   context: Context,
   hub: RealtimeHub,
   readToken: SocketTokenReader,
 ): (request: IncomingMessage, socket: Duplex, head: Buffer) => Promise<void> {
   const server = new WebSocketServer({ noServer: true, clientTracking: false, maxPayload: MAX_INCOMING_PAYLOAD_BYTES });
+  for (const channel of CHANNEL_BY_PATH.values()) context.metrics.sockets.set({ channel }, 0);
 
   return async (request, socket, head) => {
     socket.on("error", destroySocket);
@@ -51,7 +58,10 @@ export function createUpgradeHandler(
       if (!channel) throw createNotFoundError("Route");
       const token = readToken(request);
       if (!token) throw createUnauthorizedError();
-      await hub.acceptSocket(channel, token, (onOpen) => server.handleUpgrade(request, socket, head, onOpen));
+      context.admission.assertDatabaseCapacity("handshake");
+      await hub.acceptSocket(channel, token, (onOpen) =>
+        server.handleUpgrade(request, socket, head, (webSocket) => onOpen(countSocket(context, channel, webSocket))),
+      );
     } catch (error) {
       rejectHandshake(socket, reportError(context.logger, error));
     }

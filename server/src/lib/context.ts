@@ -2,7 +2,9 @@ import type { Pool } from "pg";
 import type { Logger } from "pino";
 
 import type { Config } from "../config";
+import type { AdmissionControl } from "./AdmissionControl";
 import type { MediaStore } from "./media/store";
+import type { Metrics } from "./metrics";
 import type { RateLimiters } from "./rate-limits";
 
 /** The source of domain time. Rate limits, webhook timestamps and timers use real time. */
@@ -18,6 +20,8 @@ export type Context = {
   clock: Clock;
   logger: Logger;
   rateLimiters: RateLimiters;
+  admission: AdmissionControl;
+  metrics: Metrics;
   /** Variant loads in progress, by file name. */
   pendingVariants: Map<string, Promise<Buffer>>;
 };

@@ -1,6 +1,8 @@
 import { ERROR_STATUS_BY_CODE, type ErrorBody, type ErrorCode, FIXED_ERROR_MESSAGES } from "@lovesprig/core";
 import type { Logger } from "pino";
 
+const OVERLOAD_RETRY_AFTER_SECONDS = 2;
+
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
@@ -15,6 +17,13 @@ export class ApiError extends Error {
 
   toJSON(): ErrorBody {
     return { code: this.code, message: this.message };
+  }
+}
+
+/** A refusal by admission control. The request has had no effect. */
+export class OverloadError extends ApiError {
+  constructor(message: string) {
+    super("UNAVAILABLE", message, { retryAfterSeconds: OVERLOAD_RETRY_AFTER_SECONDS });
   }
 }
 
@@ -51,6 +60,7 @@ export function describeError(error: unknown): object | undefined {
 /** Logs `error` if the server is at fault, and returns the error to send to the client. */
 export function reportError(logger: Logger, error: unknown): ApiError {
   const apiError = error instanceof ApiError ? error : new ApiError("INTERNAL_ERROR", "Internal server error");
-  if (apiError.status >= 500) logger.error({ error: describeError(error) }, "Request failed");
+  const isFault = apiError.status >= 500 && !(error instanceof OverloadError);
+  if (isFault) logger.error({ error: describeError(error) }, "Request failed");
   return apiError;
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@lovesprig/core";
-import { afterAll, describe, expect, it, onTestFinished } from "vitest";
+import { afterAll, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { countOutcomes } from "@/test/support/concurrency";
 import {
@@ -7,6 +7,7 @@ import {
   createAccountBody,
   createCouple,
   getOutcome,
+  sendNote,
   sendRequest,
   startSecondInstance,
   startTestServer,
@@ -126,4 +127,15 @@ it("admits 600 uploads and 5 exports per user, and says when to retry", async ()
   expect(retryAfterSeconds).toBeGreaterThan(3000);
   expect(retryAfterSeconds).toBeLessThanOrEqual(3600);
   expect(await getOutcome(partner, "GET /export")).toBe("200");
+});
+
+it("does not count exports that an outage fails", async () => {
+  const [member] = (await createCouple(setupServer)).map((account) => ({ ...account, url: server.url }));
+  await sendNote(member);
+  const readFile = vi.spyOn(server.context.mediaStore, "readFile").mockRejectedValue(new Error("EIO"));
+
+  for (let index = 0; index < 6; index += 1) expect(await getOutcome(member, "GET /export")).toBe("503 UNAVAILABLE");
+
+  readFile.mockRestore();
+  expect(await getOutcome(member, "GET /export")).toBe("200");
 });

@@ -59,6 +59,21 @@ export async function reserveAttempt(limiter: RateLimiterPostgres, subject: stri
   throw new ApiError("RATE_LIMITED", message, { retryAfterSeconds });
 }
 
+/** Runs `attempt`, and counts it unless an outage fails it, so that retries during one do not use up the limit. */
+export async function limitAttempts<Result>(
+  limiter: RateLimiterPostgres,
+  subject: string,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  const releaseAttempt = await reserveAttempt(limiter, subject);
+  try {
+    return await attempt();
+  } catch (error) {
+    if (hasErrorCode(error, "UNAVAILABLE")) await releaseAttempt();
+    throw error;
+  }
+}
+
 /**
  * Runs `attempt`, and counts it against every limit only if it throws one of `failureCodes`.
  * The attempt is reserved first and refunded afterwards, so parallel requests cannot exceed a limit.

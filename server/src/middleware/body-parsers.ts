@@ -1,34 +1,83 @@
-import { MAX_JSON_BODY_BYTES, MAX_MEDIA_BYTES, MAX_NOTE_BODY_BYTES } from "@lovesprig/core";
+import { MAX_JSON_BODY_BYTES } from "@lovesprig/core";
 import express, { type Request, type RequestHandler } from "express";
-import { isUtf8 } from "node:buffer";
 
-import { createBodySizeError } from "../lib/errors";
+import { ApiError, createBodySizeError } from "../lib/errors";
 
-/** Refuses an oversized `Content-Length` at once. `parser` alone would first read the whole body. */
-function addLengthCheck(limit: number, parser: RequestHandler): RequestHandler {
-  return (request, response, next) => {
-    if (Number(request.headers["content-length"]) > limit) throw createBodySizeError(limit);
-    parser(request, response, next);
-  };
+/** Without `fatal`, invalid bytes would become U+FFFD, and damaged text would be stored. */
+const utf8Decoder = new TextDecoder("utf-8", { fatal: true });
+const readSmallBody = express.raw({ limit: MAX_JSON_BODY_BYTES, inflate: false, type: () => true });
+
+/** Returns the declared length, or `maxBytes` without one. Throws for a body that its headers already rule out. */
+export function getBodyLength({ headers }: Request, maxBytes: number): number {
+  const length = Number(headers["content-length"] ?? maxBytes);
+  if (length > maxBytes) throw createBodySizeError(maxBytes);
+  if (!/^(identity)?$/i.test(headers["content-encoding"] ?? "")) {
+    throw new ApiError("VALIDATION_FAILED", "Content-Encoding: Expected identity");
+  }
+  return length;
 }
 
-/** The decoder would otherwise replace invalid bytes with U+FFFD, and damaged text would be stored. */
-function verifyUtf8(_request: unknown, _response: unknown, bytes: Buffer): void {
-  if (!isUtf8(bytes)) throw new Error("The request body is not UTF-8");
+function parseJsonBytes(bytes: Buffer, request: Request): unknown {
+  if (!request.is("json") || /charset=(?!"?utf-8)/i.test(request.get("Content-Type") ?? "")) {
+    throw new ApiError("VALIDATION_FAILED", "Content-Type: Expected application/json in UTF-8");
+  }
+  try {
+    return JSON.parse(utf8Decoder.decode(bytes));
+  } catch {
+    // The original message can quote the body.
+    throw new ApiError("VALIDATION_FAILED", "body: Expected JSON in UTF-8");
+  }
 }
 
-function createJsonParser(limit: number): RequestHandler {
-  return addLengthCheck(limit, express.json({ limit, inflate: false, verify: verifyUtf8 }));
+/**
+ * Unlike `express.raw`, it drops what it has read as soon as `signal` aborts, and keeps the connection open for the
+ * response. The rest of a refused body is discarded as it arrives. `signal` must abort if the connection closes.
+ */
+export function readBody(
+  request: Request,
+  maxBytes: number,
+  signal: AbortSignal,
+  onChunk: (chunkBytes: number, receivedBytes: number) => void,
+): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    signal.throwIfAborted();
+    const chunks: Buffer[] = [];
+    let receivedBytes = 0;
+
+    function handleChunk(chunk: Buffer): void {
+      chunks.push(chunk);
+      receivedBytes += chunk.length;
+      if (receivedBytes > maxBytes) stopReading();
+      else onChunk(chunk.length, receivedBytes);
+    }
+
+    function stopReading(): void {
+      request.off("data", handleChunk).off("end", stopReading);
+      signal.removeEventListener("abort", stopReading);
+      if (signal.aborted) reject(signal.reason);
+      else if (receivedBytes > maxBytes) reject(createBodySizeError(maxBytes));
+      else resolve(Buffer.concat(chunks));
+      chunks.length = 0;
+    }
+
+    request.on("data", handleChunk).on("end", stopReading);
+    signal.addEventListener("abort", stopReading);
+  });
 }
 
-function createRawParser(limit: number): RequestHandler {
-  return addLengthCheck(limit, express.raw({ limit, inflate: false, type: () => true }));
-}
+/** Reads a small body into `request.body`, unless admission control has read the body within the route's own limit. */
+export const readRawBody: RequestHandler = (request, response, next) => {
+  if (request.body) return next();
+  // `readSmallBody` alone would read the whole of an oversized body before it refuses it.
+  getBodyLength(request, MAX_JSON_BODY_BYTES);
+  readSmallBody(request, response, next);
+};
 
-export const parseJsonBody = createJsonParser(MAX_JSON_BODY_BYTES);
-export const parseNoteBody = createJsonParser(MAX_NOTE_BODY_BYTES);
-export const parseSignedBody = createRawParser(MAX_JSON_BODY_BYTES);
-export const parseImageBody = createRawParser(MAX_MEDIA_BYTES);
+export const parseJsonBody: RequestHandler = async (request, response, next) => {
+  const error = await new Promise((resolve) => readRawBody(request, response, resolve));
+  if (!error) request.body = request.body?.length ? parseJsonBytes(request.body, request) : undefined;
+  next(error);
+};
 
 export function getRawBody(request: Request): Buffer {
   return request.body ?? Buffer.alloc(0);

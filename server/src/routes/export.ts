@@ -3,17 +3,19 @@ import { Router } from "express";
 
 import type { Context } from "../lib/context";
 import { writeArchive } from "../lib/export/archive";
+import { limitAttempts } from "../lib/rate-limits";
 import { getMember } from "../middleware/authentication";
-import { createUserRateLimit } from "../middleware/user-rate-limit";
 
 const STALLED_DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export function createExportRouter(context: Context): Router {
-  return Router().get("/", createUserRateLimit(context, "exportsByUser"), async (_request, response) => {
+  return Router().get("/", async (_request, response) => {
     const member = getMember(response);
     response.setTimeout(STALLED_DOWNLOAD_TIMEOUT_MS);
     response.attachment(`lovesprig-${getCalendarDate(context.clock.getNow(), member.user.timeZone)}.zip`);
-    await writeArchive(context, member, response);
+    await limitAttempts(context.rateLimiters.exportsByUser, member.user.id, () =>
+      writeArchive(context, member, response),
+    );
     // Tells `RequestTracker` that the handler of an abandoned download has finished.
     if (response.destroyed) response.end();
   });

@@ -13,15 +13,52 @@ import { createPlantRouter } from "./plant";
 import { createWidgetRouter } from "./widget";
 import type { Context } from "../lib/context";
 import type { RealtimeHub } from "../lib/realtime/RealtimeHub";
+import {
+  type AdmissionRule,
+  createAdmissionGuard,
+  createDatabaseGuard,
+  createPermitGuard,
+} from "../middleware/admission";
 import { createAuthenticator, requireCouple } from "../middleware/authentication";
 
 export type Mount = { path: string; guards: RequestHandler[]; router: Router };
+
+/** The routes that take much processor time or memory, by mount path. A rule also sets its route's body limit. */
+const ADMISSION_RULES: Record<string, AdmissionRule[]> = {
+  "/notes": [
+    ["post", "/", "note"],
+    ["get", "/:id", "download"],
+  ],
+  "/media": [
+    ["post", "/", "upload"],
+    ["get", "/:key", "download"],
+  ],
+  "/widget": [["get", "/note", "download"]],
+  "/export": [["get", "/", "export"]],
+  "/me": [
+    ["put", "/password", "password"],
+    ["post", "/recovery-key", "password"],
+  ],
+  "/auth": [
+    ["post", "/account", "password"],
+    ["post", "/session", "password"],
+    ["post", "/recovery", "password"],
+  ],
+};
+
+function addAdmissionControl(context: Context, mount: Mount): Mount {
+  const rules = ADMISSION_RULES[mount.path];
+  const guards = rules
+    ? [createAdmissionGuard(context, rules), ...mount.guards, createPermitGuard(context)]
+    : mount.guards;
+  return { ...mount, guards: [createDatabaseGuard(context), ...guards] };
+}
 
 /** Guards run before any body parser. `/auth` and `/billing` mix public and private routes, and guard each one. */
 export function createMounts(context: Context, hub: RealtimeHub): Mount[] {
   const userGuards = [createAuthenticator(context)];
   const memberGuards = [...userGuards, requireCouple];
-  return [
+  const mounts: Mount[] = [
     { path: "/notes", guards: memberGuards, router: createNotesRouter(context) },
     { path: "/media", guards: memberGuards, router: createMediaRouter(context) },
     { path: "/plant", guards: memberGuards, router: createPlantRouter(context) },
@@ -36,6 +73,10 @@ export function createMounts(context: Context, hub: RealtimeHub): Mount[] {
     { path: "/widget", guards: [createAuthenticator(context, "widget")], router: createWidgetRouter(context) },
     { path: "/auth", guards: [], router: createAuthRouter(context) },
     { path: "/billing", guards: [], router: createBillingRouter(context) },
+  ];
+  return [
+    ...mounts.map((mount) => addAdmissionControl(context, mount)),
+    // Never refused, or a load balancer would move all of a busy instance's load to the others.
     { path: "/health", guards: [], router: createHealthRouter(context, hub) },
   ];
 }

@@ -14,11 +14,11 @@ import { deleteNote, reactToNote } from "../lib/note-updates";
 import { findLatestNotes, getNoteWithStrokes } from "../lib/notes";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
-import { parseJsonBody, parseNoteBody } from "../middleware/body-parsers";
+import { parseJsonBody } from "../middleware/body-parsers";
 
 export function createNotesRouter(context: Context): Router {
   return Router()
-    .post("/", parseNoteBody, async (request, response) => {
+    .post("/", parseJsonBody, async (request, response) => {
       const fields = parseInput(createNoteSchema, request.body);
       const { note, plant, isCreated } = await createNote(context, getMember(response), fields);
       response.status(isCreated ? 201 : 200).json({ note, plant });

@@ -24,6 +24,8 @@ const WEBP_OPTIONS_BY_WIDTH: Record<VariantWidth, WebpOptions> = {
   [THUMBNAIL_WIDTH_PX]: { quality: 65, effort: 4 },
   [RENDER_WIDTH_PX]: { quality: 80, effort: 2 },
 };
+/** Encoding is the costliest step of a note. This saves a fifth of it, for a file that is up to a fifth larger. */
+const OVERLOAD_WEBP_OPTIONS: WebpOptions = { effort: 1 };
 
 // Each image is processed once, so the libvips operation cache would only retain memory.
 sharp.cache(false);
@@ -75,9 +77,9 @@ export async function sanitizeImage(
   }
 }
 
-export async function encodeVariant(original: Buffer, width: VariantWidth): Promise<Buffer> {
+export async function encodeVariant(original: Buffer, width: VariantWidth, isOverloaded = false): Promise<Buffer> {
   return openAsSrgb(original, await sharp(original).metadata())
     .resize({ width, withoutEnlargement: true })
-    .webp(WEBP_OPTIONS_BY_WIDTH[width])
+    .webp({ ...WEBP_OPTIONS_BY_WIDTH[width], ...(isOverloaded && OVERLOAD_WEBP_OPTIONS) })
     .toBuffer();
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@lovesprig/core";
 
-import { queryBulkRows, queryRows, type Transaction } from "../../db";
+import { type Queryable, queryBulkRows, queryRequiredRow, queryRows, type Transaction } from "../../db";
 import type { Context } from "../context";
 import { describeError } from "../errors";
 import { getFileNames } from "./files";
@@ -79,4 +79,8 @@ export async function processFileRemovals(context: Context, signal?: AbortSignal
     lastKey = keys.at(-1);
   }
   await context.mediaStore.removeIncompleteWrites?.(getWriteCutoff(context));
+}
+
+export async function countPendingRemovals(database: Queryable): Promise<number> {
+  return (await queryRequiredRow<{ count: number }>(database, "SELECT count(*)::integer FROM file_removals")).count;
 }

@@ -1,0 +1,23 @@
+import type { RequestHandler } from "express";
+
+import type { Metrics } from "../lib/metrics";
+
+/** nginx's status for a request whose connection closed before the response was complete. */
+const CLOSED_STATUS = 499;
+
+/** Labels each request with its route's pattern. A path would give unlimited label values, and reveal ids. */
+export function createRequestMetrics({ requestDuration }: Metrics, mountPaths: string[]): RequestHandler {
+  return (request, response, next) => {
+    const mountPath = request.path.split("/", 2).join("/");
+    const stopTimer = requestDuration.startTimer();
+    response.once("close", () => {
+      const routePath: string = request.route?.path ?? "";
+      stopTimer({
+        method: request.method,
+        route: mountPaths.includes(mountPath) ? mountPath + routePath.replace(/\/$/, "") : "unknown",
+        status: response.writableEnded ? response.statusCode : CLOSED_STATUS,
+      });
+    });
+    next();
+  };
+}
