@@ -37,11 +37,14 @@ services:
       PGPASSWORD: *database-password
       HOST: 0.0.0.0
       PORT: 4000
+      LOVESPRIG_METRICS_HOST: 0.0.0.0
+      LOVESPRIG_METRICS_PORT: 9464
       LOVESPRIG_MEDIA_DIRECTORY: /app/data/media
       # The port is published on loopback only, so every phone arrives through a reverse proxy.
       LOVESPRIG_TRUSTED_PROXY_COUNT: ${LOVESPRIG_TRUSTED_PROXY_COUNT:-1}
     ports:
       - 127.0.0.1:${PORT:-4000}:4000
+      - 127.0.0.1:${LOVESPRIG_METRICS_PORT:-9464}:9464
     volumes:
       - media:/app/data/media
     read_only: true
