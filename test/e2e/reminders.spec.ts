@@ -43,7 +43,7 @@ test("a yearly date reminds at 09:00 local time the day before and on the day, a
 });
 
 test("the plant reminds when it becomes thirsty, and a tap opens Garden", async ({ server, openPhone }) => {
-  const [alex, sam] = await server.createCouple();
+  const [alex] = await server.createCouple();
   await updatePlant(server, { name: "Fern" });
   const phone = await openPhone({ account: alex, isAppOpen: false });
 

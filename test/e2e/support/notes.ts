@@ -33,6 +33,11 @@ export async function expectImageLoaded(note: Locator): Promise<void> {
   await expect(getNoteImage(note)).toHaveJSProperty("naturalWidth", RENDER_WIDTH_PX);
 }
 
+/** A tile shows its thumbnail or, if only that is cached, the full image. */
+export async function expectTileLoaded(tile: Locator): Promise<void> {
+  await expect(getNoteImage(tile)).not.toHaveJSProperty("naturalWidth", 0);
+}
+
 export async function openTab(page: Page, name: "Home" | "History" | "Garden" | "Dates"): Promise<void> {
   await page.getByRole("tab", { name }).click();
 }
