@@ -53,12 +53,13 @@ function OutboxRow({ note, clock, hasSeparator }: OutboxRowProps): ReactNode {
 
 type OutboxCardProps = { notes: readonly ListedNote[] };
 
-/** Failed notes come first, because they need a decision. */
+/** Notes with a failure come first, because they need a decision or explain the delay. */
 export function OutboxCard({ notes }: OutboxCardProps): ReactNode {
   const styles = useStyles();
   const clock = useClock();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isFailed = (note: ListedNote): boolean => getNoteStatus(note) === "failed";
+  const isFailed = (note: ListedNote): boolean =>
+    getNoteStatus(note) === "failed" || Boolean(note.outboxEntry?.failureReason);
   const sortedNotes = [...notes.filter(isFailed), ...notes.filter((note) => !isFailed(note))];
   const hiddenRowCount = notes.length - COLLAPSED_ROW_COUNT;
   return (

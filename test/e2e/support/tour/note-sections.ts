@@ -130,6 +130,18 @@ export const DELIVERY_SECTION: TourSection = {
     await openTab(page, "History");
     await inspectState("History, offline", getHistoryTiles(page).first());
 
+    const uploads = await suspendRequests(page, /\/media$/);
+    uploads.failRequests();
+    await setAirplaneMode(false);
+    await getHistoryTiles(page).nth(2).click();
+    await inspectState("note, delayed", "Cancel", /^Can’t reach Lovesprig/);
+    await getButton(page, "Back").click();
+    await openTab(page, "Home");
+    await inspectState("Home, delayed note", "Draw", /^Can’t reach Lovesprig/);
+    await openTab(page, "History");
+    await setAirplaneMode(true);
+    await uploads.restoreRequests();
+
     await server.runSql("UPDATE couples SET media_bytes = $1", [server.context.config.coupleQuotaBytes]);
     await setAirplaneMode(false);
     const failedTiles = getHistoryTiles(page).filter({ hasText: "Failed" });
