@@ -31,13 +31,22 @@ export type VariantWidth = (typeof VARIANT_WIDTHS)[number];
 
 const coordinateSchema = z.number().min(0).max(1);
 
+/** `z.tuple` would copy every point, which takes 24 MB for a drawing of 2 MB. */
+const pointSchema = z.custom<Point>(
+  (value) =>
+    Array.isArray(value) &&
+    value.length === 2 &&
+    value.every((item) => typeof item === "number" && item >= 0 && item <= 1),
+  "Expected [x, y], each from 0 to 1",
+);
+
 /** Media keys, cursors and page tokens. */
 const opaqueStringSchema = z.string().regex(/^[\w.~-]{1,128}$/, "Expected 1 to 128 URL-safe characters");
 
 export const strokeSchema = z.object({
   color: colorSchema,
   width: z.int().min(MIN_STROKE_WIDTH_PX).max(MAX_STROKE_WIDTH_PX),
-  points: z.array(z.tuple([coordinateSchema, coordinateSchema])).min(1),
+  points: z.array(pointSchema).min(1),
 });
 
 export const noteTextValueSchema = createTextSchema(MAX_NOTE_TEXT_LENGTH).refine(
