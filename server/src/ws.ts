@@ -58,7 +58,7 @@ export function createUpgradeHandler(
       if (!channel) throw createNotFoundError("Route");
       const token = readToken(request);
       if (!token) throw createUnauthorizedError();
-      context.admission.assertDatabaseCapacity("handshake");
+      context.admission.assertDatabaseCapacity();
       await hub.acceptSocket(channel, token, (onOpen) =>
         server.handleUpgrade(request, socket, head, (webSocket) => onOpen(countSocket(context, channel, webSocket))),
       );

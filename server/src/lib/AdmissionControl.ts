@@ -20,8 +20,8 @@ const WORKLOAD_LIMITS = {
   exports: { permitCount: 8, subjectPermitCount: 2, maxBytes: 8 * MEBIBYTE_BYTES },
 };
 
-/** A new socket is refused first, because it starts a catch-up of several requests. */
-const MAX_WAITING_QUERY_COUNTS = { handshake: 500, request: 1500 };
+/** About 2 s of work. A refusal makes a phone repeat its whole sync, so an earlier one would add load. */
+const MAX_WAITING_QUERY_COUNT = 4000;
 
 export type WorkloadName = keyof typeof WORKLOAD_LIMITS;
 export type Workload = { queue: WorkQueue; memory: MemoryBudget };
@@ -54,8 +54,8 @@ export class AdmissionControl {
   }
 
   /** Every request waits for a database connection, so this bounds the requests that belong to no workload. */
-  assertDatabaseCapacity(kind: keyof typeof MAX_WAITING_QUERY_COUNTS): void {
-    if (this.pool.waitingCount < MAX_WAITING_QUERY_COUNTS[kind]) return;
+  assertDatabaseCapacity(): void {
+    if (this.pool.waitingCount < MAX_WAITING_QUERY_COUNT) return;
     throw this.createRefusal({ workload: "database", reason: "congestion" });
   }
 

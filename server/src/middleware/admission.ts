@@ -154,7 +154,7 @@ export function createPermitGuard({ admission }: Context): RequestHandler {
 /** Refuses a request before it adds to the backlog of database queries. */
 export function createDatabaseGuard({ admission }: Context): RequestHandler {
   return (_request, _response, next) => {
-    admission.assertDatabaseCapacity("request");
+    admission.assertDatabaseCapacity();
     next();
   };
 }
