@@ -28,7 +28,7 @@ import { createUpgradeHandler, type SocketTokenReader } from "./ws";
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 /** Admits a 3 MiB upload at 42 kbit/s. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
-/** Every phone connects again after a restart. Beyond the default of 511, attempts are dropped and retried seconds later. */
+/** Every phone connects again after a restart. Attempts beyond the backlog, by default 511, are dropped. */
 const CONNECTION_BACKLOG = 8192;
 
 export type ServerOptions = {

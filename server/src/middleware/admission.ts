@@ -122,6 +122,8 @@ export function createAdmissionGuard({ admission }: Context, rules: AdmissionRul
 export function createPermitGuard({ admission }: Context): RequestHandler {
   return async (request, response, next) => {
     if (!response.locals.admission) return next();
+    // A pipelined response emits no `close` until it has the socket, so it could keep its permit for ever.
+    if (!response.socket) await once(response, "socket");
     const { workload, isContinuation, cooldownMs, maxBodyBytes }: Admission & Pick<Policy, "maxBodyBytes"> =
       response.locals.admission;
     const { queue, memory } = admission.workloads[workload];
