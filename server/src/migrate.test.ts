@@ -66,3 +66,8 @@ it("counts the notes of version 1.0.0, and what their senders left in dissolved 
     { note_bytes: "14", retained_bytes: "107" },
   ]);
 });
+
+it("keeps the rate limit counters of version 1.0.0", async () => {
+  const pool = await upgradeDatabase("INSERT INTO rate_limits (key, points) VALUES ('limit:subject', 7)");
+  expect(await queryRows(pool, "SELECT key, points FROM rate_limits")).toEqual([{ key: "limit:subject", points: 7 }]);
+});

@@ -29,6 +29,12 @@ async function ensureSubdirectory(directory: string): Promise<void> {
   }
 }
 
+async function moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+  if ((await fs.rename(sourcePath, destinationPath).catch(ignoreMissingFile)) !== null) return;
+  await ensureSubdirectory(path.dirname(destinationPath));
+  await fs.rename(sourcePath, destinationPath);
+}
+
 export function getStoredFilePath(rootDirectory: string, name: string): string {
   return path.join(rootDirectory, name.slice(0, SHARD_PREFIX_LENGTH), name);
 }
@@ -59,8 +65,7 @@ export function createDirectoryStore(rootDirectory: string): MediaStore {
       const temporaryPath = path.join(temporaryDirectory, randomUUID());
       try {
         await fs.writeFile(temporaryPath, bytes, { mode: PRIVATE_FILE_MODE, flush: true });
-        await ensureSubdirectory(path.dirname(filePath));
-        await fs.rename(temporaryPath, filePath);
+        await moveFile(temporaryPath, filePath);
       } catch (error) {
         await fs.rm(temporaryPath, { force: true });
         throw error;
