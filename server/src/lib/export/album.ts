@@ -50,7 +50,7 @@ function renderMilestones(milestones: Milestone[]): string {
 
 function renderPicture(note: ExportedNote, senderName: string, missingFiles: ReadonlySet<string>): string {
   if (missingFiles.has(note.renderFile)) {
-    return `<p class="missing">This picture is missing from the server<small>${note.renderFile}</small></p>`;
+    return `<p class="missing" title="${note.renderFile}">This picture is missing from the server</p>`;
   }
   const altText = note.description ?? `${note.kind === "photo" ? "Photo" : "Drawing"} from ${senderName}`;
   return `<a href="${note.renderFile}"><img src="${note.renderFile}" alt="${escapeHtml(altText)}"
@@ -59,7 +59,7 @@ width="${RENDER_WIDTH_PX}" height="${RENDER_HEIGHT_PX}" loading="lazy"></a>`;
 
 function renderPhotoLink(imageFile: string, missingFiles: ReadonlySet<string>): string {
   return missingFiles.has(imageFile)
-    ? `<small>The original photo is missing from the server: ${imageFile}</small>`
+    ? `<small title="${imageFile}">The original photo is missing</small>`
     : `<a href="${imageFile}">Original photo</a>`;
 }
 
