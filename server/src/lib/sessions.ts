@@ -8,6 +8,7 @@ import {
 } from "@lovesprig/core";
 
 import { queryRow, queryRows, runTransaction, type Transaction } from "../db";
+import { queryBatchedRow } from "../db-batches";
 import type { Context } from "./context";
 import { ApiError, createUnauthorizedError } from "./errors";
 import { publishRevocations } from "./realtime/notifications";
@@ -47,12 +48,12 @@ class SessionEndedError extends ApiError {
 export async function authenticateToken({ pool, clock }: Context, scope: TokenScope, token: string): Promise<Session> {
   const tokenHash = hashSecret(token);
   const tokenColumn = TOKEN_COLUMN_BY_SCOPE[scope];
-  const row = await queryRow<AccountRow & { lastUsedAt: Instant | null; startedAt: Instant; isUnused: boolean }>(
+  const row = await queryBatchedRow<AccountRow & { lastUsedAt: Instant | null; startedAt: Instant; isUnused: boolean }>(
     pool,
     `SELECT ${ACCOUNT_COLUMNS}, last_used_at AS "lastUsedAt", sessions.created_at AS "startedAt",
        users.is_unused AS "isUnused"
-     FROM ${ACCOUNT_TABLES} JOIN sessions ON user_id = users.id WHERE ${tokenColumn} = $1`,
-    [tokenHash],
+     FROM ${ACCOUNT_TABLES} JOIN sessions ON user_id = users.id WHERE ${tokenColumn} = batch.key`,
+    tokenHash,
   );
   if (!row) {
     const end = await queryRow<SessionEnd>(pool, "SELECT reason FROM ended_sessions WHERE token_hash = $1", [
