@@ -32,7 +32,7 @@ export class AdmissionControl {
   readonly workloads: Record<WorkloadName, Workload>;
   /** The sessions whose latest upload started a note, oldest first. */
   private readonly startedNoteTokenHashes = new Set<string>();
-  private lastNoteRefusalMs = -Infinity;
+  private readonly lastRefusalMsByWorkload = new Map<Refusal["workload"], number>();
 
   constructor(
     private readonly pool: Pool,
@@ -43,9 +43,9 @@ export class AdmissionControl {
     this.workloads = Object.fromEntries(entries);
   }
 
-  /** Whether the `notes` workload has recently refused a request. */
-  get isOverloaded(): boolean {
-    return performance.now() - this.lastNoteRefusalMs < OVERLOAD_WINDOW_MS;
+  /** Whether `workload` has recently refused a request. */
+  isOverloaded(workload: WorkloadName): boolean {
+    return performance.now() - (this.lastRefusalMsByWorkload.get(workload) ?? -Infinity) < OVERLOAD_WINDOW_MS;
   }
 
   /** Call it before new work, and not before work that continues. */
@@ -79,7 +79,7 @@ export class AdmissionControl {
 
   private createRefusal(refusal: Refusal): OverloadError {
     this.onRefusal(refusal);
-    if (refusal.workload === "notes") this.lastNoteRefusalMs = performance.now();
+    this.lastRefusalMsByWorkload.set(refusal.workload, performance.now());
     return new OverloadError(`The server is overloaded (workload ${refusal.workload}, reason ${refusal.reason})`);
   }
 

@@ -16,12 +16,14 @@ import { hashSecret } from "../lib/secrets";
 const LARGE_NOTE_BYTES = 128 * 1024;
 /** At this rate, parsing large notes leaves the event loop free most of the time. */
 const LARGE_NOTE_BYTES_PER_MS = 8 * 1024;
+/** Refusing a flood of large notes needs the event loop too. */
+const OVERLOAD_COOLDOWN_FACTOR = 4;
 /** The socket, parser and messages. Counting them also bounds the number of requests. */
 const REQUEST_OVERHEAD_BYTES = 32 * 1024;
 const CHUNK_OVERHEAD_BYTES = 256;
 
-/** The request keeps its permit for `cooldownMs` after its response. */
-type Admission = { workload: WorkloadName; isContinuation: boolean; cooldownMs?: number };
+/** After its response, the request keeps its permit until `waitForCooldown` resolves. */
+type Admission = { workload: WorkloadName; isContinuation: boolean; waitForCooldown?: () => Promise<void> };
 
 type Policy = {
   /** Throws to refuse the request. It runs before authentication, so a refusal costs no query and reads no body. */
@@ -30,9 +32,17 @@ type Policy = {
   maxBodyBytes?: number;
 };
 
+type AdmittedRequest = Admission & Pick<Policy, "maxBodyBytes"> & { bodyLength: number };
+
 function admitNewWork(control: AdmissionControl, workload: WorkloadName): Admission {
   control.assertCapacity(workload);
   return { workload, isContinuation: false };
+}
+
+async function throttleLargeNotes(control: AdmissionControl, bodyLength: number): Promise<void> {
+  const cooldownMs = bodyLength / LARGE_NOTE_BYTES_PER_MS;
+  await sleep(cooldownMs);
+  if (control.isOverloaded("largeNotes")) await sleep(cooldownMs * (OVERLOAD_COOLDOWN_FACTOR - 1));
 }
 
 function hashToken(request: Request): string {
@@ -51,7 +61,7 @@ const POLICIES = {
     admitRequest(control, request, bodyLength) {
       control.endUploads(hashToken(request));
       if (bodyLength <= LARGE_NOTE_BYTES) return { workload: "notes", isContinuation: true };
-      return { ...admitNewWork(control, "largeNotes"), cooldownMs: bodyLength / LARGE_NOTE_BYTES_PER_MS };
+      return { ...admitNewWork(control, "largeNotes"), waitForCooldown: () => throttleLargeNotes(control, bodyLength) };
     },
     maxBodyBytes: MAX_NOTE_BODY_BYTES,
   },
@@ -111,7 +121,7 @@ export function createAdmissionGuard({ admission }: Context, rules: AdmissionRul
     const { admitRequest, maxBodyBytes }: Policy = POLICIES[policyName];
     router[method](path, (request, response, next) => {
       const bodyLength = maxBodyBytes ? getBodyLength(request, maxBodyBytes) : 0;
-      response.locals.admission = { ...admitRequest(admission, request, bodyLength), maxBodyBytes };
+      response.locals.admission = { ...admitRequest(admission, request, bodyLength), bodyLength, maxBodyBytes };
       next("router");
     });
   }
@@ -124,11 +134,11 @@ export function createPermitGuard({ admission }: Context): RequestHandler {
     if (!response.locals.admission) return next();
     // A pipelined response emits no `close` until it has the socket, so it could keep its permit for ever.
     if (!response.socket) await once(response, "socket");
-    const { workload, isContinuation, cooldownMs, maxBodyBytes }: Admission & Pick<Policy, "maxBodyBytes"> =
+    const { workload, isContinuation, waitForCooldown, bodyLength, maxBodyBytes }: AdmittedRequest =
       response.locals.admission;
     const { queue, memory } = admission.workloads[workload];
     const subject = response.locals.session ? getSession(response).user.id : getClientAddress(request);
-    const allocation = memory.createAllocation(subject);
+    const allocation = memory.createAllocation(subject, bodyLength);
     const { controller } = allocation;
     const cancelRequest = (): void =>
       controller.abort(new ApiError("VALIDATION_FAILED", "The connection closed before the request was processed"));
@@ -143,7 +153,7 @@ export function createPermitGuard({ admission }: Context): RequestHandler {
         allocation.isEvictable = false;
         await runHandlers(response, next);
         request.body = undefined;
-        if (cooldownMs) await sleep(cooldownMs);
+        await waitForCooldown?.();
       });
       await drainResponse(response, memory, allocation);
     } finally {

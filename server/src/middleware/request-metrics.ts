@@ -2,7 +2,7 @@ import type { RequestHandler } from "express";
 
 import type { Metrics } from "../lib/metrics";
 
-/** nginx's status for a request whose connection closed before the response was complete. */
+/** nginx's status for a request whose connection closed before a successful response was complete. */
 const CLOSED_STATUS = 499;
 
 /** Labels each request with its route's pattern. A path would give unlimited label values, and reveal ids. */
@@ -15,7 +15,7 @@ export function createRequestMetrics({ requestDuration }: Metrics, mountPaths: s
       stopTimer({
         method: request.method,
         route: mountPaths.includes(mountPath) ? mountPath + routePath.replace(/\/$/, "") : "unknown",
-        status: response.writableEnded ? response.statusCode : CLOSED_STATUS,
+        status: response.writableEnded || response.statusCode >= 400 ? response.statusCode : CLOSED_STATUS,
       });
     });
     next();

@@ -63,6 +63,13 @@ it("evicts the newest request of a subject over its share before another subject
   expect(listEvictions(slow, ...backlog)).toEqual([false, false, true]);
 });
 
+it("refuses an announced body that does not fit only to a subject over its share", () => {
+  allocateBytes("a", 79);
+  expect(() => budget.createAllocation("a", 2 * MEGABYTE_BYTES)).toThrow("evicted");
+  expect(() => budget.createAllocation("a", MEGABYTE_BYTES)).not.toThrow();
+  expect(() => budget.createAllocation("b", 2 * MEGABYTE_BYTES)).not.toThrow();
+});
+
 it("stays within its limit, and counts exactly the allocations that remain", () => {
   const step = fc.record({ index: fc.nat(9), sizeMb: fc.nat(30) });
   const property = fc.property(fc.array(step, { size: "medium" }), (steps) => {

@@ -30,7 +30,10 @@ export class MemoryBudget {
     private readonly createEvictionError: () => Error,
   ) {}
 
-  createAllocation(subject: string): Allocation {
+  /** Throws if `announcedBytes` would only evict the subject's own allocations. */
+  createAllocation(subject: string, announcedBytes = 0): Allocation {
+    if (this.usedBytes + announcedBytes > this.maxBytes && this.getExcessBytes(subject) > 0)
+      throw this.createEvictionError();
     const allocation = { subject, controller: new AbortController(), byteCount: 0, transfer: null, isEvictable: true };
     this.allocations.add(allocation);
     return allocation;
@@ -57,6 +60,10 @@ export class MemoryBudget {
     return this.usedBytesBySubject.get(subject) ?? 0;
   }
 
+  private getExcessBytes(subject: string): number {
+    return Math.max(0, this.getSubjectBytes(subject) - this.maxBytes * SUBJECT_SHARE);
+  }
+
   private updateUsage(allocation: Allocation, deltaBytes: number): void {
     const subjectBytes = this.getSubjectBytes(allocation.subject) + deltaBytes;
     if (subjectBytes > 0) this.usedBytesBySubject.set(allocation.subject, subjectBytes);
@@ -71,7 +78,7 @@ export class MemoryBudget {
     let victim: { allocation: Allocation; excessBytes: number; remainingMs: number } | undefined;
     for (const allocation of this.allocations) {
       if (!allocation.isEvictable) continue;
-      const excessBytes = Math.max(0, this.getSubjectBytes(allocation.subject) - this.maxBytes * SUBJECT_SHARE);
+      const excessBytes = this.getExcessBytes(allocation.subject);
       const remainingMs = allocation.transfer?.estimateRemainingMs(nowMs) ?? 0;
       if (!victim || (excessBytes - victim.excessBytes || remainingMs - victim.remainingMs) >= 0) {
         victim = { allocation, excessBytes, remainingMs };

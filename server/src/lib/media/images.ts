@@ -24,8 +24,8 @@ const WEBP_OPTIONS_BY_WIDTH: Record<VariantWidth, WebpOptions> = {
   [THUMBNAIL_WIDTH_PX]: { quality: 65, effort: 4 },
   [RENDER_WIDTH_PX]: { quality: 80, effort: 2 },
 };
-/** Encoding is the costliest step of a note. This saves a fifth of it, for a file that is up to a fifth larger. */
-const OVERLOAD_WEBP_OPTIONS: WebpOptions = { effort: 1 };
+/** Encoding is the costliest step of a note. This saves a quarter of it, for a file about a third larger. */
+const OVERLOAD_WEBP_OPTIONS: WebpOptions = { effort: 0 };
 
 // Each image is processed once, so the libvips operation cache would only retain memory.
 sharp.cache(false);

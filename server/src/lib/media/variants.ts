@@ -20,7 +20,7 @@ async function loadOrGenerateVariant(context: Context, key: string, width: Varia
   const name = getVariantName(key, width);
   const storedBytes = await context.mediaStore.readFile(name).catch(rethrowStoreError);
   if (storedBytes) return storedBytes;
-  const bytes = await encodeVariant(await readOriginal(context, key), width, context.admission.isOverloaded);
+  const bytes = await encodeVariant(await readOriginal(context, key), width, context.admission.isOverloaded("notes"));
   // A variant is only a cache, so a full or read-only store still serves it.
   await storeVariant(context, key, name, bytes).catch((error: unknown) => {
     context.logger.warn({ error: describeError(error) }, "Variant was not stored");
