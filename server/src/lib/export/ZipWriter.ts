@@ -4,6 +4,7 @@ import ZipStream, { type FileDataInput } from "zip-stream";
 
 /** At the default level, deflating the stroke coordinates takes longer than the rest of the export. */
 const COMPRESSION_LEVEL = 2;
+const FIELDS_PER_WRITE = 1024;
 
 /** Streams a ZIP archive to `destination` one entry at a time, no faster than `destination` drains. */
 export class ZipWriter {
@@ -33,7 +34,14 @@ export class ZipWriter {
 
   /** Writes the central directory and ends `destination`. */
   end(): void {
-    this.zipStream.finalize();
+    // zip-stream writes every field of every entry at once, each as a Buffer. Queued singly, they take 6 KB an entry.
+    const fields: Buffer[] = [];
+    this.zipStream.unpipe();
+    this.zipStream.on("data", (field: Buffer) => {
+      if (fields.push(field) === FIELDS_PER_WRITE) this.destination.write(Buffer.concat(fields.splice(0)));
+    });
+    this.zipStream.on("end", () => this.destination.end(Buffer.concat(fields)));
+    this.zipStream.resume().finalize();
   }
 
   private appendEntry(source: Buffer | Readable, options: FileDataInput): Promise<void> {
