@@ -60,11 +60,24 @@ export class WorkQueue {
   }
 
   /** Holds a permit until `task` settles. Rejects without running it after `MAX_WAIT_MS`, or when `signal` aborts. */
-  async runTask<Result>(
-    { subject, isContinuation, byteCount = 0, signal }: TaskOptions,
+  async runTask<Result>(options: TaskOptions, task: () => Promise<Result>): Promise<Result> {
+    options.signal?.throwIfAborted();
+    const subjectQueue = this.getSubjectQueue(options.subject);
+    const hasPermit = [subjectQueue, this.sharedQueue].every((queue) => queue.pending + queue.size < queue.concurrency);
+    this.taskCount += 1;
+    try {
+      if (hasPermit) return await subjectQueue.add(() => this.sharedQueue.add(task));
+      return await this.runAfterWait(subjectQueue, options, task);
+    } finally {
+      this.taskCount -= 1;
+    }
+  }
+
+  private runAfterWait<Result>(
+    subjectQueue: PQueue,
+    { isContinuation, byteCount = 0, signal }: TaskOptions,
     task: () => Promise<Result>,
   ): Promise<Result> {
-    signal?.throwIfAborted();
     // p-queue frees the permit of a running task whose signal aborts, so this one aborts only during the wait.
     const waitController = new AbortController();
     const queueOptions = { priority: Number(isContinuation), signal: waitController.signal };
@@ -89,13 +102,7 @@ export class WorkQueue {
     };
 
     signal?.addEventListener("abort", cancelWait);
-    this.taskCount += 1;
-    try {
-      return await this.getSubjectQueue(subject).add(enterSharedQueue, queueOptions);
-    } finally {
-      endWait();
-      this.taskCount -= 1;
-    }
+    return subjectQueue.add(enterSharedQueue, queueOptions).finally(endWait);
   }
 
   private getSubjectQueue(subject: string): PQueue {
