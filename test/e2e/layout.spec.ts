@@ -1,7 +1,7 @@
-import { MAX_FONT_SCALE, SIZES, TEXT_VARIANTS } from "../../constants/theme";
 import { expect, test, VIEWPORTS } from "./support/fixtures";
 import { findOverflow, findReachabilityProblems, findSmallTargets } from "./support/layout";
 import { runTourSection, type ScreenState, TOUR_SECTIONS } from "./support/tour";
+import { MAX_FONT_SCALE, SIZES, TEXT_VARIANTS } from "../../constants/theme";
 import { DATES_SECTION } from "./support/tour/garden-sections";
 import { SETTINGS_SECTION } from "./support/tour/settings-sections";
 import { createLongestTexts } from "./support/tour/texts";
