@@ -1,6 +1,7 @@
 // Expo transpiles only this file; the hook lets it import other TypeScript modules.
 import "tsx/cjs";
 
+import { t } from "@lovesprig/locales";
 import type { ConfigContext, ExpoConfig } from "expo/config";
 import path from "node:path";
 
@@ -27,7 +28,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // The share sheet's "Save Image" action runs with the app's own permissions.
-        NSPhotoLibraryAddUsageDescription: "Lovesprig saves the notes you choose to your photos.",
+        NSPhotoLibraryAddUsageDescription: t("permissions.savePhotos"),
       },
     },
     android: {
@@ -51,8 +52,8 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       [
         "expo-image-picker",
         {
-          cameraPermission: "Lovesprig uses the camera to take photos for notes to your partner.",
-          photosPermission: "Lovesprig uses the photos you choose for notes to your partner.",
+          cameraPermission: t("permissions.camera"),
+          photosPermission: t("permissions.photos"),
           microphonePermission: false,
         },
       ],

@@ -1,11 +1,37 @@
 const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
-const UI_LAYERS = ["./app", "./components", "./hooks"];
-const CLIENT_LAYERS = [...UI_LAYERS, "./constants", "./services", "./widgets"];
-const RELEASE_CODE = [...CLIENT_LAYERS, "./index.ts", "./app.config.ts", "./plugins", "./core", "./server"];
+const INTERFACE_FILES = ["{app,components,hooks,native,services,widgets}/**"];
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**"];
 const HOSTED_PUSH_FUNCTIONS = ["getExpoPushTokenAsync", "getDevicePushTokenAsync", "addPushTokenListener"];
+
+const HOSTED_PUSH_RESTRICTION = {
+  selector: `Identifier[name=/^(${HOSTED_PUSH_FUNCTIONS.join("|")})$/]`,
+  message: "The push token functions of expo-notifications contact hosted services.",
+};
+
+const TEXT_PROPERTY =
+  "/^(aria-label|aria-valuetext|body|caption|detail|placeholder|subtitle|text)$|(hint|label|message|title)$/i";
+const TEXT_POSITIONS = [
+  "JSXElement > JSXExpressionContainer",
+  `JSXAttribute[name.name=${TEXT_PROPERTY}]`,
+  `JSXAttribute[name.name=${TEXT_PROPERTY}] > JSXExpressionContainer`,
+  `Property[key.name=${TEXT_PROPERTY}]:not(NewExpression[callee.name=/Error$/] Property)`,
+  "CallExpression[callee.name=/^(showToast|useAnnouncement)$/]",
+].join(", ");
+const TEXT_LITERAL =
+  ":matches(Literal[value=/[a-z]{2}/i], TemplateLiteral:has(> TemplateElement[value.raw=/[a-z]{2}/i]))";
+const CATALOGUE_RESTRICTIONS = [
+  ...[
+    "JSXText[value=/[a-z]/i]",
+    `:matches(${TEXT_POSITIONS}) > ${TEXT_LITERAL}`,
+    `:matches(${TEXT_POSITIONS}) > :matches(ConditionalExpression, LogicalExpression) > ${TEXT_LITERAL}`,
+  ].map((selector) => ({ selector, message: "Text that users see belongs in locales/en/." })),
+  {
+    selector: "CallExpression[callee.name='t']:not(:function CallExpression)",
+    message: "A call of t at module scope fixes the language at import time.",
+  },
+];
 
 module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "ios/", "android/", "dev/ios/", "dev/android/", "data/", "test-results/"] },
@@ -30,17 +56,11 @@ module.exports = defineConfig([
           alphabetize: { order: "asc", caseInsensitive: true },
         },
       ],
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector: `Identifier[name=/^(${HOSTED_PUSH_FUNCTIONS.join("|")})$/]`,
-          message: "The push token functions of expo-notifications contact hosted services.",
-        },
-      ],
+      "no-restricted-syntax": ["error", HOSTED_PUSH_RESTRICTION],
     },
   },
   {
-    files: ["{app,components,constants,core,hooks,services,widgets}/**"],
+    files: ["{app,components,constants,core,hooks,locales,native,services,widgets}/**"],
     ignores: TEST_FILES,
     rules: {
       "no-restricted-properties": [
@@ -59,25 +79,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: INTERFACE_FILES,
+    ignores: TEST_FILES,
+    rules: { "no-restricted-syntax": ["error", HOSTED_PUSH_RESTRICTION, ...CATALOGUE_RESTRICTIONS] },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-explicit-any": "error",
-      "import/no-restricted-paths": [
-        "error",
-        {
-          zones: [
-            { target: RELEASE_CODE, from: ["./dev", "./test", "./bench"] },
-            { target: ["./components", "./hooks"], from: "./app" },
-            { target: ["./services", "./widgets", "./constants"], from: UI_LAYERS },
-            { target: CLIENT_LAYERS, from: "./server" },
-            { target: "./core", from: [...CLIENT_LAYERS, "./server"] },
-            { target: "./server", from: CLIENT_LAYERS },
-            { target: "./server/src/lib", from: ["./server/src/routes", "./server/src/middleware"] },
-          ],
-        },
-      ],
     },
   },
 ]);

@@ -4,7 +4,7 @@ import { AppRegistry } from "react-native";
 
 import { handleRequest, splashScreen } from "@/test/fakes/native";
 
-jest.mock("@/services/platform/native/widgets", () => ({
+jest.mock("@/native/widgets", () => ({
   createNativeWidgets: () => ({ updateWidgets: async () => {} }),
   registerWidgetTask: jest.fn(),
 }));
@@ -13,7 +13,7 @@ const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 jest.requireActual("./index");
 
 it("registers its handlers on load, and holds the splash screen until Sign-in shows", async () => {
-  const { registerWidgetTask } = jest.requireMock("@/services/platform/native/widgets");
+  const { registerWidgetTask } = jest.requireMock("@/native/widgets");
   expect(registerWidgetTask).toHaveBeenCalledTimes(1);
   expect(jest.requireActual("expo-task-manager").isTaskDefined("lovesprig-periodic-sync")).toBe(true);
   expect(splashScreen.preventAutoHideAsync).toHaveBeenCalled();

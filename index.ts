@@ -1,5 +1,5 @@
-import { registerApp } from "@/app/register-app";
+import { createNativePlatform } from "@/native/create-native-platform";
+import { registerApp } from "@/native/register-app";
 import { createServices } from "@/services/create-services";
-import { createNativePlatform } from "@/services/platform/native/create-native-platform";
 
 registerApp(createServices(createNativePlatform()));

@@ -1,13 +1,20 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const ESM_PACKAGES = ["@formatjs", "p-limit", "react-error-boundary", "yocto-queue"];
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: "react-native-worklets/jest/resolver",
   testMatch: [
-    "<rootDir>/{app,components,constants,hooks,plugins,services,widgets}/**/*.test.{ts,tsx}",
+    "<rootDir>/{app,components,constants,hooks,native,plugins,services,widgets}/**/*.test.{ts,tsx}",
     "<rootDir>/*.test.ts",
   ],
   // A file named *.ios.test.ts or *.android.test.ts runs only under that platform's preset.
   testPathIgnorePatterns: ["/node_modules/", platform === "ios" ? "\\.android\\.test\\." : "\\.ios\\.test\\."],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`),
+  ),
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   setupFilesAfterEnv: ["<rootDir>/test/support/seed-property-tests.ts", "<rootDir>/test/support/jest-setup.ts"],
 });

@@ -4,7 +4,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
-    include: ["core/**/*.test.ts", "server/**/*.test.ts", "test/integration/**/*.test.ts"],
+    include: ["{core,locales}/**/*.test.ts", "server/**/*.test.ts", "test/integration/**/*.test.ts"],
     setupFiles: ["test/support/seed-property-tests.ts"],
     // Each worker runs servers with pools of their own, and PostgreSQL admits 100 connections by default.
     maxWorkers: Math.min(4, availableParallelism()),

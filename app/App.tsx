@@ -1,14 +1,14 @@
-import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { ErrorScreenBoundary } from "@/components/ui/error-screen";
 import { RepeatedTapBlocker } from "@/components/ui/input-blocker";
 import { ToastHost } from "@/components/ui/toast";
-import { ServicesContext } from "@/hooks/use-services";
-import { createStylesHook } from "@/hooks/use-theme";
+import { ServicesProvider } from "@/hooks/services/services-provider";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 import type { Services } from "@/services/create-services";
 
 import { RootNavigator } from "./navigation/root-navigator";
@@ -21,17 +21,17 @@ export function App({ services }: AppProps): ReactNode {
     <GestureHandlerRootView style={useStyles().root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ServicesContext value={services}>
-            <QueryClientProvider client={services.queryClient}>
-              <StatusBar style="auto" />
-              <ToastHost>
-                <StartupBoundary>
+          <ServicesProvider services={services}>
+            <StatusBar style="auto" />
+            <ToastHost>
+              <StartupBoundary>
+                <ErrorScreenBoundary>
                   <RootNavigator />
-                </StartupBoundary>
-              </ToastHost>
-              <RepeatedTapBlocker />
-            </QueryClientProvider>
-          </ServicesContext>
+                </ErrorScreenBoundary>
+              </StartupBoundary>
+            </ToastHost>
+            <RepeatedTapBlocker />
+          </ServicesProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import { getTextPlateColor, INK_COLORS, SELECTION_COLOR } from "./brush";
+import { getTextBackgroundColor, INK_COLORS, SELECTION_COLOR } from "./brush";
 import { NOTE_BACKGROUNDS } from "./note-backgrounds";
 
 const parseHexColor = (color) => color.match(/\w\w/g).map((channel) => parseInt(channel, 16));
@@ -16,12 +16,12 @@ function getContrastRatio(...colors) {
 }
 
 it.each(Object.entries(INK_COLORS))("keeps %s text legible on a black and on a white photo", (_name, inkColor) => {
-  const [red, green, blue, alpha] = getTextPlateColor(inkColor)
+  const [red, green, blue, alpha] = getTextBackgroundColor(inkColor)
     .match(/[\d.]+/g)
     .map(Number);
   for (const photoValue of [0, 255]) {
-    const plateColor = [red, green, blue].map((value) => value * alpha + photoValue * (1 - alpha));
-    expect(getContrastRatio(parseHexColor(inkColor), plateColor)).toBeGreaterThanOrEqual(3);
+    const backgroundColor = [red, green, blue].map((value) => value * alpha + photoValue * (1 - alpha));
+    expect(getContrastRatio(parseHexColor(inkColor), backgroundColor)).toBeGreaterThanOrEqual(3);
   }
 });
 

@@ -1,4 +1,4 @@
-/** By the name that users see, in palette order. */
+/** In palette order. */
 export const INK_COLORS = {
   Black: "#171216",
   Red: "#E5322D",
@@ -30,7 +30,7 @@ function isLightInk(color: string): boolean {
 }
 
 /** The fill behind text on a photo. Every ink keeps 3:1 on it, over a white and over a black photo. */
-export function getTextPlateColor(inkColor: string): string {
+export function getTextBackgroundColor(inkColor: string): string {
   return isLightInk(inkColor) ? "rgba(20, 14, 18, 0.72)" : "rgba(255, 255, 255, 0.88)";
 }
 

@@ -3,7 +3,6 @@ import type { BackgroundStyle } from "@lovesprig/core";
 import { INK_COLORS } from "./brush";
 
 export type NoteBackground = {
-  name: string;
   paperColor: string;
   defaultInkColor: string;
   isPremium: boolean;
@@ -12,21 +11,19 @@ export type NoteBackground = {
 };
 
 export const NOTE_BACKGROUNDS: Record<BackgroundStyle, NoteBackground> = {
-  plain: { name: "Plain", paperColor: "#FFFFFF", defaultInkColor: INK_COLORS.Black, isPremium: false },
+  plain: { paperColor: "#FFFFFF", defaultInkColor: INK_COLORS.Black, isPremium: false },
   lined: {
-    name: "Lined",
     paperColor: "#FFFCF2",
     defaultInkColor: INK_COLORS.Black,
     isPremium: true,
     ruling: { pattern: "lines", color: "rgba(50, 100, 170, 0.2)" },
   },
   dotted: {
-    name: "Dotted",
     paperColor: "#FDFAF6",
     defaultInkColor: INK_COLORS.Black,
     isPremium: true,
     ruling: { pattern: "dots", color: "rgba(90, 60, 72, 0.24)" },
   },
-  pink: { name: "Pink", paperColor: "#FFDFE9", defaultInkColor: INK_COLORS.Black, isPremium: true },
-  dark: { name: "Dark", paperColor: "#26213A", defaultInkColor: INK_COLORS.White, isPremium: true },
+  pink: { paperColor: "#FFDFE9", defaultInkColor: INK_COLORS.Black, isPremium: true },
+  dark: { paperColor: "#26213A", defaultInkColor: INK_COLORS.White, isPremium: true },
 };

@@ -27,5 +27,3 @@ export const COLORS_BY_WIDGET_STYLE: Record<WidgetStyle, WidgetColors> = {
     accent: "#6243B5",
   },
 };
-
-export const WIDGET_STYLE_LABELS: Record<WidgetStyle, string> = { classic: "Classic", dark: "Dark", pastel: "Pastel" };

@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "nod
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { SHARED_FILE_PATHS } from "@/services/platform/native/widgets/SharedNoteFiles";
+import { SHARED_FILE_PATHS } from "@/native/widgets/SharedNoteFiles";
 
 import { installAndroidProvider, installIosProviders } from "./with-widgets";
 

@@ -1,9 +1,11 @@
-import { type ConfigPlugin, withFinalizedMod, withPlugins } from "expo/config-plugins";
+import { withFinalizedMod, withPlugins, type ConfigPlugin } from "expo/config-plugins";
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
+import { getWidgetDefinition } from "@/widgets/widget-definitions";
+
 import { FONTS } from "../constants/theme";
-import { WIDGET_DEFINITIONS, type WidgetDefinition } from "../widgets/widget-definitions";
+import type { WidgetDefinition } from "../widgets/widget-definitions";
 
 const ASSET_DIRECTORY = path.join(__dirname, "../assets");
 const FONT_NAMES = [FONTS.regular, FONTS.bold, FONTS.heavy];
@@ -27,8 +29,8 @@ function readWithReplacement(filePath: string, anchor: string, replacement: stri
 /** Each provider is appended to a generated file, which is already a member of the Xcode target. */
 export function installIosProviders(iosDirectory: string): void {
   for (const [{ name }, providerName] of [
-    [WIDGET_DEFINITIONS.note, "NoteTimelineProvider"],
-    [WIDGET_DEFINITIONS.date, "DateTimelineProvider"],
+    [getWidgetDefinition("note"), "NoteTimelineProvider"],
+    [getWidgetDefinition("date"), "DateTimelineProvider"],
   ] as const) {
     const filePath = path.join(iosDirectory, "ExpoWidgetsTarget", `${name}.swift`);
     const source = readWithReplacement(filePath, IOS_PROVIDER_ANCHOR, `${providerName}(base: ${IOS_PROVIDER_ANCHOR})`);
@@ -38,7 +40,7 @@ export function installIosProviders(iosDirectory: string): void {
 
 export function installAndroidProvider(androidDirectory: string, javaPackage: string): void {
   const sourceDirectory = path.join(androidDirectory, "app/src/main/java", ...javaPackage.split("."));
-  const filePath = path.join(sourceDirectory, `${WIDGET_DEFINITIONS.date.name}.java`);
+  const filePath = path.join(sourceDirectory, `${getWidgetDefinition("date").name}.java`);
   const providerName = "MidnightWidgetProvider";
   writeFileSync(filePath, readWithReplacement(filePath, ANDROID_PROVIDER_ANCHOR, `extends ${providerName}`));
   writeFileSync(
@@ -70,15 +72,15 @@ const withWidgets: ConfigPlugin = (config) => {
     bundleIdentifier: `${config.ios?.bundleIdentifier}.widgets`,
     groupIdentifier: `group.${config.ios?.bundleIdentifier}`,
     widgets: [
-      createIosDefinition(WIDGET_DEFINITIONS.note, ["systemSmall", "systemLarge"]),
-      createIosDefinition(WIDGET_DEFINITIONS.date, ["systemSmall", "systemMedium"]),
+      createIosDefinition(getWidgetDefinition("note"), ["systemSmall", "systemLarge"]),
+      createIosDefinition(getWidgetDefinition("date"), ["systemSmall", "systemMedium"]),
     ],
   };
   const androidOptions = {
     fonts: FONT_NAMES.map((name) => path.join(ASSET_DIRECTORY, "fonts", `${name}.ttf`)),
     widgets: [
-      createAndroidDefinition(WIDGET_DEFINITIONS.note, "note-widget-preview.png"),
-      createAndroidDefinition(WIDGET_DEFINITIONS.date, "date-widget-preview.png"),
+      createAndroidDefinition(getWidgetDefinition("note"), "note-widget-preview.png"),
+      createAndroidDefinition(getWidgetDefinition("date"), "date-widget-preview.png"),
     ],
   };
   config = withPlugins(config, [

@@ -1,13 +1,15 @@
-# The build context is the repository root, because the server bundles the core workspace.
+# The build context is the repository root, because the server bundles the core and locales workspaces.
 
 FROM node:24-bookworm-slim AS build
 WORKDIR /app
 COPY package.json package-lock.json ./
 COPY core/package.json core/
+COPY locales/package.json locales/
 COPY server/package.json server/
 # The root's postinstall script patches phone libraries, which are not installed here.
 RUN npm ci --workspace server --ignore-scripts --no-audit --no-fund
 COPY core/src core/src
+COPY locales locales
 COPY server/tsconfig.json server/
 COPY server/src server/src
 RUN npm run build --workspace server
@@ -16,6 +18,7 @@ FROM node:24-bookworm-slim
 WORKDIR /app
 COPY package.json package-lock.json ./
 COPY core/package.json core/
+COPY locales/package.json locales/
 COPY server/package.json server/
 RUN npm ci --workspace server --omit=dev --ignore-scripts --no-audit --no-fund --cache .npm && rm -rf .npm
 COPY server/migrations server/migrations

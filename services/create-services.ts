@@ -1,5 +1,5 @@
 import { AccountService } from "./account/AccountService";
-import { createServiceContext, type ServiceContext } from "./context";
+import { createServiceContext, type ServiceContext } from "./context/service-context";
 import { CoupleService } from "./couple/CoupleService";
 import { MilestoneService } from "./milestones/MilestoneService";
 import { NoteService } from "./notes/NoteService";
@@ -7,9 +7,10 @@ import { dismissStaleNotifications, notifyOfNewNotes } from "./notifications/not
 import { applyBackgroundSettings, registerPushToken } from "./notifications/push-registration";
 import { reconcileReminders } from "./notifications/reconcile-reminders";
 import { PlantService } from "./plant/PlantService";
-import type { Billing, Platform } from "./platform";
+import type { Platform } from "./platform";
+import { PremiumService } from "./premium/PremiumService";
+import { startSyncTriggers } from "./realtime/sync-triggers";
 import { createNotePrefetcher } from "./sync/prefetch-notes";
-import { startSyncTriggers } from "./sync/sync-triggers";
 import { SyncService } from "./sync/SyncService";
 import { updateWidgetCredential } from "./widgets/widget-credential";
 import { WidgetPublisher } from "./widgets/WidgetPublisher";
@@ -21,7 +22,7 @@ export type Services = ServiceContext & {
   notes: NoteService;
   plant: PlantService;
   sync: SyncService;
-  billing: Billing;
+  premium: PremiumService;
   /** Stops timers, sockets and requests. Stored data stays. */
   stop: () => Promise<void>;
 };
@@ -50,10 +51,10 @@ export function createServices(platform: Platform): Services {
     sync,
     account,
     couple: new CoupleService(context, sync),
-    milestones: new MilestoneService(context.api, sync),
+    milestones: new MilestoneService(context.api, context.preferences, sync),
     notes: new NoteService(context, sync),
     plant: new PlantService(context.api, sync),
-    billing: platform.createBilling(context.api),
+    premium: new PremiumService(platform.createBilling(context.api), context, sync),
     stop: async () => {
       stopSyncTriggers();
       sync.stop();

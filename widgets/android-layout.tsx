@@ -16,7 +16,7 @@ import { FONTS } from "@/constants/theme";
 import type { WidgetColors } from "@/constants/widget-styles";
 
 import { getNoteImageSize, getNumeralFontSize, WIDGET_METRICS, type WidgetSize } from "./widget-metrics";
-import type { CountContent, MessageContent, NoteContent, WidgetProps } from "./widget-props";
+import type { CountContent, MessageContent, NoteImageContent, WidgetProps } from "./widget-props";
 
 const { cornerRadius, padding, notePadding, gap, imageRadius, fontSize, titleFontSize } = WIDGET_METRICS;
 const HEART_PATH = "M12 21.5C5 16.8 2 13 2 8.6a5.4 5.4 0 0 1 10-2.9a5.4 5.4 0 0 1 10 2.9c0 4.4-3 8.2-10 12.9z";
@@ -51,7 +51,7 @@ function Label({ style, ...props }: TextWidgetProps): JSX.Element {
   );
 }
 
-function NoteLayout({ content, colors, size }: ContentProps<NoteContent>): JSX.Element {
+function NoteLayout({ content, colors, size }: ContentProps<NoteImageContent>): JSX.Element {
   const imageSize = getNoteImageSize(size);
   return (
     <FlexWidget style={CENTERED_STYLE}>

@@ -20,7 +20,7 @@ import {
 import type { WidgetEnvironment } from "expo-widgets";
 import type { JSX } from "react";
 
-import type { CountContent, MessageContent, NoteContent, WidgetProps } from "./widget-props";
+import type { CountContent, MessageContent, NoteImageContent, WidgetProps } from "./widget-props";
 
 type ShapeStyle = Parameters<typeof foregroundStyle>[0];
 /** The extension passes `showsContainerBackground`, which the library's type omits. */
@@ -43,7 +43,7 @@ export function renderIosWidget(props: WidgetProps | Record<string, never>, envi
     );
   }
 
-  const { content, colors } = props;
+  const { content, colors, metrics } = props;
   const gradient: ShapeStyle = {
     type: "linearGradient",
     colors: [colors.backgroundTop, colors.backgroundBottom],
@@ -63,7 +63,7 @@ export function renderIosWidget(props: WidgetProps | Record<string, never>, envi
   const renderText = (text: string, color: string, options: TextOptions): JSX.Element => (
     <Text
       modifiers={[
-        font({ size: options.size ?? 13, weight: options.weight ?? "bold", design: "rounded" }),
+        font({ size: options.size ?? metrics.fontSize, weight: options.weight ?? "bold", design: "rounded" }),
         foregroundStyle(getForeground(color)),
         lineLimit(options.maxLines ?? 1),
         minimumScaleFactor(options.weight === "heavy" ? 0.4 : 0.9),
@@ -73,8 +73,11 @@ export function renderIosWidget(props: WidgetProps | Record<string, never>, envi
     </Text>
   );
 
-  const renderNote = (note: NoteContent): JSX.Element => (
-    <VStack spacing={4} modifiers={[padding({ all: environment.widgetFamily === "systemLarge" ? 14 : 8 })]}>
+  const renderNote = (note: NoteImageContent): JSX.Element => (
+    <VStack
+      spacing={metrics.gap}
+      modifiers={[padding({ all: environment.widgetFamily === "systemLarge" ? metrics.padding : metrics.notePadding })]}
+    >
       <Image
         uiImage={note.imageUri}
         modifiers={[
@@ -82,11 +85,11 @@ export function renderIosWidget(props: WidgetProps | Record<string, never>, envi
           // A tinted home screen would otherwise draw the opaque image as a white rectangle.
           widgetAccentedRenderingMode("fullColor"),
           aspectRatio({ contentMode: "fit" }),
-          clipShape("roundedRectangle", 12),
+          clipShape("roundedRectangle", metrics.imageRadius),
         ]}
       />
-      <HStack spacing={4} modifiers={[padding({ horizontal: 8 })]}>
-        {renderHeart(11)}
+      <HStack spacing={metrics.gap} modifiers={[padding({ horizontal: metrics.notePadding })]}>
+        {renderHeart(metrics.captionIconSize)}
         {renderText(note.senderName, colors.text, {})}
       </HStack>
     </VStack>
@@ -96,22 +99,22 @@ export function renderIosWidget(props: WidgetProps | Record<string, never>, envi
     <VStack
       alignment="leading"
       spacing={0}
-      modifiers={[frame({ maxWidth: Infinity, alignment: "leading" }), padding({ all: 14 })]}
+      modifiers={[frame({ maxWidth: Infinity, alignment: "leading" }), padding({ all: metrics.padding })]}
     >
       {renderText(count.title, colors.text, { maxLines: 2 })}
       <Spacer minLength={0} />
-      <HStack alignment="firstTextBaseline" spacing={4}>
+      <HStack alignment="firstTextBaseline" spacing={metrics.gap}>
         {count.prefix !== "" && renderText(count.prefix, colors.textMuted, {})}
-        {renderText(count.value, colors.accent, { size: 54, weight: "heavy" })}
+        {renderText(count.value, colors.accent, { size: metrics.maxNumeralFontSize, weight: "heavy" })}
       </HStack>
       {count.suffix !== "" && renderText(count.suffix, colors.textMuted, {})}
     </VStack>
   );
 
   const renderMessage = (message: MessageContent): JSX.Element => (
-    <VStack spacing={4} modifiers={[multilineTextAlignment("center"), padding({ all: 8 })]}>
-      {renderHeart(26)}
-      {renderText(message.title, colors.text, { size: 15 })}
+    <VStack spacing={metrics.gap} modifiers={[multilineTextAlignment("center"), padding({ all: metrics.notePadding })]}>
+      {renderHeart(metrics.messageIconSize)}
+      {renderText(message.title, colors.text, { size: metrics.titleFontSize })}
       {renderText(message.detail, colors.textMuted, { weight: "medium", maxLines: 3 })}
     </VStack>
   );

@@ -1,6 +1,7 @@
-import { addCalendarDays, getCalendarDate, getDayCount } from "@lovesprig/core";
+import { addCalendarDays, getCalendarDate } from "@lovesprig/core";
 
-import { SIGNED_OUT_SNAPSHOT } from "@/services/widgets/widget-snapshot";
+import { getDayCount } from "@/services/milestones/day-count";
+import { SIGNED_OUT_SNAPSHOT } from "@/services/storage/widget-snapshot";
 import { createSnapshot, IMAGE_URI, TODAY } from "@/test/support/widget-cases";
 
 import { createDateTimeline, createNoteTimeline, type Timeline } from "./ios-timelines";

@@ -1,12 +1,12 @@
 import { addCalendarDays, getCalendarDate, getInstantAtLocalHour } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import type { WidgetTimelineEntry } from "expo-widgets";
 
 import type { WidgetSnapshot } from "@/services/platform";
 
-import { createWidgetProps, type MessageContent, replaceContent, type WidgetProps } from "./widget-props";
+import { createWidgetProps, replaceContent, type MessageContent, type WidgetProps } from "./widget-props";
 
 const TIMELINE_DAY_COUNT = 400;
-const TIMELINE_END_MESSAGE: MessageContent = { type: "message", title: "Open Lovesprig", detail: "to keep counting" };
 
 export type Timeline = WidgetTimelineEntry<WidgetProps>[];
 type TimelineStart = { now: Date; timeZone: string };
@@ -30,6 +30,11 @@ export function createNoteTimeline(
 
 /** Returns an entry for `now` and one per local midnight. The last is a message, so that a stale count never shows. */
 export function createDateTimeline(snapshot: WidgetSnapshot, { now, timeZone }: TimelineStart): Timeline {
+  const endMessage: MessageContent = {
+    type: "message",
+    title: t("widgets.openLovesprig"),
+    detail: t("widgets.toKeepCounting"),
+  };
   const startDate = getCalendarDate(now, timeZone);
   const entryCount = snapshot.milestoneDate === null ? 1 : TIMELINE_DAY_COUNT + 1;
   return Array.from({ length: entryCount }, (_, dayIndex) => {
@@ -37,7 +42,7 @@ export function createDateTimeline(snapshot: WidgetSnapshot, { now, timeZone }: 
     const props = createWidgetProps(snapshot, { today, imageUri: null }).date;
     return {
       date: dayIndex === 0 ? now : getInstantAtLocalHour(today, 0, timeZone),
-      props: dayIndex === TIMELINE_DAY_COUNT ? replaceContent(props, TIMELINE_END_MESSAGE) : props,
+      props: dayIndex === TIMELINE_DAY_COUNT ? replaceContent(props, endMessage) : props,
     };
   });
 }

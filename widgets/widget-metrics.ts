@@ -1,10 +1,10 @@
 import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
 
-import type { CountContent } from "./widget-props";
+import type { DayCount } from "@/services/milestones/day-count";
 
 export type WidgetSize = { width: number; height: number };
 
-/** In dp, for the Android layout and the in-app preview. The iOS layout cannot import, so it repeats the values. */
+/** In dp, for both layouts and the in-app preview. */
 export const WIDGET_METRICS = {
   cornerRadius: 22,
   padding: 14,
@@ -14,11 +14,11 @@ export const WIDGET_METRICS = {
   fontSize: 13,
   lineHeight: 18,
   titleFontSize: 15,
+  maxNumeralFontSize: 54,
   captionIconSize: 12,
   messageIconSize: 28,
 } as const;
 
-const MAX_NUMERAL_FONT_SIZE = 54;
 const MIN_NUMERAL_FONT_SIZE = 16;
 /** Upper bounds for Nunito Black, as multiples of the font size. */
 const NUMERAL_ADVANCE_EM = 0.63;
@@ -34,9 +34,11 @@ export function getNoteImageSize({ width, height }: WidgetSize): WidgetSize {
 }
 
 /** Returns the largest font size at which the count fits between a two-line title and the suffix. */
-export function getNumeralFontSize({ prefix, value }: CountContent, { width, height }: WidgetSize): number {
+export function getNumeralFontSize({ prefix, value }: DayCount, { width, height }: WidgetSize): number {
   const { padding, lineHeight } = WIDGET_METRICS;
   const sizeForWidth = (width - 2 * padding - (prefix ? PREFIX_WIDTH : 0)) / (value.length * NUMERAL_ADVANCE_EM);
   const sizeForHeight = (height - 2 * padding - 3 * lineHeight) / NUMERAL_LINE_HEIGHT_EM;
-  return Math.floor(Math.max(MIN_NUMERAL_FONT_SIZE, Math.min(MAX_NUMERAL_FONT_SIZE, sizeForWidth, sizeForHeight)));
+  return Math.floor(
+    Math.max(MIN_NUMERAL_FONT_SIZE, Math.min(WIDGET_METRICS.maxNumeralFontSize, sizeForWidth, sizeForHeight)),
+  );
 }

@@ -1,4 +1,4 @@
-import { addCalendarDays, getDayCount, NOTE_ASPECT_RATIO, WIDGET_STYLES } from "@lovesprig/core";
+import { addCalendarDays, NOTE_ASPECT_RATIO, WIDGET_STYLES } from "@lovesprig/core";
 import fc from "fast-check";
 
 import { createSnapshot, IMAGE_URI, TODAY, WIDGET_CASES } from "@/test/support/widget-cases";
@@ -29,19 +29,21 @@ test.each(WIDGET_STYLES)("all text of the %s style has a contrast of at least 4.
   }
 });
 
-test("props hold only strings, which a property list can store", () => {
+test("props hold only strings and numbers, which a property list can store", () => {
   const listLeaves = (value: unknown): unknown[] =>
     value && typeof value === "object" ? Object.values(value).flatMap(listLeaves) : [value];
   const leaves = WIDGET_CASES.flatMap(({ props }) => listLeaves(props));
-  expect(new Set(leaves.map((leaf) => typeof leaf))).toEqual(new Set(["string"]));
+  expect(new Set(leaves.map((leaf) => typeof leaf))).toEqual(new Set(["string", "number"]));
 });
 
-test("the date widget has the same label as the Dates list on any day", () => {
+test("the date widget counts the days since or until any date", () => {
   fc.assert(
     fc.property(fc.integer({ min: -20_000, max: 20_000 }), (dayOffset) => {
       const milestoneDate = addCalendarDays(TODAY, dayOffset);
       const { accessibilityLabel } = createWidgetProps(createSnapshot({ milestoneDate }), CONTEXT).date;
-      expect(accessibilityLabel).toBe(`First date, ${getDayCount(milestoneDate, TODAY).label}`);
+      const duration = Math.abs(dayOffset) === 1 ? "1 day" : `${Math.abs(dayOffset)} days`;
+      const expectedLabel = [`${duration} since`, "Today", `in ${duration}`][Math.sign(dayOffset) + 1];
+      expect(accessibilityLabel).toBe(`First date, ${expectedLabel}`);
     }),
   );
 });

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
-import { CreateAccountScreen } from "@/app/create-account-screen";
-import { PairingScreen } from "@/app/pairing-screen";
-import { PaywallScreen } from "@/app/paywall-screen";
-import { ProfileLoadingScreen } from "@/app/profile-loading-screen";
-import { RecoverAccountScreen } from "@/app/recover-account-screen";
-import { RecoveryKeyScreen } from "@/app/recovery-key-screen";
-import { ChangeServerScreen, ServerSetupScreen } from "@/app/server-screens";
-import { SignInScreen } from "@/app/sign-in-screen";
-import { useResource } from "@/hooks/use-resource";
-import { useServices } from "@/hooks/use-services";
-import { useStore } from "@/hooks/use-store";
+import { CreateAccountScreen } from "@/app/account/create-account-screen";
+import { ProfileLoadingScreen } from "@/app/account/profile-loading-screen";
+import { RecoverAccountScreen } from "@/app/account/recover-account-screen";
+import { RecoveryKeyScreen } from "@/app/account/recovery-key-screen";
+import { ChangeServerScreen, ServerSetupScreen } from "@/app/account/server-screens";
+import { SignInScreen } from "@/app/account/sign-in-screen";
+import { PairingScreen } from "@/app/couple/pairing-screen";
+import { PaywallScreen } from "@/app/premium/paywall-screen";
+import { ErrorScreenBoundary } from "@/components/ui/error-screen";
+import { useAccountState } from "@/hooks/account/use-account";
+import { useResource } from "@/hooks/sync/use-resource";
 
 import { SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from "./stack";
 
@@ -18,14 +18,12 @@ const FADE_OPTIONS = { animation: "fade" } as const;
 
 /** The screens of a user who is signed out or has no partner. */
 export function AccountNavigator(): ReactNode {
-  const services = useServices();
-  const session = useStore(services.session);
-  const serverUrl = useStore(services.serverUrl);
+  const { isSignedIn, serverUrl, unconfirmedRecoveryKey } = useAccountState();
   const profile = useResource("profile");
 
   function renderScreens(): ReactNode {
-    if (!session && !serverUrl) return <Stack.Screen name="ServerSetup" component={ServerSetupScreen} />;
-    if (!session)
+    if (!isSignedIn && !serverUrl) return <Stack.Screen name="ServerSetup" component={ServerSetupScreen} />;
+    if (!isSignedIn)
       return (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} options={FADE_OPTIONS} />
@@ -34,7 +32,7 @@ export function AccountNavigator(): ReactNode {
           <Stack.Screen name="ChangeServer" component={ChangeServerScreen} />
         </>
       );
-    if (session.unconfirmedRecoveryKey)
+    if (unconfirmedRecoveryKey)
       return <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} options={FADE_OPTIONS} />;
     // Sign-out closes the couple's scope before it clears the profile; Pairing must not request an invite in between.
     if (!profile || profile.couple)
@@ -47,5 +45,9 @@ export function AccountNavigator(): ReactNode {
     );
   }
 
-  return <Stack.Navigator screenOptions={STACK_OPTIONS}>{renderScreens()}</Stack.Navigator>;
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={ErrorScreenBoundary}>
+      {renderScreens()}
+    </Stack.Navigator>
+  );
 }

@@ -1,25 +1,30 @@
 import type { ReactNode } from "react";
 
-import { CanvasScreen } from "@/app/canvas-screen";
-import { ChangePasswordScreen } from "@/app/change-password-screen";
-import { DisplayNameScreen } from "@/app/display-name-screen";
-import { MilestoneFormScreen } from "@/app/milestone-form-screen";
-import { NoteViewerScreen } from "@/app/note-viewer-screen";
-import { PaywallScreen } from "@/app/paywall-screen";
-import { PhotoScreen } from "@/app/photo-screen";
-import { RecoveryKeyScreen } from "@/app/recovery-key-screen";
-import { ReplaceRecoveryKeyScreen } from "@/app/replace-recovery-key-screen";
-import { SettingsScreen } from "@/app/settings-screen";
-import { WidgetGuideScreen } from "@/app/widget-guide-screen";
-import { WidgetStyleScreen } from "@/app/widget-style-screen";
-import { CaptureHost } from "@/components/canvas/capture-host";
+import { ChangePasswordScreen } from "@/app/account/change-password-screen";
+import { DisplayNameScreen } from "@/app/account/display-name-screen";
+import { RecoveryKeyScreen } from "@/app/account/recovery-key-screen";
+import { ReplaceRecoveryKeyScreen } from "@/app/account/replace-recovery-key-screen";
+import { CanvasScreen } from "@/app/editor/canvas-screen";
+import { MilestoneFormScreen } from "@/app/milestones/milestone-form-screen";
+import { NoteViewerScreen } from "@/app/notes/note-viewer-screen";
+import { PhotoScreen } from "@/app/photo/photo-screen";
+import { PaywallScreen } from "@/app/premium/paywall-screen";
+import { SettingsScreen } from "@/app/settings/settings-screen";
+import { WidgetGuideScreen } from "@/app/widgets/widget-guide-screen";
+import { WidgetStyleScreen } from "@/app/widgets/widget-style-screen";
+import { CaptureHost } from "@/components/drawing/capture-host";
+import { ErrorScreenBoundary } from "@/components/ui/error-screen";
 
 import { SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from "./stack";
 import { TabNavigator } from "./tab-navigator";
 
 export function CoupleNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS} layout={({ children }) => <CaptureHost>{children}</CaptureHost>}>
+    <Stack.Navigator
+      screenOptions={STACK_OPTIONS}
+      screenLayout={ErrorScreenBoundary}
+      layout={({ children }) => <CaptureHost>{children}</CaptureHost>}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Canvas" component={CanvasScreen} options={SLIDE_UP_OPTIONS} />
       <Stack.Screen name="Photo" component={PhotoScreen} options={SLIDE_UP_OPTIONS} />

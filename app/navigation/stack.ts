@@ -1,6 +1,6 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
 
-import type { StackRoutes } from "./routes";
+import type { StackRoutes } from "@/hooks/navigation/routes";
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 

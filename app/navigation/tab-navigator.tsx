@@ -1,20 +1,21 @@
+import { t } from "@lovesprig/locales";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { DatesScreen } from "@/app/dates-screen";
-import { GardenScreen } from "@/app/garden-screen";
-import { HistoryScreen } from "@/app/history-screen";
-import { HomeScreen } from "@/app/home-screen";
-import { playHaptic } from "@/components/ui/haptics";
+import { HistoryScreen } from "@/app/history/history-screen";
+import { HomeScreen } from "@/app/home/home-screen";
+import { DatesScreen } from "@/app/milestones/dates-screen";
+import { GardenScreen } from "@/app/plant/garden-screen";
+import { ErrorScreenBoundary } from "@/components/ui/error-screen";
 import { Icon } from "@/components/ui/icon";
 import { FONTS, SIZES } from "@/constants/theme";
-import { useColors } from "@/hooks/use-theme";
-
-import type { TabRoutes } from "./routes";
-import { useAppLinks } from "./use-app-links";
-import { usePhotoRecovery } from "./use-photo-recovery";
-import { useRecoveryKeyPrompt } from "./use-recovery-key-prompt";
+import type { TabRoutes } from "@/hooks/navigation/routes";
+import { useAppLinks } from "@/hooks/navigation/use-app-links";
+import { usePhotoRecovery } from "@/hooks/navigation/use-photo-recovery";
+import { useRecoveryKeyPrompt } from "@/hooks/navigation/use-recovery-key-prompt";
+import { playHaptic } from "@/hooks/ui/haptics";
+import { useColors } from "@/hooks/ui/use-theme";
 
 const TAB_ICONS = { Home: "heart", History: "albums", Garden: "leaf", Dates: "calendar" } as const;
 
@@ -28,10 +29,12 @@ export function TabNavigator(): ReactNode {
   usePhotoRecovery();
   return (
     <Tabs.Navigator
+      screenLayout={ErrorScreenBoundary}
       screenListeners={{ tabPress: () => playHaptic("selection") }}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
-        tabBarAccessibilityLabel: name,
+        title: t(`common.tab.${name}`),
+        tabBarAccessibilityLabel: t(`common.tab.${name}`),
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,

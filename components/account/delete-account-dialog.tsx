@@ -1,14 +1,14 @@
+import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 
+import { ExportControl } from "@/components/export/export-control";
+import { Consequence, ConsequenceList } from "@/components/forms/consequence-list";
+import { DestructiveDialog, type AccountDialogProps } from "@/components/forms/destructive-dialog";
 import { ManageSubscriptionButton } from "@/components/premium/manage-subscription-button";
-import { useShowToast } from "@/components/ui/toast";
-import { type ArchiveExportControls, useArchiveExport } from "@/hooks/use-archive-export";
-import { useServices } from "@/hooks/use-services";
-import { useSubscription } from "@/hooks/use-subscription";
-
-import { Consequence, ConsequenceList } from "./consequence-list";
-import { type AccountDialogProps, DestructiveDialog } from "./destructive-dialog";
-import { ExportControl } from "./export-control";
+import { useAccountCommands } from "@/hooks/account/use-account";
+import { useArchiveExport, type ArchiveExportControls } from "@/hooks/export/use-archive-export";
+import { useSubscription } from "@/hooks/premium/use-subscription";
+import { useShowToast } from "@/hooks/ui/use-show-toast";
 
 type DeleteAccountDialogProps = AccountDialogProps & {
   /** Absent for an unpaired user, who has nothing to export. */
@@ -16,42 +16,30 @@ type DeleteAccountDialogProps = AccountDialogProps & {
 };
 
 export function DeleteAccountDialog({ archiveExport, onClose }: DeleteAccountDialogProps): ReactNode {
-  const { account } = useServices();
+  const account = useAccountCommands();
   const showToast = useShowToast();
   const { data: subscription, isPending, isLoadingError } = useSubscription();
   return (
     <DestructiveDialog
       icon="trash"
-      title="Delete your account?"
-      confirmLabel="Delete account"
+      title={t("account.deleteYourAccountQuestion")}
+      confirmLabel={t("common.deleteAccount")}
       isIrreversible
       isConfirmDisabled={isPending || archiveExport?.state.phase === "downloading"}
-      runAction={() => account.deleteAccount().then(() => showToast("Your account was deleted"))}
+      runAction={() => account.deleteAccount().then(() => showToast(t("account.yourAccountWasDeleted")))}
       onClose={onClose}
     >
       <ConsequenceList>
-        <Consequence
-          icon="person-remove"
-          text="Your account and every note you sent are erased right away, for good."
-        />
-        {archiveExport && (
-          <Consequence
-            icon="heart-dislike"
-            text="Your pairing ends, and your partner also loses the notes, dates and plant that you share."
-          />
-        )}
-        {subscription?.willRenew && (
-          <Consequence icon="card" isWarning text="Your subscription keeps renewing unless you end it first." />
-        )}
-        {subscription?.willRenew === false && (
-          <Consequence icon="sparkles" text="You lose the Premium time you have left." />
-        )}
-        {isLoadingError && (
-          <Consequence icon="card" text="If you subscribe to Premium, cancel it first, or it keeps renewing." />
-        )}
+        <Consequence icon="person-remove" text={t("account.deletionErasesNotes")} />
+        {archiveExport && <Consequence icon="heart-dislike" text={t("account.deletionEndsPairing")} />}
+        {subscription?.willRenew && <Consequence icon="card" isWarning text={t("account.deletionKeepsRenewal")} />}
+        {subscription?.willRenew === false && <Consequence icon="sparkles" text={t("account.deletionEndsPremium")} />}
+        {isLoadingError && <Consequence icon="card" text={t("account.deletionSubscriptionUnknown")} />}
       </ConsequenceList>
-      {subscription?.willRenew && <ManageSubscriptionButton subscription={subscription} label="End subscription" />}
-      {archiveExport && <ExportControl {...archiveExport} label="Export notes first" variant="secondary" />}
+      {subscription?.willRenew && (
+        <ManageSubscriptionButton subscription={subscription} label={t("account.endSubscription")} />
+      )}
+      {archiveExport && <ExportControl {...archiveExport} label={t("export.exportNotesFirst")} variant="secondary" />}
     </DestructiveDialog>
   );
 }

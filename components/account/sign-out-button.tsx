@@ -1,14 +1,15 @@
+import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 
+import { DialogTrigger } from "@/components/forms/dialog-trigger";
 import { Button } from "@/components/ui/button";
 
-import { DialogTrigger } from "./dialog-trigger";
 import { SignOutDialog } from "./sign-out-dialog";
 
 export function SignOutButton(): ReactNode {
   return (
     <DialogTrigger dialog={SignOutDialog}>
-      {(openDialog) => <Button label="Sign out" variant="text" isCompact onPress={openDialog} />}
+      {(openDialog) => <Button label={t("account.signOut")} variant="text" isCompact onPress={openDialog} />}
     </DialogTrigger>
   );
 }

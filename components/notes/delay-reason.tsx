@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Text, type TextProps } from "@/components/ui/text";
-import { useIsOnline } from "@/hooks/use-device-state";
+import { useIsOnline } from "@/hooks/device/use-device-state";
 import type { ListedNote } from "@/services/notes/note-list";
 import { isPending } from "@/services/outbox/outbox-entry";
 

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from "react";
+import { t } from "@lovesprig/locales";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
-import { useCouple } from "@/hooks/use-couple";
+import { useNoteCommands } from "@/hooks/notes/use-note-commands";
 import type { ListedNote } from "@/services/notes/note-list";
 
 import { RemoveNoteDialog } from "./remove-note-dialog";
@@ -13,24 +14,24 @@ type FailedNoteActionsProps = { note: ListedNote; onRemove?: () => void };
 
 /** The reason why `note` failed, with "Retry" and "Discard". */
 export function FailedNoteActions({ note, onRemove }: FailedNoteActionsProps): ReactNode {
-  const { outbox } = useCouple();
+  const { retryNote } = useNoteCommands(note);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <View style={styles.container}>
       <Text variant="caption" role="alert">
-        {note.outboxEntry?.failureReason ?? "It waited a whole day for a connection."}
+        {note.outboxEntry?.failureReason ?? t("notes.expiredReason")}
       </Text>
       <View style={styles.buttons}>
         <Button
-          label="Retry"
+          label={t("notes.retry")}
           icon="refresh"
           variant="secondary"
           isCompact
-          onPress={() => outbox.retryEntry(note.id)}
+          onPress={retryNote}
           style={styles.button}
         />
         <Button
-          label="Discard"
+          label={t("common.discard")}
           variant="dangerText"
           isCompact
           onPress={() => setIsConfirming(true)}

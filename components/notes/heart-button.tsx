@@ -1,17 +1,16 @@
+import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { playHaptic } from "@/components/ui/haptics";
 import { Touchable } from "@/components/ui/touchable";
 import { SIZES } from "@/constants/theme";
-import { useAddReaction, useNoteReaction } from "@/hooks/use-note-reaction";
-import { useShowError } from "@/hooks/use-show-error";
+import { useAddReaction, useNoteReaction } from "@/hooks/notes/use-note-reaction";
+import { playHaptic } from "@/hooks/ui/haptics";
+import { useShowError } from "@/hooks/ui/use-show-error";
 import type { ListedNote } from "@/services/notes/note-list";
 
 import { AnimatedHeart } from "./animated-heart";
 import { RoundButton } from "./round-button";
-
-const LABEL = "Heart";
 
 type HeartButtonProps = { note: ListedNote; isCompact?: boolean };
 
@@ -27,7 +26,7 @@ export function HeartButton({ note, isCompact }: HeartButtonProps): ReactNode {
 
   const switchProps = {
     role: "switch",
-    "aria-label": LABEL,
+    "aria-label": t("notes.heart"),
     "aria-checked": isLiked,
     onPress: toggleHeart,
     children: <AnimatedHeart isFilled={isLiked} size={26} />,
@@ -35,7 +34,7 @@ export function HeartButton({ note, isCompact }: HeartButtonProps): ReactNode {
   return isCompact ? (
     <Touchable {...switchProps} style={styles.compact} />
   ) : (
-    <RoundButton {...switchProps} caption={LABEL} />
+    <RoundButton {...switchProps} caption={t("notes.heart")} />
   );
 }
 

@@ -1,17 +1,18 @@
 import { NOTE_ASPECT_RATIO, type Stroke } from "@lovesprig/core";
-import { type ReactNode, useEffect, useState } from "react";
+import { t } from "@lovesprig/locales";
+import { useEffect, useState, type ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { NoteReplay } from "@/components/canvas/note-replay";
+import { NoteReplay } from "@/components/drawing/note-replay";
 import { Touchable } from "@/components/ui/touchable";
 import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
 import { RADII } from "@/constants/theme";
-import { useClock } from "@/hooks/use-clock";
-import { useFirstReplay } from "@/hooks/use-first-replay";
-import { useNoteCaption } from "@/hooks/use-note-caption";
-import { useAddReaction, useNoteReaction } from "@/hooks/use-note-reaction";
-import { createStylesHook } from "@/hooks/use-theme";
-import { reportUnexpectedError } from "@/services/api/errors";
+import { useClock } from "@/hooks/device/use-clock";
+import { useFirstReplay } from "@/hooks/notes/use-first-replay";
+import { useNoteCaption } from "@/hooks/notes/use-note-caption";
+import { useAddReaction, useNoteReaction } from "@/hooks/notes/use-note-reaction";
+import { createStylesHook } from "@/hooks/ui/use-theme";
+import { reportUnexpectedError } from "@/services/errors/errors";
 import type { ListedNote } from "@/services/notes/note-list";
 
 import { NoteImage } from "./note-image";
@@ -49,8 +50,8 @@ export function NoteFrame({
   const [height, setHeight] = useState(0);
 
   const replayStrokes = requestedReplay ?? firstReplay.strokes;
-  const isImageConcealed = firstReplay.isPending || replayStrokes !== null;
-  const isImageDisplayed = isImageLoaded && !isImageConcealed;
+  const isImageHidden = firstReplay.isPending || replayStrokes !== null;
+  const isImageDisplayed = isImageLoaded && !isImageHidden;
   const isReady = isImageDisplayed || replayStrokes !== null;
   const shouldMarkSeen = isUnseen && isVisible && isImageDisplayed;
   useEffect(() => {
@@ -70,7 +71,7 @@ export function NoteFrame({
     "aria-label": accessibleName,
     style: StyleSheet.absoluteFill,
     children: (
-      <View collapsable={false} style={[StyleSheet.absoluteFill, isImageConcealed && styles.concealed]}>
+      <View collapsable={false} style={[StyleSheet.absoluteFill, isImageHidden && styles.hidden]}>
         <NoteImage note={note} variant="full" hasBackdrop={isPhoto} onLoad={() => setIsImageLoaded(true)} />
       </View>
     ),
@@ -83,8 +84,8 @@ export function NoteFrame({
         style={[styles.paper, !isPhoto && { backgroundColor: NOTE_BACKGROUNDS[note.backgroundStyle].paperColor }]}
       >
         {onPress ? <Touchable {...imageProps} onPress={onPress} /> : <View {...imageProps} accessible role="img" />}
-        {isImageConcealed && (
-          <Pressable role="button" aria-label="Skip replay" onPress={endReplay} style={styles.replayLayer}>
+        {isImageHidden && (
+          <Pressable role="button" aria-label={t("notes.skipReplay")} onPress={endReplay} style={styles.replayLayer}>
             {replayStrokes && height > 0 && (
               <View testID="note-replay">
                 <NoteReplay
@@ -111,7 +112,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceTint,
   },
   paper: { flex: 1, overflow: "hidden" },
-  concealed: { opacity: 0 },
+  hidden: { opacity: 0 },
   replayLayer: { ...StyleSheet.absoluteFill, alignItems: "center" },
   border: {
     ...StyleSheet.absoluteFill,

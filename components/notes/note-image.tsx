@@ -1,3 +1,4 @@
+import { t } from "@lovesprig/locales";
 import { Image } from "expo-image";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,9 +7,9 @@ import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
-import { useIsOnline } from "@/hooks/use-device-state";
-import { type DisplayVariant, useNoteImage } from "@/hooks/use-note-image";
-import { createStylesHook } from "@/hooks/use-theme";
+import { useIsOnline } from "@/hooks/device/use-device-state";
+import { useNoteImage, type DisplayVariant } from "@/hooks/notes/use-note-image";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 import type { ListedNote } from "@/services/notes/note-list";
 
 const BACKDROP_BLUR_RADIUS = 24;
@@ -28,7 +29,7 @@ function Placeholder({ variant, hasFailed }: PlaceholderProps): ReactNode {
       <Icon name={isOnline ? "image" : "cloud-offline"} size={isFull ? 32 : 18} color="textMuted" />
       {isFull && (
         <Text color="textMuted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE.compact} style={styles.message}>
-          {isOnline ? "This note can’t be loaded right now" : "This note will appear when you’re back online"}
+          {isOnline ? t("notes.loadFailure") : t("notes.offlinePlaceholder")}
         </Text>
       )}
     </View>

@@ -4,7 +4,7 @@ import { G, Path, Rect } from "react-native-svg";
 import { Illustration } from "@/components/ui/illustration";
 import { INK_COLORS } from "@/constants/brush";
 import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
-import { useColors } from "@/hooks/use-theme";
+import { useColors } from "@/hooks/ui/use-theme";
 
 const SHEET_BOUNDS = { x: -44, y: -55, width: 88, height: 110, rx: 12 };
 const HEART_PATH = "M1 -16C-6 -35 -28 -31 -26 -12C-24 2 -8 11 0 19C11 9 27 -1 27 -16C26 -34 4 -34 -1 -13";

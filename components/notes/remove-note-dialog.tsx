@@ -1,40 +1,38 @@
+import { t } from "@lovesprig/locales";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { ConfirmDialog } from "@/components/ui/dialog";
-import { useShowToast } from "@/components/ui/toast";
-import { useCouple } from "@/hooks/use-couple";
-import { useServices } from "@/hooks/use-services";
-import { getErrorMessage } from "@/services/api/error-messages";
+import { useNoteCommands } from "@/hooks/notes/use-note-commands";
+import { useShowToast } from "@/hooks/ui/use-show-toast";
+import { getErrorMessage } from "@/services/errors/error-messages";
 import { isUnsent, type ListedNote } from "@/services/notes/note-list";
-
-const UNSENT_LABELS = {
-  title: "Discard this note?",
-  message: "It won’t be sent, and you can’t get it back.",
-  confirmLabel: "Discard",
-  cancelLabel: "Keep",
-};
-const SENT_LABELS = {
-  title: "Delete this note?",
-  message: "It disappears for both of you, for good.",
-  confirmLabel: "Delete",
-};
 
 type RemoveNoteDialogProps = { note: ListedNote; onConfirm?: () => void; onClose: () => void };
 
 /** Cancels or deletes the user's own note, whichever applies when they confirm. */
 export function RemoveNoteDialog({ note, onConfirm, onClose }: RemoveNoteDialogProps): ReactNode {
-  const { notes } = useServices();
-  const { outbox } = useCouple();
+  const { removeNote } = useNoteCommands(note);
   const showToast = useShowToast();
+  const unsentLabels = {
+    title: t("notes.discardThisNoteQuestion"),
+    message: t("notes.discardMessage"),
+    confirmLabel: t("common.discard"),
+    cancelLabel: t("common.keep"),
+  };
+  const sentLabels = {
+    title: t("notes.deleteThisNoteQuestion"),
+    message: t("notes.deleteMessage"),
+    confirmLabel: t("common.delete"),
+  };
   const removal = useMutation({
-    mutationFn: () => (note.outboxEntry ? outbox.cancelEntry(note.id) : notes.deleteNote(note.id)),
+    mutationFn: removeNote,
     onMutate: onConfirm,
-    onSuccess: () => showToast(isUnsent(note) ? "Note discarded" : "Note deleted"),
+    onSuccess: () => showToast(isUnsent(note) ? t("notes.noteDiscarded") : t("notes.noteDeleted")),
   });
   return (
     <ConfirmDialog
-      {...(isUnsent(note) ? UNSENT_LABELS : SENT_LABELS)}
+      {...(isUnsent(note) ? unsentLabels : sentLabels)}
       icon="trash"
       isDestructive
       isPending={removal.isPending}

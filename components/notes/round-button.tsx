@@ -5,7 +5,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
-import { createStylesHook } from "@/hooks/use-theme";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 
 type RoundButtonProps = Omit<TouchableProps, "style"> & { caption: string; isLoading?: boolean; children: ReactNode };
 

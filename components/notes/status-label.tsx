@@ -1,10 +1,11 @@
+import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { type ColorName, MAX_FONT_SCALE, SPACING } from "@/constants/theme";
-import { getNoteStatus, type NoteStatus, STATUS_LABELS } from "@/services/notes/note-labels";
+import { MAX_FONT_SCALE, SPACING, type ColorName } from "@/constants/theme";
+import { getNoteStatus, getStatusLabel, type NoteStatus } from "@/services/notes/note-labels";
 import type { ListedNote } from "@/services/notes/note-list";
 
 import { AnimatedHeart } from "./animated-heart";
@@ -35,10 +36,10 @@ export function StatusLabel({ note, hasIcon = true }: StatusLabelProps): ReactNo
         style={styles.label}
         maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
       >
-        {STATUS_LABELS[status]}
+        {getStatusLabel(status)}
       </Text>
       {/* Always mounted, so that a heart animates when it arrives but not when the screen opens. */}
-      <View accessible role="img" aria-label="Hearted" style={!note.liked && styles.hidden}>
+      <View accessible role="img" aria-label={t("common.hearted")} style={!note.liked && styles.hidden}>
         <AnimatedHeart isFilled={note.liked} size={ICON_SIZE} />
       </View>
     </View>

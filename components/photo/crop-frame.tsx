@@ -1,13 +1,14 @@
 import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { Image } from "expo-image";
-import { type ReactNode, useMemo } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
-import { getMoveTranslation, MOVE_ACTIONS } from "@/components/canvas/move-actions";
+import { getMoveTranslation, listMoveActions } from "@/components/drawing/move-actions";
 import { CROP_COLORS } from "@/constants/crop-colors";
-import { type CropTransform, getMaxCropWidth, panPhoto, zoomPhoto } from "@/services/photo/crop-geometry";
+import { getMaxCropWidth, panPhoto, zoomPhoto, type CropTransform } from "@/services/photo/crop-geometry";
 import type { MeasuredPhoto } from "@/services/photo/process-photo";
 
 /** An image is decoded at its layout size, so it is laid out larger and scaled down to stay sharp when zoomed. */
@@ -58,8 +59,8 @@ export function CropFrame({ photo, transform, width }: CropFrameProps): ReactNod
         <View
           accessible
           role="img"
-          aria-label="Photo to crop"
-          accessibilityActions={MOVE_ACTIONS}
+          aria-label={t("photo.photoToCrop")}
+          accessibilityActions={listMoveActions()}
           onAccessibilityAction={({ nativeEvent }) => {
             const translation = getMoveTranslation(nativeEvent.actionName, MOVE_STEP);
             if (translation) transform.set(panPhoto(transform.get(), photo, translation.x, translation.y));

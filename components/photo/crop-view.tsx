@@ -1,21 +1,23 @@
+import { createEmptyContent } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useState } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { useCaptureNote } from "@/components/canvas/capture-host";
-import { NoteArea } from "@/components/canvas/note-area";
+import { NoteArea } from "@/components/drawing/note-area";
 import { Banner } from "@/components/ui/banner";
 import { Button, IconButton } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { CROP_COLORS } from "@/constants/crop-colors";
 import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
-import { useServices } from "@/hooks/use-services";
-import { reportUnexpectedError } from "@/services/api/errors";
+import { useDevice } from "@/hooks/device/use-device";
+import { useCaptureNote } from "@/hooks/drawing/use-capture-note";
+import { reportUnexpectedError } from "@/services/errors/errors";
 import { CENTERED_TRANSFORM, MAX_ZOOM, zoomPhoto } from "@/services/photo/crop-geometry";
 import { cropPhoto, type FlattenImage, type MeasuredPhoto } from "@/services/photo/process-photo";
 import type { Bytes } from "@/services/platform";
@@ -34,7 +36,7 @@ type CropViewProps = {
 };
 
 export function CropView({ photo, isSuspended, onConfirm, onCancel }: CropViewProps): ReactNode {
-  const { temporaryFiles } = useServices().platform;
+  const { temporaryFiles } = useDevice();
   const captureNote = useCaptureNote();
   const transform = useSharedValue(CENTERED_TRANSFORM);
   const [reachedZoomLimit, setReachedZoomLimit] = useState<number | null>(1);
@@ -47,7 +49,7 @@ export function CropView({ photo, isSuspended, onConfirm, onCancel }: CropViewPr
 
   const flattenImage: FlattenImage = (photoUri, { width, height }) =>
     captureNote({
-      content: { kind: "photo", strokes: [], texts: [], backgroundStyle: "plain" },
+      content: createEmptyContent("photo"),
       photoUri,
       widthPx: width,
       heightPx: height,
@@ -67,9 +69,9 @@ export function CropView({ photo, isSuspended, onConfirm, onCancel }: CropViewPr
     <Screen style={styles.screen}>
       {useIsFocused() && <StatusBar style="light" />}
       <View style={styles.header}>
-        <IconButton icon="chevron-back" label="Back" color="toastText" onPress={onCancel} />
+        <IconButton icon="chevron-back" label={t("common.back")} color="toastText" onPress={onCancel} />
         <Text {...TEXT_PROPS} variant="heading" role="heading" style={styles.title}>
-          Crop
+          {t("photo.crop")}
         </Text>
       </View>
       <View style={[styles.viewport, isPending && styles.lockedViewport]}>
@@ -77,23 +79,23 @@ export function CropView({ photo, isSuspended, onConfirm, onCancel }: CropViewPr
       </View>
       <View style={styles.footer}>
         {!isPending && (crop.isError || save.isError) && (
-          <Banner icon="alert-circle" color="danger" message="This photo couldn’t be saved. Try again." />
+          <Banner icon="alert-circle" color="danger" message={t("photo.saveFailure")} />
         )}
         <View style={styles.zoomRow}>
           <IconButton
             icon="remove"
-            label="Zoom out"
+            label={t("photo.zoomOut")}
             color="toastText"
             disabled={isPending || reachedZoomLimit === 1}
             onPress={() => transform.set(zoomPhoto(transform.get(), photo, 1 / ZOOM_STEP))}
             style={styles.zoomButton}
           />
           <Text {...TEXT_PROPS} variant="caption" style={styles.hint}>
-            Drag to move, pinch to zoom
+            {t("photo.cropHint")}
           </Text>
           <IconButton
             icon="add"
-            label="Zoom in"
+            label={t("photo.zoomIn")}
             color="toastText"
             disabled={isPending || reachedZoomLimit === MAX_ZOOM}
             onPress={() => transform.set(zoomPhoto(transform.get(), photo, ZOOM_STEP))}
@@ -102,7 +104,7 @@ export function CropView({ photo, isSuspended, onConfirm, onCancel }: CropViewPr
         </View>
         {/* A callback passed to `mutate` does not run after unmount, so a cancelled crop changes nothing. */}
         <Button
-          label="Use photo"
+          label={t("photo.usePhoto")}
           isLoading={isPending}
           onPress={() => crop.mutate(undefined, { onSuccess: (jpegBytes) => save.mutate(jpegBytes) })}
         />

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 
-import { INK_PATH_PROPS } from "@/components/canvas/stroke-layer";
+import { INK_PATH_PROPS } from "@/components/drawing/stroke-layer";
 import { INK_COLORS } from "@/constants/brush";
 import { SPACING } from "@/constants/theme";
-import { useColors } from "@/hooks/use-theme";
+import { useColors } from "@/hooks/ui/use-theme";
 
 const PALETTE = {
   border: "#EBCBD4",

@@ -1,3 +1,4 @@
+import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,62 +9,59 @@ import { CloseButton, Header } from "@/components/ui/header";
 import { Screen, ScrollContent } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
-import { useCouple } from "@/hooks/use-couple";
-import { useServices } from "@/hooks/use-services";
-import { reportUnexpectedError } from "@/services/api/errors";
-import type { PhotoSource } from "@/services/platform";
+import { useCouple } from "@/hooks/couple/use-couple";
+import { useDevice } from "@/hooks/device/use-device";
+import type { PhotoPicker } from "@/hooks/photo/use-photo-picker";
+import { reportUnexpectedError } from "@/services/errors/errors";
 
 import { PhotoIllustration } from "./photo-illustration";
-import type { PhotoPicker } from "./use-photo-picker";
 
 const SOURCE_BUTTONS = [
-  { source: "camera", label: "Take a photo", icon: "camera" },
-  { source: "gallery", label: "Choose from gallery", icon: "images" },
+  { source: "camera", icon: "camera" },
+  { source: "gallery", icon: "images" },
 ] as const;
-
-const SOURCE_NOUNS: Record<PhotoSource, string> = { camera: "camera", gallery: "photos" };
-const FAILURE_MESSAGES: Record<PhotoSource, string> = {
-  camera: "The camera didn’t work. Try again, or choose from your gallery.",
-  gallery: "That photo couldn’t be opened. Try another one.",
-};
 
 type SourceViewProps = { picker: PhotoPicker; backButton?: ReactNode };
 
 /** The choice between camera and gallery. A denied source gives way to an explanation; the other one stays. */
 export function SourceView({ picker, backButton }: SourceViewProps): ReactNode {
   const { deniedSources, pendingSource, failedSource, openPicker } = picker;
-  const { links } = useServices().platform;
+  const { links } = useDevice();
   const { partner } = useCouple().couple;
-  const deniedNouns = deniedSources.map((source) => SOURCE_NOUNS[source]).join(" and ");
+  const deniedAccess = deniedSources.length > 1 ? "both" : deniedSources[0];
   return (
     <Screen>
-      <Header title="Photo note" left={backButton ?? <CloseButton />} />
+      <Header title={t("photo.photoNote")} left={backButton ?? <CloseButton />} />
       <ScrollContent>
         <View style={styles.summary}>
-          {deniedSources.length > 0 ? (
+          {deniedAccess ? (
             <EmptyState
               icon="lock-closed"
-              title={deniedSources.includes("gallery") ? "Photo access is off" : "Camera access is off"}
-              message={`To send a photo note, let Lovesprig use your ${deniedNouns}. Only the photo you send is shared.`}
-              action={{ label: "Open settings", onPress: () => links.openSettings().catch(reportUnexpectedError) }}
+              title={deniedSources.includes("gallery") ? t("photo.photoAccessIsOff") : t("photo.cameraAccessIsOff")}
+              message={t(`photo.accessRequest.${deniedAccess}`)}
+              action={{
+                label: t("photo.openSettings"),
+                onPress: () => links.openSettings().catch(reportUnexpectedError),
+              }}
             />
           ) : (
             <>
               <PhotoIllustration />
               <Text variant="title" align="center">
-                Share a moment
+                {t("photo.shareAMoment")}
               </Text>
               <Text color="textMuted" align="center" style={styles.message}>
-                {`Pick a photo, then add a few words and a doodle for ${partner.displayName}.`}
+                {t("photo.sourceMessage", { partnerName: partner.displayName })}
               </Text>
             </>
           )}
         </View>
-        {failedSource && <ErrorMessage message={FAILURE_MESSAGES[failedSource]} />}
-        {SOURCE_BUTTONS.filter(({ source }) => !deniedSources.includes(source)).map(({ source, ...buttonProps }) => (
+        {failedSource && <ErrorMessage message={t(`photo.sourceFailure.${failedSource}`)} />}
+        {SOURCE_BUTTONS.filter(({ source }) => !deniedSources.includes(source)).map(({ source, icon }) => (
           <Button
             key={source}
-            {...buttonProps}
+            icon={icon}
+            label={t(`photo.source.${source}`)}
             variant={source === "camera" && deniedSources.length === 0 ? "primary" : "secondary"}
             isLoading={pendingSource === source}
             disabled={pendingSource !== null && pendingSource !== source}

@@ -3,13 +3,13 @@ import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
+import { useIsScreenVisible } from "@/hooks/device/use-is-screen-visible";
+import type { GrowthEvent } from "@/hooks/plant/use-growth-event";
 
 import { getSoilY, VIEW_SIZE } from "./artwork/geometry";
 import { ConfettiEffect, WateringEffect } from "./growth-effects";
 import type { KeyframeAnimation } from "./keyframe-animation";
 import { PlantArtwork } from "./plant-artwork";
-import type { GrowthEvent } from "./use-growth-event";
 
 function createSwayAnimation(angleDegrees: number, durationMs: number): KeyframeAnimation {
   return {

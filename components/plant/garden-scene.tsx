@@ -1,17 +1,18 @@
 import { clamp, getLocalTime, type Plant } from "@lovesprig/core";
-import { type ReactNode, useEffect } from "react";
+import { t } from "@lovesprig/locales";
+import { useEffect, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { playHaptic } from "@/components/ui/haptics";
-import { useShowToast } from "@/components/ui/toast";
 import { RADII, SPACING } from "@/constants/theme";
-import { useClock } from "@/hooks/use-clock";
+import { useClock } from "@/hooks/device/use-clock";
+import { useGrowthEvent } from "@/hooks/plant/use-growth-event";
+import { playHaptic } from "@/hooks/ui/haptics";
+import { useShowToast } from "@/hooks/ui/use-show-toast";
 
 import { AnimatedPlant } from "./animated-plant";
 import { Landscape } from "./artwork/landscape";
-import { describePlant, STAGE_NAMES } from "./plant-labels";
+import { describePlant } from "./plant-labels";
 import { getDayPeriod } from "./plant-status";
-import { useGrowthEvent } from "./use-growth-event";
 
 const PLANT_SIZE = { windowHeightFraction: 0.315, minimum: 180, maximum: 360 };
 
@@ -22,7 +23,8 @@ export function GardenScene({ plant }: GardenSceneProps): ReactNode {
   const { height } = useWindowDimensions();
   const plantSize = Math.round(clamp(height * PLANT_SIZE.windowHeightFraction, PLANT_SIZE.minimum, PLANT_SIZE.maximum));
   const growthEvent = useGrowthEvent("garden", plant.growthPoints);
-  const stageMessage = growthEvent === "newStage" ? `New stage: ${STAGE_NAMES[plant.stage]}!` : null;
+  const stageMessage =
+    growthEvent === "newStage" ? t("plant.newStage", { stage: t(`plant.stage.${plant.stage}`) }) : null;
   const showToast = useShowToast();
   useEffect(() => {
     if (!stageMessage) return;

@@ -3,10 +3,11 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 
+import { GROWTH_EVENT_DURATION_MS } from "@/hooks/plant/use-growth-event";
+
 import { DROP_PATH, HEART_PATH, LINE_PROPS, SPARKLE_PATH } from "./artwork/geometry";
 import { ARTWORK_COLORS } from "./artwork/palette";
 import type { KeyframeAnimation } from "./keyframe-animation";
-import { GROWTH_EVENT_DURATION_MS } from "./use-growth-event";
 
 const { blush, cream, gold, lilac, lilacShade, water } = ARTWORK_COLORS;
 

@@ -1,4 +1,5 @@
 import { MAX_HEALTH, type Plant } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -6,12 +7,12 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SummaryCard } from "@/components/ui/summary-card";
 import { Text } from "@/components/ui/text";
 import { SIZES, SPACING } from "@/constants/theme";
-import { usePlant } from "@/hooks/use-plant";
+import { useGrowthEvent } from "@/hooks/plant/use-growth-event";
+import { usePlant } from "@/hooks/plant/use-plant";
 
 import { AnimatedPlant } from "./animated-plant";
-import { describePlant, STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
+import { describePlant, STATE_APPEARANCES } from "./plant-labels";
 import { ProgressBar } from "./progress-bar";
-import { useGrowthEvent } from "./use-growth-event";
 
 const ARTWORK_SIZE = { narrow: 46, regular: 64 };
 
@@ -27,23 +28,28 @@ export function PlantCard(): ReactNode {
   const navigation = useNavigation();
   const plant = usePlant();
   if (!plant) return <SummaryCard />;
-  const { label, color } = STATE_APPEARANCES[plant.state];
+  const { color } = STATE_APPEARANCES[plant.state];
   return (
     <SummaryCard
-      aria-label={`${describePlant(plant)}, health ${plant.health}`}
+      aria-label={t("plant.cardLabel", { description: describePlant(plant), health: plant.health })}
       onPress={() => navigation.navigate("Tabs", { screen: "Garden" })}
       style={styles.card}
     >
       <CardArtwork plant={plant} />
       <View style={styles.flexible}>
         <Text variant="bodyBold" numberOfLines={1}>
-          {STAGE_NAMES[plant.stage]}
+          {t(`plant.stage.${plant.stage}`)}
         </Text>
         <Text variant="label" color={color}>
-          {label}
+          {t(`plant.state.${plant.state}`)}
         </Text>
         <View style={styles.health}>
-          <ProgressBar label="Health" fraction={plant.health / MAX_HEALTH} color={color} style={styles.flexible} />
+          <ProgressBar
+            label={t("plant.health")}
+            fraction={plant.health / MAX_HEALTH}
+            color={color}
+            style={styles.flexible}
+          />
           <Text variant="label">{plant.health}</Text>
         </View>
       </View>

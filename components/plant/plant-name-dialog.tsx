@@ -1,7 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_PLANT_NAME_LENGTH, plantNameSchema } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -10,8 +10,9 @@ import { ButtonPair } from "@/components/ui/button-pair";
 import { Dialog, DialogActions } from "@/components/ui/dialog";
 import { ErrorMessage } from "@/components/ui/error-message";
 import { FormField } from "@/components/ui/text-field";
-import { useServices } from "@/hooks/use-services";
-import { getErrorMessage } from "@/services/api/error-messages";
+import { usePlantCommands } from "@/hooks/plant/use-plant";
+import { createFormResolver } from "@/hooks/ui/form-resolver";
+import { getErrorMessage } from "@/services/errors/error-messages";
 
 const formSchema = z.object({ name: plantNameSchema });
 
@@ -22,8 +23,8 @@ export function PlantNameDialog({ name, onClose }: PlantNameDialogProps): ReactN
     control,
     handleSubmit,
     formState: { isDirty },
-  } = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: name ?? "" } });
-  const { plant } = useServices();
+  } = useForm({ resolver: createFormResolver(formSchema), defaultValues: { name: name ?? "" } });
+  const plant = usePlantCommands();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (newName: string | null) => plant.renamePlant(newName),
@@ -34,19 +35,22 @@ export function PlantNameDialog({ name, onClose }: PlantNameDialogProps): ReactN
 
   if (isConfirmingDiscard)
     return (
-      <Dialog title="Discard this name?" onClose={() => setIsConfirmingDiscard(false)}>
+      <Dialog title={t("plant.discardThisNameQuestion")} onClose={() => setIsConfirmingDiscard(false)}>
         <DialogActions>
-          <Button label="Discard" variant="danger" onPress={onClose} />
-          <Button label="Keep editing" variant="text" onPress={() => setIsConfirmingDiscard(false)} />
+          <Button label={t("common.discard")} variant="danger" onPress={onClose} />
+          <Button label={t("common.keepEditing")} variant="text" onPress={() => setIsConfirmingDiscard(false)} />
         </DialogActions>
       </Dialog>
     );
   return (
-    <Dialog title={name ? "Rename your plant" : "Name your plant"} onClose={() => !isPending && cancelEditing()}>
+    <Dialog
+      title={name ? t("plant.renameYourPlant") : t("plant.nameYourPlant")}
+      onClose={() => !isPending && cancelEditing()}
+    >
       <FormField
         control={control}
         name="name"
-        label="Plant name"
+        label={t("plant.plantName")}
         lengthLimit={MAX_PLANT_NAME_LENGTH}
         autoFocus
         autoCapitalize="words"
@@ -56,12 +60,17 @@ export function PlantNameDialog({ name, onClose }: PlantNameDialogProps): ReactN
       />
       {error && <ErrorMessage message={getErrorMessage(error)} />}
       <ButtonPair
-        cancel={{ label: "Cancel", disabled: isPending, onPress: cancelEditing }}
-        confirm={{ label: "Save", isLoading: isPending, onPress: submitForm }}
+        cancel={{ label: t("common.cancel"), disabled: isPending, onPress: cancelEditing }}
+        confirm={{ label: t("common.save"), isLoading: isPending, onPress: submitForm }}
       />
       {name !== null && (
         <DialogActions>
-          <Button label="Remove name" variant="dangerText" disabled={isPending} onPress={() => saveName(null)} />
+          <Button
+            label={t("plant.removeName")}
+            variant="dangerText"
+            disabled={isPending}
+            onPress={() => saveName(null)}
+          />
         </DialogActions>
       )}
     </Dialog>

@@ -1,4 +1,5 @@
-import { getStageProgress, MAX_HEALTH, type Plant, PLANT_STAGES } from "@lovesprig/core";
+import { getStageProgress, MAX_HEALTH, PLANT_STAGES, type Plant } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,12 +7,11 @@ import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { SummaryCard } from "@/components/ui/summary-card";
 import { Text } from "@/components/ui/text";
-import { type ColorName, SPACING } from "@/constants/theme";
-import { useClock } from "@/hooks/use-clock";
-import { formatQuantity } from "@/services/format-quantity";
-import { formatPastInstant } from "@/services/format-time";
+import { SPACING, type ColorName } from "@/constants/theme";
+import { useClock } from "@/hooks/device/use-clock";
+import { formatPastInstant } from "@/services/formatting/format-time";
 
-import { STAGE_NAMES, STATE_APPEARANCES } from "./plant-labels";
+import { STATE_APPEARANCES } from "./plant-labels";
 import { getCareAdvice } from "./plant-status";
 import { ProgressBar } from "./progress-bar";
 
@@ -70,7 +70,7 @@ type PlantStatsProps = { plant: Plant };
 
 export function PlantStats({ plant }: PlantStatsProps): ReactNode {
   const clock = useClock();
-  const { icon, color, label } = STATE_APPEARANCES[plant.state];
+  const { icon, color } = STATE_APPEARANCES[plant.state];
   const progress = getStageProgress(plant.growthPoints);
   return (
     <>
@@ -78,33 +78,36 @@ export function PlantStats({ plant }: PlantStatsProps): ReactNode {
         <Meter
           icon={icon}
           color={color}
-          title={label}
-          value={`Health ${plant.health} of ${MAX_HEALTH}`}
-          barLabel="Health"
+          title={t(`plant.state.${plant.state}`)}
+          value={t("plant.healthValue", { health: plant.health, maximum: MAX_HEALTH })}
+          barLabel={t("plant.health")}
           fraction={plant.health / MAX_HEALTH}
           caption={getCareAdvice(plant, clock)}
         />
         <Meter
           icon="flower"
           color="primary"
-          title={STAGE_NAMES[plant.stage]}
-          value={`Stage ${PLANT_STAGES.indexOf(plant.stage) + 1} of ${PLANT_STAGES.length}`}
-          barLabel="Growth"
+          title={t(`plant.stage.${plant.stage}`)}
+          value={t("plant.stageNumber", { number: PLANT_STAGES.indexOf(plant.stage) + 1, total: PLANT_STAGES.length })}
+          barLabel={t("plant.growth")}
           fraction={progress?.fraction ?? 1}
           caption={
             progress
-              ? `${formatQuantity(progress.remainingPoints, "point")} to ${STAGE_NAMES[progress.nextStage]}. Every note helps it grow.`
-              : "Fully grown, thanks to you two"
+              ? t("plant.remainingPoints", {
+                  count: progress.remainingPoints,
+                  stage: t(`plant.stage.${progress.nextStage}`),
+                })
+              : t("plant.fullyGrown")
           }
         />
       </Card>
       <View style={styles.tiles}>
-        <StatTile icon="flame" label="Streak" value={formatQuantity(plant.streakDays, "day")} />
+        <StatTile icon="flame" label={t("plant.streak")} value={t("plant.streakDays", { count: plant.streakDays })} />
         <StatTile
           isWide
           icon="mail"
-          label="Last note"
-          value={plant.lastNoteAt ? formatPastInstant(plant.lastNoteAt, clock) : "None yet"}
+          label={t("plant.lastNote")}
+          value={plant.lastNoteAt ? formatPastInstant(plant.lastNoteAt, clock) : t("plant.noneYet")}
         />
       </View>
     </>

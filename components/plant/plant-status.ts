@@ -1,7 +1,8 @@
 import { getThirstyAt, HEALTH_PER_NOTE, type Plant } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 
-import type { ClockReading } from "@/hooks/use-clock";
-import { formatUpcomingInstant } from "@/services/format-time";
+import type { ClockReading } from "@/hooks/device/use-clock";
+import { formatUpcomingInstant } from "@/services/formatting/format-time";
 
 import type { DayPeriod } from "./artwork/landscape";
 
@@ -12,7 +13,7 @@ export function getDayPeriod(hour: number): DayPeriod {
 }
 
 export function getCareAdvice(plant: Plant, clock: ClockReading): string {
-  if (plant.state === "wilted") return "One note will bring it back";
-  if (plant.state === "thirsty") return `Every note gives it ${HEALTH_PER_NOTE} health`;
-  return `Gets thirsty ${formatUpcomingInstant(getThirstyAt(plant), clock)}`;
+  if (plant.state === "wilted") return t("plant.wiltedAdvice");
+  if (plant.state === "thirsty") return t("plant.thirstyAdvice", { healthPerNote: HEALTH_PER_NOTE });
+  return formatUpcomingInstant("plant.thirstyTime", getThirstyAt(plant), clock);
 }

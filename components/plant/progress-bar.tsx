@@ -3,7 +3,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { type ColorName, RADII } from "@/constants/theme";
-import { createStylesHook, useColors } from "@/hooks/use-theme";
+import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 
 const BAR_HEIGHT = 8;
 const FILL_DURATION_MS = 500;

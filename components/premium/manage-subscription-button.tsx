@@ -1,24 +1,25 @@
 import type { Subscription } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
 import { ErrorMessage } from "@/components/ui/error-message";
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
-import { getErrorMessage } from "@/services/api/error-messages";
+import { usePremiumCommands } from "@/hooks/premium/use-subscription";
+import { getErrorMessage } from "@/services/errors/error-messages";
 
 type ManageSubscriptionButtonProps = { subscription: Subscription; label: string };
 
 export function ManageSubscriptionButton({ subscription, label }: ManageSubscriptionButtonProps): ReactNode {
-  const { billing, sync } = useServices();
+  const premium = usePremiumCommands();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => billing.manageSubscription().then(() => sync.syncDevice(["profile"])),
+    mutationFn: () => premium.manageSubscription(),
   });
   if (!subscription.manageUrl)
     return (
       <Text variant="caption" color="textMuted">
-        To change your subscription, contact whoever runs your Lovesprig server.
+        {t("premium.contactOperator")}
       </Text>
     );
   return (

@@ -1,27 +1,27 @@
 import type { Offer } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { AccountCard } from "@/components/account/account-card";
-import { NoticeCard } from "@/components/account/notice-card";
+import { AccountCard } from "@/components/forms/account-card";
+import { NoticeCard } from "@/components/forms/notice-card";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ErrorMessage } from "@/components/ui/error-message";
-import { playHaptic } from "@/components/ui/haptics";
 import { Text } from "@/components/ui/text";
-import { useShowToast } from "@/components/ui/toast";
-import { useIsOnline } from "@/hooks/use-device-state";
-import { useServices } from "@/hooks/use-services";
-import { useShowError } from "@/hooks/use-show-error";
-import { useIsPaymentPending } from "@/hooks/use-subscription";
-import { getErrorMessage } from "@/services/api/error-messages";
+import { useIsOnline } from "@/hooks/device/use-device-state";
+import { useIsPaymentPending, usePremiumCommands } from "@/hooks/premium/use-subscription";
+import { playHaptic } from "@/hooks/ui/haptics";
+import { useShowError } from "@/hooks/ui/use-show-error";
+import { useShowToast } from "@/hooks/ui/use-show-toast";
+import { getErrorMessage } from "@/services/errors/error-messages";
 
 type OfferCardProps = { offer: Offer };
 
 /** A pending purchase completes through a profile sync, which refetches the subscription and replaces this card. */
 function OfferCard({ offer }: OfferCardProps): ReactNode {
-  const { billing, sync, preferences, platform } = useServices();
+  const premium = usePremiumCommands();
   const isPaymentPending = useIsPaymentPending();
   const isOnline = useIsOnline();
   const {
@@ -30,13 +30,8 @@ function OfferCard({ offer }: OfferCardProps): ReactNode {
     error,
     isPending,
   } = useMutation({
-    mutationFn: () => billing.purchaseSubscription(),
-    onSuccess: async (purchaseResult) => {
-      await preferences.updateFields({
-        checkoutStartedAt: purchaseResult === "pending" ? platform.clock.getNow().toISOString() : null,
-      });
-      if (purchaseResult === "granted") await sync.syncDevice().then(() => playHaptic("success"));
-    },
+    mutationFn: () => premium.purchaseSubscription(),
+    onSuccess: (purchaseResult) => purchaseResult === "granted" && playHaptic("success"),
   });
   return (
     <AccountCard>
@@ -45,20 +40,18 @@ function OfferCard({ offer }: OfferCardProps): ReactNode {
           {offer.priceLabel}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
-          For both of you. Renews until you cancel.
+          {t("premium.offerTerms")}
         </Text>
       </View>
-      {!isOnline && <Banner icon="cloud-offline" message="You’re offline. Reconnect to subscribe." />}
-      {isPaymentPending && (
-        <Banner icon="hourglass" message="Waiting for your payment. Premium turns on as soon as it’s confirmed." />
-      )}
-      {result === "refused" && <ErrorMessage message="The purchase didn’t go through. Try again." />}
+      {!isOnline && <Banner icon="cloud-offline" message={t("premium.offlineBanner")} />}
+      {isPaymentPending && <Banner icon="hourglass" message={t("premium.paymentPending")} />}
+      {result === "refused" && <ErrorMessage message={t("premium.purchaseRefused")} />}
       {error && <ErrorMessage message={getErrorMessage(error)} />}
       {result === "granted" ? (
-        <Banner icon="checkmark-circle" color="success" message="Thank you! Premium is turning on." />
+        <Banner icon="checkmark-circle" color="success" message={t("premium.purchaseGranted")} />
       ) : (
         <Button
-          label={isPaymentPending ? "Reopen checkout" : "Subscribe"}
+          label={isPaymentPending ? t("premium.reopenCheckout") : t("premium.subscribe")}
           variant={isPaymentPending ? "secondary" : "primary"}
           isLoading={isPending}
           disabled={!isOnline}
@@ -70,18 +63,15 @@ function OfferCard({ offer }: OfferCardProps): ReactNode {
 }
 
 function RestoreButton(): ReactNode {
-  const { billing, sync } = useServices();
+  const premium = usePremiumCommands();
   const showToast = useShowToast();
   const showError = useShowError();
   const { mutate, isPending } = useMutation({
-    mutationFn: () => billing.restorePurchases(),
-    onSuccess: async (isRestored) => {
-      await sync.syncDevice();
-      showToast(isRestored ? "Premium restored" : "No subscription found for this account");
-    },
+    mutationFn: () => premium.restorePurchases(),
+    onSuccess: (isRestored) => showToast(isRestored ? t("premium.premiumRestored") : t("premium.noSubscriptionFound")),
     onError: showError,
   });
-  return <Button label="Restore purchases" variant="text" isLoading={isPending} onPress={mutate} />;
+  return <Button label={t("premium.restorePurchases")} variant="text" isLoading={isPending} onPress={mutate} />;
 }
 
 type PurchasePanelProps = { offer: Offer | null };
@@ -92,11 +82,7 @@ export function PurchasePanel({ offer }: PurchasePanelProps): ReactNode {
       {offer ? (
         <OfferCard offer={offer} />
       ) : (
-        <NoticeCard
-          icon="gift"
-          title="Premium isn’t sold on this server"
-          message="Whoever runs your Lovesprig server can turn it on for you."
-        />
+        <NoticeCard icon="gift" title={t("premium.noOfferTitle")} message={t("premium.noOfferMessage")} />
       )}
       <RestoreButton />
     </View>

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 
-import { DialogTrigger } from "@/components/account/dialog-trigger";
+import { DialogTrigger } from "@/components/forms/dialog-trigger";
 import { ListRow } from "@/components/ui/list-row";
 
 type DialogRowProps = Omit<ComponentProps<typeof ListRow>, "onPress"> &

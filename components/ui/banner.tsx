@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import { type ColorName, MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
-import { createStylesHook } from "@/hooks/use-theme";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { FadeInView } from "./fade-in-view";
 import { Icon, type IconName } from "./icon";

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { type ColorName, MAX_FONT_SCALE, OPACITY, RADII, SIZES, SPACING } from "@/constants/theme";
-import { useColors } from "@/hooks/use-theme";
+import { playHaptic } from "@/hooks/ui/haptics";
+import { useColors } from "@/hooks/ui/use-theme";
 
-import { playHaptic } from "./haptics";
 import { Icon, type IconName } from "./icon";
 import { Spinner } from "./spinner";
 import { Text } from "./text";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 
 import { RADII, SPACING } from "@/constants/theme";
-import { createStylesHook } from "@/hooks/use-theme";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { Touchable } from "./touchable";
 

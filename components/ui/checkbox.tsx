@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { SIZES, SPACING } from "@/constants/theme";
+import { playHaptic } from "@/hooks/ui/haptics";
 
-import { playHaptic } from "./haptics";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";

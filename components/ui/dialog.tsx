@@ -1,11 +1,12 @@
+import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 import { Modal, ScrollView, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useOverlayRegistration } from "@/hooks/use-is-screen-visible";
-import { createStylesHook } from "@/hooks/use-theme";
+import { useOverlayRegistration } from "@/hooks/device/use-is-screen-visible";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { Button } from "./button";
 import { ErrorMessage } from "./error-message";
@@ -98,7 +99,7 @@ type ConfirmDialogProps = DialogProps & {
 /** A dialog with a confirm and a cancel button below `children`. */
 export function ConfirmDialog({
   confirmLabel,
-  cancelLabel = "Cancel",
+  cancelLabel = t("common.cancel"),
   isPending,
   isConfirmDisabled,
   error,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/use-announcement";
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
 
 import { Icon } from "./icon";
 import { Text } from "./text";

@@ -1,5 +1,6 @@
+import { t } from "@lovesprig/locales";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
@@ -38,12 +39,12 @@ export function Header({ title, subtitle, left, right }: HeaderProps): ReactNode
 
 export function BackButton(): ReactNode {
   const navigation = useNavigation();
-  return <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />;
+  return <IconButton icon="chevron-back" label={t("common.back")} onPress={() => navigation.goBack()} />;
 }
 
 export function CloseButton(): ReactNode {
   const navigation = useNavigation();
-  return <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />;
+  return <IconButton icon="close" label={t("common.close")} onPress={() => navigation.goBack()} />;
 }
 
 const styles = StyleSheet.create({

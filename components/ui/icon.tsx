@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { type ColorName, RADII } from "@/constants/theme";
-import { createStylesHook, useColors } from "@/hooks/use-theme";
+import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

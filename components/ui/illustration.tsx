@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
-import { useColors } from "@/hooks/use-theme";
+import { useColors } from "@/hooks/ui/use-theme";
 
 const SPARKLES_PATH = "M190 26v14M183 33h14M28 128v10M23 133h10M204 62v0.1M46 22v0.1";
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { type GestureResponderEvent, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { useStore } from "@/hooks/use-store";
-import { useTimeout } from "@/hooks/use-timeout";
+import { useStore } from "@/hooks/ui/use-store";
+import { useTimeout } from "@/hooks/ui/use-timeout";
 import { Store } from "@/services/async/Store";
 
 /** Longer than the platforms' double-tap intervals, because an impatient second tap is slower. */

@@ -2,10 +2,10 @@ import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { Switch, useWindowDimensions, View } from "react-native";
 
 import { SIZES, SPACING } from "@/constants/theme";
-import { createStylesHook, useColors } from "@/hooks/use-theme";
+import { playHaptic } from "@/hooks/ui/haptics";
+import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 
 import { Card } from "./card";
-import { playHaptic } from "./haptics";
 import { Icon, IconCircle, type IconName } from "./icon";
 import { Spinner } from "./spinner";
 import { Text } from "./text";

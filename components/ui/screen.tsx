@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZES, SPACING } from "@/constants/theme";
-import { createStylesHook } from "@/hooks/use-theme";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { blockRepeatedTap } from "./input-blocker";
 

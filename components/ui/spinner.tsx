@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, type ActivityIndicatorProps } from "react-native";
 
 import type { ColorName } from "@/constants/theme";
-import { useColors } from "@/hooks/use-theme";
+import { useColors } from "@/hooks/ui/use-theme";
 
 // Unlike `View`, `ActivityIndicator` does not map `aria-*` props to the native ones.
 const HIDDEN_PROPS = {

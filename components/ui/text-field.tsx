@@ -1,11 +1,12 @@
 import { countGraphemes } from "@lovesprig/core";
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
-import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
-import { Platform, TextInput, type TextInputProps, View } from "react-native";
+import { t } from "@lovesprig/locales";
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
+import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 
 import { FONTS, MAX_FONT_SCALE, RADII, SIZES, SPACING, TEXT_VARIANTS } from "@/constants/theme";
-import { createStylesHook, useColors } from "@/hooks/use-theme";
-import { useTimeout } from "@/hooks/use-timeout";
+import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
+import { useTimeout } from "@/hooks/ui/use-timeout";
 
 import { IconButton } from "./button";
 import { ErrorMessage } from "./error-message";
@@ -85,7 +86,7 @@ function TextField({
           <IconButton
             icon={isRevealed ? "eye-off" : "eye"}
             color="textMuted"
-            label={isRevealed ? "Hide characters" : "Show characters"}
+            label={isRevealed ? t("common.hideCharacters") : t("common.showCharacters")}
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}

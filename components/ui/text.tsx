@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Platform, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
 import { type ColorName, MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from "@/constants/theme";
-import { useColors } from "@/hooks/use-theme";
+import { useColors } from "@/hooks/ui/use-theme";
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;

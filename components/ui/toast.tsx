@@ -1,11 +1,11 @@
-import { createContext, type ReactNode, useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/use-announcement";
-import { useRequiredContext } from "@/hooks/use-required-context";
-import { createStylesHook } from "@/hooks/use-theme";
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
+import { ShowToastContext } from "@/hooks/ui/use-show-toast";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { Text } from "./text";
 
@@ -14,14 +14,6 @@ const BASE_DURATION_MS = 1800;
 const DURATION_PER_CHARACTER_MS = 45;
 /** Clears the tab bar and the buttons pinned above it. */
 const BOTTOM_OFFSET = SIZES.tabBar + SIZES.button + SPACING.xxl;
-
-type ShowToast = (message: string) => void;
-
-const ShowToastContext = createContext<ShowToast | null>(null);
-
-export function useShowToast(): ShowToast {
-  return useRequiredContext(ShowToastContext, "ShowToastContext");
-}
 
 type ToastHostProps = { children: ReactNode };
 

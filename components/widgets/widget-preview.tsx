@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, type TextProps } from "@/components/ui/text";
 import type { WidgetColors } from "@/constants/widget-styles";
 import { getNoteImageSize, getNumeralFontSize, NUMERAL_LINE_HEIGHT_EM, WIDGET_METRICS } from "@/widgets/widget-metrics";
-import type { CountContent, MessageContent, NoteContent, WidgetProps } from "@/widgets/widget-props";
+import type { CountContent, MessageContent, NoteImageContent, WidgetProps } from "@/widgets/widget-props";
 
 /** The side of a small widget on a 390-point iPhone. */
 export const WIDGET_PREVIEW_SIZE = 158;
@@ -19,7 +19,7 @@ function FixedText(props: TextProps): ReactNode {
   return <Text variant="label" numberOfLines={1} allowFontScaling={false} {...props} />;
 }
 
-function NoteLayout({ content, colors }: ContentProps<NoteContent>): ReactNode {
+function NoteLayout({ content, colors }: ContentProps<NoteImageContent>): ReactNode {
   return (
     <View style={styles.centered}>
       <Image source={content.imageUri || null} cachePolicy="none" accessibilityLabel="" style={styles.image} />

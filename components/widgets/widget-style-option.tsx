@@ -1,16 +1,17 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { WidgetStyle } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { playHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SPACING } from "@/constants/theme";
-import { COLORS_BY_WIDGET_STYLE, WIDGET_STYLE_LABELS } from "@/constants/widget-styles";
-import { createStylesHook } from "@/hooks/use-theme";
+import { COLORS_BY_WIDGET_STYLE } from "@/constants/widget-styles";
+import { playHaptic } from "@/hooks/ui/haptics";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 
 const SWATCH_SIZE = 34;
 
@@ -31,7 +32,7 @@ export function WidgetStyleOption({
 }: WidgetStyleOptionProps): ReactNode {
   const styles = useStyles();
   const { backgroundTop, backgroundBottom, accent } = COLORS_BY_WIDGET_STYLE[widgetStyle];
-  const label = WIDGET_STYLE_LABELS[widgetStyle];
+  const label = t(`widgets.style.${widgetStyle}`);
   return (
     <Touchable
       role="radio"

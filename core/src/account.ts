@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import { isValidTimeZone } from "./calendar";
 import { canonicalizeCode } from "./codes";
-import type { Couple } from "./couple";
+import { coupleSchema } from "./couple";
+import { createRuleCheck } from "./input-rules";
 import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
@@ -12,59 +13,65 @@ import {
   MIN_PUSH_TOKEN_LENGTH,
   MIN_USERNAME_LENGTH,
 } from "./limits";
-import type { Instant } from "./scalars";
+import { instantSchema } from "./scalars";
 import { countGraphemes, createNameSchema, createTextSchema } from "./text";
 import { foldTypedInput } from "./typed-input";
 
-export const SERVICE_NAME = "lovesprig";
+export const userSchema = z.object({
+  id: z.string(),
+  username: z.string(),
+  displayName: z.string(),
+  timeZone: z.string(),
+  coupleId: z.string().nullable(),
+  notifyNotes: z.boolean(),
+  notifyDates: z.boolean(),
+  notifyPlant: z.boolean(),
+  createdAt: instantSchema,
+});
 
-export type User = {
-  id: string;
-  username: string;
-  displayName: string;
-  timeZone: string;
-  coupleId: string | null;
-  notifyNotes: boolean;
-  notifyDates: boolean;
-  notifyPlant: boolean;
-  createdAt: Instant;
-};
-
-export type Profile = {
-  user: User;
-  couple: Couple | null;
+export const profileSchema = z.object({
+  user: userSchema,
+  couple: coupleSchema.nullable(),
   /** The user's most recently dissolved couple. */
-  endedCoupleId: string | null;
-};
+  endedCoupleId: z.string().nullable().default(null),
+  /** The server's API level, which the app thereby also knows offline. */
+  apiLevel: z.int().default(1),
+});
 
-export type SessionResponse = { token: string; user: User };
-export type AccountResponse = SessionResponse & { recoveryKey: string };
+export const sessionResponseSchema = z.object({ token: z.string(), user: userSchema });
+export const accountResponseSchema = sessionResponseSchema.extend({ recoveryKey: z.string() });
 
-const USERNAME_LENGTH_MESSAGE = `Use ${MIN_USERNAME_LENGTH} to ${MAX_USERNAME_LENGTH} characters`;
+export type User = z.infer<typeof userSchema>;
+export type Profile = z.infer<typeof profileSchema>;
+export type SessionResponse = z.infer<typeof sessionResponseSchema>;
+export type AccountResponse = z.infer<typeof accountResponseSchema>;
 
 const canonicalUsernameSchema = z.string().overwrite(foldTypedInput).trim().toLowerCase();
 
-export const usernameSchema = canonicalUsernameSchema
-  .min(MIN_USERNAME_LENGTH, USERNAME_LENGTH_MESSAGE)
-  .max(MAX_USERNAME_LENGTH, USERNAME_LENGTH_MESSAGE)
-  .regex(/^[a-z0-9._-]*$/, "Use only letters a–z, digits, dots, hyphens and underscores");
+export const usernameSchema = canonicalUsernameSchema.check(
+  createRuleCheck("lengthRange", ({ length }) => length >= MIN_USERNAME_LENGTH && length <= MAX_USERNAME_LENGTH, {
+    minimum: MIN_USERNAME_LENGTH,
+    maximum: MAX_USERNAME_LENGTH,
+  }),
+  createRuleCheck("usernameCharacters", (username) => /^[a-z0-9._-]*$/.test(username)),
+);
 
 /** NFC makes a password match whether a keyboard composes accents or not. */
 const canonicalPasswordSchema = createTextSchema(MAX_PASSWORD_LENGTH, z.string().normalize("NFC"));
 
-export const passwordSchema = canonicalPasswordSchema.refine(
-  (password) => countGraphemes(password) >= MIN_PASSWORD_LENGTH,
-  `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+export const passwordSchema = canonicalPasswordSchema.check(
+  createRuleCheck("minLength", (password) => countGraphemes(password) >= MIN_PASSWORD_LENGTH, {
+    minimum: MIN_PASSWORD_LENGTH,
+  }),
 );
 
 // An existing credential is not checked against the creation rules: a wrong one fails authentication.
-const enteredUsernameSchema = createTextSchema(MAX_USERNAME_LENGTH, canonicalUsernameSchema).min(
-  1,
-  "Enter your username",
+const enteredUsernameSchema = createTextSchema(MAX_USERNAME_LENGTH, canonicalUsernameSchema).check(
+  createRuleCheck("usernameRequired", Boolean),
 );
-const enteredPasswordSchema = canonicalPasswordSchema.min(1, "Enter your password");
+const enteredPasswordSchema = canonicalPasswordSchema.check(createRuleCheck("passwordRequired", Boolean));
 
-export const displayNameSchema = createNameSchema(MAX_DISPLAY_NAME_LENGTH, "Enter your name");
+export const displayNameSchema = createNameSchema(MAX_DISPLAY_NAME_LENGTH, "displayNameRequired");
 
 export const timeZoneSchema = z
   .string()
@@ -82,7 +89,7 @@ export const signInSchema = z.object({ username: enteredUsernameSchema, password
 
 export const recoverAccountSchema = z.object({
   username: enteredUsernameSchema,
-  recoveryKey: z.string().overwrite(canonicalizeCode).min(1, "Enter your recovery key"),
+  recoveryKey: z.string().overwrite(canonicalizeCode).check(createRuleCheck("recoveryKeyRequired", Boolean)),
   password: passwordSchema,
 });
 

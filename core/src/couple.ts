@@ -1,8 +1,9 @@
 import { z } from "zod";
 
 import { canonicalizeCode } from "./codes";
-import type { Plant } from "./plant";
-import { idSchema, type Instant } from "./scalars";
+import { createRuleCheck } from "./input-rules";
+import { plantSchema } from "./plant";
+import { idSchema, instantSchema } from "./scalars";
 import { createTextSchema } from "./text";
 
 const MAX_ENTERED_CODE_LENGTH = 64;
@@ -11,30 +12,35 @@ export const WIDGET_STYLES = ["classic", "dark", "pastel"] as const;
 export type WidgetStyle = (typeof WIDGET_STYLES)[number];
 export const FREE_WIDGET_STYLE: WidgetStyle = "classic";
 
-export type Partner = { id: string; displayName: string; timeZone: string; utcOffsetMinutes: number };
+/** A style of a newer version shows as the free one. */
+export const widgetStyleSchema = z.enum(WIDGET_STYLES).catch(FREE_WIDGET_STYLE);
 
-export type Couple = {
-  id: string;
-  memberIds: [string, string];
-  partner: Partner;
+export const coupleSchema = z.object({
+  id: z.string(),
+  memberIds: z.tuple([z.string(), z.string()]),
+  partner: z.object({ id: z.string(), displayName: z.string(), timeZone: z.string(), utcOffsetMinutes: z.number() }),
   /** Null without premium. */
-  premiumUntil: Instant | null;
-  premiumPayerId: string | null;
+  premiumUntil: instantSchema.nullable(),
+  premiumPayerId: z.string().nullable(),
   /** Null unless the partner has an active subscription. */
-  partnerSubscription: { premiumUntil: Instant; willRenew: boolean } | null;
-  widgetStyle: WidgetStyle;
-  status: "active" | "dissolved";
-  createdAt: Instant;
-};
+  partnerSubscription: z.object({ premiumUntil: instantSchema, willRenew: z.boolean() }).nullable().default(null),
+  widgetStyle: widgetStyleSchema,
+  status: z.enum(["active", "dissolved"]),
+  createdAt: instantSchema,
+});
 
-export type Invite = { code: string; expiresAt: Instant };
-export type PairResponse = { couple: Couple; plant: Plant };
+export const inviteSchema = z.object({ code: z.string(), expiresAt: instantSchema });
+export const pairResponseSchema = z.object({ couple: coupleSchema, plant: plantSchema });
+
+export type Couple = z.infer<typeof coupleSchema>;
+export type Partner = Couple["partner"];
+export type Invite = z.infer<typeof inviteSchema>;
+export type PairResponse = z.infer<typeof pairResponseSchema>;
 
 /** A code of the wrong length is valid input: it results in `CODE_NOT_FOUND`. */
 export const pairSchema = z.object({
-  code: createTextSchema(MAX_ENTERED_CODE_LENGTH, z.string().overwrite(canonicalizeCode)).min(
-    1,
-    "Enter your partner’s code",
+  code: createTextSchema(MAX_ENTERED_CODE_LENGTH, z.string().overwrite(canonicalizeCode)).check(
+    createRuleCheck("codeRequired", Boolean),
   ),
 });
 

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 export const ERROR_STATUS_BY_CODE = {
   VALIDATION_FAILED: 400,
   SELF_PAIRING: 400,
@@ -31,10 +33,19 @@ export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;
 export const SESSION_END_REASONS = ["signedOut", "passwordChanged", "accountDeleted", "expired", "replaced"] as const;
 export type SessionEndReason = (typeof SESSION_END_REASONS)[number];
 
-/** `reason` accompanies `UNAUTHORIZED` when the server knows why the session ended. */
-export type ErrorBody = { code: ErrorCode; message: string; reason?: SessionEndReason };
+/** A code or reason of a newer version is read as absent. */
+export const errorBodySchema = z.object({
+  code: z
+    .enum(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[])
+    .optional()
+    .catch(undefined),
+  message: z.string(),
+  /** Accompanies `UNAUTHORIZED` when the server knows why the session ended. */
+  reason: z.enum(SESSION_END_REASONS).optional().catch(undefined),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
 
-/** Messages that the server returns and the app displays verbatim. */
+/** The messages whose exact text is part of the API. */
 export const FIXED_ERROR_MESSAGES = {
   SIGN_IN_FAILED: "Sign-in failed, try again",
   CODE_EXPIRED: "Code expired",

@@ -1,20 +1,24 @@
-import type { Note } from "./note";
-import type { Plant } from "./plant";
+import { z } from "zod";
+
+import { noteSchema } from "./note";
+import { plantSchema } from "./plant";
 
 export const REALTIME_PATH = "/ws";
 export const PUSH_PATH = "/ws/push";
 
 export type ControlFrame = { type: "ready" } | { type: "heartbeat" };
 
-export type RealtimeEvent =
-  | { type: "note.created"; note: Note }
-  | { type: "note.updated"; note: Note }
-  | { type: "note.deleted"; noteId: string }
-  | { type: "plant.updated"; plant: Plant }
-  | { type: "milestones.updated" }
-  | { type: "couple.created" }
-  | { type: "couple.updated" }
-  | { type: "couple.dissolved" };
+export const realtimeEventSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("note.created"), note: noteSchema }),
+  z.object({ type: z.literal("note.updated"), note: noteSchema }),
+  z.object({ type: z.literal("note.deleted"), noteId: z.string() }),
+  z.object({ type: z.literal("plant.updated"), plant: plantSchema }),
+  z.object({ type: z.literal("milestones.updated") }),
+  z.object({ type: z.literal("couple.created") }),
+  z.object({ type: z.literal("couple.updated") }),
+  z.object({ type: z.literal("couple.dissolved") }),
+]);
+export type RealtimeEvent = z.infer<typeof realtimeEventSchema>;
 
 export type PushEvent = { type: "push" };
 

@@ -1,42 +1,42 @@
 import { z } from "zod";
 
-import { addCalendarYears, countDaysBetween, getCalendarYear } from "./calendar";
+import { addCalendarYears, getCalendarYear } from "./calendar";
+import { createRuleCheck } from "./input-rules";
 import { MAX_MILESTONE_TITLE_LENGTH, MAX_MILESTONE_YEAR, MIN_MILESTONE_YEAR } from "./limits";
-import { type CalendarDate, idSchema, type Instant } from "./scalars";
+import { idSchema, instantSchema, type CalendarDate } from "./scalars";
 import { createNameSchema } from "./text";
 
 export const milestoneFieldsSchema = z.object({
-  title: createNameSchema(MAX_MILESTONE_TITLE_LENGTH, "Enter a title"),
-  date: z.iso
-    .date({ message: "Choose a valid date (YYYY-MM-DD)", abort: true })
-    .refine(
+  title: createNameSchema(MAX_MILESTONE_TITLE_LENGTH, "titleRequired"),
+  date: z.string().check(
+    createRuleCheck("validDate", (date) => z.regexes.date.test(date)),
+    createRuleCheck(
+      "yearRange",
       (date) => getCalendarYear(date) >= MIN_MILESTONE_YEAR && getCalendarYear(date) <= MAX_MILESTONE_YEAR,
-      `Choose a year from ${MIN_MILESTONE_YEAR} to ${MAX_MILESTONE_YEAR}`,
+      { minimum: MIN_MILESTONE_YEAR, maximum: MAX_MILESTONE_YEAR },
     ),
+  ),
   remindYearly: z.boolean(),
 });
 
 export const createMilestoneSchema = milestoneFieldsSchema.extend({ id: idSchema });
 
+export const milestoneSchema = z.object({
+  id: z.string(),
+  coupleId: z.string(),
+  title: z.string(),
+  date: z.iso.date(),
+  remindYearly: z.boolean(),
+  createdBy: z.string(),
+  createdAt: instantSchema,
+});
+
 export type MilestoneFields = z.infer<typeof milestoneFieldsSchema>;
 export type CreateMilestoneRequest = z.infer<typeof createMilestoneSchema>;
-export type Milestone = CreateMilestoneRequest & { coupleId: string; createdBy: string; createdAt: Instant };
+export type Milestone = z.infer<typeof milestoneSchema>;
 
 /** `date` is the milestone's own date or one of its anniversaries. */
 export type MilestoneOccurrence = { milestone: Milestone; date: CalendarDate };
-
-/** `label` is the non-empty parts joined by spaces; layouts enlarge `value`. */
-export type DayCount = { prefix: string; value: string; suffix: string; label: string };
-
-export function getDayCount(date: CalendarDate, today: CalendarDate): DayCount {
-  const elapsedDays = countDaysBetween(date, today);
-  if (elapsedDays === 0) return { prefix: "", value: "Today", suffix: "", label: "Today" };
-  const value = String(Math.abs(elapsedDays));
-  const unit = value === "1" ? "day" : "days";
-  return elapsedDays > 0
-    ? { prefix: "", value, suffix: `${unit} since`, label: `${value} ${unit} since` }
-    : { prefix: "in", value, suffix: unit, label: `in ${value} ${unit}` };
-}
 
 /** Returns `date` if it is not before `today`, else its first anniversary on or after `today`. */
 export function getNextOccurrence(date: CalendarDate, today: CalendarDate): CalendarDate {

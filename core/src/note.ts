@@ -1,27 +1,18 @@
 import { z } from "zod";
 
+import { API_LEVEL } from "./api-level";
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, RENDER_WIDTH_PX, THUMBNAIL_WIDTH_PX } from "./limits";
 import {
-  DEFAULT_PAGE_SIZE,
-  MAX_DESCRIPTION_LENGTH,
-  MAX_NOTE_TEXT_COUNT,
-  MAX_NOTE_TEXT_LENGTH,
-  MAX_PAGE_SIZE,
-  MAX_STROKE_WIDTH_PX,
-  MAX_TEXT_SCALE,
-  MIN_STROKE_WIDTH_PX,
-  MIN_TEXT_SCALE,
-  RENDER_WIDTH_PX,
-  THUMBNAIL_WIDTH_PX,
-} from "./limits";
-import type { Plant } from "./plant";
-import { colorSchema, idSchema, type Instant, instantSchema } from "./scalars";
-import { createTextSchema, isBlank } from "./text";
-
-export const NOTE_KINDS = ["drawing", "photo"] as const;
-export type NoteKind = (typeof NOTE_KINDS)[number];
-
-export const BACKGROUND_STYLES = ["plain", "lined", "dotted", "pink", "dark"] as const;
-export type BackgroundStyle = (typeof BACKGROUND_STYLES)[number];
+  contentSummarySchema,
+  createEmptyContent,
+  hasRequiredContent,
+  noteContentSchema,
+  pickContentSummary,
+  type ContentSummary,
+  type NoteContent,
+} from "./note-content";
+import { plantSchema } from "./plant";
+import { idSchema, instantSchema } from "./scalars";
 
 export const MEDIA_CONTENT_TYPES = ["image/png", "image/jpeg"] as const;
 export type MediaContentType = (typeof MEDIA_CONTENT_TYPES)[number];
@@ -29,52 +20,17 @@ export type MediaContentType = (typeof MEDIA_CONTENT_TYPES)[number];
 export const VARIANT_WIDTHS = [THUMBNAIL_WIDTH_PX, RENDER_WIDTH_PX] as const;
 export type VariantWidth = (typeof VARIANT_WIDTHS)[number];
 
-const coordinateSchema = z.number().min(0).max(1);
-
-/** `z.tuple` would copy every point, which takes 24 MB for a drawing of 2 MB. */
-const pointSchema = z.custom<Point>(
-  (value) =>
-    Array.isArray(value) &&
-    value.length === 2 &&
-    value.every((item) => typeof item === "number" && item >= 0 && item <= 1),
-  "Expected [x, y], each from 0 to 1",
-);
-
 /** Media keys, cursors and page tokens. */
 const opaqueStringSchema = z.string().regex(/^[\w.~-]{1,128}$/, "Expected 1 to 128 URL-safe characters");
 
-export const strokeSchema = z.object({
-  color: colorSchema,
-  width: z.int().min(MIN_STROKE_WIDTH_PX).max(MAX_STROKE_WIDTH_PX),
-  points: z.array(pointSchema).min(1),
-});
-
-export const noteTextValueSchema = createTextSchema(MAX_NOTE_TEXT_LENGTH).refine(
-  (text) => !isBlank(text),
-  "Write something first",
-);
-
-export const noteTextSchema = z.object({
-  text: noteTextValueSchema,
-  x: coordinateSchema,
-  y: coordinateSchema,
-  scale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE),
-  color: colorSchema,
-});
-
-export const descriptionSchema = createTextSchema(MAX_DESCRIPTION_LENGTH, z.string().trim());
-
-export const createNoteSchema = z
-  .object({
+export const createNoteSchema = noteContentSchema
+  .extend({
     id: idSchema,
     coupleId: idSchema,
-    kind: z.enum(NOTE_KINDS),
-    strokes: z.array(strokeSchema),
-    texts: z.array(noteTextSchema).max(MAX_NOTE_TEXT_COUNT),
+
     imageKey: opaqueStringSchema.nullable(),
     renderKey: opaqueStringSchema,
-    backgroundStyle: z.enum(BACKGROUND_STYLES).default("plain"),
-    description: descriptionSchema.nullish().transform((description) => description || null),
+
     sentAt: instantSchema.optional(),
   })
   .refine(hasRequiredContent, {
@@ -104,55 +60,83 @@ export const listNotesQuerySchema = z
 export const mediaParametersSchema = z.object({ key: opaqueStringSchema });
 export const mediaQuerySchema = z.object({ width: z.coerce.number().pipe(z.literal(VARIANT_WIDTHS)).optional() });
 
-/** `[x, y]`, each normalised to 0–1. */
-export type Point = [x: number, y: number];
-/** `width` is in render pixels. */
-export type Stroke = z.infer<typeof strokeSchema>;
-/** `x` and `y` are the normalised centre of the text. */
-export type NoteText = z.infer<typeof noteTextSchema>;
 export type CreateNoteRequest = z.infer<typeof createNoteSchema>;
 export type NoteReaction = z.infer<typeof noteReactionSchema>;
 
-/** The fields that the sender authors. */
-export type NoteContent = {
-  kind: NoteKind;
-  strokes: Stroke[];
-  texts: NoteText[];
-  backgroundStyle: BackgroundStyle;
-  description: string | null;
-};
-
-export type Note = Omit<NoteContent, "strokes"> & {
-  id: string;
-  coupleId: string;
-  senderId: string;
-  imageKey: string | null;
-  renderKey: string;
-  seenAt: Instant | null;
-  liked: boolean;
+const noteMetadataSchema = z.object({
+  id: z.string(),
+  coupleId: z.string(),
+  senderId: z.string(),
+  imageKey: z.string().nullable(),
+  renderKey: z.string(),
+  contentVersion: z.int().default(1),
+  seenAt: instantSchema.nullable(),
+  liked: z.boolean(),
   /** The server's time of receipt; strictly increasing within a couple. */
-  createdAt: Instant;
-  deletedAt: null;
-};
+  createdAt: instantSchema,
+  deletedAt: z.null(),
+});
 
-export type NoteWithStrokes = Note & { strokes: Stroke[] };
-export type Tombstone = { id: string; deletedAt: Instant };
+/** Reads content that this version cannot parse as that of a newer version, which shows as its rendered image. */
+const newerNoteSchema = noteMetadataSchema
+  .extend({
+    kind: noteContentSchema.shape.kind.catch("drawing"),
+    texts: noteContentSchema.shape.texts.catch([]),
+    description: z.string().nullable().catch(null),
+  })
+  .transform((note) => ({
+    ...pickContentSummary(createEmptyContent(note.kind)),
+    ...note,
+    contentVersion: Math.max(note.contentVersion, API_LEVEL + 1),
+  }));
 
-export type CreateNoteResponse = { note: Note | Tombstone; plant: Plant };
-export type NotePage = { notes: Note[]; nextPageToken: string | null; syncCursor: string; lockedNoteCount: number };
-export type NoteChanges = {
-  notes: (Note | Tombstone)[];
-  syncCursor: string;
-  hasMore: boolean;
+export const noteSchema: z.ZodType<Note> = z.union([
+  noteMetadataSchema.extend(contentSummarySchema.shape),
+  newerNoteSchema,
+]);
+export const noteWithStrokesSchema: z.ZodType<NoteWithStrokes> = z.union([
+  noteMetadataSchema.extend(noteContentSchema.shape),
+  newerNoteSchema.transform((note) => ({ ...note, strokes: [] })),
+]);
+
+const tombstoneSchema = z.object({ id: z.string(), deletedAt: instantSchema });
+const noteChangeSchema = z.union([tombstoneSchema, noteSchema]);
+
+export const createNoteResponseSchema = z.object({ note: noteChangeSchema, plant: plantSchema });
+export const notePageSchema = z.object({
+  notes: z.array(noteSchema),
+  nextPageToken: z.string().nullable(),
+  syncCursor: z.string(),
+  lockedNoteCount: z.number(),
+});
+
+/** A server of API level 1 omits the optional fields. */
+export const noteChangesSchema = z.object({
+  notes: z.array(noteChangeSchema),
+  syncCursor: z.string(),
+  hasMore: z.boolean(),
   /** Notes created before this instant are locked. */
-  historyStart: Instant;
-  lockedNoteCount: number;
-};
-/** The partner's latest note and the caller's own. Each is on a widget, so both are readable at any age. */
-export type LatestNotes = { note: Note | null; ownNote: Note | null };
+  historyStart: instantSchema.optional(),
+  lockedNoteCount: z.number().optional(),
+});
 
-export function hasRequiredContent({ kind, strokes, texts }: Pick<NoteContent, "kind" | "strokes" | "texts">): boolean {
-  return texts.length > 0 || (kind === "drawing" && strokes.length > 0);
+/** The partner's latest note and the caller's own. Each is on a widget, so both are readable at any age. */
+export const latestNotesSchema = z.object({
+  note: noteSchema.nullable(),
+  ownNote: noteSchema.nullable().default(null),
+});
+
+export type Note = z.infer<typeof noteMetadataSchema> & ContentSummary;
+export type NoteWithStrokes = Note & NoteContent;
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+export type CreateNoteResponse = z.infer<typeof createNoteResponseSchema>;
+export type NotePage = z.infer<typeof notePageSchema>;
+export type NoteChanges = z.infer<typeof noteChangesSchema>;
+export type LatestNotes = z.infer<typeof latestNotesSchema>;
+
+/** Replay draws from the content, which needs a version that knows all of its fields. */
+export function canReplayNote({ kind, contentVersion }: Pick<Note, "kind" | "contentVersion">): boolean {
+  return kind === "drawing" && contentVersion <= API_LEVEL;
 }
 
 export function isTombstone(note: Note | Tombstone): note is Tombstone {

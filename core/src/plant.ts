@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { getCalendarDate } from "./calendar";
 import { HOUR_MS, MAX_PLANT_NAME_LENGTH } from "./limits";
-import type { Instant } from "./scalars";
+import { instantSchema, type Instant } from "./scalars";
 import { addStreakNote, EMPTY_STREAK_HISTORY, getLiveStreak, type StreakHistory } from "./streak";
 import { createNameSchema } from "./text";
 
@@ -29,17 +29,20 @@ export const STAGE_THRESHOLDS: Record<PlantStage, number> = {
 /** `updatedAt` is the instant at which `health` took its value. */
 export type PlantHealth = { health: number; updatedAt: Instant };
 
-export type Plant = PlantHealth & {
-  name: string | null;
-  growthPoints: number;
-  stage: PlantStage;
-  state: PlantState;
-  streakDays: number;
+export const plantSchema = z.object({
+  name: z.string().nullable(),
+  health: z.number(),
+  updatedAt: instantSchema,
+  growthPoints: z.number(),
+  stage: z.enum(PLANT_STAGES).catch("tree"),
+  state: z.enum(PLANT_STATES).catch("healthy"),
+  streakDays: z.number(),
   /** Null without a streak. */
-  streakExpiresAt: Instant | null;
-  bestStreakDays: number;
-  lastNoteAt: Instant | null;
-};
+  streakExpiresAt: instantSchema.nullable().default(null),
+  bestStreakDays: z.number().default(0),
+  lastNoteAt: instantSchema.nullable(),
+});
+export type Plant = z.infer<typeof plantSchema>;
 
 export type PlantMember = { id: string; timeZone: string };
 
@@ -51,7 +54,7 @@ export type StoredPlant = Pick<Plant, "name" | "health" | "updatedAt" | "growthP
 
 export type StageProgress = { nextStage: PlantStage; remainingPoints: number; fraction: number };
 
-export const plantNameSchema = createNameSchema(MAX_PLANT_NAME_LENGTH, "Enter a name");
+export const plantNameSchema = createNameSchema(MAX_PLANT_NAME_LENGTH, "nameRequired");
 export const updatePlantSchema = z.strictObject({ name: plantNameSchema.nullable() });
 
 export function createStoredPlant(now: Date): StoredPlant {

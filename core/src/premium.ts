@@ -3,9 +3,20 @@ import { z } from "zod";
 import { DAY_MS, FREE_HISTORY_DAYS } from "./limits";
 import { idSchema, type Instant, instantSchema } from "./scalars";
 
-export type Offer = { priceLabel: string; checkoutUrl: string };
-export type Subscription = { premiumUntil: Instant; willRenew: boolean; manageUrl: string | null };
-export type BillingStatus = { offer: Offer | null; subscription: Subscription | null };
+const offerSchema = z.object({ priceLabel: z.string(), checkoutUrl: z.string() });
+const subscriptionSchema = z.object({
+  premiumUntil: instantSchema,
+  willRenew: z.boolean(),
+  manageUrl: z.string().nullable(),
+});
+export const billingStatusSchema = z.object({
+  offer: offerSchema.nullable(),
+  subscription: subscriptionSchema.nullable(),
+});
+
+export type Offer = z.infer<typeof offerSchema>;
+export type Subscription = z.infer<typeof subscriptionSchema>;
+export type BillingStatus = z.infer<typeof billingStatusSchema>;
 
 export const billingEventSchema = z.object({
   userId: idSchema,

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { strokeSchema } from "./note";
+import { strokeSchema } from "./note-content";
 import { eraseStrokes } from "./stroke-eraser";
 import { getDistancePx, interpolatePoint, toRenderPoint } from "./stroke-points";
 

@@ -1,12 +1,12 @@
 import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "./limits";
-import type { Point, Stroke } from "./note";
+import type { Point, Stroke } from "./note-content";
 import {
   getDistancePx,
   interpolatePoint,
   memoizeByStroke,
   quantizePoint,
-  type RenderPoint,
   toRenderPoint,
+  type RenderPoint,
 } from "./stroke-points";
 
 /** Exceeds the quantisation error, so that a cut end is never hit again by the same sweep. */

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { strokeSchema } from "./note";
+import { strokeSchema } from "./note-content";
 import { formatStrokePath, MIN_POINT_SPACING_PX, StrokeBuilder } from "./stroke-path";
 import { getDistancePx } from "./stroke-points";
 import { MAX_POINT_BYTES } from "./stroke-size";

@@ -1,4 +1,4 @@
-import type { Point } from "./note";
+import type { Point } from "./note-content";
 import { getDistancePx, interpolatePoint, quantizePoint, toRenderPoint } from "./stroke-points";
 
 /** Closer samples add only jitter and bytes. */

@@ -1,5 +1,5 @@
 import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "./limits";
-import type { Point, Stroke } from "./note";
+import type { Point, Stroke } from "./note-content";
 import { clamp } from "./scalars";
 
 /** Four decimals resolve a tenth of a render pixel. */

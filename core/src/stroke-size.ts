@@ -5,7 +5,7 @@ import {
   MAX_NOTE_TEXT_COUNT,
   MAX_NOTE_TEXT_LENGTH,
 } from "./limits";
-import type { Stroke } from "./note";
+import type { Stroke } from "./note-content";
 import { memoizeByStroke } from "./stroke-points";
 
 /** A UTF-16 unit takes up to 3 bytes. A control character, always a cluster of its own, takes 3 more as a JSON escape. */

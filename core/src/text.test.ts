@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 import { createAccountSchema, displayNameSchema, passwordSchema, signInSchema } from "./account";
 import { canonicalizeCode, CODE_ALPHABET, formatRecoveryKey } from "./codes";
 import { pairSchema } from "./couple";
-import { noteTextValueSchema } from "./note";
+import { noteTextValueSchema } from "./note-content";
 
 const COUPLE_EMOJI = "👩‍❤️‍👨";
 
@@ -12,7 +12,10 @@ describe("text limits", () => {
   it("accepts 139 letters plus one emoji sequence whole, and refuses one more character", () => {
     const text = "a".repeat(139) + COUPLE_EMOJI;
     expect(noteTextValueSchema.parse(text)).toBe(text);
-    expect(noteTextValueSchema.safeParse(`${text}a`).error.issues[0].message).toBe("Use at most 140 characters");
+    expect(noteTextValueSchema.safeParse(`${text}a`).error.issues[0].params).toEqual({
+      rule: "maxLength",
+      maximum: 140,
+    });
   });
 
   it("refuses one grapheme cluster that exceeds the UTF-16 bound", () => {

@@ -1,6 +1,7 @@
 import { countGraphemes } from "unicode-segmenter/grapheme";
 import { z } from "zod";
 
+import { createRuleCheck, type InputRule } from "./input-rules";
 import { MAX_CODE_UNITS_PER_GRAPHEME } from "./limits";
 
 /** NUL and unpaired surrogates, neither of which PostgreSQL can store. */
@@ -31,15 +32,16 @@ export function getUtf8ByteLength(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-/** Accepts 0 to `maxLength` grapheme clusters. Forms display these messages beside the field. */
+/** Accepts 0 to `maxLength` grapheme clusters. */
 export function createTextSchema(maxLength: number, baseSchema: z.ZodString = z.string()): z.ZodString {
-  return baseSchema
-    .refine((text) => isWithinLength(text, maxLength), { message: `Use at most ${maxLength} characters`, abort: true })
-    .refine((text) => !UNSTORABLE_PATTERN.test(text), "Remove the unsupported character");
+  return baseSchema.check(
+    createRuleCheck("maxLength", (text) => isWithinLength(text, maxLength), { maximum: maxLength }),
+    createRuleCheck("storableCharacters", (text) => !UNSTORABLE_PATTERN.test(text)),
+  );
 }
 
 /** Accepts a non-blank name or title; trims it and replaces pasted line breaks with a space. */
-export function createNameSchema(maxLength: number, blankMessage: string): z.ZodString {
+export function createNameSchema(maxLength: number, blankRule: InputRule): z.ZodString {
   const singleLineSchema = z.string().overwrite((text) => text.trim().replace(LINE_BREAK_PATTERN, " "));
-  return createTextSchema(maxLength, singleLineSchema).refine((text) => !isBlank(text), blankMessage);
+  return createTextSchema(maxLength, singleLineSchema).check(createRuleCheck(blankRule, (text) => !isBlank(text)));
 }

@@ -1,13 +1,14 @@
 import { Store } from "@/services/async/Store";
 import type { BackgroundSettings, Clock } from "@/services/platform";
-import { SIGNED_OUT_SNAPSHOT } from "@/services/widgets/widget-snapshot";
+import { openPushSocket } from "@/services/realtime/push-socket";
+import { createSocketSwitch } from "@/services/realtime/socket-switch";
+import { SIGNED_OUT_SNAPSHOT } from "@/services/storage/widget-snapshot";
 
 import { DEFAULT_DEVICE_SETTINGS, type DeviceSettings, type SystemRequest } from "./phone-protocol";
 import { BrowserNetwork } from "./stand-ins/BrowserNetwork";
 import { deriveStore } from "./stand-ins/derive-store";
 import { FakePushService } from "./stand-ins/FakePushService";
 import { emulateFontScale } from "./stand-ins/font-scale";
-import { holdPushSocket } from "./stand-ins/hold-push-socket";
 import { createDeviceStore } from "./stand-ins/local-storage";
 import { NotificationCenter } from "./stand-ins/NotificationCenter";
 
@@ -34,7 +35,10 @@ export class SimulatedPhone {
     const pushAddress = deriveStore([this.settings, this.backgroundSettings], () =>
       this.settings.getValue().isAppOpen ? null : (this.backgroundSettings.getValue()?.pushAddress ?? null),
     );
-    holdPushSocket(this.network, pushAddress, () => void this.push.emitPush());
+    const setPushAddress = createSocketSwitch((address) =>
+      openPushSocket(this.network, address, () => void this.push.emitPush()),
+    );
+    pushAddress.subscribe(() => setPushAddress(pushAddress.getValue()));
     emulateFontScale(deriveStore([this.settings], () => this.settings.getValue().fontScale));
   }
 

@@ -2,8 +2,8 @@ import { type CreateNoteRequest, createNoteSchema, type Note, type NoteContent }
 
 import { renderNote } from "./render-note";
 import type { Context } from "../../server/src/lib/context";
-import { createNote } from "../../server/src/lib/note-creation";
-import { assertPaired, getAccount } from "../../server/src/lib/users";
+import { createNote } from "../../server/src/lib/notes/note-creation";
+import { assertPaired, getAccount } from "../../server/src/lib/users/users";
 import { prepareNote, type TestMember, uploadMedia } from "../../test/support/api-requests";
 
 /**

@@ -13,7 +13,13 @@ const UNIT_PATHS = {
 };
 
 /** Returns path data for a shape centred on `x`, `y`, rotated clockwise by `angle` radians. */
-export function placeShape(name: keyof typeof UNIT_PATHS, x: number, y: number, radius: number, angle = 0): string {
+export function formatShapePath(
+  name: keyof typeof UNIT_PATHS,
+  x: number,
+  y: number,
+  radius: number,
+  angle = 0,
+): string {
   return UNIT_PATHS[name].replace(/(-?[\d.]+) (-?[\d.]+)/g, (_match, unitX: string, unitY: string) => {
     const [offsetX, offsetY] = rotatePoint([Number(unitX) * radius, Number(unitY) * radius], angle);
     return `${(x + offsetX).toFixed(2)} ${(y + offsetY).toFixed(2)}`;

@@ -1,8 +1,8 @@
 import type { Pool } from "pg";
 
 import { queryRow, queryRows } from "../../server/src/db";
-import { deleteAccount } from "../../server/src/lib/account-deletion";
-import { hashPassword } from "../../server/src/lib/secrets";
+import { deleteAccount } from "../../server/src/lib/account/account-deletion";
+import { hashPassword } from "../../server/src/lib/security/secrets";
 import type { RunningServer } from "../../server/src/server";
 import { createAccount, type TestAccount } from "../../test/support/api-requests";
 import { TEST_LOGINS, type TestLogin } from "../test-logins";

@@ -3,7 +3,7 @@ import type { Pool } from "pg";
 
 import { DatabaseSetupError } from "./local-database";
 import { queryRequiredRow, queryRow, queryRows } from "../../server/src/db";
-import type { MediaStore } from "../../server/src/lib/media/store";
+import type { MediaStore } from "../../server/src/lib/media-store/store";
 import { TEST_LOGIN_PASSWORD } from "../test-logins";
 
 export type DevState = { isSeeded: boolean; clockOffsetMs: number; testLoginPassword: string };

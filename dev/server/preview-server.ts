@@ -5,7 +5,7 @@ import { z } from "zod";
 import { loadDevState, updateDevState } from "./dev-schema";
 import { LOOPBACK_HOST, startPortForwarder } from "./port-forwarder";
 import { type SeededServer, startSeededServer } from "./seeded-server";
-import { createNotFoundError } from "../../server/src/lib/errors";
+import { createNotFoundError } from "../../server/src/errors";
 import { parseInput } from "../../server/src/lib/validation";
 import { DEV_ROUTES, type PreviewState } from "../dev-routes";
 import { restoreTestAccount } from "../seed/test-accounts";
@@ -44,7 +44,7 @@ function createControlRouter(server: SeededServer, phoneOrigins: string[]): Rout
     })
     .post(DEV_ROUTES.testLogin, json(), async (request, response) => {
       const login = TEST_LOGINS.find(({ username }) => username === request.body?.username);
-      if (!login) throw createNotFoundError("Test login");
+      if (!login) throw createNotFoundError("test login", "username");
       const state = await loadState();
       await restoreTestAccount(server, login, state.testLoginPassword);
       response.json(state);

@@ -4,7 +4,7 @@ import { createDatabaseMediaStore, ensureDevSchema, loadDevState, updateDevState
 import { type DevServer, startDevServer } from "./dev-server";
 import { OffsetClock } from "./OffsetClock";
 import { createPool } from "../../server/src/db";
-import { generateCode } from "../../server/src/lib/secrets";
+import { generateCode } from "../../server/src/lib/security/secrets";
 import { seedDatabase } from "../seed/seed-database";
 import { resetTestCredentials } from "../seed/test-accounts";
 import { TEST_LOGIN_PASSWORD } from "../test-logins";

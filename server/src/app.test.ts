@@ -1,3 +1,4 @@
+import { API_LEVEL } from "@lovesprig/core";
 import { once } from "node:events";
 import http from "node:http";
 import { pino } from "pino";
@@ -31,7 +32,11 @@ async function getUploadStatus(path, headers, chunk?) {
 
 it("identifies the service in an uncacheable health response", async () => {
   const { body, headers } = await sendRequest(server, "GET /health");
-  expect(body).toEqual({ service: "lovesprig" });
+  expect(body).toEqual({
+    service: "lovesprig",
+    serverVersion: expect.stringMatching(/^\d+\.\d+\.\d+$/),
+    apiLevel: API_LEVEL,
+  });
   expect(headers.get("cache-control")).toBe("no-store");
   expect(headers.get("x-content-type-options")).toBe("nosniff");
 });
@@ -103,4 +108,9 @@ it("keeps tokens, passwords, codes and note text out of the log", async () => {
   for (const secret of [account.token, member.token, account.recoveryKey, invite.code, TEST_PASSWORD, noteText]) {
     expect(logText).not.toContain(secret);
   }
+});
+
+it("serves a request of its own API level, and refuses a higher level as unavailable", async () => {
+  expect((await sendRequest(server, `GET /v${API_LEVEL}/health`)).status).toBe(200);
+  expect(await getOutcome(server, `GET /v${API_LEVEL + 1}/health`)).toBe("503 UNAVAILABLE");
 });

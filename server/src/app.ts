@@ -1,9 +1,10 @@
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
-import { IncomingMessage, type ServerOptions, ServerResponse } from "node:http";
+import { IncomingMessage, ServerResponse, type ServerOptions } from "node:http";
 
 import type { Context } from "./lib/context";
 import type { RealtimeHub } from "./lib/realtime/RealtimeHub";
+import { checkApiLevel } from "./middleware/api-level";
 import { isLocalProxy } from "./middleware/client-address";
 import { handleError, rejectUnknownRoute } from "./middleware/error-handler";
 import { createRequestLogger } from "./middleware/request-logger";
@@ -31,6 +32,7 @@ export function createApp(context: Context, hub: RealtimeHub, middleware: Reques
       contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
     }),
     disableCaching,
+    checkApiLevel,
   );
   for (const { path, guards, router } of mounts) app.use(path, ...guards, router);
   app.use(rejectUnknownRoute, handleError);

@@ -3,8 +3,8 @@ import { z } from "zod";
 
 import { parseConfig } from "./config";
 import { createPool } from "./db";
-import { grantPremium } from "./lib/billing";
 import { systemClock } from "./lib/context";
+import { grantPremium } from "./lib/premium/billing";
 
 const MAX_DAY_COUNT = 36_500;
 const USAGE = `Usage: grant-premium <username> <days>

@@ -4,7 +4,7 @@ import http from "node:http";
 import { collectDefaultMetrics, Gauge } from "prom-client";
 
 import { ConfigError, type ListenAddress } from "./config";
-import type { Workload } from "./lib/AdmissionControl";
+import type { Workload } from "./lib/admission/AdmissionControl";
 import type { Context } from "./lib/context";
 import { countPendingRemovals } from "./lib/media/removals";
 

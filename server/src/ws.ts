@@ -3,15 +3,15 @@ import { type IncomingMessage, STATUS_CODES } from "node:http";
 import type { Duplex } from "node:stream";
 import { type WebSocket, WebSocketServer } from "ws";
 
+import { type ApiError, createNotFoundError, createUnauthorizedError, reportError } from "./errors";
 import type { Context } from "./lib/context";
-import { type ApiError, createNotFoundError, createUnauthorizedError, reportError } from "./lib/errors";
 import type { SocketChannel } from "./lib/realtime/ClientConnection";
 import type { RealtimeHub } from "./lib/realtime/RealtimeHub";
 
 /** Clients send only control frames. */
 const MAX_INCOMING_PAYLOAD_BYTES = 1024;
 
-const CHANNEL_BY_PATH = new Map<string | undefined, SocketChannel>([
+const CHANNEL_BY_PATH = new Map<string, SocketChannel>([
   [REALTIME_PATH, "realtime"],
   [PUSH_PATH, "push"],
 ]);
@@ -54,8 +54,9 @@ export function createUpgradeHandler(
   return async (request, socket, head) => {
     socket.on("error", destroySocket);
     try {
-      const channel = CHANNEL_BY_PATH.get(request.url?.split("?")[0]);
-      if (!channel) throw createNotFoundError("Route");
+      const path = request.url?.split("?")[0] ?? "";
+      const channel = CHANNEL_BY_PATH.get(path);
+      if (!channel) throw createNotFoundError("route", "path");
       const token = readToken(request);
       if (!token) throw createUnauthorizedError();
       context.admission.assertDatabaseCapacity();

@@ -1,8 +1,8 @@
-import { MINUTE_MS, SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
+import { canonicalizeCode, MINUTE_MS, SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
 
-import { NetworkError } from "@/services/api/errors";
+import { NetworkError } from "@/services/errors/errors";
 import { openPushSocket } from "@/services/realtime/push-socket";
-import { SIGNED_OUT_SNAPSHOT } from "@/services/widgets/widget-snapshot";
+import { SIGNED_OUT_SNAPSHOT } from "@/services/storage/widget-snapshot";
 import { InMemoryServer } from "@/test/fakes/InMemoryServer";
 import { createDraft, createPairedDevice, TestDevice } from "@/test/support/test-device";
 
@@ -48,7 +48,7 @@ describe("signed out", () => {
     await device.services.account.createAccount({ username: "mia", password: "long-enough", displayName: "Mia" });
     await device.restartApp();
     const { unconfirmedRecoveryKey } = device.services.session.getValue();
-    expect(unconfirmedRecoveryKey).toHaveLength(24);
+    expect(canonicalizeCode(unconfirmedRecoveryKey)).toHaveLength(24);
     await device.services.account.confirmRecoveryKey();
     expect([...device.platform.secureStorage.items.values()].join()).not.toContain(unconfirmedRecoveryKey);
   });

@@ -1,4 +1,5 @@
 import type {
+  ChangePasswordRequest,
   CreateAccountRequest,
   RecoverAccountRequest,
   SessionEndReason,
@@ -8,10 +9,10 @@ import type {
 } from "@lovesprig/core";
 
 import { ApiClient } from "@/services/api/ApiClient";
-import { ApiError, hasErrorCode, reportUnexpectedError } from "@/services/api/errors";
 import { parseServerUrl } from "@/services/api/server-url";
 import { RetryingTask } from "@/services/async/RetryingTask";
-import type { ServiceContext } from "@/services/context";
+import type { ServiceContext } from "@/services/context/service-context";
+import { ApiError, hasErrorCode, reportUnexpectedError } from "@/services/errors/errors";
 import type { SyncService } from "@/services/sync/SyncService";
 
 /** A keychain item holds about 2 KB. */
@@ -25,7 +26,10 @@ export class AccountService {
   readonly revocationTask = new RetryingTask(() => this.sendRevocations());
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: Omit<
+      ServiceContext,
+      "queryClient" | "endedCoupleIds" | "widgetSnapshot" | "reportTimeZone"
+    >,
     private readonly sync: SyncService,
   ) {
     context.sessionError.subscribe(() => {
@@ -46,21 +50,25 @@ export class AccountService {
   }
 
   async signIn(request: SignInRequest): Promise<void> {
-    await this.startSession((api) => api.createSession(request));
+    await this.startSession((api) => api.account.createSession(request));
   }
 
   async createAccount(fields: Omit<CreateAccountRequest, "timeZone">): Promise<void> {
     // The first sync reports the real zone; an unknown one must not prevent registration.
-    await this.startSession((api) => api.createAccount({ ...fields, timeZone: "UTC" }));
+    await this.startSession((api) => api.account.createAccount({ ...fields, timeZone: "UTC" }));
   }
 
   async recoverAccount(request: RecoverAccountRequest): Promise<void> {
-    await this.startSession((api) => api.recoverAccount(request));
+    await this.startSession((api) => api.account.recoverAccount(request));
+  }
+
+  changePassword(request: ChangePasswordRequest): Promise<void> {
+    return this.context.api.account.changePassword(request);
   }
 
   /** The old key is void once the server responds, so the new one is stored until `confirmRecoveryKey`. */
   async replaceRecoveryKey(password: string): Promise<void> {
-    const { recoveryKey } = await this.context.api.replaceRecoveryKey(password);
+    const { recoveryKey } = await this.context.api.account.replaceRecoveryKey(password);
     await this.context.session.updateFields({ unconfirmedRecoveryKey: recoveryKey });
   }
 
@@ -72,7 +80,7 @@ export class AccountService {
   async updateUser(changes: UpdateUserRequest): Promise<void> {
     const { api, cache } = this.context;
     await this.sync.runExclusively(async () => {
-      const { user } = await api.updateUser(changes);
+      const { user } = await api.account.updateUser(changes);
       const { profile } = cache.getData();
       if (profile) await cache.updateData({ profile: { ...profile, user } });
     });
@@ -98,7 +106,7 @@ export class AccountService {
     const session = this.context.session.getValue();
     if (!session) return;
     await this.createClient(session.serverUrl, session.token)
-      .deleteAccount()
+      .account.deleteAccount()
       .catch((error: unknown) => {
         // The response to an earlier attempt was lost.
         if (!(error instanceof ApiError && error.reason === "accountDeleted")) throw error;
@@ -124,7 +132,7 @@ export class AccountService {
     await Promise.all(
       pendingRevocations.getValue().map(async ({ serverUrl, token }) => {
         await this.createClient(serverUrl, token)
-          .deleteSession()
+          .account.deleteSession()
           .catch((error: unknown) => {
             if (!hasErrorCode(error, "UNAUTHORIZED")) throw error;
           });

@@ -1,10 +1,20 @@
-import { clamp, type ErrorBody, HOUR_MS, type MediaContentType, SECOND_MS } from "@lovesprig/core";
+import {
+  clamp,
+  errorBodySchema,
+  formatLevelPrefix,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  type MediaContentType,
+} from "@lovesprig/core";
+import { z } from "zod";
 
+import { ApiError, CancellationError, hasErrorCode, NetworkError } from "@/services/errors/errors";
 import type { Bytes, Fetch, HttpResponse } from "@/services/platform";
 
-import { ApiError, CancellationError, hasErrorCode, NetworkError } from "./errors";
-
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+/** For a response of up to several megabytes. */
+export const DOWNLOAD_OPTIONS = { bodyTimeoutMs: 2 * MINUTE_MS };
 /** The slowest uplink on which an upload must complete, per request. */
 const MIN_UPLOAD_BYTES_PER_SECOND = 5 * 1024;
 
@@ -18,6 +28,8 @@ export type RequestOptions = {
   /** Applies from the arrival of the response headers. */
   bodyTimeoutMs?: number;
   signal?: AbortSignal;
+  /** The lowest API level that reads the request correctly. A server below it fails with `UNAVAILABLE`. */
+  apiLevel?: number;
 };
 
 export type HttpClientOptions = {
@@ -27,8 +39,16 @@ export type HttpClientOptions = {
   onUnauthorized?: (error: ApiError) => void;
 };
 
-async function readJsonBody<T>(response: HttpResponse): Promise<T> {
-  return (response.status === 204 ? undefined : JSON.parse(await response.text())) as T;
+async function readJsonBody<T>(schema: z.ZodType<T>, response: HttpResponse): Promise<T> {
+  return schema.parse(JSON.parse(await response.text()));
+}
+
+async function readError(response: HttpResponse, apiLevel: number): Promise<ApiError> {
+  const body = await readJsonBody(errorBodySchema, response).catch(() => null);
+  // A server of level 1 does not know the level prefix.
+  if (apiLevel > 1 && body?.message === "Route not found")
+    return new ApiError(503, { code: "UNAVAILABLE", message: `The server is below API level ${apiLevel}` });
+  return new ApiError(response.status, body, parseRetryAfterMs(response));
 }
 
 /** `Retry-After` is a number of seconds or, from some proxies, a date. */
@@ -61,15 +81,31 @@ export class HttpClient {
     for (const controller of controllers) controller.abort();
   }
 
+  /** For a response without a body. */
+  async sendRequest(method: string, path: string, options?: RequestOptions): Promise<void> {
+    // A captive portal answers with its own page and status 200.
+    await this.fetchBody(
+      async (response) => response.status === 204 || readJsonBody(z.unknown(), response),
+      method,
+      path,
+      options,
+    );
+  }
+
+  /** A body that does not match `schema` rejects with `NetworkError`. */
+  fetchJson<T>(schema: z.ZodType<T>, method: string, path: string, options?: RequestOptions): Promise<T> {
+    return this.fetchBody((response) => readJsonBody(schema, response), method, path, options);
+  }
+
   /** Until the `Retry-After` of a refusal has elapsed, the same request fails again without being sent. */
-  async sendRequest<T>(
+  async fetchBody<T>(
+    readBody: (response: HttpResponse) => Promise<T>,
     method: string,
     path: string,
-    { json, media, bodyTimeoutMs = REQUEST_TIMEOUT_MS, signal }: RequestOptions = {},
-    readBody: (response: HttpResponse) => Promise<T> = readJsonBody,
+    { json, media, bodyTimeoutMs = REQUEST_TIMEOUT_MS, signal, apiLevel = 1 }: RequestOptions = {},
   ): Promise<T> {
     const { fetch, onUnauthorized } = this.options;
-    const { url, headers } = this.getRequestTarget(path);
+    const { url, headers } = this.getRequestTarget(formatLevelPrefix(apiLevel) + path);
     const requestKey = `${method} ${url} ${headers.Authorization}`;
     this.assertRetryAllowed(requestKey);
     const body = media?.bytes ?? (json === undefined ? undefined : JSON.stringify(json));
@@ -90,8 +126,7 @@ export class HttpClient {
       clearTimeout(timer);
       timer = setTimeout(() => controller.abort(), bodyTimeoutMs);
       if (response.status >= 300) {
-        const errorBody = await readJsonBody<ErrorBody>(response).catch(() => null);
-        const error = new ApiError(response.status, errorBody, parseRetryAfterMs(response));
+        const error = await readError(response, apiLevel);
         if (error.retryAfterMs > 0) this.refusalByRequestKey.set(requestKey, { error, refusedAtMs: Date.now() });
         throw error;
       }

@@ -1,4 +1,4 @@
-import { reportUnexpectedError } from "@/services/api/errors";
+import { reportUnexpectedError } from "@/services/errors/errors";
 
 import { getRetryDelayMs } from "./backoff";
 import { SerialQueue } from "./SerialQueue";

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@lovesprig/core";
 
-import { getRetryAfterMs } from "@/services/api/errors";
+import { getRetryAfterMs } from "@/services/errors/errors";
 
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 const JITTER_FRACTION = 0.25;

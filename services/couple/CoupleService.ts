@@ -1,7 +1,7 @@
-import type { WidgetStyle } from "@lovesprig/core";
+import type { Invite, WidgetStyle } from "@lovesprig/core";
 
-import type { ServiceContext } from "@/services/context";
-import { createFeed } from "@/services/sync/note-feed";
+import { createFeed } from "@/services/cache/note-feed";
+import type { ServiceContext } from "@/services/context/service-context";
 import { SyncService } from "@/services/sync/SyncService";
 
 /** The operations that start, change or end a pairing. */
@@ -11,10 +11,14 @@ export class CoupleService {
     private readonly sync: SyncService,
   ) {}
 
+  async createInvite(): Promise<Invite> {
+    return (await this.context.api.couple.createInvite()).invite;
+  }
+
   async joinCouple(code: string): Promise<void> {
     const { api, cache, preferences } = this.context;
     await this.sync.runExclusively(async () => {
-      const { couple, plant } = await api.redeemInvite(code);
+      const { couple, plant } = await api.couple.redeemInvite(code);
       const { profile } = cache.getData();
       if (!profile) return;
       await preferences.updateFields({ hasDissolutionNotice: false });
@@ -34,15 +38,20 @@ export class CoupleService {
   dissolveCouple(coupleId: string): Promise<void> {
     const { api, cache } = this.context;
     return this.sync.runExclusively(async () => {
-      await api.dissolveCouple(coupleId);
-      const user = cache.getData().profile?.user;
-      if (user)
-        await this.sync.applyProfile({ user: { ...user, coupleId: null }, couple: null, endedCoupleId: coupleId });
+      await api.couple.dissolveCouple(coupleId);
+      const { profile } = cache.getData();
+      if (profile)
+        await this.sync.applyProfile({
+          ...profile,
+          user: { ...profile.user, coupleId: null },
+          couple: null,
+          endedCoupleId: coupleId,
+        });
     });
   }
 
   setWidgetStyle(widgetStyle: WidgetStyle): Promise<void> {
-    return this.sync.commitWrite(this.context.api.setWidgetStyle(widgetStyle), ({ couple }, { profile }) => ({
+    return this.sync.commitWrite(this.context.api.couple.setWidgetStyle(widgetStyle), ({ couple }, { profile }) => ({
       profile: profile?.couple?.id === couple.id ? { ...profile, couple } : profile,
     }));
   }

@@ -1,11 +1,13 @@
-import { reportUnexpectedError } from "@/services/api/errors";
+import { pickContentSummary, type VisibleContent } from "@lovesprig/core";
+
 import { Store } from "@/services/async/Store";
-import type { Draft, DraftStore } from "@/services/couple/DraftStore";
+import type { Draft, DraftStore } from "@/services/drafts/DraftStore";
+import { reportUnexpectedError } from "@/services/errors/errors";
 
 const MAX_UNDO_STEP_COUNT = 50;
 
 /** The fields that undo restores. */
-type Snapshot = Pick<Draft, "strokes" | "texts" | "backgroundStyle">;
+type Snapshot = VisibleContent;
 
 type DocumentState = {
   draft: Draft;
@@ -16,8 +18,9 @@ type DocumentState = {
   hasSaveFailed: boolean;
 };
 
-function getSnapshot({ strokes, texts, backgroundStyle }: Draft): Snapshot {
-  return { strokes, texts, backgroundStyle };
+function getSnapshot(draft: Draft): Snapshot {
+  const { description: _description, ...summary } = pickContentSummary(draft);
+  return { ...summary, strokes: draft.strokes };
 }
 
 /** An open draft with its undo history. Every change is saved, and none is accepted while it is locked. */

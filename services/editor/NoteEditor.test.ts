@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 
 import { INK_COLORS } from "@/constants/brush";
-import { DraftStore } from "@/services/couple/DraftStore";
+import { DraftStore } from "@/services/drafts/DraftStore";
 import { MemoryFileStorage } from "@/test/fakes/memory-storage";
 import { createDraft, RENDER_BYTES } from "@/test/support/test-device";
 

@@ -1,9 +1,16 @@
-import { type BackgroundStyle, hasRequiredContent, isBlank, type NoteKind, type Point } from "@lovesprig/core";
+import {
+  createEmptyContent,
+  hasRequiredContent,
+  isBlank,
+  type BackgroundStyle,
+  type NoteKind,
+  type Point,
+} from "@lovesprig/core";
 
 import { INK_COLORS } from "@/constants/brush";
 import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
 import { Store } from "@/services/async/Store";
-import type { Draft, DraftStore, PendingInput } from "@/services/couple/DraftStore";
+import type { Draft, DraftStore, PendingInput } from "@/services/drafts/DraftStore";
 import type { Outbox } from "@/services/outbox/Outbox";
 import type { Bytes } from "@/services/platform";
 
@@ -36,11 +43,7 @@ export class NoteEditor {
   /** Opens the saved draft of `kind`, or an empty one. */
   static async openDraft(kind: NoteKind, dependencies: EditorDependencies): Promise<NoteEditor> {
     const draft: Draft = (await dependencies.drafts.loadDraft(kind)) ?? {
-      kind,
-      strokes: [],
-      texts: [],
-      backgroundStyle: "plain",
-      description: null,
+      ...createEmptyContent(kind),
       photoPath: null,
     };
     const photoUri = draft.photoPath && (await dependencies.drafts.getPhotoUri(draft.photoPath));

@@ -1,14 +1,18 @@
-import { descriptionSchema, noteTextValueSchema } from "@lovesprig/core";
+import { createRuleCheck, descriptionSchema, noteTextValueSchema } from "@lovesprig/core";
 import { z } from "zod";
 
-import type { PendingInput } from "@/services/couple/DraftStore";
+import type { PendingInput } from "@/services/drafts/DraftStore";
 
 import { MAX_TEXT_LINE_COUNT } from "./text-placement";
 
 const textInputSchema = z
   .string()
   .overwrite((text) => text.trim().replace(/\r\n?|[\u2028\u2029]/g, "\n"))
-  .refine((text) => text.split("\n").length <= MAX_TEXT_LINE_COUNT, `Use at most ${MAX_TEXT_LINE_COUNT} lines`)
+  .check(
+    createRuleCheck("maxLineCount", (text) => text.split("\n").length <= MAX_TEXT_LINE_COUNT, {
+      maximum: MAX_TEXT_LINE_COUNT,
+    }),
+  )
   .pipe(noteTextValueSchema);
 
 export function getInputSchema(target: PendingInput["target"]): z.ZodType<string, string> {

@@ -1,8 +1,8 @@
 import type { Instant } from "@lovesprig/core";
 
-import { NetworkError, reportUnexpectedError } from "@/services/api/errors";
-import type { ServiceContext } from "@/services/context";
-import { type NoteFeed, removeNote } from "@/services/sync/note-feed";
+import { type NoteFeed, removeNote } from "@/services/cache/note-feed";
+import type { ServiceContext } from "@/services/context/service-context";
+import { NetworkError, reportUnexpectedError } from "@/services/errors/errors";
 import { SyncService } from "@/services/sync/SyncService";
 
 function isBeforeWindow(feed: NoteFeed | null, instant: Instant): boolean {
@@ -17,7 +17,7 @@ export class NoteService {
 
   async deleteNote(noteId: string): Promise<void> {
     const { api, coupleScopes } = this.context;
-    await this.sync.commitWrite(api.deleteNote(noteId), (_response, { feed }) => ({
+    await this.sync.commitWrite(api.notes.deleteNote(noteId), (_response, { feed }) => ({
       feed: feed && removeNote(feed, noteId),
     }));
     await coupleScopes.getValue()?.images.deleteImages(noteId).catch(reportUnexpectedError);
@@ -31,7 +31,7 @@ export class NoteService {
     const { api, cache } = this.context;
     if (!(await this.sync.syncDevice(["feed"]))) throw new NetworkError("The feed could not be synchronised");
     if (noteId === null || cache.getData().feed?.notes.some(({ id }) => id === noteId)) return;
-    const { note } = await api.getNote(noteId);
+    const { note } = await api.notes.getNote(noteId);
     while (isBeforeWindow(cache.getData().feed, note.createdAt)) await this.sync.loadOlderNotes();
   }
 }

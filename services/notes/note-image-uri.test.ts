@@ -1,5 +1,5 @@
-import { CancellationError } from "@/services/api/errors";
-import { MAX_THUMBNAIL_DOWNLOAD_COUNT } from "@/services/couple/NoteImageCache";
+import { CancellationError } from "@/services/errors/errors";
+import { MAX_THUMBNAIL_DOWNLOAD_COUNT } from "@/services/images/NoteImageCache";
 import { createPairedDevice } from "@/test/support/test-device";
 
 import { getNoteImageUri } from "./note-image-uri";

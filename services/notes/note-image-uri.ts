@@ -1,6 +1,6 @@
-import { CancellationError } from "@/services/api/errors";
-import type { CoupleScope } from "@/services/couple/CoupleScopeManager";
-import type { ImageVariant, SharedImage } from "@/services/couple/NoteImageCache";
+import type { CoupleScope } from "@/services/context/CoupleScopeManager";
+import { CancellationError } from "@/services/errors/errors";
+import type { ImageVariant, SharedImage } from "@/services/images/NoteImageCache";
 
 import type { ListedNote } from "./note-list";
 

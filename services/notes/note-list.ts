@@ -1,4 +1,4 @@
-import { getFreeHistoryStart, type Note } from "@lovesprig/core";
+import { API_LEVEL, getFreeHistoryStart, pickContentSummary, type Note } from "@lovesprig/core";
 
 import type { OutboxEntry } from "@/services/outbox/outbox-entry";
 
@@ -7,15 +7,12 @@ export type ListedNote = Omit<Note, "coupleId" | "imageKey" | "renderKey" | "del
   ({ renderKey: string; outboxEntry?: undefined } | { outboxEntry: OutboxEntry });
 
 function convertOutboxEntry(outboxEntry: OutboxEntry, senderId: string): ListedNote {
-  const { id, kind, texts, backgroundStyle, description, queuedAt: createdAt } = outboxEntry;
   return {
-    id,
+    ...pickContentSummary(outboxEntry),
+    id: outboxEntry.id,
     senderId,
-    kind,
-    texts,
-    backgroundStyle,
-    description,
-    createdAt,
+    contentVersion: API_LEVEL,
+    createdAt: outboxEntry.queuedAt,
     seenAt: null,
     liked: false,
     outboxEntry,

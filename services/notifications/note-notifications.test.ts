@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@lovesprig/core";
 
-import { parseAppLink } from "@/services/app-links";
+import { parseAppLink } from "@/services/navigation/app-links";
 import { openPushSocket } from "@/services/realtime/push-socket";
 import { createPairedDevice, TestDevice } from "@/test/support/test-device";
 

@@ -1,13 +1,17 @@
-import { isolateDirection } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 
-import { formatAppLink } from "@/services/app-links";
-import type { ServiceContext } from "@/services/context";
+import type { ServiceContext } from "@/services/context/service-context";
+import { formatAppLink } from "@/services/navigation/app-links";
 
 const IDENTIFIER_PREFIX = "note:";
 const EPOCH = new Date(0).toISOString();
 
 /** Raises one notification per new note from the partner. It names the sender and never holds the note's content. */
-export async function notifyOfNewNotes({ platform, cache, preferences }: ServiceContext): Promise<void> {
+export async function notifyOfNewNotes({
+  platform,
+  cache,
+  preferences,
+}: Pick<ServiceContext, "platform" | "cache" | "preferences">): Promise<void> {
   const { notifications, lifecycle } = platform;
   const { profile, feed } = cache.getData();
   const { notifiedThrough } = preferences.getValue();
@@ -28,8 +32,8 @@ export async function notifyOfNewNotes({ platform, cache, preferences }: Service
       await notifications.showNotification({
         identifier: IDENTIFIER_PREFIX + note.id,
         channel: "notes",
-        title: `${isolateDirection(couple.partner.displayName)} sent you a note`,
-        body: "Tap to open it",
+        title: t("notifications.newNote", { name: couple.partner.displayName }),
+        body: t("common.tapToOpenIt"),
         url: formatAppLink({ target: "note", noteId: note.id }),
       });
     }
@@ -41,7 +45,10 @@ export async function notifyOfNewNotes({ platform, cache, preferences }: Service
 }
 
 /** Dismisses the notifications of seen and deleted notes, and all notifications once there is no couple. */
-export async function dismissStaleNotifications({ platform: { notifications }, cache }: ServiceContext): Promise<void> {
+export async function dismissStaleNotifications({
+  platform: { notifications },
+  cache,
+}: Pick<ServiceContext, "platform" | "cache">): Promise<void> {
   const { profile, feed } = cache.getData();
   const isStale = (identifier: string): boolean =>
     !profile?.couple ||

@@ -1,6 +1,5 @@
 import {
   addCalendarDays,
-  type CalendarDate,
   DAY_MS,
   getCalendarDate,
   getCalendarYear,
@@ -8,17 +7,17 @@ import {
   getNextOccurrence,
   getThirstyAt,
   HOUR_MS,
+  type CalendarDate,
   type Milestone,
   type Plant,
   type User,
 } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 
-import { formatAppLink } from "@/services/app-links";
-import { formatQuantity } from "@/services/format-quantity";
+import { formatAppLink } from "@/services/navigation/app-links";
 import { getRetryDeadline, type OutboxEntry } from "@/services/outbox/outbox-entry";
 import type { LocalNotification, ScheduledNotification } from "@/services/platform";
-
-import type { ReminderLog } from "./reminder-log";
+import type { ReminderLog } from "@/services/storage/reminder-log";
 
 /** iOS keeps at most 64 pending notifications. */
 export const MAX_REMINDER_COUNT = 60;
@@ -45,7 +44,9 @@ type DatedNotification = LocalNotification & { date: CalendarDate };
 
 function describeOccurrence(milestone: Milestone, occurrence: CalendarDate, day: "today" | "tomorrow"): string {
   const yearCount = getCalendarYear(occurrence) - getCalendarYear(milestone.date);
-  return yearCount === 0 ? `It’s ${day}` : `${formatQuantity(yearCount, "year")} ${day}`;
+  return yearCount === 0
+    ? t(`notifications.firstOccurrence.${day}`)
+    : t(`notifications.anniversary.${day}`, { count: yearCount });
 }
 
 /** Uses single dates, because yearly triggers mishandle February 29. */
@@ -104,8 +105,8 @@ function planPlantReminders({ plant, deliveredAtById }: ReminderInput): Schedule
       identifier,
       channel: "plant",
       // A closed app may not know of the partner's latest note.
-      title: `${plant.name ?? "Your plant"} may be thirsty`,
-      body: "A little note will perk it up",
+      title: plant.name ? t("notifications.namedPlantThirsty", { name: plant.name }) : t("notifications.plantThirsty"),
+      body: t("notifications.plantThirstyBody"),
       url: formatAppLink({ target: "garden" }),
       triggerAt,
     },
@@ -126,8 +127,8 @@ function planOutboxReminders({ outboxEntries }: ReminderInput): ScheduledNotific
     reminders.push({
       identifier: OUTBOX_REMINDER_PREFIX + triggerAt,
       channel: "notes",
-      title: "Your note wasn’t sent",
-      body: "It’s safe on this phone. Tap to try again.",
+      title: t("notifications.yourNoteWasntSent"),
+      body: t("notifications.unsentNoteBody"),
       url: formatAppLink({ target: "home" }),
       triggerAt,
     });

@@ -1,10 +1,16 @@
 import { PUSH_PATH } from "@lovesprig/core";
 
 import { getSocketAddress } from "@/services/api/server-url";
-import type { ServiceContext } from "@/services/context";
+import type { ServiceContext } from "@/services/context/service-context";
 
 /** Keeps the server's push token in step with the notification permission, which is requested once, after pairing. */
-export async function registerPushToken({ platform, api, session, cache, preferences }: ServiceContext): Promise<void> {
+export async function registerPushToken({
+  platform,
+  api,
+  session,
+  cache,
+  preferences,
+}: Pick<ServiceContext, "platform" | "api" | "session" | "cache" | "preferences">): Promise<void> {
   const activeSession = session.getValue();
   if (!activeSession || !cache.getData().profile?.couple) return;
   const shouldPrompt = platform.lifecycle.isForeground() && !preferences.getValue().hasRequestedNotifications;
@@ -13,11 +19,16 @@ export async function registerPushToken({ platform, api, session, cache, prefere
   if (session.getValue()?.token !== activeSession.token) return;
   if (shouldPrompt) await preferences.updateFields({ hasRequestedNotifications: true });
   if (pushToken === activeSession.pushToken) return;
-  await api.setPushToken(pushToken);
+  await api.account.setPushToken(pushToken);
   await session.updateFields({ pushToken });
 }
 
-export function applyBackgroundSettings({ platform, session, cache, preferences }: ServiceContext): Promise<void> {
+export function applyBackgroundSettings({
+  platform,
+  session,
+  cache,
+  preferences,
+}: Pick<ServiceContext, "platform" | "session" | "cache" | "preferences">): Promise<void> {
   const activeSession = session.getValue();
   const isPaired = Boolean(cache.getData().profile?.couple);
   return platform.background.applySettings({

@@ -1,8 +1,8 @@
-import type { ServiceContext } from "@/services/context";
+import type { ServiceContext } from "@/services/context/service-context";
 import type { ScheduledNotification } from "@/services/platform";
+import { recordDeliveries } from "@/services/storage/reminder-log";
 
 import { OUTBOX_REMINDER_PREFIX, planReminders, PLANT_REMINDER_PREFIX } from "./plan-reminders";
-import { recordDeliveries } from "./reminder-log";
 
 function isSameNotification(left: ScheduledNotification, right: ScheduledNotification): boolean {
   return (["identifier", "title", "body", "triggerAt"] as const).every((field) => left[field] === right[field]);
@@ -14,7 +14,7 @@ export async function reconcileReminders({
   cache,
   coupleScopes,
   reminderLog,
-}: ServiceContext): Promise<void> {
+}: Pick<ServiceContext, "platform" | "cache" | "coupleScopes" | "reminderLog">): Promise<void> {
   const [{ isGranted }, scheduledReminders, presentedIds] = await Promise.all([
     notifications.getPermission(),
     notifications.listScheduledNotifications(),

@@ -1,10 +1,10 @@
 import { DAY_MS } from "@lovesprig/core";
 
-import { isPermanentError, reportUnexpectedError } from "@/services/api/errors";
 import { getRetryDelayMs } from "@/services/async/backoff";
 import { RetryingTask } from "@/services/async/RetryingTask";
 import { type ReadableStore, Store } from "@/services/async/Store";
-import type { Draft } from "@/services/couple/DraftStore";
+import type { Draft } from "@/services/drafts/DraftStore";
+import { isPermanentError, reportUnexpectedError } from "@/services/errors/errors";
 import type { Bytes, Platform } from "@/services/platform";
 
 import { getFailureChanges, getRetryDeadline, isOutageError, isPending, type OutboxEntry } from "./outbox-entry";
@@ -24,6 +24,7 @@ type AttemptResult = "completed" | "failure" | "outage";
 export class Outbox {
   /** In sending order. A `sent` entry stays until the sync has put its note in the feed. */
   readonly entries: ReadableStore<readonly OutboxEntry[]>;
+  readonly unreadableEntryIds: ReadableStore<readonly string[]>;
   /** Notes whose cancellation the server does not have yet. */
   readonly cancelledNoteIds: ReadableStore<readonly string[]>;
   /** Increases each time the server accepts or refuses a note, or accepts a cancellation. */
@@ -37,6 +38,7 @@ export class Outbox {
 
   constructor(private readonly dependencies: OutboxDependencies) {
     this.entries = dependencies.store.entries;
+    this.unreadableEntryIds = dependencies.store.unreadableEntryIds;
     this.cancelledNoteIds = dependencies.store.cancelledNoteIds;
   }
 
@@ -139,7 +141,7 @@ export class Outbox {
     for (const noteId of this.cancelledNoteIds.getValue()) {
       if (!this.canSend()) return;
       try {
-        await api.cancelNote(noteId);
+        await api.notes.cancelNote(noteId);
       } catch (error) {
         if (!isPermanentError(error)) return void this.startBackoff(noteId, error);
       }

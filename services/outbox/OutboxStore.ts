@@ -1,15 +1,16 @@
-import { type Instant, stringifyStrokes, type Stroke } from "@lovesprig/core";
+import { noteContentSchema, pickContentSummary, stringifyStrokes, type Instant, type Stroke } from "@lovesprig/core";
+import { z } from "zod";
 
-import { reportUnexpectedError } from "@/services/api/errors";
 import { SerialQueue } from "@/services/async/SerialQueue";
 import { Store } from "@/services/async/Store";
-import type { Draft, DraftStore } from "@/services/couple/DraftStore";
-import type { ScopedStorage } from "@/services/couple/ScopedStorage";
+import type { Draft, DraftStore } from "@/services/drafts/DraftStore";
+import { reportUnexpectedError, UnreadableRecordError } from "@/services/errors/errors";
 import type { Bytes } from "@/services/platform";
-import { readJsonItem, writeJsonItem } from "@/services/storage/json-storage";
+import { readJsonFile, readJsonItem, writeJsonItem } from "@/services/storage/json-storage";
 import { PersistedStore } from "@/services/storage/PersistedStore";
+import type { ScopedStorage } from "@/services/storage/ScopedStorage";
 
-import type { OutboxEntry } from "./outbox-entry";
+import { outboxEntrySchema, type OutboxEntry } from "./outbox-entry";
 
 const KEY_PREFIX = "outbox.";
 const DIRECTORY = "outbox";
@@ -21,7 +22,7 @@ function getFilePath(entryId: string, fileName: EntryImageName | "strokes.json")
 }
 
 function requireFile<T>(content: T | null, path: string): T {
-  if (content === null) throw new Error(`File ${path} does not exist`);
+  if (content === null) throw new UnreadableRecordError(`File ${path} does not exist`);
   return content;
 }
 
@@ -32,6 +33,8 @@ function requireFile<T>(content: T | null, path: string): T {
 export class OutboxStore {
   /** In sending order. */
   readonly entries = new Store<readonly OutboxEntry[]>([]);
+  /** Entries that do not match the schema. They stay stored, because another version may be able to read them. */
+  readonly unreadableEntryIds = new Store<readonly string[]>([]);
   readonly cancelledNoteIds: PersistedStore<readonly string[]>;
   private readonly queue = new SerialQueue();
 
@@ -39,14 +42,22 @@ export class OutboxStore {
     private readonly storage: ScopedStorage,
     private readonly drafts: DraftStore,
   ) {
-    this.cancelledNoteIds = new PersistedStore<readonly string[]>(storage.items, "cancelledNoteIds", []);
+    this.cancelledNoteIds = new PersistedStore<readonly string[]>(
+      storage.items,
+      "cancelledNoteIds",
+      z.array(z.string()),
+      [],
+    );
   }
 
   /** Also completes an addition, a cancellation or a removal that a crash interrupted. */
   async restoreEntries(): Promise<void> {
     const { items, documentFiles } = this.storage;
     const keys = (await items.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-    const storedEntries = await Promise.all(keys.map((key) => readJsonItem<OutboxEntry>(items, key)));
+    const storedEntries = await Promise.all(keys.map((key) => readJsonItem(items, key, outboxEntrySchema)));
+    this.unreadableEntryIds.setValue(
+      keys.filter((_key, index) => !storedEntries[index]).map((key) => key.slice(KEY_PREFIX.length)),
+    );
     const entries = await Promise.all(
       storedEntries.filter((entry) => entry !== null).map((entry) => this.deleteSourceDraft(entry)),
     );
@@ -66,7 +77,7 @@ export class OutboxStore {
 
   /** Moves `draft` into the outbox. If this rejects, nothing was queued and the draft is intact. */
   addEntry(id: string, draft: Draft, renderBytes: Bytes, queuedAt: Instant): Promise<void> {
-    const { kind, strokes, texts, backgroundStyle, description, photoPath } = draft;
+    const { strokes, photoPath } = draft;
     const { documentFiles } = this.storage;
     return this.queue.runTask(async () => {
       const photoBytes = photoPath === null ? null : requireFile(await this.drafts.readPhoto(photoPath), photoPath);
@@ -76,11 +87,8 @@ export class OutboxStore {
         photoBytes && documentFiles.writeFile(getFilePath(id, "photo.jpg"), photoBytes),
       ]);
       const entry: OutboxEntry = {
+        ...pickContentSummary(draft),
         id,
-        kind,
-        texts,
-        backgroundStyle,
-        description,
         queuedAt,
         sequenceNumber: (this.entries.getValue().at(-1)?.sequenceNumber ?? 0) + 1,
         retryWindowStart: queuedAt,
@@ -122,13 +130,14 @@ export class OutboxStore {
     return this.queue.runTask(async () => {
       await this.storage.items.removeItem(KEY_PREFIX + entryId);
       this.entries.setValue(this.entries.getValue().filter(({ id }) => id !== entryId));
+      this.unreadableEntryIds.setValue(this.unreadableEntryIds.getValue().filter((id) => id !== entryId));
       await this.storage.documentFiles.deletePath(`${DIRECTORY}/${entryId}`);
     });
   }
 
   async readStrokes(entryId: string): Promise<Stroke[]> {
     const path = getFilePath(entryId, "strokes.json");
-    return JSON.parse(requireFile(await this.storage.documentFiles.readText(path), path)) as Stroke[];
+    return requireFile(await readJsonFile(this.storage.documentFiles, path, noteContentSchema.shape.strokes), path);
   }
 
   async readImage(entryId: string, fileName: EntryImageName): Promise<Bytes> {

@@ -1,31 +1,32 @@
-import { DAY_MS, type Instant, type NoteContent } from "@lovesprig/core";
+import { contentSummarySchema, DAY_MS, instantSchema } from "@lovesprig/core";
+import { z } from "zod";
 
-import { getErrorMessage } from "@/services/api/error-messages";
-import { ApiError, hasErrorCode, isPermanentError } from "@/services/api/errors";
+import { getErrorMessage } from "@/services/errors/error-messages";
+import { ApiError, hasErrorCode, isPermanentError, UnreadableRecordError } from "@/services/errors/errors";
 
 const RETRY_WINDOW_MS = DAY_MS;
 
 const OUTAGE_STATUSES = [401, 403, 404, 429, 502, 503];
 
-export type DeliveryState = "queued" | "uploading" | "sent" | "failed";
-
-export type OutboxEntry = Omit<NoteContent, "strokes"> & {
+export const outboxEntrySchema = contentSummarySchema.extend({
   /** The note's id, which makes posting it idempotent. */
-  id: string;
+  id: z.string(),
   /** The sending order; independent of the device clock. */
-  sequenceNumber: number;
-  queuedAt: Instant;
+  sequenceNumber: z.number(),
+  queuedAt: instantSchema,
   /** The time of Send or of the latest Retry. */
-  retryWindowStart: Instant;
-  deliveryState: DeliveryState;
+  retryWindowStart: instantSchema,
+  deliveryState: z.enum(["queued", "uploading", "sent", "failed"]),
   /** Why the latest attempt failed; shown to the user. */
-  failureReason: string | null;
+  failureReason: z.string().nullable(),
   /** Keys of completed uploads, kept so that a retry does not upload again. */
-  renderKey: string | null;
-  imageKey: string | null;
+  renderKey: z.string().nullable(),
+  imageKey: z.string().nullable(),
   /** True until the draft that this entry came from is deleted. */
-  hasDraft: boolean;
-};
+  hasDraft: z.boolean(),
+});
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+export type DeliveryState = OutboxEntry["deliveryState"];
 
 export function isPending({ deliveryState }: OutboxEntry): boolean {
   return deliveryState === "queued" || deliveryState === "uploading";
@@ -44,5 +45,6 @@ export function isOutageError(error: unknown): boolean {
 /** Returns the changes to an entry after an attempt failed with `error`. */
 export function getFailureChanges(error: unknown): Partial<OutboxEntry> {
   if (hasErrorCode(error, "MEDIA_NOT_FOUND")) return { deliveryState: "queued", renderKey: null, imageKey: null };
-  return { deliveryState: isPermanentError(error) ? "failed" : "queued", failureReason: getErrorMessage(error) };
+  const isPermanent = isPermanentError(error) || error instanceof UnreadableRecordError;
+  return { deliveryState: isPermanent ? "failed" : "queued", failureReason: getErrorMessage(error) };
 }

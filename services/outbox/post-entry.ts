@@ -1,3 +1,5 @@
+import { pickContentSummary } from "@lovesprig/core";
+
 import { ApiClient } from "@/services/api/ApiClient";
 
 import type { OutboxEntry } from "./outbox-entry";
@@ -25,7 +27,7 @@ async function uploadImage(
   const existingKey = entry[field];
   if (existingKey) return existingKey;
   const { fileName, contentType } = UPLOADS[field];
-  const { key } = await api.uploadMedia(await store.readImage(entry.id, fileName), contentType, signal);
+  const { key } = await api.media.uploadMedia(await store.readImage(entry.id, fileName), contentType, signal);
   await store.updateEntry(entry.id, { [field]: key });
   return key;
 }
@@ -37,7 +39,7 @@ export async function postEntry(
   signal: AbortSignal,
 ): Promise<void> {
   const { api, store, coupleId, reportTimeZone } = dependencies;
-  const { id, kind, texts, backgroundStyle, description, retryWindowStart: sentAt } = entry;
+  const { id, kind, retryWindowStart: sentAt } = entry;
   await reportTimeZone();
   const uploads = [
     uploadImage(dependencies, entry, "renderKey", signal),
@@ -47,8 +49,8 @@ export async function postEntry(
   await Promise.allSettled(uploads);
   const [renderKey, imageKey] = await Promise.all(uploads);
   const strokes = await store.readStrokes(id);
-  await api.createNote(
-    { id, coupleId, kind, strokes, texts, backgroundStyle, description, renderKey, imageKey, sentAt },
+  await api.notes.createNote(
+    { ...pickContentSummary(entry), strokes, id, coupleId, renderKey, imageKey, sentAt },
     signal,
   );
 }

@@ -2,7 +2,7 @@ import { PHOTO_JPEG_QUALITY } from "@lovesprig/core";
 import { ImageManipulator, type ImageManipulatorContext, type ImageRef, SaveFormat } from "expo-image-manipulator";
 
 import type { Bytes, TemporaryFiles } from "@/services/platform";
-import { consumeTemporaryFile } from "@/services/temporary-files";
+import { consumeTemporaryFile } from "@/services/storage/temporary-files";
 
 import { type CropTransform, getCropRectangle, getOutputSize, type Size } from "./crop-geometry";
 import type { PickedPhoto } from "./pick-photo";

@@ -8,6 +8,6 @@ export class PlantService {
   ) {}
 
   renamePlant(name: string | null): Promise<void> {
-    return this.sync.commitWrite(this.api.setPlantName(name), ({ plant }) => ({ plant }));
+    return this.sync.commitWrite(this.api.plant.setPlantName(name), ({ plant }) => ({ plant }));
   }
 }

@@ -1,4 +1,4 @@
-import type { Offer, Subscription } from "@lovesprig/core";
+import type { BillingStatus, Offer, Subscription } from "@lovesprig/core";
 
 /** `pending` means that checkout continues outside the app; the provider's event completes it. */
 export type PurchaseResult = "granted" | "pending" | "refused";
@@ -12,4 +12,10 @@ export interface Billing {
   getStatus(): Promise<Subscription | null>;
   /** Opens the provider's page for changing or cancelling the subscription. */
   manageSubscription(): Promise<void>;
+}
+
+/** The signed-in user's access to the server. An adapter can report a purchase with `sendRequest`. */
+export interface BillingClient {
+  premium: { getBillingStatus(): Promise<BillingStatus> };
+  sendRequest(method: string, path: string, options: { json: unknown }): Promise<void>;
 }

@@ -1,6 +1,4 @@
-import type { ApiClient } from "@/services/api/ApiClient";
-
-import type { Billing } from "./billing";
+import type { Billing, BillingClient } from "./billing";
 import type { Clock, DatePicker, Lifecycle, Links, PhotoPermissions, Sharing } from "./device";
 import type { Connectivity, Fetch, OpenSocket } from "./network";
 import type { Notifications } from "./notifications";
@@ -37,7 +35,7 @@ export interface Platform {
   push: PushService;
   background: BackgroundExecution;
   widgets: Widgets;
-  createBilling: (api: ApiClient) => Billing;
+  createBilling: (api: BillingClient) => Billing;
   links: Links;
   photoPermissions: PhotoPermissions;
   sharing: Sharing;

@@ -1,4 +1,5 @@
-import { type ControlFrame, SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
+import { SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
+import { z } from "zod";
 
 import { REQUEST_TIMEOUT_MS } from "@/services/api/HttpClient";
 import { getBackoffDelayMs } from "@/services/async/backoff";
@@ -14,20 +15,24 @@ const HEARTBEAT_TOLERANCE_MS = 20 * SECOND_MS;
 
 export type SocketPlatform = Pick<Platform, "openSocket" | "connectivity">;
 
-type ReconnectingSocketOptions<Event> = {
+const frameSchema = z.looseObject({ type: z.string() });
+type Frame = z.infer<typeof frameSchema>;
+
+type ReconnectingSocketOptions = {
   address: SocketAddress;
   heartbeatIntervalMs: number;
   /** The subscription is active: every later change produces an event, so this is the time to catch up. */
   onReady: () => void;
-  onEvent: (event: Event) => void;
+  /** Receives every frame except the control frames, also those of a newer version. */
+  onEvent: (frame: Frame) => void;
   /** The handshake failed or the token was revoked. A socket does not expose the status, so a request must find out. */
   onRefusal: (failureCount: number) => void;
 };
 
 /** Holds a connection while the device is online. A missed heartbeat reconnects, because a half-open socket never closes. */
-export function openReconnectingSocket<Event extends { type: string }>(
+export function openReconnectingSocket(
   { openSocket, connectivity }: SocketPlatform,
-  { address, heartbeatIntervalMs, onReady, onEvent, onRefusal }: ReconnectingSocketOptions<Event>,
+  { address, heartbeatIntervalMs, onReady, onEvent, onRefusal }: ReconnectingSocketOptions,
 ): Socket {
   let activeSocket: Socket | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -60,7 +65,7 @@ export function openReconnectingSocket<Event extends { type: string }>(
   }
 
   function handleMessage(data: string): void {
-    const frame = parseFrame<Event | ControlFrame>(data);
+    const frame = parseFrame(data);
     if (!frame) return handleFailure();
     restartTimer(handleFailure, heartbeatIntervalMs + HEARTBEAT_TOLERANCE_MS);
     if (frame.type === "ready") {
@@ -68,7 +73,7 @@ export function openReconnectingSocket<Event extends { type: string }>(
       isReady = true;
       onReady();
     } else if (frame.type !== "heartbeat") {
-      onEvent(frame as Event);
+      onEvent(frame);
     }
   }
 
@@ -93,9 +98,9 @@ export function openReconnectingSocket<Event extends { type: string }>(
   };
 }
 
-function parseFrame<Frame>(data: string): Frame | null {
+function parseFrame(data: string): Frame | null {
   try {
-    return JSON.parse(data) as Frame | null;
+    return frameSchema.parse(JSON.parse(data));
   } catch {
     return null;
   }

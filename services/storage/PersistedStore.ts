@@ -1,5 +1,7 @@
+import type { z } from "zod";
+
 import { SerialQueue } from "@/services/async/SerialQueue";
-import { type ReadableStore, Store, type Unsubscribe } from "@/services/async/Store";
+import { Store, type ReadableStore, type Unsubscribe } from "@/services/async/Store";
 import type { KeyValueStorage } from "@/services/platform";
 
 import { readJsonItem, writeJsonItem } from "./json-storage";
@@ -12,6 +14,8 @@ export class PersistedStore<T> implements ReadableStore<T> {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly key: string,
+    private readonly schema: z.ZodType<NonNullable<T>>,
+    /** Also replaces an item that does not match `schema`. */
     private readonly defaultValue: T,
   ) {
     this.store = new Store(defaultValue);
@@ -23,7 +27,7 @@ export class PersistedStore<T> implements ReadableStore<T> {
 
   restoreValue(): Promise<void> {
     return this.queue.runTask(async () =>
-      this.store.setValue((await readJsonItem<T>(this.storage, this.key)) ?? this.defaultValue),
+      this.store.setValue((await readJsonItem(this.storage, this.key, this.schema)) ?? this.defaultValue),
     );
   }
 

@@ -1,32 +1,24 @@
-import type { Instant } from "@lovesprig/core";
+import { instantSchema } from "@lovesprig/core";
+import { z } from "zod";
 
-/** Per-device state of the signed-in user. Sign-out resets it. */
-export type Preferences = {
-  widgetMilestoneId: string | null;
-  hasSeenWidgetOffer: boolean;
-  hasRequestedNotifications: boolean;
+/** Per-device state of the signed-in user. Sign-out resets it. A missing or unreadable field takes its default. */
+export const preferencesSchema = z.object({
+  widgetMilestoneId: z.string().nullable().catch(null),
+  hasSeenWidgetOffer: z.boolean().catch(false),
+  hasRequestedNotifications: z.boolean().catch(false),
   /** Null until the user has answered. */
-  isInstantDeliveryEnabled: boolean | null;
+  isInstantDeliveryEnabled: z.boolean().nullable().catch(null),
   /** True from a dissolution that this device did not request until the next pairing. */
-  hasDissolutionNotice: boolean;
+  hasDissolutionNotice: z.boolean().catch(false),
   /** The zone that this device last sent, so that two devices in different zones do not overwrite each other in a loop. */
-  reportedTimeZone: string | null;
+  reportedTimeZone: z.string().nullable().catch(null),
   /** `createdAt` of the newest note considered for a notification; null until the first sync. */
-  notifiedThrough: Instant | null;
+  notifiedThrough: instantSchema.nullable().catch(null),
   /** When the user left for a checkout whose payment is not confirmed yet. */
-  checkoutStartedAt: Instant | null;
+  checkoutStartedAt: instantSchema.nullable().catch(null),
   /** The plant's growth points when each screen last showed it; null until one has. */
-  seenGrowthPoints: { home: number; garden: number } | null;
-};
+  seenGrowthPoints: z.object({ home: z.number(), garden: z.number() }).nullable().catch(null),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const DEFAULT_PREFERENCES: Preferences = {
-  widgetMilestoneId: null,
-  hasSeenWidgetOffer: false,
-  hasRequestedNotifications: false,
-  isInstantDeliveryEnabled: null,
-  hasDissolutionNotice: false,
-  reportedTimeZone: null,
-  notifiedThrough: null,
-  checkoutStartedAt: null,
-  seenGrowthPoints: null,
-};
+export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});

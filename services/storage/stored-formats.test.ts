@@ -132,7 +132,9 @@ it("opens device storage of format version 1 offline, and delivers what it had q
   });
   await device.services.restoreState();
   expect(device.getData()).toMatchObject(cache);
-  expect(device.services.preferences.getValue()).toMatchObject(preferences);
+  // The reminder log has replaced these two fields.
+  const { scheduledPlantReminderAt, lastPlantReminderAt, ...retainedPreferences } = preferences;
+  expect(device.services.preferences.getValue()).toMatchObject(retainedPreferences);
   expect(await device.getScope().drafts.loadDraft("drawing")).toMatchObject(draft);
 
   device.platform.state.isOnline.setValue(true);

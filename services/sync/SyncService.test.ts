@@ -1,10 +1,9 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
 import fc from "fast-check";
 
+import { MAX_PERSISTED_CACHE_BYTES } from "@/services/cache/DeviceCache";
 import { STORAGE_KEYS } from "@/services/storage/storage-keys";
 import { createPairedDevice, TestDevice } from "@/test/support/test-device";
-
-import { MAX_PERSISTED_CACHE_BYTES } from "./DeviceCache";
 
 let server, database, user, partner, device;
 

@@ -1,15 +1,15 @@
 import type { Couple, Profile } from "@lovesprig/core";
 
-import { reportUnexpectedError } from "@/services/api/errors";
 import { RetryingTask } from "@/services/async/RetryingTask";
 import { SerialQueue } from "@/services/async/SerialQueue";
 import { Store } from "@/services/async/Store";
-import type { ServiceContext } from "@/services/context";
-import type { CoupleScope } from "@/services/couple/CoupleScopeManager";
+import { type DeviceData, type Resource, RESOURCES } from "@/services/cache/DeviceCache";
+import { listLatestNotes, removeNote } from "@/services/cache/note-feed";
+import type { CoupleScope } from "@/services/context/CoupleScopeManager";
+import type { ServiceContext } from "@/services/context/service-context";
+import { reportUnexpectedError } from "@/services/errors/errors";
 
-import { type DeviceData, type Resource, RESOURCES } from "./DeviceCache";
 import { fetchFeedUpdate, fetchOlderNotes, isFeedCurrentForPremium } from "./fetch-feed";
-import { listLatestNotes, removeNote } from "./note-feed";
 
 const MAX_ENDED_COUPLE_COUNT = 50;
 
@@ -27,7 +27,17 @@ export class SyncService {
   private shouldReloadFeed = false;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: Pick<
+      ServiceContext,
+      | "api"
+      | "cache"
+      | "coupleScopes"
+      | "session"
+      | "preferences"
+      | "endedCoupleIds"
+      | "reportTimeZone"
+      | "restoreState"
+    >,
     effects: readonly DeviceEffect[],
   ) {
     this.effectTasks = effects.map((effect) => new RetryingTask(() => context.restoreState().then(effect)));
@@ -114,7 +124,7 @@ export class SyncService {
       await endedCoupleIds.updateValue((ids) => [...new Set([...ids, endedCoupleId])].slice(-MAX_ENDED_COUPLE_COUNT));
     const previousCouple = cache.getData().profile?.couple;
     if (previousCouple && previousCouple.id !== profile.couple?.id) {
-      await cache.resetData({ user: { ...profile.user, coupleId: null }, couple: null, endedCoupleId });
+      await cache.resetData({ ...profile, user: { ...profile.user, coupleId: null }, couple: null });
       await this.discardDeviceTokens();
       void this.applyEffects();
     }
@@ -152,8 +162,9 @@ export class SyncService {
     const refreshes = [
       (isStale("feed") || !isFeedCurrentForPremium(feed, couple)) &&
         scope.reactions.flushReactions(() => this.refreshFeed(scope, couple)),
-      isStale("plant") && api.getPlant().then(({ plant }) => cache.publishData({ plant })),
-      isStale("milestones") && api.listMilestones().then(({ milestones }) => cache.publishData({ milestones })),
+      isStale("plant") && api.plant.getPlant().then(({ plant }) => cache.publishData({ plant })),
+      isStale("milestones") &&
+        api.milestones.listMilestones().then(({ milestones }) => cache.publishData({ milestones })),
     ];
     // No refresh may outlive this run, even when another has failed.
     await Promise.allSettled(refreshes);
@@ -169,11 +180,11 @@ export class SyncService {
 
   private async refreshProfile(): Promise<void> {
     const { api, cache, preferences, endedCoupleIds } = this.context;
-    let profile = await api.getProfile();
+    let profile = await api.account.getProfile();
     // Only a restored database brings a dissolved couple back.
     if (profile.couple && endedCoupleIds.getValue().includes(profile.couple.id)) {
-      await api.dissolveCouple(profile.couple.id);
-      profile = await api.getProfile();
+      await api.couple.dissolveCouple(profile.couple.id);
+      profile = await api.account.getProfile();
     }
     const previousProfile = cache.getData().profile;
     const hadCouple = previousProfile ? previousProfile.couple !== null : Boolean(profile.endedCoupleId);

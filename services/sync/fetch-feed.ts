@@ -1,9 +1,8 @@
 import { type Couple, isTombstone, type NoteChanges } from "@lovesprig/core";
 
 import type { ApiClient } from "@/services/api/ApiClient";
-import { hasErrorCode } from "@/services/api/errors";
-
-import { appendPage, applyChanges, createFeed, type NoteFeed } from "./note-feed";
+import { appendPage, applyChanges, createFeed, type NoteFeed } from "@/services/cache/note-feed";
+import { hasErrorCode } from "@/services/errors/errors";
 
 /** `deletedNoteIds` is null when catch-up was impossible: any note outside `feed` may then be deleted. */
 export type FeedUpdate = { feed: NoteFeed; deletedNoteIds: string[] | null };
@@ -11,9 +10,9 @@ export type FeedUpdate = { feed: NoteFeed; deletedNoteIds: string[] | null };
 /** Resolves to null when the server rejects `syncCursor`, as it does after a database restore or restart. */
 async function fetchAllChanges(api: ApiClient, syncCursor: string): Promise<NoteChanges | null> {
   try {
-    let changes = await api.listNoteChanges(syncCursor);
+    let changes = await api.notes.listNoteChanges(syncCursor);
     while (changes.hasMore) {
-      const page = await api.listNoteChanges(changes.syncCursor);
+      const page = await api.notes.listNoteChanges(changes.syncCursor);
       changes = { ...page, notes: changes.notes.concat(page.notes) };
     }
     return changes;
@@ -37,7 +36,8 @@ async function addLatestNotes(api: ApiClient, feed: NoteFeed, partnerId: string)
   const note = feed.notes.find(({ senderId }) => senderId === partnerId) ?? null;
   const ownNote = feed.notes.find(({ senderId }) => senderId !== partnerId) ?? null;
   const hasNotesOutsideWindow = feed.hasOlderNotes || feed.lockedNoteCount > 0;
-  const latestNotes = (note && ownNote) || !hasNotesOutsideWindow ? { note, ownNote } : await api.getLatestNotes();
+  const latestNotes =
+    (note && ownNote) || !hasNotesOutsideWindow ? { note, ownNote } : await api.notes.getLatestNotes();
   return { ...feed, latestNote: note ?? latestNotes.note, ownLatestNote: ownNote ?? latestNotes.ownNote };
 }
 
@@ -52,7 +52,7 @@ export async function fetchFeedUpdate(
   const canCatchUp =
     changes && !shouldReload && isFeedCurrentForPremium(cachedFeed, couple) && hasWindowStart(cachedFeed);
   let feed = canCatchUp ? applyChanges(cachedFeed, changes) : null;
-  if (!feed || !hasWindowStart(feed)) feed = createFeed(await api.listNotes(), couple.premiumUntil !== null);
+  if (!feed || !hasWindowStart(feed)) feed = createFeed(await api.notes.listNotes(), couple.premiumUntil !== null);
   return {
     feed: feed === cachedFeed ? feed : await addLatestNotes(api, feed, couple.partner.id),
     deletedNoteIds: changes?.notes.filter(isTombstone).map(({ id }) => id) ?? null,
@@ -63,6 +63,6 @@ export async function fetchFeedUpdate(
 export async function fetchOlderNotes(api: ApiClient, cachedFeed: NoteFeed): Promise<NoteFeed> {
   let feed = cachedFeed;
   while (feed.hasOlderNotes && feed.notes.length === cachedFeed.notes.length)
-    feed = appendPage(feed, await api.listNotes(feed.nextPageToken));
+    feed = appendPage(feed, await api.notes.listNotes(feed.nextPageToken));
   return feed;
 }

@@ -1,7 +1,7 @@
 import { getFreeHistoryStart, type Note, SECOND_MS } from "@lovesprig/core";
 
-import { isPermanentError, NetworkError } from "@/services/api/errors";
-import type { ServiceContext } from "@/services/context";
+import type { ServiceContext } from "@/services/context/service-context";
+import { isPermanentError, NetworkError } from "@/services/errors/errors";
 
 /** About as many notes as the persisted cache holds. */
 const MAX_PREFETCH_NOTE_COUNT = 1500;
@@ -12,7 +12,7 @@ const MAX_FAILURE_COUNT = 5;
 
 /** Returns a function that makes the notes of the free history available offline, newest first. */
 export function createNotePrefetcher(
-  { platform: { clock, lifecycle }, cache, coupleScopes }: ServiceContext,
+  { platform: { clock, lifecycle }, cache, coupleScopes }: Pick<ServiceContext, "platform" | "cache" | "coupleScopes">,
   loadOlderNotes: () => Promise<void>,
 ): () => Promise<void> {
   const completedNotes = new WeakSet<Note>();

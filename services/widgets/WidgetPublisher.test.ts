@@ -1,9 +1,8 @@
 import { DAY_MS } from "@lovesprig/core";
 
+import { SIGNED_OUT_SNAPSHOT } from "@/services/storage/widget-snapshot";
 import { createPairedDevice } from "@/test/support/test-device";
 import { createWidgetProps } from "@/widgets/widget-props";
-
-import { SIGNED_OUT_SNAPSHOT } from "./widget-snapshot";
 
 beforeEach(() => void jest.useFakeTimers({ now: new Date("2027-04-11T23:55:00Z") }));
 afterEach(() => void jest.useRealTimers());

@@ -7,7 +7,7 @@ import {
 } from "@lovesprig/core";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
-import type { ServiceContext } from "@/services/context";
+import type { ServiceContext } from "@/services/context/service-context";
 import type { WidgetSnapshot } from "@/services/platform";
 
 const IMAGE_DIRECTORY = "widget";
@@ -22,7 +22,12 @@ export class WidgetPublisher {
   private publishedSnapshot: WidgetSnapshot | null = null;
   private publishedTimeZone: string | null = null;
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(
+    private readonly context: Pick<
+      ServiceContext,
+      "platform" | "cache" | "coupleScopes" | "preferences" | "widgetSnapshot"
+    >,
+  ) {}
 
   /** Needs no network, so a slow download never delays the removal of a note or a change of date. */
   updateWidgets(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ServiceContext } from "@/services/context";
+import type { ServiceContext } from "@/services/context/service-context";
 
 /** Gives a self-refreshing widget its token while the user is paired, and withdraws it otherwise. */
 export async function updateWidgetCredential({
@@ -6,11 +6,11 @@ export async function updateWidgetCredential({
   api,
   session,
   cache,
-}: ServiceContext): Promise<void> {
+}: Pick<ServiceContext, "platform" | "api" | "session" | "cache">): Promise<void> {
   if (!widgets.setCredential) return;
   const activeSession = session.getValue();
   if (!activeSession || !cache.getData().profile?.couple) return widgets.setCredential(null);
-  const widgetToken = activeSession.widgetToken ?? (await api.createWidgetToken()).widgetToken;
+  const widgetToken = activeSession.widgetToken ?? (await api.account.createWidgetToken()).widgetToken;
   await session.updateFields({ widgetToken });
   await widgets.setCredential({ url: `${activeSession.serverUrl}/widget/note`, token: widgetToken });
 }

@@ -4,7 +4,7 @@ import path from "node:path";
 
 import { expect, test } from "./support/fixtures";
 import { findSmallTargets } from "./support/layout";
-import { runTourSection, type ScreenState, TOUR_SECTIONS } from "./support/tour";
+import { visitStateGroup, type ScreenState, STATE_GROUPS } from "./support/screen-states";
 import { SIZES } from "../../constants/theme";
 
 const NAVIGATION_DIRECTORY = path.join(__dirname, "../../app/navigation");
@@ -25,14 +25,14 @@ async function checkState({ name, page, root }: ScreenState) {
   expect.soft(await root.evaluate(findSmallTargets, SIZES.touchTarget), `small targets in "${name}"`).toEqual([]);
 }
 
-test("the tour includes every route of every navigator", async () => {
-  const tourRouteNames = TOUR_SECTIONS.flatMap(({ routeNames }) => routeNames);
-  expect(new Set(tourRouteNames)).toEqual(new Set(await listNavigatorRouteNames()));
+test("the state groups include every route of every navigator", async () => {
+  const coveredRouteNames = STATE_GROUPS.flatMap(({ routeNames }) => routeNames);
+  expect(new Set(coveredRouteNames)).toEqual(new Set(await listNavigatorRouteNames()));
 });
 
 for (const colorScheme of ["light", "dark"] as const)
-  for (const section of TOUR_SECTIONS)
-    test(`${section.name}: no serious axe violation or small target in the ${colorScheme} scheme`, ({
+  for (const group of STATE_GROUPS)
+    test(`${group.name}: no serious axe violation or small target in the ${colorScheme} scheme`, ({
       server,
       openPhone,
-    }) => runTourSection(section, { server, openPhone, phoneOptions: { colorScheme }, checkState }));
+    }) => visitStateGroup(group, { server, openPhone, phoneOptions: { colorScheme }, checkState }));

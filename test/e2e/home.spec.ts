@@ -90,15 +90,15 @@ test("a failed note gives its reason, and can be discarded or retried", async ({
 test("the partner's local time follows their travel", async ({ server, openPhone }) => {
   const [alex, sam] = await server.createCouple({ timeZone: "Europe/Paris" });
   await server.setClock("2031-01-09T20:00:00Z");
-  const [{ page }, traveller] = [await openPhone({ account: alex }), await openPhone({ account: sam })];
+  const [{ page }, partnerPhone] = [await openPhone({ account: alex }), await openPhone({ account: sam })];
   const partnerTime = page.getByText(/ for Sam$/);
   await expect(getButton(page, "Draw")).toBeVisible();
   await expect(partnerTime).toBeHidden();
 
-  await traveller.updateSettings({ timeZone: "Asia/Tokyo" });
+  await partnerPhone.updateSettings({ timeZone: "Asia/Tokyo" });
   await expect(partnerTime).toHaveText(/^Fri 5:\d\d\sAM/);
-  await traveller.updateSettings({ timeZone: "America/New_York" });
+  await partnerPhone.updateSettings({ timeZone: "America/New_York" });
   await expect(partnerTime).toHaveText(/^3:\d\d\sPM/);
-  await traveller.updateSettings({ timeZone: "Europe/Berlin" });
+  await partnerPhone.updateSettings({ timeZone: "Europe/Berlin" });
   await expect(partnerTime).toBeHidden();
 });

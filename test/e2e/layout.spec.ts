@@ -1,18 +1,18 @@
 import { expect, test, VIEWPORTS } from "./support/fixtures";
 import { findOverflow, findReachabilityProblems, findSmallTargets } from "./support/layout";
-import { runTourSection, type ScreenState, TOUR_SECTIONS } from "./support/tour";
+import { visitStateGroup, type ScreenState, STATE_GROUPS } from "./support/screen-states";
 import { MAX_FONT_SCALE, SIZES, TEXT_VARIANTS } from "../../constants/theme";
-import { DATES_SECTION } from "./support/tour/garden-sections";
-import { SETTINGS_SECTION } from "./support/tour/settings-sections";
-import { createLongestTexts } from "./support/tour/texts";
+import { DATES_STATES } from "./support/screen-states/garden-states";
+import { SETTINGS_STATES } from "./support/screen-states/settings-states";
+import { createLongestTexts } from "./support/screen-states/texts";
 
 const PHONE_OPTIONS = { viewport: VIEWPORTS.small, fontScale: 2 };
 /** The keyboard of a 320×568 iPhone, with its suggestion bar. */
 const KEYBOARD_HEIGHT = 253;
 const TEXT_CASES = [
-  ["Japanese", "初めて二人で京都へ旅行した記念日", TOUR_SECTIONS],
-  ["Arabic", "عبد الرحمن بن عبد العزيز الهاشمي ", TOUR_SECTIONS],
-  ["one-word", "Wolfeschlegelsteinhausen", [DATES_SECTION, SETTINGS_SECTION]],
+  ["Japanese", "初めて二人で京都へ旅行した記念日", STATE_GROUPS],
+  ["Arabic", "عبد الرحمن بن عبد العزيز الهاشمي ", STATE_GROUPS],
+  ["one-word", "Wolfeschlegelsteinhausen", [DATES_STATES, SETTINGS_STATES]],
 ] as const;
 
 async function checkWithKeyboard({ name, page, root, mainAction }: ScreenState) {
@@ -54,9 +54,9 @@ test("the simulated font scale enlarges each text up to its limit, and reaches l
   await expect(page.getByRole("button", { name: "Unpair" }).locator("> *")).toHaveCount(2);
 });
 
-for (const [language, phrase, sections] of TEXT_CASES)
-  for (const section of sections)
-    test(`${section.name}: fits 320×568 with the longest ${language} texts at 200%`, ({ server, openPhone }) => {
+for (const [language, phrase, groups] of TEXT_CASES)
+  for (const group of groups)
+    test(`${group.name}: fits 320×568 with the longest ${language} texts at 200%`, ({ server, openPhone }) => {
       const texts = createLongestTexts(phrase);
-      return runTourSection(section, { server, openPhone, phoneOptions: PHONE_OPTIONS, texts, checkState });
+      return visitStateGroup(group, { server, openPhone, phoneOptions: PHONE_OPTIONS, texts, checkState });
     });

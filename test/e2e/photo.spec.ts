@@ -27,7 +27,7 @@ async function expectUprightQuadrants(image: Buffer) {
   await expectPixel(image, [0.9, 0.7], QUADRANT_COLORS.bottomRight);
 }
 
-/** No quadrant is as light as the default text or as dark as its plate. */
+/** No quadrant is as light as the default text or as dark as its background. */
 async function expectOverlay(render: Buffer, [x, y]: Point) {
   const region = { left: Math.round(x * 768) - 100, top: Math.round(y * 960) - 30, width: 200, height: 60 };
   const values = await sharp(render).extract(region).removeAlpha().greyscale().raw().toBuffer();

@@ -3,7 +3,7 @@ import path from "node:path";
 import sharp from "sharp";
 
 import { test, VIEWPORTS } from "./support/fixtures";
-import { runTourSection, TOUR_SECTIONS } from "./support/tour";
+import { visitStateGroup, STATE_GROUPS } from "./support/screen-states";
 
 // `npm run screenshots:states` writes every screen state to contact sheets, for review by eye.
 
@@ -11,12 +11,12 @@ const OUTPUT_DIRECTORY = "screenshots";
 const COLUMN_COUNT = 5;
 const STATES_PER_SHEET = 10;
 
-for (const section of TOUR_SECTIONS)
+for (const group of STATE_GROUPS)
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS))
     for (const colorScheme of ["light", "dark"] as const)
-      test(`${section.name} ${viewportName} ${colorScheme}`, async ({ server, openPhone }, { title }) => {
+      test(`${group.name} ${viewportName} ${colorScheme}`, async ({ server, openPhone }, { title }) => {
         const images: Buffer[] = [];
-        await runTourSection(section, {
+        await visitStateGroup(group, {
           server,
           openPhone,
           phoneOptions: { viewport, colorScheme },

@@ -1,14 +1,13 @@
-import { type BillingEvent, DAY_MS, isPremiumActive, type Offer, type Subscription } from "@lovesprig/core";
+import { DAY_MS, isPremiumActive, type BillingEvent, type Offer, type Subscription } from "@lovesprig/core";
 
-import type { ApiClient } from "@/services/api/ApiClient";
-import type { Billing, Clock, PurchaseResult } from "@/services/platform";
+import type { Billing, BillingClient, Clock, PurchaseResult } from "@/services/platform";
 
 const BILLING_PERIOD_MS = 30 * DAY_MS;
 
 export type SubscriptionChange = Pick<BillingEvent, "premiumUntil" | "willRenew">;
 
 export type FakeBillingOptions = {
-  api: ApiClient;
+  api: BillingClient;
   clock: Pick<Clock, "getNow">;
   getPurchaseResult: () => PurchaseResult;
   /** Acts as the provider: reports the signed-in user's new subscription state to the server. */
@@ -20,11 +19,11 @@ export class FakeBilling implements Billing {
   constructor(private readonly options: FakeBillingOptions) {}
 
   async getOffer(): Promise<Offer | null> {
-    return (await this.options.api.getBillingStatus()).offer;
+    return (await this.options.api.premium.getBillingStatus()).offer;
   }
 
   async getStatus(): Promise<Subscription | null> {
-    return (await this.options.api.getBillingStatus()).subscription;
+    return (await this.options.api.premium.getBillingStatus()).subscription;
   }
 
   async purchaseSubscription(): Promise<PurchaseResult> {

@@ -1,18 +1,21 @@
 import {
   applyNote,
-  type Couple,
-  type CreateNoteRequest,
+  createEmptyContent,
   createStoredPlant,
   ERROR_STATUS_BY_CODE,
-  type ErrorCode,
   evaluatePlant,
   FIXED_ERROR_MESSAGES,
   FREE_WIDGET_STYLE,
+  getContentVersion,
   getFreeHistoryStart,
   getUtcOffsetMinutes,
-  type Invite,
   isPremiumActive,
   isTombstone,
+  pickContentSummary,
+  type Couple,
+  type CreateNoteRequest,
+  type ErrorCode,
+  type Invite,
   type Milestone,
   type Note,
   type Offer,
@@ -27,7 +30,7 @@ import {
 } from "@lovesprig/core";
 import { randomUUID } from "node:crypto";
 
-import { ApiError } from "@/services/api/errors";
+import { ApiError } from "@/services/errors/errors";
 import type { Bytes } from "@/services/platform";
 
 export type NoteRecord = { note: Note | Tombstone; senderId: string; strokes: Stroke[]; revision: number };
@@ -44,9 +47,9 @@ export type CoupleRecord = {
   milestones: Map<string, Milestone>;
 };
 
-export function throwApiError(code: ErrorCode): never {
+export function throwApiError(code: ErrorCode, message: string = code): never {
   const messages: Partial<Record<ErrorCode, string>> = FIXED_ERROR_MESSAGES;
-  throw new ApiError(ERROR_STATUS_BY_CODE[code], { code, message: messages[code] ?? code });
+  throw new ApiError(ERROR_STATUS_BY_CODE[code], { code, message: messages[code] ?? message });
 }
 
 /** The state and domain operations of the in-memory server. Tests also call these to act as the partner. */
@@ -193,16 +196,17 @@ export class InMemoryDatabase {
       sentAt,
       ...overrides
     } = fields;
+    const content = { ...createEmptyContent("drawing"), ...overrides, strokes };
     const note: Note = {
+      ...pickContentSummary(content),
+      contentVersion: getContentVersion(content),
       id,
       coupleId: couple.id,
       senderId: sender.id,
-      kind: "drawing",
-      texts: [],
+
       imageKey: null,
       renderKey: fields.renderKey ?? this.storeMedia(sender, new Uint8Array(Buffer.from(`render of ${id}`))),
-      backgroundStyle: "plain",
-      description: null,
+
       seenAt: null,
       liked: false,
       createdAt: new Date(Math.max(Date.now(), new Date(couple.plant.lastNoteAt ?? 0).getTime() + 1)).toISOString(),
@@ -250,7 +254,9 @@ export class InMemoryDatabase {
 
   /** Notes created before the returned instant are locked. */
   getHistoryStart(user: User) {
-    return this.getCouple(user).premiumUntil ? "" : getFreeHistoryStart(new Date()).toISOString();
+    return this.getCouple(user).premiumUntil
+      ? new Date(0).toISOString()
+      : getFreeHistoryStart(new Date()).toISOString();
   }
 
   saveMilestone(user: User, fields: Pick<Milestone, "title" | "date"> & Partial<Milestone>): Milestone {

@@ -1,20 +1,22 @@
 import {
-  type ErrorCode,
   PUSH_HEARTBEAT_INTERVAL_MS,
   PUSH_PATH,
   REALTIME_HEARTBEAT_INTERVAL_MS,
-  type RealtimeEvent,
   requiresPush,
+  type ErrorCode,
+  type RealtimeEvent,
   type User,
 } from "@lovesprig/core";
 import { URL } from "node:url";
 import { ZodError } from "zod";
 
-import { ApiError } from "@/services/api/errors";
+import { ApiError } from "@/services/errors/errors";
 import type { Fetch, HttpRequest, OpenSocket } from "@/services/platform";
 
-import { PUBLIC_ROUTES, type RouteResult, SESSION_ROUTES } from "./in-memory-routes";
 import { InMemoryDatabase, throwApiError } from "./InMemoryDatabase";
+import { SESSION_ROUTES } from "./routes";
+import { PUBLIC_ROUTES } from "./routes/account";
+import type { RouteResult } from "./routes/route-support";
 
 const UUID_PATTERN = /[0-9a-f-]{36}$/;
 
@@ -25,6 +27,7 @@ export type Fault = {
   count?: number;
   /** Responds with this error instead of processing the request. */
   errorCode?: ErrorCode;
+  errorMessage?: string;
   /** Responds as a proxy would: with this status and an HTML page. */
   proxyStatus?: number;
   retryAfterSeconds?: number;
@@ -60,6 +63,8 @@ export class InMemoryServer {
   /** The route of every request received, in order. */
   readonly requestLog: string[] = [];
   readonly connections = new Set<Connection>();
+  /** Rewrites every JSON response and frame, as a server of another version would send them. */
+  jsonReplacer?: (key: string, value: unknown) => unknown;
   private readonly faults = new Set<Fault>();
 
   /** Returns a function that removes the fault. */
@@ -75,7 +80,7 @@ export class InMemoryServer {
   readonly fetch: Fetch = async (url, request) => {
     const parsedUrl = new URL(url);
     if (parsedUrl.origin !== this.url) throw new Error(`Host ${parsedUrl.host} is unreachable`);
-    const route = `${request.method} ${parsedUrl.pathname.replace(UUID_PATTERN, ":id")}`;
+    const route = `${request.method} ${parsedUrl.pathname.replace(/^\/v\d+/, "").replace(UUID_PATTERN, ":id")}`;
     this.requestLog.push(route);
     const fault = [...this.faults].find(
       (candidate) =>
@@ -86,11 +91,11 @@ export class InMemoryServer {
     if (fault?.dropsRequest) throw new Error("The connection was reset");
     const [status, body] = fault?.proxyStatus
       ? [fault.proxyStatus, "<html></html>"]
-      : this.handleRequest(route, parsedUrl, request, fault?.errorCode);
+      : this.handleRequest(route, parsedUrl, request, fault);
     const bytes =
       body instanceof Uint8Array || typeof body === "string"
         ? Buffer.from(body)
-        : Buffer.from(JSON.stringify(body) ?? "");
+        : Buffer.from(JSON.stringify(body, this.jsonReplacer) ?? "");
     if (fault?.delayMs) await waitUnlessAborted(fault.delayMs, request.signal);
     if (fault?.dropsResponse) throw new Error("The connection was reset");
     const headers = new Headers({
@@ -119,7 +124,8 @@ export class InMemoryServer {
       user: session.user,
       isPush,
       isSilent: false,
-      sendFrame: (frame) => void (connection.isSilent || Promise.resolve(JSON.stringify(frame)).then(onMessage)),
+      sendFrame: (frame) =>
+        void (connection.isSilent || Promise.resolve(JSON.stringify(frame, this.jsonReplacer)).then(onMessage)),
       disconnect: (closeCode) => {
         clearInterval(heartbeatTimer);
         if (this.connections.delete(connection)) void Promise.resolve(closeCode).then(onClose);
@@ -142,10 +148,10 @@ export class InMemoryServer {
     }
   }
 
-  private handleRequest(route: string, url: URL, request: HttpRequest, errorCode?: ErrorCode): RouteResult {
+  private handleRequest(route: string, url: URL, request: HttpRequest, fault?: Fault): RouteResult {
     const { database } = this;
     try {
-      if (errorCode) throwApiError(errorCode);
+      if (fault?.errorCode) throwApiError(fault.errorCode, fault.errorMessage);
       const body: unknown = typeof request.body === "string" ? JSON.parse(request.body) : request.body;
       const publicHandler = PUBLIC_ROUTES[route];
       if (publicHandler) return publicHandler({ database, body });

@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from "@/services/api/errors";
+import { ApiError, NetworkError } from "@/services/errors/errors";
 import type { Bytes, DownloadRequest, EnumerableStorage, Fetch, FileStorage } from "@/services/platform";
 
 export class MemoryStorage implements EnumerableStorage {

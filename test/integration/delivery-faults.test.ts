@@ -75,7 +75,7 @@ async function changeNewestNotes(device, { notes, latestNote }) {
   await device.getScope().reactions.addReaction(latestNote.id, { liked: true });
   const { id } = notes.find(({ senderId }) => senderId === device.member.user.id);
   expectedNotes.delete(id);
-  await waitFor(() => device.services.api.deleteNote(id));
+  await waitFor(() => device.services.api.notes.deleteNote(id));
 }
 
 async function runRound(round) {
@@ -96,7 +96,7 @@ async function runRound(round) {
 
   await cluster.waitUntilHealthy();
   await sendRemainingNotes();
-  await Promise.all(devices.map((each) => each.reopenApp().then(() => each.drainOutbox())));
+  await Promise.all(devices.map((device) => device.reopenApp().then(() => device.drainOutbox())));
   // From here on, only realtime events can bring the partner's last notes.
   const { notes, syncCursor } = await waitFor(() => callApi(members[0], "GET /notes"));
   for (const each of devices) {

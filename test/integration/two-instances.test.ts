@@ -36,7 +36,7 @@ function mapInstances(caller, action) {
 }
 
 async function expectOutcomeOnBoth(expectedOutcome, caller, route, body?) {
-  const outcomes = await mapInstances(caller, (each) => getOutcome(each, route, body));
+  const outcomes = await mapInstances(caller, (instance) => getOutcome(instance, route, body));
   expect(outcomes, route).toEqual([expectedOutcome, expectedOutcome]);
 }
 

@@ -1,5 +1,5 @@
-import type { Draft } from "@/services/couple/DraftStore";
 import { createServices, type Services } from "@/services/create-services";
+import type { Draft } from "@/services/drafts/DraftStore";
 import { createFakePlatform, type FakePlatform, type Network } from "@/test/fakes/fake-platform";
 
 export const RENDER_BYTES = Uint8Array.of(1, 2, 3);

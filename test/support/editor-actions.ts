@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { captureRef } from "react-native-view-shot";
 
-import { NoteSurface } from "@/components/canvas/note-surface";
+import { NoteSurface } from "@/components/drawing/note-surface";
 
 import { RENDER_BYTES, type TestDevice } from "./test-device";
 

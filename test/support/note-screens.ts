@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
-import { formatAppLink } from "@/services/app-links";
+import { formatAppLink } from "@/services/navigation/app-links";
 
 import type { TestDevice } from "./test-device";
 

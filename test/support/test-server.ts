@@ -8,7 +8,7 @@ import { Webhook } from "standardwebhooks";
 import { callApi, type Caller, type TestAccount } from "./api-requests";
 import { createScratchDatabase } from "./scratch-database";
 import { parseConfig } from "../../server/src/config";
-import { runMaintenance } from "../../server/src/lib/maintenance";
+import { runMaintenance } from "../../server/src/lib/maintenance/maintenance";
 import { RealtimeHub } from "../../server/src/lib/realtime/RealtimeHub";
 import { createMounts } from "../../server/src/routes";
 import { type RunningServer, type ServerOptions, startServer } from "../../server/src/server";

@@ -1,7 +1,7 @@
 import { WIDGET_STYLES } from "@lovesprig/core";
 
 import type { WidgetSnapshot } from "@/services/platform";
-import { SIGNED_OUT_SNAPSHOT } from "@/services/widgets/widget-snapshot";
+import { SIGNED_OUT_SNAPSHOT } from "@/services/storage/widget-snapshot";
 import { createWidgetProps } from "@/widgets/widget-props";
 
 export const TODAY = "2027-04-11";

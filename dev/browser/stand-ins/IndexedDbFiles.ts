@@ -1,6 +1,6 @@
 import { createStore, delMany, get, promisifyRequest, set, type UseStore } from "idb-keyval";
 
-import { ApiError, NetworkError } from "@/services/api/errors";
+import { ApiError, NetworkError } from "@/services/errors/errors";
 import type { Bytes, DownloadRequest, FileStorage } from "@/services/platform";
 
 import type { BrowserNetwork } from "./BrowserNetwork";

@@ -2,7 +2,7 @@ import { MAX_MILESTONE_YEAR, MIN_MILESTONE_YEAR } from "@lovesprig/core";
 import type { ReactNode } from "react";
 
 import { FONTS, RADII, SIZES, SPACING } from "@/constants/theme";
-import { useColors, useScheme } from "@/hooks/use-theme";
+import { useColors, useScheme } from "@/hooks/ui/use-theme";
 import type { DatePickerProps } from "@/services/platform";
 
 /** An inline picker, as on iOS. It is uncontrolled, because a partly typed year is out of range. */

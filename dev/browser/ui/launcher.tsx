@@ -3,15 +3,15 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import { Logo } from "@/components/logo";
+import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { WIDGET_PREVIEW_SIZE, WidgetPreview } from "@/components/widgets/widget-preview";
 import { FONT_ASSETS } from "@/constants/font-assets";
 import { COLORS_BY_SCHEME, RADII, SPACING } from "@/constants/theme";
-import { useClock } from "@/hooks/use-clock";
-import { createStylesHook, useScheme } from "@/hooks/use-theme";
-import { useWidgetProps } from "@/hooks/use-widget-props";
+import { useClock } from "@/hooks/device/use-clock";
+import { createStylesHook, useScheme } from "@/hooks/ui/use-theme";
+import { useWidgetProps } from "@/hooks/widgets/use-widget-props";
 
 import type { SimulatedPhone } from "../SimulatedPhone";
 import { NotificationBanners } from "./notification-banners";

@@ -5,8 +5,8 @@ import { Icon, IconCircle } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
-import { useStore } from "@/hooks/use-store";
-import { createStylesHook } from "@/hooks/use-theme";
+import { useStore } from "@/hooks/ui/use-store";
+import { createStylesHook } from "@/hooks/ui/use-theme";
 import type { LocalNotification } from "@/services/platform";
 
 import type { SimulatedPhone } from "../SimulatedPhone";

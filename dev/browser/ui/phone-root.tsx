@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { App } from "@/app/App";
-import { ServicesContext } from "@/hooks/use-services";
-import { useStore } from "@/hooks/use-store";
+import { ServicesContext } from "@/hooks/services/use-services";
+import { useStore } from "@/hooks/ui/use-store";
 import type { Services } from "@/services/create-services";
 
 import type { SimulatedPhone } from "../SimulatedPhone";

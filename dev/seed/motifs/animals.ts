@@ -1,5 +1,5 @@
 import { drawPath, fillPath } from "../pen";
-import { placeShape } from "../shapes";
+import { formatShapePath } from "../shapes";
 import { drawFace, type Motif } from "./motif";
 
 function drawPenguin(x: number, facing: 1 | -1): ReturnType<Motif["drawLayers"]> {
@@ -32,7 +32,7 @@ export const ANIMAL_MOTIFS: Motif[] = [
       drawPath("Black", "M25 48Q29 43 33 48M47 48Q51 43 55 48M34 58Q37 62 40 57Q43 62 46 58"),
       drawPath("Pink", "M39 54L41 54L40 55", "Thick"),
       drawPath("Black", "M22 54L7 51M22 58L7 60M58 54L73 51M58 58L73 60", "Thin"),
-      fillPath("Red", placeShape("heart", 41, 18, 4.2, 0.2)),
+      fillPath("Red", formatShapePath("heart", 41, 18, 4.2, 0.2)),
     ],
   },
   {
@@ -46,8 +46,8 @@ export const ANIMAL_MOTIFS: Motif[] = [
       ),
       drawFace(27, 52, 7.5),
       drawPath("Blue", "M41 60Q44 67 48 61M29 35Q28 27 22 27M30 35Q32 27 38 28"),
-      fillPath("Red", placeShape("heart", 30, 18, 4.5)),
-      fillPath("Pink", placeShape("heart", 16, 25, 2.4, -0.4) + placeShape("heart", 44, 24, 2.4, 0.4)),
+      fillPath("Red", formatShapePath("heart", 30, 18, 4.5)),
+      fillPath("Pink", formatShapePath("heart", 16, 25, 2.4, -0.4) + formatShapePath("heart", 44, 24, 2.4, 0.4)),
       drawPath("Blue", "M5 72Q11 77 17 71Q23 77 29 71Q35 77 41 71Q47 77 53 71Q59 77 65 71Q70 76 75 72", "Thick"),
     ],
   },
@@ -75,7 +75,7 @@ export const ANIMAL_MOTIFS: Motif[] = [
     drawLayers: () => [
       ...drawPenguin(24, 1),
       ...drawPenguin(56, -1),
-      fillPath("Red", placeShape("heart", 40, 21, 6.5)),
+      fillPath("Red", formatShapePath("heart", 40, 21, 6.5)),
       drawPath("Sky", "M10 20M20 12M62 13M70 24M6 38M74 40M55 23M25 24", "Thick"),
     ],
   },
@@ -85,13 +85,13 @@ export const ANIMAL_MOTIFS: Motif[] = [
     captionInk: "Green",
     drawLayers: () => [
       fillPath("Mint", "M7 71Q30 62 52 60C50 38 72 38 70 54Q70 72 56 72Z"),
-      fillPath("Pink", placeShape("circle", 33, 50, 16)),
+      fillPath("Pink", formatShapePath("circle", 33, 50, 16)),
       drawPath("Purple", "M33 51C38 50 36 43 31 44C23 46 25 58 34 58C46 57 46 38 32 38C20 39 17 52 22 60"),
       drawPath("Green", "M58 43L55 34M65 43L68 34"),
       drawPath("Black", "M55 33M68 33", "Thick"),
       drawPath("Black", "M58 52Q62 57 66 52"),
       drawPath("Black", "M21 19L41 16L43 30L23 33ZM21 19L32 25L41 16"),
-      drawPath("Red", placeShape("heart", 32, 25, 1.6), "Thick"),
+      drawPath("Red", formatShapePath("heart", 32, 25, 1.6), "Thick"),
     ],
   },
   {
@@ -112,8 +112,8 @@ export const ANIMAL_MOTIFS: Motif[] = [
         ),
       ),
       drawFace(40, 41, 7),
-      fillPath("Red", placeShape("heart", 68, 28, 6, 0.2)),
-      drawPath("White", placeShape("circle", 14, 28, 3) + placeShape("circle", 21, 17, 2)),
+      fillPath("Red", formatShapePath("heart", 68, 28, 6, 0.2)),
+      drawPath("White", formatShapePath("circle", 14, 28, 3) + formatShapePath("circle", 21, 17, 2)),
     ],
   },
 ];

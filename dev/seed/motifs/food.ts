@@ -1,5 +1,5 @@
 import { drawPath, fillPath } from "../pen";
-import { placeShape } from "../shapes";
+import { formatShapePath } from "../shapes";
 import { drawFace, type Motif } from "./motif";
 
 export const FOOD_MOTIFS: Motif[] = [
@@ -27,7 +27,7 @@ export const FOOD_MOTIFS: Motif[] = [
       drawPath("Green", "M24 48Q28 28 43 18Q53 32 55 50"),
       fillPath("Green", "M44 18Q52 7 65 14Q56 25 44 18"),
       drawPath("Mint", "M47 17.5L60 14.5", "Thin"),
-      fillPath("Red", placeShape("circle", 24, 58, 13) + placeShape("circle", 55, 61, 13)),
+      fillPath("Red", formatShapePath("circle", 24, 58, 13) + formatShapePath("circle", 55, 61, 13)),
       drawFace(24, 58, 4.8),
       drawFace(55, 61, 4.8),
       drawPath("White", "M15 54Q16 50 19 49M46 57Q47 53 50 52"),
@@ -43,10 +43,10 @@ export const FOOD_MOTIFS: Motif[] = [
       drawPath("Brown", "M16 20Q42 8 67.5 23", "Thick"),
       fillPath(
         "Red",
-        placeShape("heart", 30, 31, 3.8, -0.3) +
-          placeShape("heart", 49, 33, 4, 0.3) +
-          placeShape("heart", 37, 46, 3.8) +
-          placeShape("heart", 38, 61, 2, 0.2),
+        formatShapePath("heart", 30, 31, 3.8, -0.3) +
+          formatShapePath("heart", 49, 33, 4, 0.3) +
+          formatShapePath("heart", 37, 46, 3.8) +
+          formatShapePath("heart", 38, 61, 2, 0.2),
       ),
       drawPath("Green", "M39 26L41 29M28 42L29 45M46 45L48 43M42 54L44 52M38 37L41 36"),
     ],
@@ -58,13 +58,13 @@ export const FOOD_MOTIFS: Motif[] = [
     drawLayers: () => [
       fillPath("Orange", "M29 52L51 52L40 77Z"),
       drawPath("Brown", "M31 57L43 69M37 54L46 63M44 54L48 58M49 56L37 69M42 54L34 63", "Thin"),
-      fillPath("Pink", placeShape("circle", 41, 27, 10.5)),
+      fillPath("Pink", formatShapePath("circle", 41, 27, 10.5)),
       fillPath("Mint", "M26 48C24 28 56 28 54 48Q56 54 48 52Q44 55 40 52Q36 55 32 52Q24 54 26 48"),
       drawFace(40, 43, 5),
-      fillPath("Red", placeShape("circle", 43, 14, 2.3)),
+      fillPath("Red", formatShapePath("circle", 43, 14, 2.3)),
       drawPath("Green", "M43 12Q44 7 48 6", "Thin"),
       drawPath("White", "M35 23L37 22M44 22L46 24M39 28L41 27M48 28L48 29"),
-      drawPath("Yellow", placeShape("sparkle", 15, 32, 3.5) + placeShape("sparkle", 66, 48, 3)),
+      drawPath("Yellow", formatShapePath("sparkle", 15, 32, 3.5) + formatShapePath("sparkle", 66, 48, 3)),
     ],
   },
   {
@@ -74,9 +74,9 @@ export const FOOD_MOTIFS: Motif[] = [
     backgroundStyle: "pink",
     drawLayers: () => [
       fillPath("Brown", "M54 29L68 14L71 17L57 32Z"),
-      fillPath("Black", placeShape("circle", 37, 49, 25)),
-      fillPath("White", placeShape("heart", 37, 50, 18, -0.15)),
-      fillPath("Yellow", placeShape("circle", 37, 52, 6)),
+      fillPath("Black", formatShapePath("circle", 37, 49, 25)),
+      fillPath("White", formatShapePath("heart", 37, 50, 18, -0.15)),
+      fillPath("Yellow", formatShapePath("circle", 37, 52, 6)),
       drawPath("Black", "M34 51M40 50.5"),
       drawPath("Black", "M35.5 54Q37.3 56 39 53.7", "Thin"),
       drawPath("White", "M25 19Q21 15 25 12Q28 9 25 6M37 18Q33 14 37 11Q40 8 37 5"),

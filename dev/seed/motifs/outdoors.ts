@@ -1,5 +1,5 @@
 import { drawPath, fillPath } from "../pen";
-import { placeRays, placeShape } from "../shapes";
+import { placeRays, formatShapePath } from "../shapes";
 import { drawFace, type Motif } from "./motif";
 
 function formatTulip(x: number, y: number): string {
@@ -25,11 +25,11 @@ export const OUTDOOR_MOTIFS: Motif[] = [
     captions: ["anywhere with you", "next summer?"],
     captionInk: "Blue",
     drawLayers: () => [
-      fillPath("Yellow", placeShape("circle", 64, 20, 5)),
+      fillPath("Yellow", formatShapePath("circle", 64, 20, 5)),
       drawPath("Yellow", placeRays(64, 20, 9, 11.5, 9)),
       fillPath("Pink", "M37 22Q22 36 17 54L37 54Z"),
       fillPath("Red", "M43 28Q56 39 60 54L43 54Z"),
-      fillPath("White", placeShape("heart", 30, 45, 3)),
+      fillPath("White", formatShapePath("heart", 30, 45, 3)),
       drawPath("Black", "M40 60L40 15"),
       fillPath("Brown", "M15 60L65 60Q61 69 54 69L26 69Q19 69 15 60"),
       drawPath("Sky", "M5 70Q11 66 17 70Q23 74 29 70Q35 66 41 70Q47 74 53 70Q59 66 65 70Q70 73 75 70", "Thick"),
@@ -51,7 +51,7 @@ export const OUTDOOR_MOTIFS: Motif[] = [
       drawPath("Green", "M34 49L34 52M41 51L41 54M46 47L46 50M36 26L36 29M44 26L44 29M19 38L20 41M61 32L60 35", "Thin"),
       drawPath("Pink", placeRays(45, 18, 1, 4, 6), "Thick"),
       drawPath("Yellow", "M45 18", "Thick"),
-      drawPath("White", placeShape("heart", 40, 69, 2), "Thick"),
+      drawPath("White", formatShapePath("heart", 40, 69, 2), "Thick"),
     ],
   },
   {
@@ -65,7 +65,7 @@ export const OUTDOOR_MOTIFS: Motif[] = [
       fillPath("Orange", "M22 72L40 48L58 72Z"),
       fillPath("Yellow", "M35 72L40 60L45 72Z"),
       drawPath("Green", "M5 71L20 71M60 71L75 71M5 73.5L75 73.5", "Thick"),
-      fillPath("Yellow", placeShape("star", 58, 17, 3.5, 0.3)),
+      fillPath("Yellow", formatShapePath("star", 58, 17, 3.5, 0.3)),
       drawPath("Sky", "M52 15Q44 11 35 12M52 19Q45 16 39 17", "Thin"),
       drawPath("White", "M10 16M21 22M70 30M41 29M8 38M69 9M24 8M73 46"),
     ],
@@ -83,7 +83,7 @@ export const OUTDOOR_MOTIFS: Motif[] = [
       drawPath("Brown", "M47.5 54L47.5 64M42 59L53 59", "Thin"),
       drawPath("Green", "M7 74.5Q40 72 73 74.5", "Thick"),
       drawPath("Green", "M11 73L10 69M14 73L15 68M66 73L65 68M69 73L71 69"),
-      fillPath("Pink", placeShape("heart", 55, 21, 2, 0.2) + placeShape("heart", 65, 13, 4, 0.35)),
+      fillPath("Pink", formatShapePath("heart", 55, 21, 2, 0.2) + formatShapePath("heart", 65, 13, 4, 0.35)),
     ],
   },
   {
@@ -94,8 +94,8 @@ export const OUTDOOR_MOTIFS: Motif[] = [
       fillPath("Yellow", "M14 37L66 37L69 65L11 65Z"),
       drawPath("Red", "M11 36Q40 29 69 36ZM22 34L58 34M11 59L69 59", "Thick"),
       fillPath("White", "M18 43L27 43L27 52L17 52ZM35 43L45 43L45 52L35 52ZM53 43L62 43L63 52L53 52Z"),
-      drawPath("Red", placeShape("heart", 40, 47.5, 1.9), "Thick"),
-      fillPath("Black", placeShape("circle", 25, 68, 3) + placeShape("circle", 55, 68, 3)),
+      drawPath("Red", formatShapePath("heart", 40, 47.5, 1.9), "Thick"),
+      fillPath("Black", formatShapePath("circle", 25, 68, 3) + formatShapePath("circle", 55, 68, 3)),
       drawPath("Black", "M5 73L75 73M38 31L50 19"),
       drawPath("Black", "M4 16Q40 22 76 16", "Thin"),
     ],

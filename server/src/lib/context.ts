@@ -2,10 +2,10 @@ import type { Pool } from "pg";
 import type { Logger } from "pino";
 
 import type { Config } from "../config";
-import type { AdmissionControl } from "./AdmissionControl";
-import type { MediaStore } from "./media/store";
+import type { AdmissionControl } from "./admission/AdmissionControl";
+import type { MediaStore } from "./media-store/store";
 import type { Metrics } from "./metrics";
-import type { RateLimiters } from "./rate-limits";
+import type { RateLimiters } from "./security/rate-limits";
 
 /** The source of domain time. Rate limits, webhook timestamps and timers use real time. */
 export type Clock = { getNow(): Date };

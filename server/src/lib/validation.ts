@@ -1,6 +1,7 @@
+import { getRuleViolation } from "@lovesprig/core";
 import { z } from "zod";
 
-import { ApiError } from "./errors";
+import { ApiError } from "../errors";
 
 const compiledSchemas = new WeakMap<z.core.$ZodType, z.core.$ZodType>();
 
@@ -28,10 +29,17 @@ function truncateInvalidArrays(schema: unknown, input: unknown): void {
   }
 }
 
+function describeRuleViolation(issue: z.core.$ZodRawIssue): string | undefined {
+  const violation = getRuleViolation(issue);
+  if (!violation) return undefined;
+  const { rule, ...limits } = violation;
+  return [`Violates the constraint ${rule}`, ...Object.entries(limits).map((limit) => limit.join(" "))].join(", ");
+}
+
 /** Throws `VALIDATION_FAILED` with the path and message of the first issue. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   truncateInvalidArrays(schema, input);
-  const result = getCompiledSchema(schema).safeParse(input);
+  const result = getCompiledSchema(schema).safeParse(input, { error: describeRuleViolation });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new ApiError("VALIDATION_FAILED", `${issue?.path.join(".") || "body"}: ${issue?.message}`);

@@ -6,12 +6,12 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { getSession, readBearerToken } from "./authentication";
 import { getBodyLength, readBody } from "./body-parsers";
 import { getClientAddress } from "./client-address";
+import { ApiError } from "../errors";
+import { type AdmissionControl, type WorkloadName } from "../lib/admission/AdmissionControl";
 import type { Allocation, MemoryBudget } from "../lib/admission/MemoryBudget";
 import { Transfer } from "../lib/admission/Transfer";
-import { type AdmissionControl, type WorkloadName } from "../lib/AdmissionControl";
 import type { Context } from "../lib/context";
-import { ApiError } from "../lib/errors";
-import { hashSecret } from "../lib/secrets";
+import { hashSecret } from "../lib/security/secrets";
 
 const LARGE_NOTE_BYTES = 128 * 1024;
 /** At this rate, parsing large notes leaves the event loop free most of the time. */

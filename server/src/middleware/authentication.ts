@@ -1,10 +1,10 @@
 import type { RequestHandler, Response } from "express";
 import type { IncomingMessage } from "node:http";
 
+import { createUnauthorizedError } from "../errors";
 import type { Context } from "../lib/context";
-import { createUnauthorizedError } from "../lib/errors";
-import { authenticateToken, type Session, type TokenScope } from "../lib/sessions";
-import { assertPaired, type Member } from "../lib/users";
+import { authenticateToken, type Session, type TokenScope } from "../lib/users/sessions";
+import { assertPaired, type Member } from "../lib/users/users";
 
 export function readBearerToken(request: IncomingMessage): string | undefined {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];

@@ -1,7 +1,7 @@
 import { MAX_JSON_BODY_BYTES } from "@lovesprig/core";
 import express, { type Request, type RequestHandler } from "express";
 
-import { ApiError, createBodySizeError } from "../lib/errors";
+import { ApiError, createBodySizeError } from "../errors";
 
 /** Without `fatal`, invalid bytes would become U+FFFD, and damaged text would be stored. */
 const utf8Decoder = new TextDecoder("utf-8", { fatal: true });

@@ -2,7 +2,7 @@ import { SECOND_MS } from "@lovesprig/core";
 import type { ErrorRequestHandler, Request, RequestHandler, Response } from "express";
 import { finished } from "node:stream";
 
-import { ApiError, createBodySizeError, createNotFoundError, OverloadError, reportError } from "../lib/errors";
+import { ApiError, createBodySizeError, createNotFoundError, OverloadError, reportError } from "../errors";
 
 /** Discarding a smaller body costs less than replacing its connection. */
 const DEFERRED_DISCARD_BYTES = 1.5 * 1024 * 1024;
@@ -37,7 +37,7 @@ function refuseLargeBody(error: ApiError, request: Request, response: Response):
 }
 
 export const rejectUnknownRoute: RequestHandler = () => {
-  throw createNotFoundError("Route");
+  throw createNotFoundError("route", "path");
 };
 
 export const handleError: ErrorRequestHandler = (error: HttpError, request, response, _next) => {

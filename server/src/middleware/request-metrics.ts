@@ -8,9 +8,9 @@ const CLOSED_STATUS = 499;
 /** Labels each request with its route's pattern. A path would give unlimited label values, and reveal ids. */
 export function createRequestMetrics({ requestDuration }: Metrics, mountPaths: string[]): RequestHandler {
   return (request, response, next) => {
-    const mountPath = request.path.split("/", 2).join("/");
     const stopTimer = requestDuration.startTimer();
     response.once("close", () => {
+      const mountPath = request.originalUrl.split(/[/?]/, 2).join("/");
       const routePath: string = request.route?.path ?? "";
       stopTimer({
         method: request.method,

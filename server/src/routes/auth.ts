@@ -1,9 +1,9 @@
 import { createAccountSchema, recoverAccountSchema, signInSchema } from "@lovesprig/core";
 import { Router } from "express";
 
+import { createAccount, recoverAccount, signIn } from "../lib/account/credentials";
 import type { Context } from "../lib/context";
-import { createAccount, recoverAccount, signIn } from "../lib/credentials";
-import { revokeSession } from "../lib/sessions";
+import { revokeSession } from "../lib/users/sessions";
 import { parseInput } from "../lib/validation";
 import { createAuthenticator, getSession } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";

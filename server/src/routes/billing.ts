@@ -1,7 +1,7 @@
 import { Router } from "express";
 
-import { applyBillingEvent, getBillingStatus, verifyBillingEvent } from "../lib/billing";
 import type { Context } from "../lib/context";
+import { applyBillingEvent, getBillingStatus, verifyBillingEvent } from "../lib/premium/billing";
 import { createAuthenticator, getSession } from "../middleware/authentication";
 import { getRawBody, readRawBody } from "../middleware/body-parsers";
 

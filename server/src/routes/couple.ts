@@ -2,8 +2,8 @@ import { pairSchema, unpairSchema, updateCoupleSchema } from "@lovesprig/core";
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
-import { setWidgetStyle, unpairAccount } from "../lib/couples";
-import { ensureInvite, redeemInvite } from "../lib/invites";
+import { setWidgetStyle, unpairAccount } from "../lib/couple/couples";
+import { ensureInvite, redeemInvite } from "../lib/couple/invites";
 import { parseInput } from "../lib/validation";
 import { getMember, getSession } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";

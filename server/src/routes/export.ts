@@ -3,7 +3,7 @@ import { Router } from "express";
 
 import type { Context } from "../lib/context";
 import { writeArchive } from "../lib/export/archive";
-import { limitAttempts } from "../lib/rate-limits";
+import { limitAttempts } from "../lib/security/rate-limits";
 import { getMember } from "../middleware/authentication";
 
 const STALLED_DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;

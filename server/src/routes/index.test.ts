@@ -101,9 +101,9 @@ describe.each(PRIVATE_ROUTES)("$route", ({ route, outcome, body, headers, needsC
   });
 
   it("neither reveals nor changes the data of another couple", async () => {
-    const [stranger] = await createCouple(server);
+    const [nonMember] = await createCouple(server);
     const expectedState = await readCoupleState();
-    const caller = needsWidgetToken ? await createWidgetToken(stranger) : stranger;
+    const caller = needsWidgetToken ? await createWidgetToken(nonMember) : nonMember;
 
     const response = await sendRequest(caller, expandRoute(route), body, headers);
 

@@ -1,12 +1,12 @@
 import { changePasswordSchema, replaceRecoveryKeySchema, setPushTokenSchema, updateUserSchema } from "@lovesprig/core";
 import { Router } from "express";
 
-import { deleteAccount } from "../lib/account-deletion";
+import { deleteAccount } from "../lib/account/account-deletion";
+import { changePassword, replaceRecoveryKey } from "../lib/account/credentials";
+import { updateUser } from "../lib/account/user-updates";
 import type { Context } from "../lib/context";
-import { getProfile } from "../lib/couples";
-import { changePassword, replaceRecoveryKey } from "../lib/credentials";
-import { replaceWidgetToken, setPushToken } from "../lib/sessions";
-import { updateUser } from "../lib/user-updates";
+import { getProfile } from "../lib/couple/couples";
+import { replaceWidgetToken, setPushToken } from "../lib/users/sessions";
 import { parseInput } from "../lib/validation";
 import { getSession } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";

@@ -2,9 +2,9 @@ import { mediaParametersSchema, mediaQuerySchema } from "@lovesprig/core";
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
-import { downloadMedia } from "../lib/media/downloads";
 import { uploadMedia } from "../lib/media/uploads";
-import { limitAttempts } from "../lib/rate-limits";
+import { downloadMedia } from "../lib/notes/note-images";
+import { limitAttempts } from "../lib/security/rate-limits";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
 import { getRawBody } from "../middleware/body-parsers";

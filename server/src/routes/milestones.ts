@@ -2,7 +2,7 @@ import { createMilestoneSchema, idParametersSchema, milestoneFieldsSchema } from
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
-import { createMilestone, deleteMilestone, listMilestones, updateMilestone } from "../lib/milestones";
+import { createMilestone, deleteMilestone, listMilestones, updateMilestone } from "../lib/milestones/milestones";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";

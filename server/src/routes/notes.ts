@@ -8,10 +8,10 @@ import {
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
-import { createNote } from "../lib/note-creation";
-import { listNoteChanges, listNotePage } from "../lib/note-lists";
-import { deleteNote, reactToNote } from "../lib/note-updates";
-import { findLatestNotes, getNoteWithStrokes } from "../lib/notes";
+import { createNote } from "../lib/notes/note-creation";
+import { listNoteChanges, listNotePage } from "../lib/notes/note-lists";
+import { deleteNote, reactToNote } from "../lib/notes/note-updates";
+import { findLatestNotes, getNoteWithStrokes } from "../lib/notes/notes";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";

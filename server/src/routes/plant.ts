@@ -2,7 +2,7 @@ import { updatePlantSchema } from "@lovesprig/core";
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
-import { getPlant, renamePlant } from "../lib/plants";
+import { getPlant, renamePlant } from "../lib/plant/plants";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";

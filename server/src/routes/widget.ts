@@ -3,7 +3,7 @@ import { Router } from "express";
 
 import type { Context } from "../lib/context";
 import { readVariant, VARIANT_CONTENT_TYPE } from "../lib/media/variants";
-import { findLatestPartnerNote } from "../lib/notes";
+import { findLatestPartnerNote } from "../lib/notes/notes";
 import { getSession } from "../middleware/authentication";
 
 export function createWidgetRouter(context: Context): Router {

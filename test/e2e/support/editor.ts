@@ -1,4 +1,4 @@
-import type { Point } from "@lovesprig/core";
+import { isolateDirection, type Point } from "@lovesprig/core";
 import { expect, type Locator, type Page } from "@playwright/test";
 
 import { createPhotoJpeg } from "../../support/images";
@@ -24,7 +24,7 @@ export function getDrawingArea(page: Page): Locator {
 }
 
 export function getTextBox(page: Page, text: string): Locator {
-  return getButton(page, `Text: ${text}`);
+  return getButton(page, `Text: ${isolateDirection(text)}`);
 }
 
 export async function expectStrokeCount(page: Page, strokeCount: number): Promise<void> {

@@ -1,7 +1,7 @@
 import { RENDER_WIDTH_PX } from "@lovesprig/core";
 import { expect, type Locator, type Page } from "@playwright/test";
 
-/** The partner's note on Home, with its byline and heart. With `text`, it matches only a note that contains that text. */
+/** The partner's note on Home, with its footer and heart. With `text`, it matches only a note that contains that text. */
 export function getPartnerNote(page: Page, text?: string): Locator {
   const note = page.getByTestId("partner-note");
   return text === undefined ? note : note.filter({ has: page.getByLabel(`“${text}”`) });

@@ -1,4 +1,6 @@
-import { type Milestone, RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "@lovesprig/core";
+import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX, type Milestone } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
+import escapeHtml from "escape-html";
 
 import { ALBUM_STYLE } from "./album-style";
 import type { ExportedNote, ExportSource } from "./source";
@@ -8,11 +10,6 @@ const LOCALE = "en-GB";
 const LOGO = `<svg width="56" height="56" viewBox="0 0 56 56" aria-hidden="true">
 <path d="M28 36C10 26 6 15 13 9c6-4 13 0 15 7 2-7 9-11 15-7 7 6 3 17-15 27z" fill="var(--primary)"/>
 <path d="M28 36c0 6-1 10-4 15" fill="none" stroke="var(--leaf)" stroke-width="3" stroke-linecap="round"/></svg>`;
-
-/** Escapes `text` for element content and quoted attribute values. */
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function formatDate(date: Date | string, timeZone: string): string {
   return new Date(date).toLocaleDateString(LOCALE, { dateStyle: "long", timeZone });
@@ -33,7 +30,7 @@ function renderHeader({ member: { user, couple } }: ExportSource): string {
 <body>
 <header>${LOGO}
 <h1><bdi>${ownName}</bdi> <span>&amp;</span> <bdi>${partnerName}</bdi></h1>
-<p>Our notes since ${formatDate(couple.createdAt, user.timeZone)}</p>
+<p>${t("export.album.since", { date: formatDate(couple.createdAt, user.timeZone) })}</p>
 </header>
 <main>
 `;
@@ -45,22 +42,22 @@ function renderMilestones(milestones: Milestone[]): string {
     ({ title, date }) =>
       `<li><strong dir="auto">${escapeHtml(title)}</strong><time datetime="${date}">${formatDate(date, "UTC")}</time></li>`,
   );
-  return `<h2>Our dates</h2>\n<ul class="dates">${items.join("\n")}</ul>\n`;
+  return `<h2>${t("export.album.dates")}</h2>\n<ul class="dates">${items.join("\n")}</ul>\n`;
 }
 
 function renderPicture(note: ExportedNote, senderName: string, missingFiles: ReadonlySet<string>): string {
   if (missingFiles.has(note.renderFile)) {
-    return `<p class="missing" title="${note.renderFile}">This picture is missing from the server</p>`;
+    return `<p class="missing" title="${note.renderFile}">${t("export.album.missingPicture")}</p>`;
   }
-  const altText = note.description ?? `${note.kind === "photo" ? "Photo" : "Drawing"} from ${senderName}`;
+  const altText = note.description ?? t(`export.album.${note.kind}`, { senderName });
   return `<a href="${note.renderFile}"><img src="${note.renderFile}" alt="${escapeHtml(altText)}"
 width="${RENDER_WIDTH_PX}" height="${RENDER_HEIGHT_PX}" loading="lazy"></a>`;
 }
 
 function renderPhotoLink(imageFile: string, missingFiles: ReadonlySet<string>): string {
   return missingFiles.has(imageFile)
-    ? `<small title="${imageFile}">The original photo is missing</small>`
-    : `<a href="${imageFile}">Original photo</a>`;
+    ? `<small title="${imageFile}">${t("export.album.missingPhoto")}</small>`
+    : `<a href="${imageFile}">${t("export.album.originalPhoto")}</a>`;
 }
 
 function renderNote(
@@ -71,7 +68,7 @@ function renderNote(
 ): string {
   return `<li><figure>
 ${renderPicture(note, senderName, missingFiles)}
-<figcaption>${note.liked ? '<span class="heart" role="img" aria-label="Hearted">♥</span>' : ""}
+<figcaption>${note.liked ? '<span class="heart" role="img" aria-label="${t("export.album.hearted")}">♥</span>' : ""}
 <strong dir="auto">${escapeHtml(senderName)}</strong><time datetime="${note.createdAt}">${timeLabel}</time>
 ${note.texts.map(({ text }) => `<p dir="auto">${escapeHtml(text)}</p>`).join("")}
 ${note.imageFile ? renderPhotoLink(note.imageFile, missingFiles) : ""}</figcaption>
@@ -97,6 +94,6 @@ export async function* renderAlbum(source: ExportSource, missingFiles: ReadonlyS
     const sender = note.senderId === user.id ? user : couple.partner;
     yield renderNote(note, sender.displayName, timeFormat.format(createdAt), missingFiles);
   }
-  yield currentMonth ? "</ul>\n" : '<p class="empty">No notes yet</p>\n';
-  yield `</main>\n<footer>Saved from Lovesprig on ${formatDate(source.exportedAt, timeZone)}</footer>\n</body>\n</html>\n`;
+  yield currentMonth ? "</ul>\n" : `<p class="empty">${t("export.album.empty")}</p>\n`;
+  yield `</main>\n<footer>${t("export.album.footer", { date: formatDate(source.exportedAt, timeZone) })}</footer>\n</body>\n</html>\n`;
 }

@@ -14,8 +14,8 @@ import {
 } from "@/test/support/test-server";
 import { readZip } from "@/test/support/zip";
 
-import { getAccount } from "../users";
 import { writeArchive } from "./archive";
+import { getAccount } from "../users/users";
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -80,7 +80,7 @@ it("holds every live note, locked ones included, with the dates and an album tha
   });
   expect(new Set(album.match(/(?<=(?:src|href)=")[^"]*/g))).toEqual(new Set(imagePaths));
   expect(album).not.toContain("<script");
-  for (const text of ["&#34;&#62;&#60;script&#62;", "<h2>February 2027</h2>", "29 February 2024"])
+  for (const text of ["&quot;&gt;&lt;script&gt;", "<h2>February 2027</h2>", "29 February 2024"])
     expect(album).toContain(text);
 });
 

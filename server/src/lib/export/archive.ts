@@ -1,13 +1,13 @@
 import type { Writable } from "node:stream";
 
+import { hasErrorCode } from "../../errors";
 import type { Context } from "../context";
-import { serializeCouple } from "../couples";
-import { hasErrorCode } from "../errors";
-import { findOriginal } from "../media/files";
-import type { Member } from "../users";
 import { renderAlbum } from "./album";
 import { type ExportedNote, type ExportSource, openExportSource } from "./source";
 import { ZipWriter } from "./ZipWriter";
+import { serializeCouple } from "../couple/couples";
+import { findOriginal } from "../media/files";
+import type { Member } from "../users/users";
 
 /** Serialises a non-empty object without its closing brace, so that the caller can append properties. */
 function stringifyUnclosed(value: object): string {

@@ -1,12 +1,12 @@
 import { getCalendarDate, type Milestone, type Note, type Plant } from "@lovesprig/core";
 
-import { queryRow, queryRows } from "../../db";
+import { queryRow } from "../../db";
 import type { Context } from "../context";
-import { assertCoupleActive } from "../couples";
-import { listMilestones } from "../milestones";
-import { NOTE_COLUMNS } from "../notes";
-import { getPlant } from "../plants";
-import type { Member } from "../users";
+import { assertCoupleActive } from "../couple/couples";
+import { listMilestones } from "../milestones/milestones";
+import { NOTE_COLUMNS, queryNotes } from "../notes/note-rows";
+import { getPlant } from "../plant/plants";
+import type { Member } from "../users/users";
 
 const BATCH_SIZE = 100;
 
@@ -42,7 +42,7 @@ export async function openExportSource(context: Context, member: Member): Promis
     async *readNotes() {
       let batch: Note[] = [];
       do {
-        batch = await queryRows<Note>(
+        batch = await queryNotes<Note>(
           pool,
           `SELECT ${NOTE_COLUMNS} FROM notes
            WHERE couple_id = $1 AND created_at > $2 AND created_at <= $3 AND deleted_at IS NULL

@@ -1,8 +1,8 @@
 import { VARIANT_WIDTHS, type VariantWidth } from "@lovesprig/core";
 
 import { queryRow } from "../../db";
+import { ApiError, createNotFoundError } from "../../errors";
 import type { Context } from "../context";
-import { ApiError, createNotFoundError } from "../errors";
 
 export function getVariantName(key: string, width: VariantWidth): string {
   return `${key}.${width}.webp`;
@@ -24,7 +24,7 @@ async function hasMediaRow({ pool }: Context, key: string): Promise<boolean> {
 /** Throws `NOT_FOUND` for deleted media. Returns null if the media exists and the store has lost its file. */
 export async function findOriginal(context: Context, key: string): Promise<Buffer | null> {
   const bytes = await context.mediaStore.readFile(key).catch(rethrowStoreError);
-  if (!bytes && !(await hasMediaRow(context, key))) throw createNotFoundError("Image");
+  if (!bytes && !(await hasMediaRow(context, key))) throw createNotFoundError("image", "key");
   return bytes;
 }
 

@@ -8,8 +8,8 @@ import {
 } from "@lovesprig/core";
 import sharp, { type Metadata, type Sharp, type WebpOptions } from "sharp";
 
-import { ApiError } from "../errors";
 import { isJpeg, isPng, stripJpegMetadata, stripPngMetadata } from "./metadata";
+import { ApiError } from "../../errors";
 
 const UPRIGHT_ORIENTATION = 1;
 const ROTATED_JPEG_QUALITY = 90;
@@ -45,7 +45,10 @@ async function normalizeImage(body: Buffer, contentType: MediaContentType): Prom
   const metadata = await sharp(body, { limitInputPixels: false }).metadata();
   const { width, height, orientation = UPRIGHT_ORIENTATION } = metadata;
   if (Math.max(width, height) > MAX_MEDIA_SIDE_PX) {
-    throw new ApiError("PAYLOAD_TOO_LARGE", `body: Expected an image of at most ${MAX_MEDIA_SIDE_PX} px a side`);
+    throw new ApiError(
+      "PAYLOAD_TOO_LARGE",
+      `body: Expected an image of at most ${MAX_MEDIA_SIDE_PX} px a side, received ${width}×${height}`,
+    );
   }
   if (orientation !== UPRIGHT_ORIENTATION) {
     // sharp writes no metadata, and `force: false` keeps the input format.
@@ -68,12 +71,17 @@ export async function sanitizeImage(
   const contentType = MEDIA_CONTENT_TYPES.find((type) => type === declaredType);
   // The signature is checked first, so that no other libvips decoder ever receives an upload.
   if (!contentType || !FORMAT_BY_CONTENT_TYPE[contentType].hasSignature(body)) {
-    throw new ApiError("INVALID_IMAGE", "body: Expected a PNG or JPEG image that matches Content-Type");
+    throw new ApiError(
+      "INVALID_IMAGE",
+      `body: Expected a PNG or JPEG signature that matches Content-Type ${declaredType}`,
+    );
   }
   try {
     return { bytes: await normalizeImage(body, contentType), contentType };
   } catch (error) {
-    throw error instanceof ApiError ? error : new ApiError("INVALID_IMAGE", "The image is damaged or incomplete");
+    throw error instanceof ApiError
+      ? error
+      : new ApiError("INVALID_IMAGE", `body: Cannot decode ${body.length} bytes as ${contentType}`);
   }
 }
 

@@ -1,9 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from "@lovesprig/core";
 
-import { type Queryable, queryBulkRows, queryRequiredRow, queryRows, type Transaction } from "../../db";
-import type { Context } from "../context";
-import { describeError } from "../errors";
 import { getFileNames } from "./files";
+import { type Queryable, queryBulkRows, queryRequiredRow, queryRows, type Transaction } from "../../db";
+import { describeError } from "../../errors";
+import type { Context } from "../context";
 
 const BATCH_SIZE = 100;
 /** An upper bound on the duration of a file write. */

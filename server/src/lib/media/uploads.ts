@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { queryRow } from "../../db";
-import type { Context } from "../context";
-import { assertCoupleActive, runCoupleTransaction } from "../couples";
-import { createNotPairedError } from "../errors";
-import { createQuotaError, USED_BYTES_SQL } from "../quota";
-import type { Member } from "../users";
 import { writeMediaFile } from "./files";
+import { queryRow } from "../../db";
+import { createNotPairedError } from "../../errors";
+import type { Context } from "../context";
 import { sanitizeImage } from "./images";
 import { queueFileRemoval } from "./removals";
+import { assertCoupleActive, runCoupleTransaction } from "../couple/couples";
+import { createQuotaError, USED_BYTES_SQL } from "../couple/quota";
+import type { Member } from "../users/users";
 
 /** The UPDATE takes the couple's row lock, so parallel uploads cannot exceed the quota. */
 const INSERT_MEDIA_WITHIN_QUOTA = `

@@ -1,10 +1,10 @@
 import type { VariantWidth } from "@lovesprig/core";
 
-import { queryRow } from "../../db";
-import type { Context } from "../context";
-import { describeError } from "../errors";
 import { getVariantName, readOriginal, rethrowStoreError, writeMediaFile } from "./files";
 import { encodeVariant } from "./images";
+import { queryRow } from "../../db";
+import { describeError } from "../../errors";
+import type { Context } from "../context";
 
 export const VARIANT_CONTENT_TYPE = "image/webp";
 

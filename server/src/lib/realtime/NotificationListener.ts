@@ -3,8 +3,8 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 import { configureSession, getConnectionConfig } from "../../db";
-import { describeError } from "../errors";
-import { type Notification, NOTIFICATION_CHANNEL } from "./notifications";
+import { describeError } from "../../errors";
+import { type Notification, NOTIFICATION_CHANNEL } from "../events/notifications";
 
 /** A half-open connection emits no event, so it is detected by the timeout of a periodic query. */
 const PROBE_INTERVAL_MS = 5 * SECOND_MS;

@@ -57,16 +57,16 @@ it("refuses a handshake whose token is revoked after the token query", async () 
 it("delivers a note beyond the NOTIFY limit across instances, in order and without delaying other couples", async () => {
   const secondInstance = await startSecondInstance(server);
   onTestFinished(secondInstance.stop);
-  const [[sender, recipient], [stranger]] = await Promise.all([createCouple(secondInstance), createCouple(server)]);
-  const [socket, strangerSocket] = await Promise.all([
+  const [[sender, recipient], [nonMember]] = await Promise.all([createCouple(secondInstance), createCouple(server)]);
+  const [socket, nonMemberSocket] = await Promise.all([
     openSocket({ ...recipient, url: server.url }),
-    openSocket(stranger),
+    openSocket(nonMember),
   ]);
   let smallNote;
   interceptQuery("FROM notes WHERE id = $1 AND couple_id", async () => {
     smallNote = await sendNote(sender);
-    await callApi(stranger, "POST /unpair");
-    await strangerSocket.waitForFrame("couple.dissolved");
+    await callApi(nonMember, "POST /unpair");
+    await nonMemberSocket.waitForFrame("couple.dissolved");
   });
 
   const largeNote = await sendNote(sender, { texts: LARGE_TEXTS });
@@ -79,7 +79,7 @@ it("delivers a note beyond the NOTIFY limit across instances, in order and witho
     smallNote,
     "plant.updated",
   ]);
-  expect(strangerSocket.frames).toEqual([{ type: "ready" }, { type: "couple.dissolved" }]);
+  expect(nonMemberSocket.frames).toEqual([{ type: "ready" }, { type: "couple.dissolved" }]);
   await callApi(recipient, `PATCH /notes/${largeNote.id}`, { liked: true });
   expect((await socket.waitForFrame("note.updated")).note).toEqual({ ...largeNote, liked: true });
 });

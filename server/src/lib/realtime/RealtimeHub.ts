@@ -1,14 +1,14 @@
 import { type RealtimeEvent, requiresPush } from "@lovesprig/core";
 import type { WebSocket } from "ws";
 
+import { ApiError, createUnauthorizedError, describeError } from "../../errors";
 import type { Context } from "../context";
-import { ApiError, createUnauthorizedError, describeError } from "../errors";
-import { findNoteRow } from "../notes";
-import { hashSecret } from "../secrets";
-import { authenticateToken } from "../sessions";
 import { ClientConnection, type CloseReason, type SocketChannel } from "./ClientConnection";
 import { NotificationListener } from "./NotificationListener";
-import type { Delivery, Revocation } from "./notifications";
+import type { Delivery, Revocation } from "../events/notifications";
+import { findNoteRow } from "../notes/notes";
+import { hashSecret } from "../security/secrets";
+import { authenticateToken } from "../users/sessions";
 
 const MAX_SOCKETS_PER_USER = 10;
 

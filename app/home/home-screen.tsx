@@ -1,0 +1,118 @@
+import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+
+import { EmptyNote } from "@/components/home/empty-note";
+import { HomePrompts } from "@/components/home/home-prompts";
+import { OwnNoteStatus, UnsentNotes } from "@/components/home/own-note-status";
+import { NOTE_FOOTER_HEIGHT, PartnerNote } from "@/components/home/partner-note";
+import { NextDateCard } from "@/components/milestones/next-date-card";
+import { PlantCard } from "@/components/plant/plant-card";
+import { ConnectionBanner } from "@/components/sync/connection-banner";
+import { SyncPlaceholder } from "@/components/sync/sync-placeholder";
+import { Button, IconButton } from "@/components/ui/button";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { SPACING } from "@/constants/theme";
+import { useCouple } from "@/hooks/couple/use-couple";
+import { useClock } from "@/hooks/device/use-clock";
+import { useIsScreenVisible } from "@/hooks/device/use-is-screen-visible";
+import { useManualRefresh } from "@/hooks/sync/use-manual-refresh";
+import { useResource } from "@/hooks/sync/use-resource";
+import { useContentWidth } from "@/hooks/ui/use-content-width";
+import { formatPartnerTime } from "@/services/formatting/format-partner-time";
+
+/** The note takes the height that the other content leaves. Below this, the screen scrolls instead. */
+const MIN_NOTE_HEIGHT = 270;
+const SCROLL_THROTTLE_MS = 100;
+
+export function HomeScreen(): ReactNode {
+  const navigation = useNavigation();
+  const partnerTime = formatPartnerTime(useCouple().couple.partner, useClock());
+  const feed = useResource("feed");
+  const refreshProps = useManualRefresh();
+  const width = useContentWidth();
+  const isScreenVisible = useIsScreenVisible();
+  const [isNoteInViewport, setIsNoteInViewport] = useState(true);
+
+  function renderContent(): ReactNode {
+    if (!feed)
+      return (
+        <>
+          <SyncPlaceholder />
+          <UnsentNotes />
+        </>
+      );
+    return (
+      <>
+        {feed.latestNote ? (
+          <View style={[styles.note, { maxHeight: width / NOTE_ASPECT_RATIO + NOTE_FOOTER_HEIGHT }]}>
+            <PartnerNote note={feed.latestNote} isVisible={isScreenVisible && isNoteInViewport} />
+          </View>
+        ) : (
+          <EmptyNote />
+        )}
+        <UnsentNotes />
+        <View style={[styles.row, styles.summaries]}>
+          <PlantCard />
+          <NextDateCard />
+        </View>
+        <HomePrompts />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={t("common.appName")}
+        subtitle={partnerTime ?? undefined}
+        left={<OwnNoteStatus />}
+        right={
+          <IconButton
+            icon="settings"
+            label={t("home.settings")}
+            color="textMuted"
+            onPress={() => navigation.navigate("Settings")}
+          />
+        }
+      />
+      <ConnectionBanner />
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) => setIsNoteInViewport(nativeEvent.contentOffset.y < MIN_NOTE_HEIGHT / 2)}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View style={[styles.column, { width }]}>{renderContent()}</View>
+      </ScrollView>
+      <View style={[styles.row, styles.actions, { width }]}>
+        <Button
+          label={t("home.draw")}
+          icon="brush"
+          onPress={() => navigation.navigate("Canvas")}
+          style={styles.action}
+        />
+        <Button
+          label={t("home.photo")}
+          icon="camera"
+          variant="secondary"
+          onPress={() => navigation.navigate("Photo")}
+          style={styles.action}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, alignItems: "center" },
+  column: { flexGrow: 1, gap: SPACING.md },
+  note: { flexGrow: 1, height: MIN_NOTE_HEIGHT },
+  row: { flexDirection: "row", gap: SPACING.md },
+  summaries: { flexWrap: "wrap" },
+  action: { flex: 1, paddingHorizontal: SPACING.xs },
+  actions: { alignSelf: "center", paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,71 @@
+import { NOTE_ASPECT_RATIO, type VisibleContent } from "@lovesprig/core";
+import { Image, type ImageProps } from "expo-image";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
+
+import { PaperRuling } from "./paper-ruling";
+import { StrokeLayer } from "./stroke-layer";
+import { TextLayer, type TextLayerProps } from "./text-layer";
+
+type NoteSurfaceProps = {
+  content: VisibleContent;
+  width: number;
+  photoUri?: string | null;
+  textOpacity?: number;
+  /** Layers above the strokes and below the ruling and the texts. */
+  children?: ReactNode;
+  ref?: Ref<View>;
+  onLayout?: () => void;
+  onTextLayout?: TextLayerProps["onTextLayout"];
+  onPhotoDisplay?: () => void;
+  onPhotoError?: ImageProps["onError"];
+};
+
+/** Draws a 4:5 note for editing, replay and capture. The parent supplies round corners and the accessible name. */
+export function NoteSurface({
+  content,
+  width,
+  photoUri,
+  textOpacity,
+  children,
+  onTextLayout,
+  onPhotoDisplay,
+  onPhotoError,
+  ...viewProps
+}: NoteSurfaceProps): ReactNode {
+  const { paperColor, ruling } = NOTE_BACKGROUNDS[content.backgroundStyle];
+  return (
+    <View
+      {...viewProps}
+      aria-hidden
+      collapsable={false}
+      style={[styles.surface, { width, height: width / NOTE_ASPECT_RATIO, backgroundColor: paperColor }]}
+    >
+      {photoUri ? (
+        <Image
+          source={photoUri}
+          contentFit="fill"
+          cachePolicy="none"
+          loading="eager"
+          onDisplay={onPhotoDisplay}
+          onError={onPhotoError}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      <StrokeLayer strokes={content.strokes} />
+      {children}
+      {ruling && <PaperRuling {...ruling} />}
+      <TextLayer
+        texts={content.texts}
+        width={width}
+        hasTextBackgrounds={content.kind === "photo"}
+        opacity={textOpacity}
+        onTextLayout={onTextLayout}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ surface: { overflow: "hidden", pointerEvents: "none" } });

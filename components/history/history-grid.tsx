@@ -1,0 +1,96 @@
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
+import { FlatList, RefreshControl, StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { useClock } from "@/hooks/device/use-clock";
+import { useNotes } from "@/hooks/notes/use-notes";
+import { useOlderNotes } from "@/hooks/notes/use-older-notes";
+import { useManualRefresh } from "@/hooks/sync/use-manual-refresh";
+import { useContentWidth } from "@/hooks/ui/use-content-width";
+import { HISTORY_COLUMN_COUNT, type HistoryRow, listHistoryRows } from "@/services/history/history-rows";
+
+import { EmptyHistory } from "./empty-history";
+import { HistoryFooter } from "./history-footer";
+import { getTileHeight, NoteTile } from "./note-tile";
+
+const HEADING_HEIGHT = 40;
+const TILE_GAP = SPACING.sm;
+const RENDER_BATCH_ROW_COUNT = 5;
+// In viewport heights.
+const RENDER_WINDOW_SIZE = 5;
+const PAGING_THRESHOLD = 2;
+
+type RowLayout = { index: number; offset: number; length: number };
+
+/** Known row positions let the list scroll any distance without measuring. */
+function computeRowLayouts(rows: readonly HistoryRow[], tileWidth: number): RowLayout[] {
+  let endOffset = 0;
+  return rows.map(({ type }, index) => {
+    const length = type === "heading" ? HEADING_HEIGHT : getTileHeight(tileWidth) + TILE_GAP;
+    endOffset += length;
+    return { index, offset: endOffset - length, length };
+  });
+}
+
+export function HistoryGrid(): ReactNode {
+  const navigation = useNavigation();
+  const clock = useClock();
+  const refreshProps = useManualRefresh();
+  const { notes, lockedNoteCount } = useNotes();
+  const listRef = useRef<FlatList<HistoryRow>>(null);
+  useScrollToTop(listRef);
+
+  // Paging is requested while the oldest note is the one at which the user reached the end.
+  const oldestNoteId = notes.at(-1)?.id;
+  const [endNoteId, setEndNoteId] = useState<string>();
+  const olderNotes = useOlderNotes(endNoteId === oldestNoteId);
+
+  const width = useContentWidth();
+  const tileWidth = (width - (HISTORY_COLUMN_COUNT - 1) * TILE_GAP) / HISTORY_COLUMN_COUNT;
+  const rows = useMemo(() => listHistoryRows(notes, clock.timeZone), [notes, clock.timeZone]);
+  const layouts = useMemo(() => computeRowLayouts(rows, tileWidth), [rows, tileWidth]);
+  const openNote = useCallback((noteId: string) => navigation.navigate("NoteViewer", { noteId }), [navigation]);
+
+  function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
+    return row.type === "heading" ? (
+      <View style={styles.heading}>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+          {row.title}
+        </Text>
+      </View>
+    ) : (
+      <View style={styles.tiles}>
+        {row.notes.map((note) => (
+          <NoteTile key={note.id} note={note} width={tileWidth} clock={clock} onPress={openNote} />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="history-grid"
+      data={rows}
+      renderItem={renderRow}
+      getItemLayout={(_rows, index) => layouts[index] ?? { index, offset: 0, length: 0 }}
+      initialNumToRender={RENDER_BATCH_ROW_COUNT}
+      maxToRenderPerBatch={RENDER_BATCH_ROW_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
+      onEndReachedThreshold={PAGING_THRESHOLD}
+      onEndReached={() => setEndNoteId(oldestNoteId)}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      ListEmptyComponent={<EmptyHistory hasLockedNotes={lockedNoteCount > 0} />}
+      ListFooterComponent={<HistoryFooter {...olderNotes} lockedNoteCount={lockedNoteCount} />}
+      contentContainerStyle={[styles.content, { width }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignSelf: "center", paddingBottom: SPACING.lg },
+  heading: { height: HEADING_HEIGHT, justifyContent: "center", paddingHorizontal: SPACING.xs },
+  tiles: { flexDirection: "row", gap: TILE_GAP, paddingBottom: TILE_GAP },
+});

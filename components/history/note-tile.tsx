@@ -1,0 +1,118 @@
+import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { NoteImage } from "@/components/notes/note-image";
+import { STATUS_APPEARANCES, StatusLabel } from "@/components/notes/status-label";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import type { ClockReading } from "@/hooks/device/use-clock";
+import { useNoteCaption } from "@/hooks/notes/use-note-caption";
+import { useNoteReaction } from "@/hooks/notes/use-note-reaction";
+import { createStylesHook } from "@/hooks/ui/use-theme";
+import { getNoteStatus, getStatusLabel } from "@/services/notes/note-labels";
+import type { ListedNote } from "@/services/notes/note-list";
+
+const FOOTER_HEIGHT = 28;
+const HEART_BADGE_SIZE = 24;
+
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
+
+export function getTileHeight(width: number): number {
+  return Math.round(width / NOTE_ASPECT_RATIO) + FOOTER_HEIGHT;
+}
+
+type NoteTileProps = { note: ListedNote; width: number; clock: ClockReading; onPress: (noteId: string) => void };
+
+export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: NoteTileProps): ReactNode {
+  const styles = useStyles();
+  const { isOwn, senderName, accessibleName } = useNoteCaption(note, clock);
+  const { isSeen, isLiked } = useNoteReaction(note);
+  const status = getNoteStatus(note);
+  const isNew = !isOwn && !isSeen;
+  const labelParts = [
+    accessibleName,
+    isOwn && getStatusLabel(status),
+    isNew && t("history.new"),
+    isLiked && t("common.hearted"),
+  ];
+  return (
+    <Card
+      aria-label={labelParts.filter(Boolean).join(". ")}
+      onPress={() => onPress(note.id)}
+      style={[styles.tile, { width, height: getTileHeight(width) }]}
+    >
+      <View style={styles.image}>
+        <NoteImage note={note} variant="thumbnail" />
+        {isNew && (
+          <View style={styles.newBadge}>
+            <Text variant="label" color="surface" {...TEXT_PROPS}>
+              {t("history.new")}
+            </Text>
+          </View>
+        )}
+        {isLiked && (
+          <View style={styles.heartBadge}>
+            <Icon name="heart" size={14} />
+          </View>
+        )}
+      </View>
+      {note.outboxEntry ? (
+        <View style={[styles.footer, styles.outboxFooter]}>
+          <StatusLabel note={note} />
+        </View>
+      ) : (
+        <View style={[styles.footer, !isOwn && styles.partnerFooter]}>
+          <Text variant="label" color={isOwn ? "text" : "primary"} {...TEXT_PROPS} style={styles.senderName}>
+            {senderName}
+          </Text>
+          {isOwn && (
+            <Text variant="caption" color={STATUS_APPEARANCES[status].color} {...TEXT_PROPS}>
+              {getStatusLabel(status)}
+            </Text>
+          )}
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  tile: { padding: 0, borderRadius: RADII.control, overflow: "hidden" },
+  image: { flex: 1 },
+  footer: {
+    height: FOOTER_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  outboxFooter: { paddingHorizontal: 0 },
+  partnerFooter: { backgroundColor: colors.surfaceTint },
+  senderName: { flex: 1 },
+  newBadge: {
+    position: "absolute",
+    top: SPACING.xs,
+    left: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 1,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primary,
+  },
+  heartBadge: {
+    position: "absolute",
+    top: SPACING.xs,
+    right: SPACING.xs,
+    width: HEART_BADGE_SIZE,
+    height: HEART_BADGE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surfaceTint,
+  },
+}));

@@ -1,0 +1,56 @@
+import type { CalendarDate, MilestoneFields } from "@lovesprig/core";
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
+import { formatCalendarDate } from "@/services/formatting/format-time";
+import { getDayCount } from "@/services/milestones/day-count";
+
+import { DayCountText } from "./day-count-text";
+import { ReminderCaption } from "./reminder-caption";
+
+type MilestoneHeroProps = {
+  milestone: MilestoneFields;
+  today: CalendarDate;
+  badge?: { icon: IconName; label: string };
+  titleLineCount?: number;
+};
+
+export function MilestoneHero({ milestone, today, badge, titleLineCount }: MilestoneHeroProps): ReactNode {
+  const styles = useStyles();
+  const { surface, surfaceTint } = useColors();
+  return (
+    <LinearGradient colors={[surfaceTint, surface]} start={{ x: 0.2, y: 0 }} end={{ x: 0.8, y: 1 }} style={styles.card}>
+      {badge && (
+        <View style={styles.badge}>
+          <Icon name={badge.icon} size={14} />
+          <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+            {badge.label}
+          </Text>
+        </View>
+      )}
+      <Text
+        variant="title"
+        align="center"
+        numberOfLines={titleLineCount}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+      >
+        {milestone.title}
+      </Text>
+      <DayCountText count={getDayCount(milestone.date, today)} variant="display" align="center" />
+      <Text color="textMuted" align="center">
+        {formatCalendarDate(milestone.date, "full")}
+      </Text>
+      <ReminderCaption milestone={milestone} today={today} isCentered />
+    </LinearGradient>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { padding: SPACING.lg, borderRadius: RADII.card, borderWidth: 1, borderColor: colors.border },
+  badge: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, marginBottom: SPACING.lg },
+}));

@@ -1,0 +1,16 @@
+import type { VisibleContent } from "@lovesprig/core";
+import { createContext } from "react";
+
+import { useRequiredContext } from "@/hooks/ui/use-required-context";
+import type { Bytes } from "@/services/platform";
+
+import type { CaptureOutput } from "./capture-view";
+
+export type CaptureRequest = CaptureOutput & { content: VisibleContent; photoUri: string | null };
+export type CaptureNote = (request: CaptureRequest) => Promise<Bytes>;
+
+export const CaptureNoteContext = createContext<CaptureNote | null>(null);
+
+export function useCaptureNote(): CaptureNote {
+  return useRequiredContext(CaptureNoteContext, "CaptureNoteContext");
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+import { useEffect } from "react";
+
+import { useServices } from "@/hooks/services/use-services";
+import { parseAppLink } from "@/services/navigation/app-links";
+
+import type { StackRoutes } from "./routes";
+
+/** Opens the target of a tapped widget or notification. */
+export function useAppLinks(): void {
+  const { links } = useServices().platform;
+  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
+  useEffect(
+    () =>
+      links.subscribe((url) => {
+        const link = parseAppLink(url);
+        if (link?.target === "note") navigation.navigate("NoteViewer", { noteId: link.noteId });
+        else if (link)
+          navigation.popTo("Tabs", {
+            screen: ({ home: "Home", garden: "Garden", dates: "Dates" } as const)[link.target],
+          });
+      }),
+    [links, navigation],
+  );
+}

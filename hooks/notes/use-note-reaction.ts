@@ -1,0 +1,26 @@
+import type { NoteReaction } from "@lovesprig/core";
+import { useCallback } from "react";
+
+import { useCoupleScope } from "@/hooks/couple/use-couple-scope";
+import { useServices } from "@/hooks/services/use-services";
+import { useStore } from "@/hooks/ui/use-store";
+import type { ListedNote } from "@/services/notes/note-list";
+
+/** Includes the changes that the server does not have yet. */
+export function useNoteReaction(note: ListedNote): { isSeen: boolean; isLiked: boolean } {
+  const pendingReaction = useStore(useCoupleScope().reactions.pendingReactions)[note.id];
+  return { isSeen: pendingReaction?.seen ?? note.seenAt !== null, isLiked: pendingReaction?.liked ?? note.liked };
+}
+
+/** The returned function resolves once `reaction` is stored on the device. */
+export function useAddReaction(noteId: string): (reaction: NoteReaction) => Promise<void> {
+  const { sync } = useServices();
+  const { reactions } = useCoupleScope();
+  return useCallback(
+    async (reaction) => {
+      await reactions.addReaction(noteId, reaction);
+      void sync.syncDevice(["feed"]);
+    },
+    [noteId, reactions, sync],
+  );
+}

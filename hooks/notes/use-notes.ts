@@ -1,0 +1,41 @@
+import type { Note } from "@lovesprig/core";
+import { useMemo } from "react";
+
+import { useCouple } from "@/hooks/couple/use-couple";
+import { useCoupleScope } from "@/hooks/couple/use-couple-scope";
+import { useClock } from "@/hooks/device/use-clock";
+import { useResource } from "@/hooks/sync/use-resource";
+import { useStore } from "@/hooks/ui/use-store";
+import { countExpiredNotes, listOutboxNotes, type ListedNote } from "@/services/notes/note-list";
+
+const NO_NOTES: readonly Note[] = [];
+
+type NoteList = {
+  /** The outbox, then the feed, each newest first. */
+  notes: readonly ListedNote[];
+  /** The number of notes that only premium shows. */
+  lockedNoteCount: number;
+};
+
+/** The user's notes that are not in the feed yet, newest first. */
+export function useOutboxNotes(): readonly ListedNote[] {
+  const { user } = useCouple();
+  const { outbox } = useCoupleScope();
+  const entries = useStore(outbox.entries);
+  const feedNotes = useResource("feed")?.notes ?? NO_NOTES;
+  return useMemo(() => listOutboxNotes(entries, feedNotes, user.id), [entries, feedNotes, user.id]);
+}
+
+export function useNotes(): NoteList {
+  const { hasPremium } = useCouple();
+  const { now } = useClock();
+  const outboxNotes = useOutboxNotes();
+  const feed = useResource("feed");
+  const feedNotes = feed?.notes ?? NO_NOTES;
+  const expiredNoteCount = hasPremium ? 0 : countExpiredNotes(feedNotes, now);
+  const notes = useMemo(
+    () => [...outboxNotes, ...feedNotes.slice(0, feedNotes.length - expiredNoteCount)],
+    [outboxNotes, feedNotes, expiredNoteCount],
+  );
+  return { notes, lockedNoteCount: hasPremium ? 0 : (feed?.lockedNoteCount ?? 0) + expiredNoteCount };
+}

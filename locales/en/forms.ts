@@ -1,0 +1,18 @@
+export const FORMS_MESSAGES = {
+  serverAddressExample: "lovesprig.example.com",
+  unsentNotesWarning_one: "{{count}} note hasn’t been sent yet and will be lost.",
+  unsentNotesWarning_other: "{{count}} notes haven’t been sent yet and will be lost.",
+  yourName: "Your name",
+  username: "Username",
+  copied: "Copied",
+  copyFailure: "Couldn’t copy. Try Share instead.",
+  shareFailure: "Couldn’t share. Try Copy instead.",
+  copy: "Copy",
+  pairingAlreadyEnded: "This pairing has already ended",
+  acknowledgement: "I understand this can’t be undone",
+  discardYourChangesQuestion: "Discard your changes?",
+  discardMessage: "What you entered hasn’t been saved.",
+  atLeastMinimumCharacters: "At least {{minimum}} characters",
+  serverAddress: "Server address",
+  tagline: "Little notes, just for you two",
+} as const;

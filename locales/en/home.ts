@@ -1,0 +1,32 @@
+export const HOME_MESSAGES = {
+  ownNote: {
+    drawing: "Your drawing",
+    photo: "Your photo",
+  },
+  showMore_one: "Show {{count}} more",
+  showMore_other: "Show {{count}} more",
+  unreadable: {
+    title_one: "{{count}} unsent note can’t be read",
+    title_other: "{{count}} unsent notes can’t be read",
+    message_one: "It’s kept on this phone. An update of Lovesprig may be able to send it.",
+    message_other: "They’re kept on this phone. An update of Lovesprig may be able to send them.",
+    discardTitle_one: "Discard this note for good?",
+    discardTitle_other: "Discard these notes for good?",
+  },
+  settings: "Settings",
+  draw: "Draw",
+  photo: "Photo",
+  emptyTitle: "No notes yet — send the first one",
+  emptyMessage: "A doodle or a photo goes straight to {{partnerName}}.",
+  noPartnerNoteMessage: "Their next note will appear right here.",
+  widgetOffer: "Put notes on your home screen",
+  dismissWidgetTip: "Dismiss widget tip",
+  instantDeliveryMessage:
+    "Get notes from {{partnerName}} right away, even when Lovesprig is closed. It uses more battery and keeps a quiet notification on. Without it, notes can take half an hour or longer.",
+  turnOn: "Turn on",
+  noThanks: "No thanks",
+  instantDeliveryCaption: "You can change this in Settings.",
+  showFewer: "Show fewer",
+  yourLatestNote: "Your latest note",
+  newNoteFromSender: "New note from {{senderName}}",
+} as const;

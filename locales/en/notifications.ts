@@ -1,0 +1,32 @@
+export const NOTIFICATIONS_MESSAGES = {
+  firstOccurrence: {
+    today: "It’s today",
+    tomorrow: "It’s tomorrow",
+  },
+  anniversary: {
+    today_one: "{{count}} year today",
+    today_other: "{{count}} years today",
+    tomorrow_one: "{{count}} year tomorrow",
+    tomorrow_other: "{{count}} years tomorrow",
+  },
+  namedPlantThirsty: "{{name}} may be thirsty",
+  plantThirsty: "Your plant may be thirsty",
+  newNote: "{{name}} sent you a note",
+  channel: {
+    notes: "New notes",
+    dates: "Anniversaries",
+    plant: "Plant reminders",
+  },
+  notSavedError: "Not saved. {{error}}",
+  whenPartnerSendsOne: "When your partner sends one",
+  whenPlantGetsThirsty: "When your plant gets thirsty",
+  notifications: "Notifications",
+  enableNotifications: "Enable notifications",
+  permissionDeniedDetail: "They’re off on this phone. Notes still arrive while the app is open.",
+  needsNotificationsEnabled: "Needs notifications to be enabled",
+  instantDeliveryDetail: "Get notes right away while the app is closed. Uses more battery.",
+  plantThirstyBody: "A little note will perk it up",
+  yourNoteWasntSent: "Your note wasn’t sent",
+  unsentNoteBody: "It’s safe on this phone. Tap to try again.",
+  serviceDescription: "Ready for your partner’s next note",
+} as const;

@@ -1,0 +1,5 @@
+export const PERMISSIONS_MESSAGES = {
+  savePhotos: "Lovesprig saves the notes you choose to your photos.",
+  camera: "Lovesprig uses the camera to take photos for notes to your partner.",
+  photos: "Lovesprig uses the photos you choose for notes to your partner.",
+} as const;

@@ -1,0 +1,30 @@
+export const PHOTO_MESSAGES = {
+  source: {
+    camera: "Take a photo",
+    gallery: "Choose from gallery",
+  },
+  sourceFailure: {
+    camera: "The camera didn’t work. Try again, or choose from your gallery.",
+    gallery: "That photo couldn’t be opened. Try another one.",
+  },
+  accessRequest: {
+    camera: "To send a photo note, let Lovesprig use your camera. Only the photo you send is shared.",
+    gallery: "To send a photo note, let Lovesprig use your photos. Only the photo you send is shared.",
+    both: "To send a photo note, let Lovesprig use your camera and photos. Only the photo you send is shared.",
+  },
+  discardThisPhotoQuestion: "Discard this photo?",
+  discardMessage: "A photo you take here isn’t saved to your gallery.",
+  photoToCrop: "Photo to crop",
+  crop: "Crop",
+  saveFailure: "This photo couldn’t be saved. Try again.",
+  zoomOut: "Zoom out",
+  cropHint: "Drag to move, pinch to zoom",
+  zoomIn: "Zoom in",
+  usePhoto: "Use photo",
+  photoNote: "Photo note",
+  photoAccessIsOff: "Photo access is off",
+  cameraAccessIsOff: "Camera access is off",
+  openSettings: "Open settings",
+  shareAMoment: "Share a moment",
+  sourceMessage: "Pick a photo, then add a few words and a doodle for {{partnerName}}.",
+} as const;

@@ -1,0 +1,166 @@
+import {
+  applyNote,
+  evaluatePlant,
+  getContentVersion,
+  type CreateNoteRequest,
+  type CreateNoteResponse,
+  type Note,
+  type StoredPlant,
+} from "@lovesprig/core";
+import pg from "pg";
+
+import { serializeNote, stringifyAdditionalContent } from "./note-rows";
+import { findNoteRow } from "./notes";
+import { queryRow, type Queryable } from "../../db";
+import { ApiError, createNotPairedError, OverloadError } from "../../errors";
+import type { Context } from "../context";
+import { createQuotaError, USED_BYTES_SQL } from "../couple/quota";
+import { formatPlantAssignments, PLANT_COLUMN } from "../couple/stored-plants";
+import { NOTIFICATION_CHANNEL, serializeDelivery } from "../events/notifications";
+import type { Member } from "../users/users";
+
+/** IS TRUE keeps these conditions out of index selection: only the primary key is selective at every size. */
+const IS_UNCLAIMED_UPLOAD = "(couple_id = $2 AND uploader_id = $3 AND note_id IS NULL) IS TRUE";
+
+/**
+ * `xmin` changes with every update of the couple's row. Each write that could invalidate this result updates that
+ * row: a new note, the removal of an upload, a plant rename and a dissolution.
+ */
+const SELECT_STATE = `
+  SELECT xmin AS "rowVersion", ${PLANT_COLUMN}, $1 = ANY(cancelled_note_ids) AS "isCancelled",
+    EXISTS (SELECT FROM notes WHERE id = $1) AS "isIdUsed", ${USED_BYTES_SQL}::float8 AS "usedBytes",
+    (SELECT content_type FROM media WHERE key = $4 AND ${IS_UNCLAIMED_UPLOAD}) AS "renderType",
+    (SELECT content_type FROM media WHERE key = $5 AND ${IS_UNCLAIMED_UPLOAD}) AS "imageType"
+  FROM couples WHERE id = $2 AND dissolved_at IS NULL`;
+
+/** Advances the couple, inserts the note, claims its uploads and notifies. With a stale row version it does nothing. */
+const INSERT_NOTE = `
+  WITH couple AS (
+    UPDATE couples SET revision = revision + 1, last_note_ordinal = last_note_ordinal + 1,
+      note_bytes = note_bytes + $15::integer, ${formatPlantAssignments("$12")}
+    WHERE id = $2 AND xmin = $13::xid RETURNING revision, last_note_ordinal
+  ), inserted AS (
+    INSERT INTO notes (id, couple_id, sender_id, render_key, image_key, kind, strokes, texts, background_style,
+                       description, created_at, byte_size, additional_content, revision, ordinal)
+    SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $15, $16, revision, last_note_ordinal FROM couple
+  ), claimed AS (
+    UPDATE media SET note_id = $1 WHERE key IN ($4, $5) AND EXISTS (SELECT FROM couple)
+  )
+  SELECT pg_notify('${NOTIFICATION_CHANNEL}', $14) FROM couple`;
+
+/** An attempt fails only when another write to the couple succeeded, so this bounds a burst of concurrent writes. */
+const MAX_ATTEMPT_COUNT = 100;
+
+type CreationState = {
+  rowVersion: string;
+  plant: StoredPlant;
+  isCancelled: boolean;
+  isIdUsed: boolean;
+  usedBytes: number;
+  renderType: string | null;
+  imageType: string | null;
+};
+type CreationResult = CreateNoteResponse & { isCreated: boolean };
+
+/** Strictly increases within a couple, also within one millisecond and across instances with skewed clocks. */
+function getCreationTime({ lastNoteAt }: StoredPlant, now: Date): Date {
+  return lastNoteAt ? new Date(Math.max(now.getTime(), Date.parse(lastNoteAt) + 1)) : now;
+}
+
+function assertUploadType(field: string, key: string, uploadType: string | null, expectedType: string): void {
+  if (!uploadType)
+    throw new ApiError("MEDIA_NOT_FOUND", `${field}: The caller has no unclaimed upload with key ${key}`);
+  if (uploadType !== expectedType)
+    throw new ApiError("VALIDATION_FAILED", `${field}: Expected an ${expectedType} upload, received ${uploadType}`);
+}
+
+function createIdConflictError(noteId: string): ApiError {
+  return new ApiError("NOTE_ID_CONFLICT", `id: Another note has the id ${noteId}`);
+}
+
+/** Another couple can take the id without changing this couple's row version. */
+function rethrowInsertError(error: unknown, noteId: string): never {
+  throw error instanceof pg.DatabaseError && error.constraint === "notes_pkey" ? createIdConflictError(noteId) : error;
+}
+
+/** Returns null, without any effect, if the couple's row changed between the read and the write. */
+async function attemptCreation(
+  database: Queryable,
+  { clock, config }: Context,
+  member: Member,
+  { strokes, sentAt, ...fields }: CreateNoteRequest,
+): Promise<CreationResult | null> {
+  const { user, couple } = member;
+  const identifiers = [fields.id, couple.id, user.id, fields.renderKey, fields.imageKey];
+  const state = await queryRow<CreationState>(database, SELECT_STATE, identifiers);
+  if (!state) throw createNotPairedError();
+  const now = getCreationTime(state.plant, clock.getNow());
+  if (state.isIdUsed) {
+    const existing = await findNoteRow(database, couple.id, fields.id);
+    if (existing?.senderId !== user.id) throw createIdConflictError(fields.id);
+    return { note: serializeNote(existing), plant: evaluatePlant(state.plant, now), isCreated: false };
+  }
+  if (state.isCancelled) {
+    const tombstone = { id: fields.id, deletedAt: now.toISOString() };
+    return { note: tombstone, plant: evaluatePlant(state.plant, now), isCreated: false };
+  }
+  assertUploadType("renderKey", fields.renderKey, state.renderType, "image/png");
+  if (fields.imageKey) assertUploadType("imageKey", fields.imageKey, state.imageType, "image/jpeg");
+  const createdAt = now.toISOString();
+  const contentVersion = getContentVersion({ ...fields, strokes });
+  const note: Note = {
+    ...fields,
+    contentVersion,
+    senderId: user.id,
+    seenAt: null,
+    liked: false,
+    createdAt,
+    deletedAt: null,
+  };
+  const additionalJson = stringifyAdditionalContent(note);
+  const strokesJson = JSON.stringify(strokes);
+  const textsJson = JSON.stringify(fields.texts);
+  const byteSize =
+    Buffer.byteLength(strokesJson) + Buffer.byteLength([textsJson, fields.description, additionalJson].join(""));
+  if (state.usedBytes + byteSize > config.coupleQuotaBytes) throw createQuotaError(byteSize, config.coupleQuotaBytes);
+
+  const storedPlant = applyNote(state.plant, user, couple.partner, now, new Date(sentAt ?? now));
+  const plant = evaluatePlant(storedPlant, now);
+  const payload = serializeDelivery(couple, [
+    { type: "note.created", note },
+    { type: "plant.updated", plant },
+  ]);
+  const row = await queryRow(database, INSERT_NOTE, [
+    ...identifiers,
+    note.kind,
+    strokesJson,
+    textsJson,
+    note.backgroundStyle,
+    note.description,
+    createdAt,
+    storedPlant,
+    state.rowVersion,
+    payload,
+    byteSize,
+    additionalJson,
+  ]).catch((error: unknown) => rethrowInsertError(error, note.id));
+  return row && { note, plant, isCreated: true };
+}
+
+/**
+ * Idempotent by `id`: a repeat returns the stored note, or its tombstone, and has no effect.
+ * Optimistic concurrency saves the round trips of a transaction.
+ */
+export async function createNote(
+  context: Context,
+  member: Member,
+  request: CreateNoteRequest,
+): Promise<CreationResult> {
+  if (request.coupleId !== member.couple.id)
+    throw new ApiError("COUPLE_MISMATCH", `coupleId: Expected ${member.couple.id}`);
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    const result = await attemptCreation(context.pool, context, member, request);
+    if (result) return result;
+  }
+  throw new OverloadError(`The row of couple ${member.couple.id} changed during each of ${MAX_ATTEMPT_COUNT} attempts`);
+}

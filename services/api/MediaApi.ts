@@ -1,0 +1,28 @@
+import type { MediaContentType, VariantWidth } from "@lovesprig/core";
+import { z } from "zod";
+
+import type { Bytes, HttpResponse } from "@/services/platform";
+
+import { DOWNLOAD_OPTIONS, type HttpClient } from "./HttpClient";
+
+const keyResponseSchema = z.object({ key: z.string() });
+
+/** A captive portal answers with its own page and status 200. */
+async function readImageBody(response: HttpResponse): Promise<Bytes> {
+  const contentType = response.headers.get("Content-Type");
+  if (!contentType?.startsWith("image/")) throw new Error(`Expected an image, received Content-Type ${contentType}`);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export class MediaApi {
+  constructor(private readonly http: HttpClient) {}
+
+  uploadMedia(bytes: Bytes, contentType: MediaContentType, signal?: AbortSignal): Promise<{ key: string }> {
+    return this.http.fetchJson(keyResponseSchema, "POST", "/media", { media: { bytes, contentType }, signal });
+  }
+
+  downloadMedia(key: string, width?: VariantWidth): Promise<Bytes> {
+    const path = `/media/${key}${width ? `?width=${width}` : ""}`;
+    return this.http.fetchBody(readImageBody, "GET", path, DOWNLOAD_OPTIONS);
+  }
+}

@@ -1,0 +1,69 @@
+import {
+  createNoteResponseSchema,
+  getContentVersion,
+  latestNotesSchema,
+  MAX_PAGE_SIZE,
+  noteChangesSchema,
+  notePageSchema,
+  noteSchema,
+  noteWithStrokesSchema,
+  type CreateNoteRequest,
+  type CreateNoteResponse,
+  type LatestNotes,
+  type Note,
+  type NoteChanges,
+  type NotePage,
+  type NoteReaction,
+  type NoteWithStrokes,
+} from "@lovesprig/core";
+import { z } from "zod";
+
+import { DOWNLOAD_OPTIONS, type HttpClient } from "./HttpClient";
+
+const fullNoteResponseSchema = z.object({ note: noteWithStrokesSchema });
+const noteResponseSchema = z.object({ note: noteSchema });
+
+export class NotesApi {
+  constructor(private readonly http: HttpClient) {}
+
+  createNote(json: CreateNoteRequest, signal?: AbortSignal): Promise<CreateNoteResponse> {
+    return this.http.fetchJson(createNoteResponseSchema, "POST", "/notes", {
+      json,
+      signal,
+      apiLevel: getContentVersion(json),
+    });
+  }
+
+  listNotes(pageToken?: string | null): Promise<NotePage> {
+    return this.http.fetchJson(
+      notePageSchema,
+      "GET",
+      `/notes?limit=${MAX_PAGE_SIZE}${pageToken ? `&pageToken=${pageToken}` : ""}`,
+    );
+  }
+
+  listNoteChanges(syncCursor: string): Promise<NoteChanges> {
+    return this.http.fetchJson(noteChangesSchema, "GET", `/notes?limit=${MAX_PAGE_SIZE}&since=${syncCursor}`);
+  }
+
+  getLatestNotes(): Promise<LatestNotes> {
+    return this.http.fetchJson(latestNotesSchema, "GET", "/notes/latest");
+  }
+
+  getNote(noteId: string): Promise<{ note: NoteWithStrokes }> {
+    return this.http.fetchJson(fullNoteResponseSchema, "GET", `/notes/${noteId}`, DOWNLOAD_OPTIONS);
+  }
+
+  updateNote(noteId: string, json: NoteReaction): Promise<{ note: Note }> {
+    return this.http.fetchJson(noteResponseSchema, "PATCH", `/notes/${noteId}`, { json });
+  }
+
+  deleteNote(noteId: string): Promise<void> {
+    return this.http.sendRequest("DELETE", `/notes/${noteId}`);
+  }
+
+  /** Deletes the note, also if it arrives later. */
+  cancelNote(noteId: string): Promise<void> {
+    return this.http.sendRequest("DELETE", `/notes/${noteId}?cancel=true`);
+  }
+}

@@ -1,0 +1,18 @@
+import { plantSchema, type Plant } from "@lovesprig/core";
+import { z } from "zod";
+
+import type { HttpClient } from "./HttpClient";
+
+const plantResponseSchema = z.object({ plant: plantSchema });
+
+export class PlantApi {
+  constructor(private readonly http: HttpClient) {}
+
+  getPlant(): Promise<{ plant: Plant }> {
+    return this.http.fetchJson(plantResponseSchema, "GET", "/plant");
+  }
+
+  setPlantName(name: string | null): Promise<{ plant: Plant }> {
+    return this.http.fetchJson(plantResponseSchema, "PUT", "/plant", { json: { name } });
+  }
+}
