@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
-const ESM_PACKAGES = ["@formatjs", "p-limit", "react-error-boundary", "yocto-queue"];
+const ESM_PACKAGES = ["@formatjs", "d3-", "internmap", "p-limit", "react-error-boundary", "uqr", "yocto-queue"];
 
 const createProject = (platform) => ({
   displayName: platform,
