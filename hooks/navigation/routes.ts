@@ -31,7 +31,8 @@ export type StackRoutes = {
   ChangePassword: undefined;
   ReplaceRecoveryKey: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Canvas: undefined;
+  /** `cardId` names a card template to start from. */
+  Canvas: { cardId?: string } | undefined;
   Photo: { recoveredPhoto: PickedPhoto } | undefined;
   /** A null `noteId` opens the partner's latest note. */
   NoteViewer: { noteId: string | null };

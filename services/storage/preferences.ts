@@ -5,6 +5,8 @@ import { z } from "zod";
 export const preferencesSchema = z.object({
   widgetMilestoneId: z.string().nullable().catch(null),
   hasSeenWidgetOffer: z.boolean().catch(false),
+  /** Whether widgets say only that a note is waiting. */
+  isWidgetNoteHidden: z.boolean().catch(false),
   hasRequestedNotifications: z.boolean().catch(false),
   /** Null until the user has answered. */
   isInstantDeliveryEnabled: z.boolean().nullable().catch(null),
