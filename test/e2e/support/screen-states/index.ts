@@ -2,8 +2,9 @@
 import { expect, type Locator, type Page, test } from "@playwright/test";
 
 import { PAIRING_STATES, SIGNED_OUT_STATES } from "./account-states";
+import { DATES_STATES } from "./dates-states";
 import { CANVAS_STATES, PHOTO_STATES } from "./editor-states";
-import { DATES_STATES, GARDEN_STATES } from "./garden-states";
+import { GARDEN_STATES } from "./garden-states";
 import { DELIVERY_STATES, FIRST_SYNC_STATES, NOTES_STATES } from "./note-states";
 import { PAYWALL_STATES, SETTINGS_STATES } from "./settings-states";
 import type { StateGroup } from "./state-group";
