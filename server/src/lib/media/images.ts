@@ -1,9 +1,8 @@
 import {
   MAX_MEDIA_SIDE_PX,
   MEDIA_CONTENT_TYPES,
-  type MediaContentType,
-  RENDER_WIDTH_PX,
   THUMBNAIL_WIDTH_PX,
+  type MediaContentType,
   type VariantWidth,
 } from "@lovesprig/core";
 import sharp, { type Metadata, type Sharp, type WebpOptions } from "sharp";
@@ -19,11 +18,9 @@ const FORMAT_BY_CONTENT_TYPE = {
   "image/jpeg": { hasSignature: isJpeg, stripMetadata: stripJpegMetadata },
 };
 
-/** The full-size variant is encoded while the recipient waits, so it trades compression for speed. */
-const WEBP_OPTIONS_BY_WIDTH: Record<VariantWidth, WebpOptions> = {
-  [THUMBNAIL_WIDTH_PX]: { quality: 65, effort: 4 },
-  [RENDER_WIDTH_PX]: { quality: 80, effort: 2 },
-};
+const THUMBNAIL_WEBP_OPTIONS: WebpOptions = { quality: 65, effort: 4 };
+/** A larger variant is encoded while the recipient waits, so it trades compression for speed. */
+const WEBP_OPTIONS: WebpOptions = { quality: 80, effort: 2 };
 /** Encoding is the costliest step of a note. This saves a quarter of it, for a file about a third larger. */
 const OVERLOAD_WEBP_OPTIONS: WebpOptions = { effort: 0 };
 
@@ -88,6 +85,9 @@ export async function sanitizeImage(
 export async function encodeVariant(original: Buffer, width: VariantWidth, isOverloaded = false): Promise<Buffer> {
   return openAsSrgb(original, await sharp(original).metadata())
     .resize({ width, withoutEnlargement: true })
-    .webp({ ...WEBP_OPTIONS_BY_WIDTH[width], ...(isOverloaded && OVERLOAD_WEBP_OPTIONS) })
+    .webp({
+      ...(width === THUMBNAIL_WIDTH_PX ? THUMBNAIL_WEBP_OPTIONS : WEBP_OPTIONS),
+      ...(isOverloaded && OVERLOAD_WEBP_OPTIONS),
+    })
     .toBuffer();
 }
