@@ -1,0 +1,6 @@
+import { isStickerId } from "@/constants/stickers";
+import { t } from "@/locales";
+
+export function getStickerName(stickerId: string): string {
+  return isStickerId(stickerId) ? t(`stickers.name.${stickerId}`) : t("stickers.unknownName");
+}
