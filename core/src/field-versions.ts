@@ -2,9 +2,16 @@ import { z } from "zod";
 
 const fieldRegistry = z.registry<{ version: number; defaultJson: string | undefined }>();
 
-/** Marks a field that API level `version` added. `schema` must accept undefined, and must not be wrapped again. */
-export function introduceField<Schema extends z.ZodType>(version: number, schema: Schema): Schema {
-  fieldRegistry.add(schema as z.ZodType, { version, defaultJson: JSON.stringify(schema.parse(undefined)) });
+/**
+ * Marks a field that API level `version` added. `schema` must accept undefined, and must not be wrapped again.
+ * `defaultValue` is the value that means the same as an absent field.
+ */
+export function introduceField<Schema extends z.ZodType>(
+  version: number,
+  schema: Schema,
+  defaultValue: z.output<Schema> = schema.parse(undefined),
+): Schema {
+  fieldRegistry.add(schema as z.ZodType, { version, defaultJson: JSON.stringify(defaultValue) });
   return schema;
 }
 

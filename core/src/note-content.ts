@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { getRequiredVersion } from "./field-versions";
+import { getRequiredVersion, introduceField } from "./field-versions";
 import { createRuleCheck } from "./input-rules";
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -20,7 +20,20 @@ export type NoteKind = (typeof NOTE_KINDS)[number];
 export const BACKGROUND_STYLES = ["plain", "lined", "dotted", "pink", "dark"] as const;
 export type BackgroundStyle = (typeof BACKGROUND_STYLES)[number];
 
+export const STROKE_TOOLS = ["pen", "brush", "marker", "fill"] as const;
+export type StrokeTool = (typeof STROKE_TOOLS)[number];
+
+export const FONT_IDS = ["handwriting", "rounded", "script"] as const;
+export type FontId = (typeof FONT_IDS)[number];
+export const DEFAULT_FONT_ID: FontId = "handwriting";
+
+export const MAX_NOTE_STICKER_COUNT = 50;
+
 const coordinateSchema = z.number().min(0).max(1);
+
+const scaleSchema = z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE);
+/** Clockwise. */
+const rotationDegreesSchema = z.number().min(-360).max(360);
 
 /** `z.tuple` would copy every point, which takes 24 MB for a drawing of 2 MB. */
 const pointSchema = z.custom<Point>(
@@ -31,11 +44,26 @@ const pointSchema = z.custom<Point>(
   "Expected [x, y], each from 0 to 1",
 );
 
-export const strokeSchema = z.object({
-  color: colorSchema,
-  width: z.int().min(MIN_STROKE_WIDTH_PX).max(MAX_STROKE_WIDTH_PX),
-  points: z.array(pointSchema).min(1),
-});
+/** Every tool has `color`, `width` and `points`, which API level 1 draws as a pen line. */
+export const strokeSchema = z
+  .object({
+    color: colorSchema,
+    width: z.int().min(MIN_STROKE_WIDTH_PX).max(MAX_STROKE_WIDTH_PX),
+    /** The centre line, or the outer ring of a fill. */
+    points: z.array(pointSchema).min(1),
+    tool: introduceField(2, z.enum(STROKE_TOOLS).optional(), "pen"),
+    /** A brush's width at each point, in render pixels. Without it, the width is constant. */
+    pointWidths: introduceField(2, z.array(z.number().positive().max(MAX_STROKE_WIDTH_PX)).optional()),
+    /** The inner rings of a fill. */
+    holes: introduceField(2, z.array(z.array(pointSchema).min(3)).optional()),
+  })
+  .refine(
+    ({ tool, width, points, pointWidths }) =>
+      !pointWidths ||
+      (tool === "brush" && pointWidths.length === points.length && pointWidths.every((value) => value <= width)),
+    { path: ["pointWidths"], message: "Expected the tool brush, and one value of at most width per point" },
+  )
+  .refine(({ tool, holes }) => !holes || tool === "fill", { path: ["holes"], message: "Expected the tool fill" });
 
 export const noteTextValueSchema = createTextSchema(MAX_NOTE_TEXT_LENGTH).check(
   createRuleCheck("textRequired", (text) => !isBlank(text)),
@@ -45,8 +73,19 @@ export const noteTextSchema = z.object({
   text: noteTextValueSchema,
   x: coordinateSchema,
   y: coordinateSchema,
-  scale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE),
+  scale: scaleSchema,
   color: colorSchema,
+  rotationDegrees: introduceField(2, rotationDegreesSchema.optional(), 0),
+  fontId: introduceField(2, z.enum(FONT_IDS).optional(), DEFAULT_FONT_ID),
+});
+
+export const noteStickerSchema = z.object({
+  /** Not an enum, so that a later version can add stickers. */
+  stickerId: z.string().regex(/^[\w.-]{1,40}$/, "Expected 1 to 40 letters, digits, dots, hyphens or underscores"),
+  x: coordinateSchema,
+  y: coordinateSchema,
+  scale: scaleSchema,
+  rotationDegrees: rotationDegreesSchema.default(0),
 });
 
 export const descriptionSchema = createTextSchema(MAX_DESCRIPTION_LENGTH, z.string().trim());
@@ -60,6 +99,9 @@ export const noteContentSchema = z.object({
   strokes: z.array(strokeSchema),
   texts: z.array(noteTextSchema).max(MAX_NOTE_TEXT_COUNT),
   backgroundStyle: z.enum(BACKGROUND_STYLES).default("plain"),
+  /** Replaces the paper colour of `backgroundStyle`. */
+  backgroundColor: introduceField(2, colorSchema.nullable().default(null)),
+  stickers: introduceField(2, z.array(noteStickerSchema).max(MAX_NOTE_STICKER_COUNT).default([])),
   description: descriptionSchema.nullish().transform((description) => description || null),
 });
 
@@ -72,6 +114,9 @@ export type Point = [x: number, y: number];
 export type Stroke = z.infer<typeof strokeSchema>;
 /** `x` and `y` are the normalised centre of the text. */
 export type NoteText = z.infer<typeof noteTextSchema>;
+
+/** `x` and `y` are the normalised centre of the sticker. */
+export type NoteSticker = z.infer<typeof noteStickerSchema>;
 
 export type NoteContent = z.infer<typeof noteContentSchema>;
 export type VisibleContent = Omit<NoteContent, "description">;
@@ -92,6 +137,6 @@ export function getContentVersion(content: NoteContent): number {
   return getRequiredVersion(noteContentSchema, content);
 }
 
-export function hasRequiredContent({ kind, strokes, texts }: NoteContent): boolean {
-  return texts.length > 0 || (kind === "drawing" && strokes.length > 0);
+export function hasRequiredContent({ kind, strokes, texts, stickers }: NoteContent): boolean {
+  return texts.length > 0 || (kind === "drawing" && strokes.length + stickers.length > 0);
 }

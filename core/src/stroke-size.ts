@@ -11,8 +11,8 @@ import { memoizeByStroke } from "./stroke-points";
 /** A UTF-16 unit takes up to 3 bytes. A control character, always a cluster of its own, takes 3 more as a JSON escape. */
 const MAX_GRAPHEME_BYTES = MAX_CODE_UNITS_PER_GRAPHEME * 3 + 3;
 const MAX_TEXTS_BYTES = (MAX_NOTE_TEXT_COUNT * MAX_NOTE_TEXT_LENGTH + MAX_DESCRIPTION_LENGTH) * MAX_GRAPHEME_BYTES;
-/** Field names, ids, media keys, and the position and colour of each text. */
-const MAX_ENVELOPE_BYTES = 4096;
+/** Field names, ids, media keys, the stickers, and the placement and style of each text. */
+const MAX_ENVELOPE_BYTES = 16 * 1024;
 
 /** Strokes of this size fit in a `POST /notes` body together with any valid texts and description. */
 export const MAX_STROKES_BYTES = MAX_NOTE_BODY_BYTES - MAX_TEXTS_BYTES - MAX_ENVELOPE_BYTES;

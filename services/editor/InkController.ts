@@ -6,6 +6,7 @@ import {
   type NoteKind,
   type Point,
   type Stroke,
+  type StrokeTool,
 } from "@lovesprig/core";
 
 import { BRUSH_WIDTHS_PX, ERASER_RADIUS_PX, ERASER_TRAIL_COLOR } from "@/constants/brush";
@@ -19,7 +20,10 @@ import { GestureTrace } from "./GestureTrace";
 /** More ink is too slow to redraw on every frame of an eraser gesture. A photo allows more, as nothing can mask its ink. */
 const MAX_LIVE_ERASE_POINT_COUNT_BY_KIND: Record<NoteKind, number> = { drawing: 1500, photo: 5000 };
 
-export type InkTool = { color: string; widthPx: number; isEraser: boolean };
+/** `widthPx` is the pen's width without zoom; the other tools derive theirs from it. */
+export type InkTool = { strokeTool: StrokeTool; color: string; widthPx: number; isEraser: boolean };
+/** `timeMs` defaults to the time of the call. Only a stylus has a `pressure`, from 0 to 1. */
+export type SampleDynamics = { timeMs?: number; pressure?: number };
 export type ActivePathStyle = Omit<Stroke, "points">;
 
 type InkGesture = { trace: GestureTrace; commitEdit: () => void };
@@ -31,13 +35,17 @@ export class InkController {
   readonly activePath = new Store<string | null>(null);
   readonly eraserPosition = new Store<Point | null>(null);
   readonly finishedGestureCount = new Store(0);
+  /** The strokes to draw in place of the draft's during an eraser gesture. */
+  readonly previewStrokes = new Store<Stroke[] | null>(null);
+  /** Tools keep their size on the screen, so they draw finer when this is above 1. */
+  readonly zoomFactor = new Store(1);
   private gesture: InkGesture | null = null;
 
   constructor(
     private readonly document: DraftDocument,
     color: string,
   ) {
-    this.tool = new Store<InkTool>({ color, widthPx: BRUSH_WIDTHS_PX.Medium, isEraser: false });
+    this.tool = new Store<InkTool>({ strokeTool: "pen", color, widthPx: BRUSH_WIDTHS_PX.Medium, isEraser: false });
   }
 
   updateTool(changes: Partial<InkTool>): void {
@@ -53,22 +61,26 @@ export class InkController {
   }
 
   /** With `ignoresTap`, a brush gesture that does not move leaves no dot. */
-  beginGesture(sample: Point, ignoresTap = false): void {
+  beginGesture(sample: Point, ignoresTap = false, dynamics?: SampleDynamics): void {
     this.finishGesture();
     if (this.document.state.getValue().isLocked) return;
     this.gesture = this.tool.getValue().isEraser ? this.createEraserGesture() : this.createBrushGesture(ignoresTap);
-    this.extendGesture(sample);
+    this.extendGesture(sample, dynamics);
   }
 
-  extendGesture(sample: Point): void {
+  extendGesture(sample: Point, _dynamics?: SampleDynamics): void {
     this.gesture?.trace.addSample(sample);
   }
 
   finishGesture(): void {
-    const { gesture } = this;
-    if (!gesture) return;
+    this.gesture?.commitEdit();
+    this.cancelGesture();
+  }
+
+  /** Ends the gesture without an edit. */
+  cancelGesture(): void {
+    if (!this.gesture) return;
     this.gesture = null;
-    gesture.commitEdit();
     this.document.finishGesture();
     this.activePath.setValue(null);
     this.eraserPosition.setValue(null);

@@ -16,7 +16,8 @@ function getCompiledSchema<Schema extends z.core.$ZodType>(schema: Schema): Sche
  * million items of a 2 MiB body blocks the event loop for seconds.
  */
 function truncateInvalidArrays(schema: unknown, input: unknown): void {
-  if (Array.isArray(input)) {
+  if (schema instanceof z.ZodDefault || schema instanceof z.ZodOptional) truncateInvalidArrays(schema.unwrap(), input);
+  else if (Array.isArray(input)) {
     if (!(schema instanceof z.ZodArray)) return;
     const itemSchema = getCompiledSchema(schema.element);
     const invalidIndex = input.findIndex((item) => {
