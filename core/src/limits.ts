@@ -13,6 +13,7 @@ export const RENDER_WIDTH_PX = 768;
 export const RENDER_HEIGHT_PX = 960;
 export const NOTE_ASPECT_RATIO = RENDER_WIDTH_PX / RENDER_HEIGHT_PX;
 export const THUMBNAIL_WIDTH_PX = 320;
+export const WIDGET_IMAGE_WIDTH_PX = 480;
 export const PHOTO_MAX_SIDE_PX = 1600;
 export const PHOTO_JPEG_QUALITY = 0.8;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { API_LEVEL } from "./api-level";
-import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, RENDER_WIDTH_PX, THUMBNAIL_WIDTH_PX } from "./limits";
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, RENDER_WIDTH_PX, THUMBNAIL_WIDTH_PX, WIDGET_IMAGE_WIDTH_PX } from "./limits";
 import {
   contentSummarySchema,
   createEmptyContent,
@@ -17,7 +17,7 @@ import { idSchema, instantSchema } from "./scalars";
 export const MEDIA_CONTENT_TYPES = ["image/png", "image/jpeg"] as const;
 export type MediaContentType = (typeof MEDIA_CONTENT_TYPES)[number];
 
-export const VARIANT_WIDTHS = [THUMBNAIL_WIDTH_PX, RENDER_WIDTH_PX] as const;
+export const VARIANT_WIDTHS = [THUMBNAIL_WIDTH_PX, WIDGET_IMAGE_WIDTH_PX, RENDER_WIDTH_PX] as const;
 export type VariantWidth = (typeof VARIANT_WIDTHS)[number];
 
 /** Media keys, cursors and page tokens. */
