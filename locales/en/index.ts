@@ -1,4 +1,5 @@
 import { ACCOUNT_MESSAGES } from "./account";
+import { CARDS_MESSAGES } from "./cards";
 import { COMMON_MESSAGES } from "./common";
 import { COUPLE_MESSAGES } from "./couple";
 import { EDITOR_MESSAGES } from "./editor";
@@ -16,12 +17,14 @@ import { PHOTO_MESSAGES } from "./photo";
 import { PLANT_MESSAGES } from "./plant";
 import { PREMIUM_MESSAGES } from "./premium";
 import { SETTINGS_MESSAGES } from "./settings";
+import { STICKERS_MESSAGES } from "./stickers";
 import { SYNC_MESSAGES } from "./sync";
 import { VALIDATION_MESSAGES } from "./validation";
 import { WIDGETS_MESSAGES } from "./widgets";
 
 export const ENGLISH_CATALOGUE = {
   account: ACCOUNT_MESSAGES,
+  cards: CARDS_MESSAGES,
   common: COMMON_MESSAGES,
   couple: COUPLE_MESSAGES,
   editor: EDITOR_MESSAGES,
@@ -39,6 +42,7 @@ export const ENGLISH_CATALOGUE = {
   plant: PLANT_MESSAGES,
   premium: PREMIUM_MESSAGES,
   settings: SETTINGS_MESSAGES,
+  stickers: STICKERS_MESSAGES,
   sync: SYNC_MESSAGES,
   validation: VALIDATION_MESSAGES,
   widgets: WIDGETS_MESSAGES,
