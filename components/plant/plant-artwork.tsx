@@ -1,4 +1,4 @@
-import type { PlantStage, PlantState } from "@lovesprig/core";
+import { FREE_POT_DESIGN, type PlantStage, type PlantState, type PotDesign } from "@lovesprig/core";
 import { type ComponentProps, memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
@@ -29,18 +29,26 @@ function Layer({ stage, size, children }: LayerProps): ReactNode {
 
 type PlantArtworkProps = FoliageProps & {
   size: number;
+  potDesign?: PotDesign;
   isDelighted?: boolean;
   /** The foliage is a view of its own that pivots at the soil, so animating it redraws no SVG. */
   foliageStyle?: ComponentProps<typeof Animated.View>["style"];
 };
 
 /** Decorative: the enclosing element carries the accessible name. */
-export function PlantArtwork({ stage, state, size, isDelighted, foliageStyle }: PlantArtworkProps): ReactNode {
+export function PlantArtwork({
+  stage,
+  state,
+  size,
+  potDesign = FREE_POT_DESIGN,
+  isDelighted,
+  foliageStyle,
+}: PlantArtworkProps): ReactNode {
   const transformOrigin = `50% ${Math.round((100 * getSoilY(stage)) / VIEW_SIZE)}%`;
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Layer stage={stage} size={size}>
-        <Pot state={state} expression={isDelighted ? "delighted" : state} />
+        <Pot design={potDesign} state={state} expression={isDelighted ? "delighted" : state} />
       </Layer>
       <Animated.View style={[StyleSheet.absoluteFill, { transformOrigin }, foliageStyle]}>
         <Layer stage={stage} size={size}>

@@ -26,6 +26,20 @@ export const STAGE_THRESHOLDS: Record<PlantStage, number> = {
   tree: 1000,
 };
 
+export const POT_DESIGNS = [
+  "classic",
+  "porcelain",
+  "strawberry",
+  "starlight",
+  "kitten",
+  "bumblebee",
+  "sweater",
+  "frog",
+  "cupcake",
+] as const;
+export type PotDesign = (typeof POT_DESIGNS)[number];
+export const FREE_POT_DESIGN: PotDesign = "classic";
+
 /** `updatedAt` is the instant at which `health` took its value. */
 export type PlantHealth = { health: number; updatedAt: Instant };
 
@@ -41,6 +55,8 @@ export const plantSchema = z.object({
   streakExpiresAt: instantSchema.nullable().default(null),
   bestStreakDays: z.number().default(0),
   lastNoteAt: instantSchema.nullable(),
+  /** The couple's choice, which shows only while they have premium. A design of a newer version shows as the free one. */
+  potDesign: z.enum(POT_DESIGNS).catch(FREE_POT_DESIGN),
 });
 export type Plant = z.infer<typeof plantSchema>;
 
@@ -50,12 +66,17 @@ export type PlantMember = { id: string; timeZone: string };
 export type StoredPlant = Pick<Plant, "name" | "health" | "updatedAt" | "growthPoints" | "lastNoteAt"> & {
   activityByMemberId: Record<string, { lastSentAt: Instant | null }>;
   streakHistory: StreakHistory;
+  potDesign?: PotDesign;
 };
 
 export type StageProgress = { nextStage: PlantStage; remainingPoints: number; fraction: number };
 
 export const plantNameSchema = createNameSchema(MAX_PLANT_NAME_LENGTH, "nameRequired");
-export const updatePlantSchema = z.strictObject({ name: plantNameSchema.nullable() });
+export const updatePlantSchema = z
+  .strictObject({ name: plantNameSchema.nullable(), potDesign: z.enum(POT_DESIGNS) })
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, "Expected name or potDesign");
+export type PlantChanges = z.infer<typeof updatePlantSchema>;
 
 export function createStoredPlant(now: Date): StoredPlant {
   return {
@@ -145,6 +166,7 @@ export function evaluatePlant(storedPlant: StoredPlant, now: Date): Plant {
     streakDays: streak?.dayCount ?? 0,
     streakExpiresAt: streak?.expiresAt ?? null,
     bestStreakDays: streakHistory.bestDayCount,
+    potDesign: plant.potDesign ?? FREE_POT_DESIGN,
   };
 }
 

@@ -1,4 +1,4 @@
-import { plantSchema, type Plant } from "@lovesprig/core";
+import { plantSchema, type Plant, type PotDesign } from "@lovesprig/core";
 import { z } from "zod";
 
 import type { HttpClient } from "./HttpClient";
@@ -14,5 +14,9 @@ export class PlantApi {
 
   setPlantName(name: string | null): Promise<{ plant: Plant }> {
     return this.http.fetchJson(plantResponseSchema, "PUT", "/plant", { json: { name } });
+  }
+
+  setPotDesign(potDesign: PotDesign): Promise<{ plant: Plant }> {
+    return this.http.fetchJson(plantResponseSchema, "PUT", "/plant", { json: { potDesign }, apiLevel: 2 });
   }
 }

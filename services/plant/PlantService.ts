@@ -1,3 +1,5 @@
+import type { PotDesign } from "@lovesprig/core";
+
 import { ApiClient } from "@/services/api/ApiClient";
 import { SyncService } from "@/services/sync/SyncService";
 
@@ -9,5 +11,9 @@ export class PlantService {
 
   renamePlant(name: string | null): Promise<void> {
     return this.sync.commitWrite(this.api.plant.setPlantName(name), ({ plant }) => ({ plant }));
+  }
+
+  setPotDesign(potDesign: PotDesign): Promise<void> {
+    return this.sync.commitWrite(this.api.plant.setPotDesign(potDesign), ({ plant }) => ({ plant }));
   }
 }

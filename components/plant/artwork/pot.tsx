@@ -1,21 +1,15 @@
-import type { PlantState } from "@lovesprig/core";
+import type { PlantState, PotDesign } from "@lovesprig/core";
 import { type ReactNode, useId } from "react";
 import { Defs, Ellipse, G, LinearGradient, Path, Stop } from "react-native-svg";
 
-import { HEART_PATH, LINE_PROPS, SOIL_HEIGHT } from "./geometry";
+import { LINE_PROPS, SOIL_HEIGHT } from "./geometry";
 import { ARTWORK_COLORS, PALETTE_BY_STATE } from "./palette";
+import { APPEARANCE_BY_POT_DESIGN } from "./pot-designs";
 import { type Expression, PotFace } from "./pot-face";
 
 const BODY_PATH = "M-37 10C-40 36-34 58-16 58H16C34 58 40 36 37 10Z";
 const RIM_PATH = "M-42 0H42V7C42 20-42 20-42 7Z";
 const RIM_SHADOW_PATH = "M-37.4 12H37.4L37.7 16C24 23-24 23-37.7 16Z";
-const RIM_HEARTS = [
-  { x: -32, y: 9 },
-  { x: -17, y: 11.4 },
-  { x: 0, y: 12.2 },
-  { x: 17, y: 11.4 },
-  { x: 32, y: 9 },
-];
 
 const RAISED_ARM_PATH = "M36 34Q45 32 49 23";
 const RESTING_ARM_PATH = "M36 30Q44 33 45 41";
@@ -29,12 +23,14 @@ const ARM_PATHS: Record<Expression, readonly [string, string]> = {
   wilted: [LIMP_ARM_PATH, LIMP_ARM_PATH],
 };
 
-type PotProps = { state: PlantState; expression: Expression };
+type PotProps = { state: PlantState; expression: Expression; design: PotDesign };
 
-export function Pot({ state, expression }: PotProps): ReactNode {
+export function Pot({ state, expression, design }: PotProps): ReactNode {
   // In a browser, a shared id could resolve to the gradient of a hidden screen, which paints nothing.
   const gradientId = useId();
-  const { potLight, pot, potShade, potDeep, cream, creamShade, ink, white } = ARTWORK_COLORS;
+  const { creamShade, ink, white } = ARTWORK_COLORS;
+  const { tones, rim, lip, backDetails, bodyDetails, rimDetails } = APPEARANCE_BY_POT_DESIGN[design];
+  const [potLight, pot, potShade, potDeep] = tones;
   return (
     <>
       <Defs>
@@ -45,6 +41,7 @@ export function Pot({ state, expression }: PotProps): ReactNode {
         </LinearGradient>
       </Defs>
       <Ellipse cy={SOIL_HEIGHT} rx={42} ry={5} fill={ink} opacity={0.16} />
+      {backDetails}
       {ARM_PATHS[expression].map((armPath, index) => (
         <G key={index} transform={`scale(${index === 0 ? -1 : 1} 1)`}>
           <Path d={armPath} {...LINE_PROPS} stroke={index === 0 ? pot : potShade} strokeWidth={8} />
@@ -54,11 +51,10 @@ export function Pot({ state, expression }: PotProps): ReactNode {
       <Path d={BODY_PATH} fill={`url(#${gradientId})`} />
       <Path d={RIM_SHADOW_PATH} fill={potDeep} opacity={0.35} />
       <Path d="M-32.5 25Q-32.6 30-31.8 34" {...LINE_PROPS} stroke={white} strokeWidth={2.6} opacity={0.55} />
-      <Path d={RIM_PATH} fill={potShade} />
-      {RIM_HEARTS.map(({ x, y }) => (
-        <Path key={x} d={HEART_PATH} fill={cream} transform={`translate(${x} ${y}) rotate(${-x / 3}) scale(0.27)`} />
-      ))}
-      <Ellipse rx={42} ry={8} fill={potLight} />
+      {bodyDetails}
+      <Path d={RIM_PATH} fill={rim} />
+      {rimDetails}
+      <Ellipse rx={42} ry={8} fill={lip} />
       <Ellipse rx={36} ry={5.6} fill={PALETTE_BY_STATE[state].soil} />
       <Path
         d="M-28 0h2M25 1h2M17-2.5h1M-19-2.5h1"

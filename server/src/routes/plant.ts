@@ -2,7 +2,7 @@ import { updatePlantSchema } from "@lovesprig/core";
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
-import { getPlant, renamePlant } from "../lib/plant/plants";
+import { getPlant, updatePlant } from "../lib/plant/plants";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";
@@ -13,7 +13,7 @@ export function createPlantRouter(context: Context): Router {
       response.json({ plant: await getPlant(context, getMember(response)) });
     })
     .put("/", parseJsonBody, async (request, response) => {
-      const { name } = parseInput(updatePlantSchema, request.body);
-      response.json({ plant: await renamePlant(context, getMember(response), name) });
+      const changes = parseInput(updatePlantSchema, request.body);
+      response.json({ plant: await updatePlant(context, getMember(response), changes) });
     });
 }

@@ -36,6 +36,7 @@ describeContract(() => {
       streakDays: 0,
       streakExpiresAt: null,
       bestStreakDays: 0,
+      potDesign: "classic",
       lastNoteAt: null,
       updatedAt: INSTANT,
     });

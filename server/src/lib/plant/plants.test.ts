@@ -36,6 +36,7 @@ it("counts every one of both partners' concurrent notes, with one daily bonus ea
     streakDays: 1,
     streakExpiresAt: "2027-05-03T00:00:00.000Z",
     bestStreakDays: 1,
+    potDesign: "classic",
     lastNoteAt: "2027-05-01T00:00:00.009Z",
     updatedAt: "2027-05-01T00:00:00.009Z",
   });
