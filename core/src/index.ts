@@ -11,6 +11,7 @@ export * from "./milestone";
 export * from "./note";
 export * from "./note-content";
 export * from "./plant";
+export * from "./plant-rewards";
 export * from "./premium";
 export * from "./scalars";
 export * from "./streak";

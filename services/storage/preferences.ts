@@ -1,4 +1,4 @@
-import { instantSchema } from "@lovesprig/core";
+import { celebratedStreakSchema, instantSchema } from "@lovesprig/core";
 import { z } from "zod";
 
 /** Per-device state of the signed-in user. Sign-out resets it. A missing or unreadable field takes its default. */
@@ -18,6 +18,8 @@ export const preferencesSchema = z.object({
   notifiedThrough: instantSchema.nullable().catch(null),
   /** When the user left for a checkout whose payment is not confirmed yet. */
   checkoutStartedAt: instantSchema.nullable().catch(null),
+  /** Null until Garden has celebrated a streak. */
+  celebratedStreak: celebratedStreakSchema.nullable().catch(null),
   /** The plant's growth points when each screen last showed it; null until one has. */
   seenGrowthPoints: z.object({ home: z.number(), garden: z.number() }).nullable().catch(null),
 });
