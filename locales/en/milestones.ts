@@ -1,10 +1,10 @@
 export const MILESTONES_MESSAGES = {
   dayCount: {
     today: "[Today]",
-    since_one: "[{{count}}] day since",
-    since_other: "[{{count}}] days since",
-    until_one: "in [{{count}}] day",
-    until_other: "in [{{count}}] days",
+    since_one: "[{{count, number}}] day since",
+    since_other: "[{{count, number}}] days since",
+    until_one: "in [{{count, number}}] day",
+    until_other: "in [{{count, number}}] days",
   },
   limit: "You can keep up to {{maximum}} dates. Delete one to add another.",
   anniversaryToday: "Anniversary today",

@@ -1,4 +1,10 @@
-import { milestoneSchema, type CreateMilestoneRequest, type Milestone, type MilestoneFields } from "@lovesprig/core";
+import {
+  DEFAULT_MILESTONE_KIND,
+  milestoneSchema,
+  type CreateMilestoneRequest,
+  type Milestone,
+  type MilestoneFields,
+} from "@lovesprig/core";
 import { z } from "zod";
 
 import type { HttpClient } from "./HttpClient";
@@ -14,11 +20,17 @@ export class MilestonesApi {
   }
 
   createMilestone(json: CreateMilestoneRequest): Promise<{ milestone: Milestone }> {
-    return this.http.fetchJson(milestoneResponseSchema, "POST", "/milestones", { json });
+    const apiLevel = json.kind && json.kind !== DEFAULT_MILESTONE_KIND ? 2 : 1;
+    return this.http.fetchJson(milestoneResponseSchema, "POST", "/milestones", { json, apiLevel });
   }
 
   updateMilestone(milestoneId: string, json: MilestoneFields): Promise<{ milestone: Milestone }> {
-    return this.http.fetchJson(milestoneResponseSchema, "PUT", `/milestones/${milestoneId}`, { json });
+    const apiLevel = json.kind ? 2 : 1;
+    return this.http.fetchJson(milestoneResponseSchema, "PUT", `/milestones/${milestoneId}`, { json, apiLevel });
+  }
+
+  chooseWidgetMilestone(milestoneId: string): Promise<void> {
+    return this.http.sendRequest("PUT", `/milestones/${milestoneId}/widget`, { apiLevel: 2 });
   }
 
   deleteMilestone(milestoneId: string): Promise<void> {

@@ -2,7 +2,13 @@ import { createMilestoneSchema, idParametersSchema, milestoneFieldsSchema } from
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
-import { createMilestone, deleteMilestone, listMilestones, updateMilestone } from "../lib/milestones/milestones";
+import {
+  chooseWidgetMilestone,
+  createMilestone,
+  deleteMilestone,
+  listMilestones,
+  updateMilestone,
+} from "../lib/milestones/milestones";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";
@@ -21,6 +27,10 @@ export function createMilestonesRouter(context: Context): Router {
       const { id } = parseInput(idParametersSchema, request.params);
       const fields = parseInput(milestoneFieldsSchema, request.body);
       response.json({ milestone: await updateMilestone(context, getMember(response), id, fields) });
+    })
+    .put("/:id/widget", async (request, response) => {
+      await chooseWidgetMilestone(context, getMember(response), parseInput(idParametersSchema, request.params).id);
+      response.status(204).end();
     })
     .delete("/:id", async (request, response) => {
       await deleteMilestone(context, getMember(response), parseInput(idParametersSchema, request.params).id);
