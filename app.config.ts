@@ -28,7 +28,6 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // The share sheet's "Save Image" action runs with the app's own permissions.
-        NSPhotoLibraryAddUsageDescription: t("permissions.savePhotos"),
       },
     },
     android: {
@@ -55,6 +54,14 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
           cameraPermission: t("permissions.camera"),
           photosPermission: t("permissions.photos"),
           microphonePermission: false,
+        },
+      ],
+      [
+        "expo-media-library",
+        {
+          photosPermission: t("permissions.photos"),
+          savePhotosPermission: t("permissions.savePhotos"),
+          granularPermissions: [],
         },
       ],
       ["expo-notifications", { icon: resolvePath("assets/images/notification-icon.png"), color: light.primary }],

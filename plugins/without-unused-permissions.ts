@@ -8,6 +8,8 @@ const UNUSED_PERMISSIONS = [
   // androidx.biometric, through expo-secure-store
   "android.permission.USE_BIOMETRIC",
   "android.permission.USE_FINGERPRINT",
+  // expo-media-library, which the app uses only to write
+  "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
   // Play's install referrer, through expo-application
   "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
   // Firebase Messaging and ShortcutBadger, through expo-notifications
@@ -30,10 +32,10 @@ const UNUSED_PERMISSIONS = [
   "me.everything.badger.permission.BADGE_COUNT_WRITE",
 ];
 
-/** expo-image-picker needs this permission for the camera, up to Android 9. */
+/** The camera needs this permission up to Android 9, and saving to Photos up to Android 10. */
 const STORAGE_PERMISSION = {
   "android:name": "android.permission.WRITE_EXTERNAL_STORAGE",
-  "android:maxSdkVersion": "28",
+  "android:maxSdkVersion": "29",
   "tools:replace": "android:maxSdkVersion",
 };
 

@@ -40,18 +40,20 @@ export function createServices(platform: Platform): Services {
     () => updateWidgetCredential(context),
     () => notifyOfNewNotes(context).then(() => dismissStaleNotifications(context)),
     () => reconcileReminders(context),
+    () => milestones.uploadWidgetChoice(context.cache.getData().profile?.apiLevel),
     () => registerPushToken(context).finally(() => applyBackgroundSettings(context)),
     createNotePrefetcher(context, () => sync.loadOlderNotes()),
     async () => void account.revocationTask.requestRun(),
   ]);
   const account: AccountService = new AccountService(context, sync);
+  const milestones: MilestoneService = new MilestoneService(context.api, context.preferences, sync);
   const stopSyncTriggers = startSyncTriggers(context, sync);
   return {
     ...context,
     sync,
     account,
     couple: new CoupleService(context, sync),
-    milestones: new MilestoneService(context.api, context.preferences, sync),
+    milestones,
     notes: new NoteService(context, sync),
     plant: new PlantService(context.api, sync),
     premium: new PremiumService(platform.createBilling(context.api), context, sync),

@@ -10,6 +10,7 @@ export * from "./limits";
 export * from "./milestone";
 export * from "./note";
 export * from "./note-content";
+export * from "./note-filter";
 export * from "./plant";
 export * from "./plant-rewards";
 export * from "./premium";

@@ -11,6 +11,7 @@ import {
   type ContentSummary,
   type NoteContent,
 } from "./note-content";
+import { isFilterEmpty, noteFilterSchema } from "./note-filter";
 import { plantSchema } from "./plant";
 import { idSchema, instantSchema } from "./scalars";
 
@@ -46,8 +47,8 @@ export const noteReactionSchema = z.object({ seen: z.literal(true), liked: z.boo
 
 export const deleteNoteQuerySchema = z.object({ cancel: z.stringbool().default(false) });
 
-export const listNotesQuerySchema = z
-  .object({
+export const listNotesQuerySchema = noteFilterSchema
+  .extend({
     pageToken: opaqueStringSchema.optional(),
     since: opaqueStringSchema.optional(),
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
@@ -55,6 +56,10 @@ export const listNotesQuerySchema = z
   .refine((query) => query.pageToken === undefined || query.since === undefined, {
     path: ["pageToken"],
     message: "Cannot be combined with since",
+  })
+  .refine((query) => query.since === undefined || isFilterEmpty(query), {
+    path: ["since"],
+    message: "Cannot be combined with a filter",
   });
 
 export const mediaParametersSchema = z.object({ key: opaqueStringSchema });

@@ -63,6 +63,8 @@ export function createBrowserPlatform(phone: SimulatedPhone, defaultServerUrl: s
   const { network, isForeground } = phone;
   const documentFiles = new IndexedDbFiles("documents", network);
   const cacheFiles = new IndexedDbFiles("cache", network);
+  const getFileName = (uri: string): string =>
+    cacheFiles.findFileName(uri) ?? documentFiles.findFileName(uri) ?? "file";
   return {
     defaultServerUrl,
     allowsHttpServer: true,
@@ -96,9 +98,12 @@ export function createBrowserPlatform(phone: SimulatedPhone, defaultServerUrl: s
     photoPermissions: createPhotoPermissions(phone),
     sharing: {
       shareText: (text) => phone.recordSystemRequest({ type: "shareText", text }),
-      shareFile: (uri, mimeType) => {
-        const fileName = cacheFiles.findFileName(uri) ?? documentFiles.findFileName(uri) ?? "file";
-        return phone.recordSystemRequest({ type: "shareFile", uri, fileName, mimeType });
+      shareFile: (uri, mimeType) =>
+        phone.recordSystemRequest({ type: "shareFile", uri, fileName: getFileName(uri), mimeType }),
+      async saveToPhotos(uri) {
+        if (phone.settings.getValue().deniedPhotoSources.includes("gallery")) return false;
+        await phone.recordSystemRequest({ type: "saveToPhotos", uri, fileName: getFileName(uri), mimeType: "image/*" });
+        return true;
       },
     },
     DatePicker: DateInput,

@@ -48,7 +48,7 @@ export type SharedFile = { uri: string; fileName: string; mimeType: string };
 /** A call that opens system UI on a real phone. */
 export type SystemRequest =
   | { type: "shareText"; text: string }
-  | ({ type: "shareFile" } & SharedFile)
+  | ({ type: "shareFile" | "saveToPhotos" } & SharedFile)
   | { type: "openSettings" }
   | { type: "requestBatteryExemption" }
   | { type: "pinWidget"; kind: WidgetKind };

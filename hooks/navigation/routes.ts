@@ -1,3 +1,4 @@
+import type { MilestoneKind, NoteFilter } from "@lovesprig/core";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
@@ -34,10 +35,10 @@ export type StackRoutes = {
   /** `cardId` names a card template to start from. */
   Canvas: { cardId?: string } | undefined;
   Photo: { recoveredPhoto: PickedPhoto } | undefined;
-  /** A null `noteId` opens the partner's latest note. */
-  NoteViewer: { noteId: string | null };
+  /** A null `noteId` opens the partner's latest note. `filter` selects the notes to page through. */
+  NoteViewer: { noteId: string | null; filter?: NoteFilter };
   /** Without `milestoneId`, the form adds a milestone. */
-  MilestoneForm: { milestoneId: string } | undefined;
+  MilestoneForm: { milestoneId?: string; suggestion?: { kind: MilestoneKind; title: string } } | undefined;
   WidgetGuide: undefined;
   WidgetStyle: undefined;
 };

@@ -12,6 +12,7 @@ import {
   type LatestNotes,
   type Note,
   type NoteChanges,
+  type NoteFilter,
   type NotePage,
   type NoteReaction,
   type NoteWithStrokes,
@@ -40,6 +41,13 @@ export class NotesApi {
       "GET",
       `/notes?limit=${MAX_PAGE_SIZE}${pageToken ? `&pageToken=${pageToken}` : ""}`,
     );
+  }
+
+  listFilteredNotes(filter: NoteFilter, pageToken?: string, signal?: AbortSignal): Promise<NotePage> {
+    const query = Object.entries({ ...filter, pageToken })
+      .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+      .join("&");
+    return this.http.fetchJson(notePageSchema, "GET", `/notes?${query}`, { signal, apiLevel: 2 });
   }
 
   listNoteChanges(syncCursor: string): Promise<NoteChanges> {

@@ -3,7 +3,10 @@ import { z } from "zod";
 
 /** Per-device state of the signed-in user. Sign-out resets it. A missing or unreadable field takes its default. */
 export const preferencesSchema = z.object({
+  /** A choice for the date widget that the server does not have yet. */
   widgetMilestoneId: z.string().nullable().catch(null),
+  /** For each milestone, the date of the celebration that the user last dismissed on Home. */
+  dismissedDateByMilestoneId: z.record(z.string(), z.string()).catch({}),
   hasSeenWidgetOffer: z.boolean().catch(false),
   /** Whether widgets say only that a note is waiting. */
   isWidgetNoteHidden: z.boolean().catch(false),

@@ -261,9 +261,11 @@ export class InMemoryDatabase {
 
   saveMilestone(user: User, fields: Pick<Milestone, "title" | "date"> & Partial<Milestone>): Milestone {
     const couple = this.getCoupleRecord(user);
-    const milestone = {
+    const milestone: Milestone = {
       id: randomUUID(),
       remindYearly: false,
+      kind: "anniversary",
+      isChosenForWidget: false,
       coupleId: couple.id,
       createdBy: user.id,
       createdAt: new Date().toISOString(),

@@ -105,6 +105,10 @@ export function createFakePlatform(network: Network) {
       requestAccess: async (source) => !state.deniedPhotoSources.has(source),
     },
     sharing: {
+      saveToPhotos: async (uri) => {
+        state.sharedItems.push({ savedUri: uri });
+        return true;
+      },
       shareText: async (text) => void state.sharedItems.push({ text }),
       shareFile: async (uri, mimeType) => void state.sharedItems.push({ uri, mimeType }),
     },

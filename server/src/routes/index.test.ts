@@ -67,6 +67,7 @@ const PRIVATE_ROUTES = [
     { route: "GET /milestones", outcome: "200" },
     { route: "POST /milestones", outcome: "404 NOT_FOUND", body: milestoneBody },
     { route: "PUT /milestones/:id", outcome: "404 NOT_FOUND", body: createMilestoneBody() },
+    { route: "PUT /milestones/:id/widget", outcome: "404 NOT_FOUND" },
     { route: "DELETE /milestones/:id", outcome: "404 NOT_FOUND" },
     { route: "GET /export", outcome: "200" },
   ].map((entry) => ({ ...entry, needsCouple: true })),

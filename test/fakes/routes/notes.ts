@@ -1,4 +1,5 @@
 import {
+  createNoteMatcher,
   createNoteSchema,
   deleteNoteQuerySchema,
   isTombstone,
@@ -33,7 +34,7 @@ function getReadableNote(request: SessionRequest) {
 }
 
 function listNotes({ database, user, query }: SessionRequest): NotePage | NoteChanges {
-  const { since, pageToken, limit } = listNotesQuerySchema.parse(query);
+  const { since, pageToken, limit, ...filter } = listNotesQuerySchema.parse(query);
   const couple = database.getCoupleRecord(user);
   const historyStart = database.getHistoryStart(user);
   const allNotes = database.listNotes(user);
@@ -53,7 +54,9 @@ function listNotes({ database, user, query }: SessionRequest): NotePage | NoteCh
       lockedNoteCount,
     };
   }
-  const notes = unlockedNotes.filter(({ createdAt }) => Date.parse(createdAt) <= Number(pageToken ?? Infinity));
+  const notes = unlockedNotes
+    .filter(createNoteMatcher(filter))
+    .filter(({ createdAt }) => Date.parse(createdAt) <= Number(pageToken ?? Infinity));
   const nextNote = notes[limit];
   return {
     notes: notes.slice(0, limit),

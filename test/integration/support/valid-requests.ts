@@ -86,6 +86,7 @@ export const REQUEST_FACTORY_BY_ROUTE: Record<string, RequestFactory> = {
     parameter: await createMilestoneId(member),
     body: createMilestoneBody(),
   }),
+  "PUT /milestones/:id/widget": async (member) => ({ parameter: await createMilestoneId(member) }),
   "DELETE /milestones/:id": async (member) => ({ parameter: await createMilestoneId(member) }),
   "GET /billing/status": () => ({}),
   // After one event from the far future, a user's other events would be stale and never stored.
