@@ -1,3 +1,5 @@
+import { getLuminance } from "./color-contrast";
+
 /** In palette order. */
 export const INK_COLORS = {
   Black: "#171216",
@@ -16,23 +18,18 @@ export const INK_COLORS = {
 
 export type InkName = keyof typeof INK_COLORS;
 
-const LIGHT_INK_NAMES: InkName[] = ["Pink", "Orange", "Yellow", "White", "Sky", "Mint"];
-
 /** In render pixels. */
 export const BRUSH_WIDTHS_PX = { Thin: 6, Medium: 12, Thick: 22 } as const;
 export const ERASER_RADIUS_PX = 32;
 /** Marks the area of a photo that an eraser gesture clears when it ends. */
 export const ERASER_TRAIL_COLOR = "rgba(255, 255, 255, 0.7)";
 
-/** True for an ink that needs a dark ground. */
-function isLightInk(color: string): boolean {
-  return LIGHT_INK_NAMES.some((name) => INK_COLORS[name] === color);
-}
-
 /** The fill behind text on a photo. Every ink keeps 3:1 on it, over a white and over a black photo. */
 export function getTextBackgroundColor(inkColor: string): string {
-  return isLightInk(inkColor) ? "rgba(20, 14, 18, 0.72)" : "rgba(255, 255, 255, 0.88)";
+  const luminance = getLuminance(inkColor);
+  if (luminance < 0.21) return "rgba(255, 255, 255, 0.88)";
+  return luminance < 0.365 ? "rgba(20, 14, 18, 0.9)" : "rgba(20, 14, 18, 0.72)";
 }
 
-/** The outline of a selected text; at least 3:1 on every paper. */
+/** The outline of a selected text or sticker; at least 3:1 on the paper of every background style. */
 export const SELECTION_COLOR = "#D44A78";

@@ -1,6 +1,7 @@
-import type { BackgroundStyle } from "@lovesprig/core";
+import type { BackgroundStyle, NoteContent } from "@lovesprig/core";
 
 import { INK_COLORS } from "./brush";
+import { getContrastRatio } from "./color-contrast";
 
 export type NoteBackground = {
   paperColor: string;
@@ -27,3 +28,26 @@ export const NOTE_BACKGROUNDS: Record<BackgroundStyle, NoteBackground> = {
   pink: { paperColor: "#FFDFE9", defaultInkColor: INK_COLORS.Black, isPremium: true },
   dark: { paperColor: "#26213A", defaultInkColor: INK_COLORS.White, isPremium: true },
 };
+
+const DARK_PAPER_RULING_COLOR = "rgba(255, 255, 255, 0.26)";
+
+/** The fields of a note that define its paper. */
+export type Paper = Pick<NoteContent, "backgroundStyle" | "backgroundColor">;
+
+export function getPaperColor({ backgroundStyle, backgroundColor }: Paper): string {
+  return backgroundColor ?? NOTE_BACKGROUNDS[backgroundStyle].paperColor;
+}
+
+/** Returns black or white, whichever has more contrast on `paper`. */
+export function getDefaultInkColor(paper: Paper): string {
+  const { Black, White } = INK_COLORS;
+  const paperColor = getPaperColor(paper);
+  return getContrastRatio(paperColor, Black) >= getContrastRatio(paperColor, White) ? Black : White;
+}
+
+export function getPaperRuling(paper: Paper): NoteBackground["ruling"] {
+  const { ruling } = NOTE_BACKGROUNDS[paper.backgroundStyle];
+  return ruling && getDefaultInkColor(paper) === INK_COLORS.White
+    ? { ...ruling, color: DARK_PAPER_RULING_COLOR }
+    : ruling;
+}

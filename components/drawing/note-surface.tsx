@@ -3,7 +3,7 @@ import { Image, type ImageProps } from "expo-image";
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
+import { getPaperColor, getPaperRuling } from "@/constants/note-backgrounds";
 
 import { PaperRuling } from "./paper-ruling";
 import { StrokeLayer } from "./stroke-layer";
@@ -17,6 +17,8 @@ type NoteSurfaceProps = {
   /** Layers above the strokes and below the ruling and the texts. */
   children?: ReactNode;
   ref?: Ref<View>;
+  /** The transparent view that holds everything above the paper and the photo. */
+  overlayRef?: Ref<View>;
   onLayout?: () => void;
   onTextLayout?: TextLayerProps["onTextLayout"];
   onPhotoDisplay?: () => void;
@@ -30,18 +32,19 @@ export function NoteSurface({
   photoUri,
   textOpacity,
   children,
+  overlayRef,
   onTextLayout,
   onPhotoDisplay,
   onPhotoError,
   ...viewProps
 }: NoteSurfaceProps): ReactNode {
-  const { paperColor, ruling } = NOTE_BACKGROUNDS[content.backgroundStyle];
+  const ruling = getPaperRuling(content);
   return (
     <View
       {...viewProps}
       aria-hidden
       collapsable={false}
-      style={[styles.surface, { width, height: width / NOTE_ASPECT_RATIO, backgroundColor: paperColor }]}
+      style={[styles.surface, { width, height: width / NOTE_ASPECT_RATIO, backgroundColor: getPaperColor(content) }]}
     >
       {photoUri ? (
         <Image
@@ -54,16 +57,18 @@ export function NoteSurface({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      <StrokeLayer strokes={content.strokes} />
-      {children}
-      {ruling && <PaperRuling {...ruling} />}
-      <TextLayer
-        texts={content.texts}
-        width={width}
-        hasTextBackgrounds={content.kind === "photo"}
-        opacity={textOpacity}
-        onTextLayout={onTextLayout}
-      />
+      <View ref={overlayRef} collapsable={false} style={StyleSheet.absoluteFill}>
+        <StrokeLayer strokes={content.strokes} />
+        {children}
+        {ruling && <PaperRuling {...ruling} />}
+        <TextLayer
+          texts={content.texts}
+          width={width}
+          hasTextBackgrounds={content.kind === "photo"}
+          opacity={textOpacity}
+          onTextLayout={onTextLayout}
+        />
+      </View>
     </View>
   );
 }

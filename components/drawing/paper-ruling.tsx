@@ -4,7 +4,8 @@ import { Path } from "react-native-svg";
 
 import type { NoteBackground } from "@/constants/note-backgrounds";
 
-import { INK_PATH_PROPS, SvgLayer } from "./stroke-layer";
+import { INK_PATH_PROPS } from "./stroke-layer";
+import { SvgLayer } from "./svg-layer";
 
 const LINE_SPACING_PX = 80;
 const DOT_SPACING_PX = 48;

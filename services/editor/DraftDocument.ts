@@ -4,19 +4,17 @@ import { Store } from "@/services/async/Store";
 import type { Draft, DraftStore } from "@/services/drafts/DraftStore";
 import { reportUnexpectedError } from "@/services/errors/errors";
 
+import type { EditorDocument, EditorDocumentState } from "./editor-document";
+
 const MAX_UNDO_STEP_COUNT = 50;
 
 /** The fields that undo restores. */
 type Snapshot = VisibleContent;
 
-type DocumentState = {
-  draft: Draft;
+interface DocumentState extends EditorDocumentState {
   undoStack: readonly Snapshot[];
   redoStack: readonly Snapshot[];
-  /** True while the draft is being sent or deleted, and afterwards. */
-  isLocked: boolean;
-  hasSaveFailed: boolean;
-};
+}
 
 function getSnapshot(draft: Draft): Snapshot {
   const { description: _description, ...summary } = pickContentSummary(draft);
@@ -24,7 +22,7 @@ function getSnapshot(draft: Draft): Snapshot {
 }
 
 /** An open draft with its undo history. Every change is saved, and none is accepted while it is locked. */
-export class DraftDocument {
+export class DraftDocument implements EditorDocument {
   readonly state: Store<DocumentState>;
   private activeGesture: object | undefined;
 
@@ -45,7 +43,6 @@ export class DraftDocument {
     return this.state.getValue().draft;
   }
 
-  /** Adds an undo step. Consecutive edits of the same `gesture` share one step, and are saved by `finishGesture`. */
   applyEdit(changes: Partial<Snapshot>, gesture?: object): void {
     const { draft, undoStack } = this.state.getValue();
     const isNewStep = !gesture || gesture !== this.activeGesture;
@@ -62,7 +59,6 @@ export class DraftDocument {
     void this.saveDraft();
   }
 
-  /** Changes the draft without an undo step. */
   amendDraft(changes: Partial<Draft>): void {
     this.updateDraft(changes);
   }
@@ -75,10 +71,7 @@ export class DraftDocument {
     this.restoreSnapshot("redoStack", "undoStack");
   }
 
-  /**
-   * Locks the document and runs `consumeDraft`, which deletes the stored draft. The store runs operations in order, so
-   * no save can follow that deletion. Resolves to false when already locked; a rejection unlocks the document.
-   */
+  /** `consumeDraft` deletes the stored draft. The store runs operations in order, so no save can follow that. */
   async closeDraft(consumeDraft: (draft: Draft) => Promise<unknown>): Promise<boolean> {
     if (this.state.getValue().isLocked) return false;
     this.finishGesture();
