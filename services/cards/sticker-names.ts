@@ -1,5 +1,5 @@
 import { isStickerId } from "@/constants/stickers";
-import { t } from "@/locales";
+import { t } from "@lovesprig/locales";
 
 export function getStickerName(stickerId: string): string {
   return isStickerId(stickerId) ? t(`stickers.name.${stickerId}`) : t("stickers.unknownName");
