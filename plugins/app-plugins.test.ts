@@ -38,7 +38,7 @@ it("declares one private specialUse service beside the existing ones", async () 
   ]);
 });
 
-it("removes unused permissions and limits storage access to Android 9", async () => {
+it("removes unused permissions and limits storage access to Android 10", async () => {
   const manifest = await runManifestMod(withoutUnusedPermissions, [
     "INTERNET",
     "SYSTEM_ALERT_WINDOW",
@@ -46,7 +46,7 @@ it("removes unused permissions and limits storage access to Android 9", async ()
   ]);
   expect(manifest["uses-permission"].filter(({ $ }: any) => $["tools:node"] !== "remove")).toMatchObject([
     { $: { "android:name": "android.permission.INTERNET" } },
-    { $: { "android:name": "android.permission.WRITE_EXTERNAL_STORAGE", "android:maxSdkVersion": "28" } },
+    { $: { "android:name": "android.permission.WRITE_EXTERNAL_STORAGE", "android:maxSdkVersion": "29" } },
   ]);
 });
 

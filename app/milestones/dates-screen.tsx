@@ -1,4 +1,4 @@
-import { MAX_MILESTONE_COUNT, selectWidgetMilestone } from "@lovesprig/core";
+import { MAX_MILESTONE_COUNT } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
@@ -16,7 +16,7 @@ import { Screen, ScrollContent } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
-import { useWidgetMilestoneId } from "@/hooks/milestones/use-milestones";
+import { useWidgetMilestone } from "@/hooks/milestones/use-milestones";
 import { useManualRefresh } from "@/hooks/sync/use-manual-refresh";
 import { useResource } from "@/hooks/sync/use-resource";
 import { describeMilestoneLimit } from "@/services/milestones/milestone-labels";
@@ -26,11 +26,10 @@ export function DatesScreen(): ReactNode {
   const navigation = useNavigation();
   const milestones = useResource("milestones");
   const { today } = useClock();
-  const widgetMilestoneId = useWidgetMilestoneId();
+  const { milestone: widgetMilestone, isChosen } = useWidgetMilestone();
   const refreshProps = useManualRefresh();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMilestone = milestones?.find(({ id }) => id === selectedId);
-  const widgetMilestone = selectWidgetMilestone(milestones ?? [], widgetMilestoneId);
   const otherMilestones = milestones?.filter((milestone) => milestone !== widgetMilestone) ?? [];
   const isAtLimit = (milestones?.length ?? 0) >= MAX_MILESTONE_COUNT;
   // A deleted milestone can be restored under its id, which must not reopen the dialog.
@@ -83,7 +82,7 @@ export function DatesScreen(): ReactNode {
       {selectedMilestone && (
         <MilestoneOptionsDialog
           milestone={selectedMilestone}
-          isChosenForWidget={selectedId === widgetMilestoneId}
+          isChosenForWidget={isChosen && selectedMilestone === widgetMilestone}
           onEdit={editMilestone}
           onClose={() => setSelectedId(null)}
         />

@@ -1,4 +1,9 @@
-import { milestoneFieldsSchema, type MilestoneFields } from "@lovesprig/core";
+import {
+  DEFAULT_MILESTONE_KIND,
+  isYearlyByDefault,
+  milestoneFieldsSchema,
+  type MilestoneFields,
+} from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
@@ -24,6 +29,7 @@ import { useShowToast } from "@/hooks/ui/use-show-toast";
 export function MilestoneFormScreen({ navigation, route }: StackScreenProps<"MilestoneForm">): ReactNode {
   const editedId = route.params?.milestoneId;
   const milestone = useResource("milestones")?.find(({ id }) => id === editedId);
+  const { kind = DEFAULT_MILESTONE_KIND, title = "" } = route.params?.suggestion ?? {};
   const { today } = useClock();
   const isFocused = useIsFocused();
   const showToast = useShowToast();
@@ -34,9 +40,14 @@ export function MilestoneFormScreen({ navigation, route }: StackScreenProps<"Mil
     formState: { dirtyFields },
   } = useForm<MilestoneFields>({
     resolver: createFormResolver(milestoneFieldsSchema),
-    defaultValues: milestone ? undefined : { title: "", date: today, remindYearly: true },
+    defaultValues: milestone ? undefined : { kind, title, date: today, remindYearly: isYearlyByDefault(kind) },
     // Unedited fields follow the partner's changes, so that a save does not revert them.
-    values: milestone && { title: milestone.title, date: milestone.date, remindYearly: milestone.remindYearly },
+    values: milestone && {
+      kind: milestone.kind,
+      title: milestone.title,
+      date: milestone.date,
+      remindYearly: milestone.remindYearly,
+    },
     resetOptions: { keepDirtyValues: true },
   });
 
@@ -75,7 +86,7 @@ export function MilestoneFormScreen({ navigation, route }: StackScreenProps<"Mil
         />
       )}
       <ScrollContent>
-        <MilestoneForm control={control} disabled={isSaving || isSaved} />
+        <MilestoneForm control={control} isNew={!editedId} disabled={isSaving || isSaved} />
       </ScrollContent>
       <DiscardGuard hasUnsavedChanges={Object.values(dirtyFields).some(Boolean) && !isSaved} />
     </Screen>

@@ -1,4 +1,4 @@
-import type { CalendarDate, MilestoneFields } from "@lovesprig/core";
+import { getCountedDate, type CalendarDate } from "@lovesprig/core";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -9,20 +9,23 @@ import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 import { formatCalendarDate } from "@/services/formatting/format-time";
 import { getDayCount } from "@/services/milestones/day-count";
+import type { DisplayedMilestone } from "@/services/milestones/milestone-labels";
 
 import { DayCountText } from "./day-count-text";
-import { ReminderCaption } from "./reminder-caption";
+import { MilestoneCaptions } from "./milestone-captions";
 
 type MilestoneHeroProps = {
-  milestone: MilestoneFields;
+  milestone: DisplayedMilestone;
   today: CalendarDate;
   badge?: { icon: IconName; label: string };
   titleLineCount?: number;
+  children?: ReactNode;
 };
 
-export function MilestoneHero({ milestone, today, badge, titleLineCount }: MilestoneHeroProps): ReactNode {
+export function MilestoneHero({ milestone, today, badge, titleLineCount, children }: MilestoneHeroProps): ReactNode {
   const styles = useStyles();
   const { surface, surfaceTint } = useColors();
+  const countedDate = getCountedDate(milestone, today);
   return (
     <LinearGradient colors={[surfaceTint, surface]} start={{ x: 0.2, y: 0 }} end={{ x: 0.8, y: 1 }} style={styles.card}>
       {badge && (
@@ -41,11 +44,12 @@ export function MilestoneHero({ milestone, today, badge, titleLineCount }: Miles
       >
         {milestone.title}
       </Text>
-      <DayCountText count={getDayCount(milestone.date, today)} variant="display" align="center" />
+      <DayCountText count={getDayCount(countedDate, today)} variant="display" align="center" />
       <Text color="textMuted" align="center">
-        {formatCalendarDate(milestone.date, "full")}
+        {formatCalendarDate(countedDate, "full")}
       </Text>
-      <ReminderCaption milestone={milestone} today={today} isCentered />
+      <MilestoneCaptions milestone={milestone} today={today} isInHero />
+      {children}
     </LinearGradient>
   );
 }

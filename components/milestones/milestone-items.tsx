@@ -1,10 +1,11 @@
-import type { CalendarDate, Milestone } from "@lovesprig/core";
+import { getCountedDate, type CalendarDate, type Milestone } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { IconCircle } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
@@ -14,8 +15,12 @@ import { getDayCount } from "@/services/milestones/day-count";
 import { describeMilestone } from "@/services/milestones/milestone-labels";
 
 import { DayCountText } from "./day-count-text";
+import { ICON_BY_KIND } from "./kind-icons";
+import { MilestoneCaptions } from "./milestone-captions";
 import { MilestoneHero } from "./milestone-hero";
-import { ReminderCaption } from "./reminder-caption";
+import { RoundDays } from "./round-days";
+
+const KIND_ICON_SIZE = 40;
 
 type MilestoneItemProps = {
   milestone: Milestone;
@@ -47,7 +52,9 @@ export function WidgetMilestoneCard({ milestone, today, onEdit, onShowOptions }:
         aria-label={`${describeMilestone(milestone, today, canNotify)}, ${badge.label}`}
         onPress={() => onEdit(milestone.id)}
       >
-        <MilestoneHero milestone={milestone} today={today} badge={badge} />
+        <MilestoneHero milestone={milestone} today={today} badge={badge}>
+          <RoundDays milestone={milestone} today={today} />
+        </MilestoneHero>
       </Touchable>
       <OptionsButton milestone={milestone} onShowOptions={onShowOptions} style={styles.cardOptions} />
     </View>
@@ -56,8 +63,9 @@ export function WidgetMilestoneCard({ milestone, today, onEdit, onShowOptions }:
 
 export function MilestoneRow({ milestone, today, onEdit, onShowOptions }: MilestoneItemProps): ReactNode {
   const canNotify = useCanNotifyOfDates();
-  // Large text needs the row's whole width, so the count moves below the title.
-  const isCountAtRight = useWindowDimensions().fontScale <= MAX_FONT_SCALE.compact;
+  // Large text needs the row's whole width.
+  const hasIcon = useWindowDimensions().fontScale < MAX_FONT_SCALE.compact;
+  const countedDate = getCountedDate(milestone, today);
   return (
     <Card style={styles.row}>
       <Touchable
@@ -65,21 +73,17 @@ export function MilestoneRow({ milestone, today, onEdit, onShowOptions }: Milest
         onPress={() => onEdit(milestone.id)}
         style={styles.rowButton}
       >
-        <View style={isCountAtRight && styles.columns}>
-          <View style={isCountAtRight && styles.titleColumn}>
-            <Text variant="bodyBold">{milestone.title}</Text>
+        {hasIcon && <IconCircle name={ICON_BY_KIND[milestone.kind]} size={KIND_ICON_SIZE} />}
+        <View style={styles.labels}>
+          <Text variant="bodyBold">{milestone.title}</Text>
+          <View style={styles.countLine}>
+            <DayCountText count={getDayCount(countedDate, today)} variant="title" />
             <Text variant="caption" color="textMuted">
-              {formatCalendarDate(milestone.date)}
+              {formatCalendarDate(countedDate)}
             </Text>
           </View>
-          <DayCountText
-            count={getDayCount(milestone.date, today)}
-            variant="title"
-            isStacked={isCountAtRight}
-            align={isCountAtRight ? "right" : "left"}
-          />
+          <MilestoneCaptions milestone={milestone} today={today} />
         </View>
-        <ReminderCaption milestone={milestone} today={today} />
       </Touchable>
       <OptionsButton milestone={milestone} onShowOptions={onShowOptions} style={styles.rowOptions} />
     </Card>
@@ -90,7 +94,7 @@ const styles = StyleSheet.create({
   cardOptions: { position: "absolute", top: SPACING.xs, right: 0 },
   rowOptions: { marginTop: SPACING.md },
   row: { flexDirection: "row", marginTop: SPACING.sm, padding: 0 },
-  rowButton: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
-  columns: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  titleColumn: { flex: 1 },
+  rowButton: { flex: 1, flexDirection: "row", gap: SPACING.md, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
+  labels: { flex: 1 },
+  countLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
 });

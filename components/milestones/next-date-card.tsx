@@ -14,10 +14,11 @@ import { formatCalendarDate } from "@/services/formatting/format-time";
 import { getDayCount } from "@/services/milestones/day-count";
 
 import { DayCountText } from "./day-count-text";
+import { ICON_BY_KIND } from "./kind-icons";
 
 const EMPTY_ICON_SIZE = 34;
 // On a 320 dp screen, a longer label does not fit one line at the numeral size, and at the title size.
-const MAX_NUMERAL_LABEL_LENGTH = "99 days since".length;
+const MAX_NUMERAL_LABEL_LENGTH = "in 999 days".length;
 const MAX_TITLE_LABEL_LENGTH = "999 days since".length;
 /** From this window width per unit of font scale, every label fits one line. */
 const MIN_WIDE_SCALED_WIDTH = 375;
@@ -42,12 +43,12 @@ export function NextDateCard(): ReactNode {
       </SummaryCard>
     );
 
-  const { title } = occurrence.milestone;
+  const { title, kind } = occurrence.milestone;
   const count = getDayCount(occurrence.date, today);
   return (
     <SummaryCard aria-label={`${title}, ${count.label}, ${formatCalendarDate(occurrence.date)}`} onPress={openDates}>
       <View style={styles.titleRow}>
-        {!isNarrow && <Icon name="calendar" size={15} />}
+        {!isNarrow && <Icon name={ICON_BY_KIND[kind]} size={15} />}
         <Text variant={isNarrow ? "label" : "bodyBold"} numberOfLines={1} style={styles.title}>
           {title}
         </Text>

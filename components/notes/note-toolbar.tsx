@@ -16,6 +16,7 @@ import { isUnsent, type ListedNote } from "@/services/notes/note-list";
 import { HeartButton } from "./heart-button";
 import { RemoveNoteDialog } from "./remove-note-dialog";
 import { RoundButton } from "./round-button";
+import { SaveButton } from "./save-button";
 
 const ICON_SIZE = 22;
 
@@ -55,6 +56,7 @@ export function NoteToolbar({ note, onReplay, onRemove }: NoteToolbarProps): Rea
       >
         <Icon name="share" size={ICON_SIZE} />
       </RoundButton>
+      <SaveButton note={note} iconSize={ICON_SIZE} />
       {!isOwn && <HeartButton note={note} />}
       {isOwn && getNoteStatus(note) !== "failed" && (
         <RoundButton

@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
 import { addYears } from "date-fns/addYears";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
@@ -103,6 +104,15 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return serializeCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+/** A day that the resulting month lacks maps to its last day. */
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return serializeCalendarDate(addMonths(parseCalendarDate(date), monthCount));
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return date.replace(/\d+$/, "01");
 }
 
 /** February 29 maps to February 28 in a non-leap year. */

@@ -63,6 +63,11 @@ export function getNextOccurrence(date: CalendarDate, today: CalendarDate): Cale
   return anniversary >= today ? anniversary : addCalendarYears(date, yearCount + 1);
 }
 
+/** The initial `remindYearly` of a new milestone. */
+export function isYearlyByDefault(kind: MilestoneKind): boolean {
+  return kind !== "countdown";
+}
+
 /** Whether the count runs to the next yearly occurrence, instead of from or to the date itself. */
 export function isYearlyCountdown({ kind, remindYearly }: Omit<MilestoneSchedule, "date">): boolean {
   return kind === "birthday" || (kind === "countdown" && remindYearly);

@@ -9,6 +9,8 @@ import { getErrorMessage } from "@/services/errors/error-messages";
 import { hasErrorCode, NetworkError } from "@/services/errors/errors";
 import { describeMilestoneLimit } from "@/services/milestones/milestone-labels";
 
+import { useHasMilestoneKinds } from "./use-milestones";
+
 type MilestoneSaver = {
   saveMilestone: (fields: MilestoneFields) => void;
   isSaving: boolean;
@@ -23,6 +25,7 @@ export function useSaveMilestone(editedId: string | undefined): MilestoneSaver {
   const services = useServices();
   const { createUuid, connectivity } = services.platform;
   const milestones = useResource("milestones");
+  const hasKinds = useHasMilestoneKinds();
   const [id] = useState(() => editedId ?? createUuid());
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isMissingOnServer, setIsMissingOnServer] = useState(false);
@@ -44,9 +47,9 @@ export function useSaveMilestone(editedId: string | undefined): MilestoneSaver {
     );
   }
 
-  function saveMilestone(fields: MilestoneFields): void {
+  function saveMilestone({ kind, ...fields }: MilestoneFields): void {
     setErrorMessage(null);
-    mutate(fields, { onError: handleError });
+    mutate(hasKinds ? { ...fields, kind } : fields, { onError: handleError });
   }
 
   return { saveMilestone, isSaving: isPending, isSaved: isSuccess, isDeleted, errorMessage };

@@ -15,6 +15,7 @@ export const FORMATTING_MESSAGES = {
     full: "EEEE, MMM d, yyyy",
     monthAndDay: "MMM d",
     monthAndYear: "MMMM yyyy",
+    shortMonth: "LLL",
     weekday: "EEEE",
     shortWeekday: "EEE",
   },

@@ -41,7 +41,7 @@ export class MilestoneService {
         milestones: milestones?.map((milestone) => ({ ...milestone, isChosenForWidget: milestone.id === id })),
       }));
     } catch (error) {
-      if (!hasErrorCode(error, "NOT_FOUND") && !hasErrorCode(error, "NOT_PAIRED")) throw error;
+      if (!hasErrorCode(error, "NOT_FOUND", "NOT_PAIRED")) throw error;
     }
     await this.preferences.updateValue((preferences) =>
       preferences.widgetMilestoneId === id ? { ...preferences, widgetMilestoneId: null } : preferences,

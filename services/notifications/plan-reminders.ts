@@ -14,6 +14,7 @@ import {
 } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 
+import { CARD_ID_BY_KIND } from "@/services/milestones/celebrations";
 import { formatAppLink } from "@/services/navigation/app-links";
 import { getRetryDeadline, type OutboxEntry } from "@/services/outbox/outbox-entry";
 import type { LocalNotification, ScheduledNotification } from "@/services/platform";
@@ -44,7 +45,7 @@ type DatedNotification = LocalNotification & { date: CalendarDate };
 
 function describeOccurrence(milestone: Milestone, occurrence: CalendarDate, day: "today" | "tomorrow"): string {
   const yearCount = getCalendarYear(occurrence) - getCalendarYear(milestone.date);
-  return yearCount === 0
+  return yearCount === 0 || milestone.kind !== "anniversary"
     ? t(`notifications.firstOccurrence.${day}`)
     : t(`notifications.anniversary.${day}`, { count: yearCount });
 }
@@ -65,7 +66,7 @@ function listMilestoneNotifications(milestone: Milestone, today: CalendarDate): 
         channel: "dates",
         title: milestone.title,
         body: describeOccurrence(milestone, occurrence, day),
-        url: formatAppLink({ target: "dates" }),
+        url: formatAppLink({ target: "canvas", cardId: CARD_ID_BY_KIND[milestone.kind] }),
       });
     }
     startDate = addCalendarDays(occurrence, 1);

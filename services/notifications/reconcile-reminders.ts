@@ -5,7 +5,7 @@ import { recordDeliveries } from "@/services/storage/reminder-log";
 import { OUTBOX_REMINDER_PREFIX, planReminders, PLANT_REMINDER_PREFIX } from "./plan-reminders";
 
 function isSameNotification(left: ScheduledNotification, right: ScheduledNotification): boolean {
-  return (["identifier", "title", "body", "triggerAt"] as const).every((field) => left[field] === right[field]);
+  return (["identifier", "title", "body", "url", "triggerAt"] as const).every((field) => left[field] === right[field]);
 }
 
 /** Changes only the reminders that differ from the plan. Android's alarms are inexact, so a due one is neither cancelled nor scheduled again. */

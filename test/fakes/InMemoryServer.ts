@@ -18,7 +18,7 @@ import { SESSION_ROUTES } from "./routes";
 import { PUBLIC_ROUTES } from "./routes/account";
 import type { RouteResult } from "./routes/route-support";
 
-const UUID_PATTERN = /[0-9a-f-]{36}$/;
+const UUID_PATTERN = /[0-9a-f-]{36}(?=\/|$)/;
 
 export type Fault = {
   /** Such as `POST /notes` or `GET /media/:id`; every route when absent. */

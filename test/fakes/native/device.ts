@@ -38,6 +38,15 @@ export const splashScreen = defineExpoModule("ExpoSplashScreen", {
   hide: jest.fn(),
 });
 export const sharingModule = defineExpoModule("ExpoSharing", { shareAsync: jest.fn() });
+export const mediaLibrary = defineExpoModule("ExpoMediaLibraryNext", {
+  Album: class {},
+  Query: class {},
+  Asset: class {
+    static create = jest.fn(async (_uri: string) => ({}));
+  },
+  requestPermissionsAsync: jest.fn(),
+});
+
 export const imagePicker = defineExpoModule("ExponentImagePicker", {
   getCameraPermissionsAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),

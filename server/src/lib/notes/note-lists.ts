@@ -1,4 +1,4 @@
-import type { Note, NoteChanges, NotePage } from "@lovesprig/core";
+import { foldSearchText, type Note, type NoteChanges, type NoteFilter, type NotePage } from "@lovesprig/core";
 
 import {
   assertCursorValid,
@@ -10,6 +10,7 @@ import {
   type SyncPosition,
 } from "./note-cursors";
 import { mapNoteRow, NOTE_COLUMNS, serializeNote, type NoteRow, type RawRow } from "./note-rows";
+import { updateSearchIndex } from "./note-search";
 import { getHistoryStart } from "./notes";
 import { queryRow } from "../../db";
 import { createNotPairedError } from "../../errors";
@@ -25,16 +26,33 @@ const LOCKED_COUNT_COLUMN = `
     SELECT count(*)::integer FROM notes WHERE couple_id = $1 AND created_at < $2 AND deleted_at IS NOT NULL
   ) AS "lockedNoteCount"`;
 
-const SELECT_PAGE = `
-  SELECT ${SYNC_POSITION_COLUMNS}, ${LOCKED_COUNT_COLUMN},
-    array_to_json(ARRAY(
-      SELECT page FROM (
-        SELECT ${NOTE_COLUMNS} FROM notes
-        WHERE couple_id = $1 AND created_at >= $2 AND created_at < $3 AND deleted_at IS NULL
-        ORDER BY created_at DESC LIMIT $4
-      ) page
-    )) AS notes
-  FROM couples WHERE id = $1 AND dissolved_at IS NULL`;
+const IS_IN_PAGE_RANGE = `
+  couple_id = $1 AND created_at >= greatest($2::timestamptz, $5) AND created_at < least($3::timestamptz, $6)`;
+
+/** Appends the values of `filter` to `values`. Each combination of filters is its own statement, with its own index. */
+function buildPageStatement({ senderId, kind, liked, searchText }: NoteFilter, values: unknown[]): string {
+  const bindValue = (value: string): string => `$${values.push(value)}`;
+  const conditions = [
+    "deleted_at IS NULL",
+    senderId && `sender_id = ${bindValue(senderId)}`,
+    kind && `kind = ${bindValue(kind)}`,
+    liked && "liked",
+  ]
+    .filter(Boolean)
+    .join(" AND ");
+  // LIMIT 1 prevents a join plan that would read the notes without a match.
+  const selectNotes = searchText
+    ? `SELECT note.* FROM note_search_texts search, LATERAL (
+         SELECT ${NOTE_COLUMNS} FROM notes
+         WHERE couple_id = $1 AND created_at = search.created_at AND ${conditions} LIMIT 1
+       ) note
+       WHERE ${IS_IN_PAGE_RANGE} AND strpos(folded_text, ${bindValue(searchText)}) > 0`
+    : `SELECT ${NOTE_COLUMNS} FROM notes WHERE ${IS_IN_PAGE_RANGE} AND ${conditions}`;
+  return `
+    SELECT ${SYNC_POSITION_COLUMNS}, ${LOCKED_COUNT_COLUMN},
+      array_to_json(ARRAY(SELECT page FROM (${selectNotes} ORDER BY created_at DESC LIMIT $4) page)) AS notes
+    FROM couples WHERE id = $1 AND dissolved_at IS NULL`;
+}
 
 const SELECT_CHANGES = `
   SELECT ${SYNC_POSITION_COLUMNS}, ${LOCKED_COUNT_COLUMN},
@@ -50,14 +68,23 @@ type PageRow = SyncPosition & { lockedNoteCount: number; notes: RawRow<Note>[] }
 type ChangesRow = SyncPosition & { lockedNoteCount: number; changes: (RawRow<NoteRow> & { revision: number })[] };
 
 export async function listNotePage(
-  { pool, clock }: Context,
+  context: Context,
   member: Member,
   pageToken: string | undefined,
   limit: number,
+  filter: NoteFilter = {},
 ): Promise<NotePage> {
-  const pageEnd = pageToken === undefined ? "infinity" : parsePageToken(pageToken);
-  const historyStart = getHistoryStart(member, clock.getNow());
-  const row = await queryRow<PageRow>(pool, SELECT_PAGE, [member.couple.id, historyStart, pageEnd, limit + 1]);
+  const searchText = foldSearchText(filter.searchText ?? "");
+  if (searchText) await updateSearchIndex(context, member);
+  const values = [
+    member.couple.id,
+    getHistoryStart(member, context.clock.getNow()),
+    pageToken === undefined ? "infinity" : parsePageToken(pageToken),
+    limit + 1,
+    ...[filter.createdFrom, filter.createdBefore].map((instant) => instant && new Date(instant)),
+  ];
+  const statement = buildPageStatement({ ...filter, searchText }, values);
+  const row = await queryRow<PageRow>(context.pool, statement, values);
   if (!row) throw createNotPairedError();
 
   const notes = row.notes.slice(0, limit).map(mapNoteRow<Note>);
