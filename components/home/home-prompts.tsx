@@ -9,6 +9,7 @@ import { useIsScreenActive } from "@/hooks/device/use-is-screen-visible";
 import { useInstantDelivery } from "@/hooks/notifications/use-instant-delivery";
 import { useWidgetOffer } from "@/hooks/widgets/use-widget-setup";
 
+import { useCelebrationPrompt } from "./celebration-prompt";
 import { PromptRow } from "./prompt-row";
 
 function useWidgetPrompt(): ReactNode {
@@ -49,6 +50,6 @@ function useInstantDeliveryPrompt(): ReactNode {
 
 /** Shows the first prompt that is due. Each hook returns its prompt, or null. */
 export function HomePrompts(): ReactNode {
-  const prompts = [useInstantDeliveryPrompt(), useWidgetPrompt()];
+  const prompts = [useCelebrationPrompt(), useInstantDeliveryPrompt(), useWidgetPrompt()];
   return prompts.find(Boolean);
 }

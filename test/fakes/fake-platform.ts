@@ -41,7 +41,7 @@ export function createFakePlatform(network: Network) {
     openSettingsCount: 0,
     widgetSnapshots: [] as WidgetSnapshot[],
     widgetCredential: null as WidgetCredential | null,
-    sharedItems: [] as ({ text: string } | { uri: string; mimeType: string })[],
+    sharedItems: [] as ({ text: string } | { savedUri: string } | { uri: string; mimeType: string })[],
   };
   const pushListeners = new Set<() => Promise<unknown>>();
   const linkListeners = new Set<(url: string) => void>();

@@ -24,10 +24,10 @@ export function createNotesRouter(context: Context): Router {
       response.status(isCreated ? 201 : 200).json({ note, plant });
     })
     .get("/", async (request, response) => {
-      const { since, pageToken, limit } = parseInput(listNotesQuerySchema, request.query);
+      const { since, pageToken, limit, ...filter } = parseInput(listNotesQuerySchema, request.query);
       response.json(
         since === undefined
-          ? await listNotePage(context, getMember(response), pageToken, limit)
+          ? await listNotePage(context, getMember(response), pageToken, limit, filter)
           : await listNoteChanges(context, getMember(response), since, limit),
       );
     })
