@@ -24,13 +24,18 @@ export type VariantWidth = (typeof VARIANT_WIDTHS)[number];
 /** Media keys, cursors and page tokens. */
 const opaqueStringSchema = z.string().regex(/^[\w.~-]{1,128}$/, "Expected 1 to 128 URL-safe characters");
 
+/** The lowest API level that accepts `overlayKey`. */
+export const OVERLAY_API_LEVEL = 2;
+
 export const createNoteSchema = noteContentSchema
   .extend({
     id: idSchema,
     coupleId: idSchema,
 
     imageKey: opaqueStringSchema.nullable(),
-    renderKey: opaqueStringSchema,
+    renderKey: opaqueStringSchema.optional(),
+    /** Replaces `renderKey` for a photo: a transparent PNG, which the server composes over `imageKey`. */
+    overlayKey: opaqueStringSchema.optional(),
 
     sentAt: instantSchema.optional(),
   })
@@ -41,6 +46,14 @@ export const createNoteSchema = noteContentSchema
   .refine((note) => (note.kind === "photo") === (note.imageKey !== null), {
     path: ["imageKey"],
     message: "Expected a media key for a photo and null for a drawing",
+  })
+  .refine(({ renderKey, overlayKey }) => (renderKey === undefined) !== (overlayKey === undefined), {
+    path: ["renderKey"],
+    message: "Expected exactly one of renderKey and overlayKey",
+  })
+  .refine(({ kind, overlayKey }) => kind === "photo" || overlayKey === undefined, {
+    path: ["overlayKey"],
+    message: "Expected no overlay for a drawing",
   });
 
 export const noteReactionSchema = z.object({ seen: z.literal(true), liked: z.boolean() }).partial();

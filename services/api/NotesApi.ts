@@ -7,6 +7,7 @@ import {
   notePageSchema,
   noteSchema,
   noteWithStrokesSchema,
+  OVERLAY_API_LEVEL,
   type CreateNoteRequest,
   type CreateNoteResponse,
   type LatestNotes,
@@ -31,7 +32,7 @@ export class NotesApi {
     return this.http.fetchJson(createNoteResponseSchema, "POST", "/notes", {
       json,
       signal,
-      apiLevel: getContentVersion(json),
+      apiLevel: Math.max(getContentVersion(json), json.overlayKey ? OVERLAY_API_LEVEL : 1),
     });
   }
 

@@ -21,7 +21,12 @@ export type CoupleScope = {
   reactions: ReactionQueue;
 };
 
-type CoupleScopeDependencies = { platform: Platform; api: ApiClient; reportTimeZone: () => Promise<void> };
+type CoupleScopeDependencies = {
+  platform: Platform;
+  api: ApiClient;
+  getApiLevel: () => number;
+  reportTimeZone: () => Promise<void>;
+};
 
 /** Keeps at most one scope open. Callers serialise its methods. */
 export class CoupleScopeManager implements ReadableStore<CoupleScope | null> {

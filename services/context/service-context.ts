@@ -144,7 +144,12 @@ export function createServiceContext(platform: Platform): ServiceContext {
     reminderLog: new PersistedStore(storage, STORAGE_KEYS.reminderLog, reminderLogSchema, EMPTY_REMINDER_LOG),
     preferences,
     cache: new DeviceCache(queryClient, storage),
-    coupleScopes: new CoupleScopeManager({ platform, api, reportTimeZone }),
+    coupleScopes: new CoupleScopeManager({
+      platform,
+      api,
+      reportTimeZone,
+      getApiLevel: () => context.cache.getData().profile?.apiLevel ?? 1,
+    }),
     reportTimeZone,
     widgetSnapshot: new PersistedStore(storage, STORAGE_KEYS.widgetSnapshot, widgetSnapshotSchema, SIGNED_OUT_SNAPSHOT),
     restoreState: () =>

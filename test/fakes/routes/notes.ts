@@ -67,7 +67,7 @@ function listNotes({ database, user, query }: SessionRequest): NotePage | NoteCh
 }
 
 function createNote({ database, user, body }: SessionRequest): RouteResult {
-  const fields = createNoteSchema.parse(body);
+  const { overlayKey, ...fields } = createNoteSchema.parse(body);
   const couple = database.getCoupleRecord(user);
   if (fields.coupleId !== couple.id) throwApiError("COUPLE_MISMATCH");
   const existingRecord = couple.notes.get(fields.id);
@@ -75,14 +75,17 @@ function createNote({ database, user, body }: SessionRequest): RouteResult {
   if (existingRecord) return [200, { note: existingRecord.note, plant: database.getPlant(user) }];
   if (database.cancelledNoteIds.has(fields.id))
     return [200, { note: { id: fields.id, deletedAt: new Date().toISOString() }, plant: database.getPlant(user) }];
-  const uploads = [fields.renderKey, fields.imageKey]
-    .filter((key) => key !== null)
+  const uploads = [fields.imageKey, fields.renderKey, overlayKey]
+    .filter((key) => typeof key === "string")
     .map((key) => {
       const upload = database.mediaByKey.get(key);
       return upload?.coupleId === couple.id && !upload.isClaimed ? upload : throwApiError("MEDIA_NOT_FOUND");
     });
   for (const upload of uploads) upload.isClaimed = true;
-  return [201, { note: database.createNote(user, fields), plant: database.getPlant(user) }];
+  // Concatenation stands in for composition.
+  const renderKey =
+    fields.renderKey ?? database.storeMedia(user, new Uint8Array(Buffer.concat(uploads.map(({ bytes }) => bytes))));
+  return [201, { note: database.createNote(user, { ...fields, renderKey }), plant: database.getPlant(user) }];
 }
 
 export const NOTES_ROUTES: SessionRoutes = {
