@@ -12,6 +12,8 @@ function describeRequest(request: SystemRequest): string {
       return `Shared: ${request.text}`;
     case "shareFile":
       return `Shared ${request.fileName}`;
+    case "saveToPhotos":
+      return `Saved ${request.fileName} to Photos`;
     case "openSettings":
       return "Opened the system settings";
     case "requestBatteryExemption":
@@ -33,7 +35,7 @@ export function SystemRequestList({ requests, onSaveFile }: SystemRequestListPro
         .map(([index, request]) => (
           <div key={index} className="row">
             <span>{describeRequest(request)}</span>
-            {request.type === "shareFile" && <button onClick={() => onSaveFile(request)}>Save</button>}
+            {"uri" in request && <button onClick={() => onSaveFile(request)}>Save</button>}
           </div>
         ))}
     </div>

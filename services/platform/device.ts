@@ -34,6 +34,8 @@ export interface PhotoPermissions {
 }
 
 export interface Sharing {
+  /** Adds an image file to the photo library. Resolves to false if the user denies access. */
+  saveToPhotos(uri: string): Promise<boolean>;
   shareText(text: string): Promise<void>;
   shareFile(uri: string, mimeType: "image/png" | "image/webp" | "application/zip"): Promise<void>;
 }
