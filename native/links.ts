@@ -34,4 +34,5 @@ export const links: Links = {
     };
   },
   openSettings: () => Linking.openSettings(),
+  openWebPage: async (url) => void (await Linking.openURL(url)),
 };

@@ -22,6 +22,8 @@ COPY locales/package.json locales/
 COPY server/package.json server/
 RUN npm ci --workspace server --omit=dev --ignore-scripts --no-audit --no-fund --cache .npm && rm -rf .npm
 COPY server/migrations server/migrations
+# The logo and the fonts of the web pages.
+COPY assets assets
 COPY --from=build /app/server/dist server/dist
 # The code belongs to root. The server can write only to its media directory.
 RUN install --directory --owner node --group node --mode 700 data/media

@@ -17,6 +17,8 @@ import { instantSchema } from "./scalars";
 import { countGraphemes, createNameSchema, createTextSchema } from "./text";
 import { foldTypedInput } from "./typed-input";
 
+const MAX_DEVICE_NAME_LENGTH = 60;
+
 export const userSchema = z.object({
   id: z.string(),
   username: z.string(),
@@ -38,11 +40,22 @@ export const profileSchema = z.object({
   apiLevel: z.int().default(1),
 });
 
+export const deviceSessionSchema = z.object({
+  id: z.string(),
+  /** Null when the app that signed in sent none. */
+  deviceName: z.string().nullable(),
+  createdAt: instantSchema,
+  /** Accurate to an hour. */
+  lastUsedAt: instantSchema,
+  isCurrent: z.boolean(),
+});
+
 export const sessionResponseSchema = z.object({ token: z.string(), user: userSchema });
 export const accountResponseSchema = sessionResponseSchema.extend({ recoveryKey: z.string() });
 
 export type User = z.infer<typeof userSchema>;
 export type Profile = z.infer<typeof profileSchema>;
+export type DeviceSession = z.infer<typeof deviceSessionSchema>;
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;
 export type AccountResponse = z.infer<typeof accountResponseSchema>;
 
@@ -93,6 +106,11 @@ export const recoverAccountSchema = z.object({
   password: passwordSchema,
 });
 
+/** Every request that starts a session can also hold these fields. */
+export const deviceFieldsSchema = z.object({
+  deviceName: createNameSchema(MAX_DEVICE_NAME_LENGTH, "nameRequired").nullish(),
+});
+
 export const updateUserSchema = z
   .object({
     displayName: displayNameSchema,
@@ -119,5 +137,6 @@ export const setPushTokenSchema = z.object({
 export type CreateAccountRequest = z.infer<typeof createAccountSchema>;
 export type SignInRequest = z.infer<typeof signInSchema>;
 export type RecoverAccountRequest = z.infer<typeof recoverAccountSchema>;
+export type DeviceFields = z.infer<typeof deviceFieldsSchema>;
 export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
 export type ChangePasswordRequest = z.infer<typeof changePasswordSchema>;

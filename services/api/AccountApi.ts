@@ -1,11 +1,14 @@
 import {
   accountResponseSchema,
+  deviceSessionSchema,
   profileSchema,
   sessionResponseSchema,
   userSchema,
   type AccountResponse,
   type ChangePasswordRequest,
   type CreateAccountRequest,
+  type DeviceFields,
+  type DeviceSession,
   type Profile,
   type RecoverAccountRequest,
   type SessionResponse,
@@ -19,25 +22,34 @@ import type { HttpClient } from "./HttpClient";
 
 const userResponseSchema = z.object({ user: userSchema });
 const recoveryKeyResponseSchema = z.object({ recoveryKey: z.string() });
+const sessionsResponseSchema = z.object({ sessions: z.array(deviceSessionSchema) });
 const widgetTokenResponseSchema = z.object({ widgetToken: z.string() });
 
 export class AccountApi {
   constructor(private readonly http: HttpClient) {}
 
-  createAccount(json: CreateAccountRequest): Promise<AccountResponse> {
+  createAccount(json: CreateAccountRequest & DeviceFields): Promise<AccountResponse> {
     return this.http.fetchJson(accountResponseSchema, "POST", "/auth/account", { json });
   }
 
-  createSession(json: SignInRequest): Promise<SessionResponse> {
+  createSession(json: SignInRequest & DeviceFields): Promise<SessionResponse> {
     return this.http.fetchJson(sessionResponseSchema, "POST", "/auth/session", { json });
   }
 
-  recoverAccount(json: RecoverAccountRequest): Promise<SessionResponse> {
+  recoverAccount(json: RecoverAccountRequest & DeviceFields): Promise<SessionResponse> {
     return this.http.fetchJson(sessionResponseSchema, "POST", "/auth/recovery", { json });
   }
 
   deleteSession(): Promise<void> {
     return this.http.sendRequest("DELETE", "/auth/session");
+  }
+
+  listSessions(): Promise<{ sessions: DeviceSession[] }> {
+    return this.http.fetchJson(sessionsResponseSchema, "GET", "/me/sessions", { apiLevel: 2 });
+  }
+
+  revokeSession(sessionId: string): Promise<void> {
+    return this.http.sendRequest("DELETE", `/me/sessions/${sessionId}`, { apiLevel: 2 });
   }
 
   getProfile(): Promise<Profile> {

@@ -22,6 +22,8 @@ export interface Links {
   subscribe(listener: (url: string) => void): Unsubscribe;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Opens a page of the user's server in the browser. */
+  openWebPage(url: string): Promise<void>;
 }
 
 export type PhotoSource = "camera" | "gallery";

@@ -20,6 +20,7 @@ it("applies the defaults, and treats an empty string as unset", () => {
     isRegistrationOpen: true,
     trustedProxyCount: null,
     rateLimitMultiplier: 1,
+    pages: {},
     billing: { secret: null, offer: null, manageUrl: null },
   });
 });
@@ -38,6 +39,10 @@ it.each([
   ["DATABASE_URL", ""],
   ["DATABASE_URL", "mysql://127.0.0.1/lovesprig"],
   ["PORT", "http"],
+  ["LOVESPRIG_OPERATOR_CONTACT", "call me"],
+  ["LOVESPRIG_IOS_INSTALL_URL", "javascript:void(0)"],
+  ["LOVESPRIG_IOS_APP_ID", "app.lovesprig"],
+  ["LOVESPRIG_PAGES_DIRECTORY", "./missing-pages"],
   ["PORT", "70000"],
   ["LOG_LEVEL", "verbose"],
   ["LOVESPRIG_COUPLE_QUOTA_BYTES", "20 GiB"],

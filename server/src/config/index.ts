@@ -1,4 +1,5 @@
 import type { Offer } from "@lovesprig/core";
+import { statSync } from "node:fs";
 import path from "node:path";
 import { z } from "zod";
 
@@ -25,6 +26,24 @@ const environmentSchema = z.object({
   LOVESPRIG_REGISTRATION_OPEN: z.stringbool().default(true),
   LOVESPRIG_TRUSTED_PROXY_COUNT: integerSchema.min(0).optional(),
   LOVESPRIG_RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
+  LOVESPRIG_OPERATOR_NAME: z.string().optional(),
+  LOVESPRIG_OPERATOR_CONTACT: z
+    .union([z.email(), httpsUrlSchema], "Expected an email address or an https:// URL")
+    .optional(),
+  LOVESPRIG_IOS_INSTALL_URL: httpsUrlSchema.optional(),
+  LOVESPRIG_ANDROID_INSTALL_URL: httpsUrlSchema.optional(),
+  LOVESPRIG_IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, "Expected a team id, a dot and a bundle identifier")
+    .optional(),
+  LOVESPRIG_PAGES_DIRECTORY: z
+    .string()
+    .refine(
+      (directory) => statSync(directory, { throwIfNoEntry: false })?.isDirectory(),
+      "Expected an existing directory",
+    )
+    .transform((directory) => path.resolve(directory))
+    .optional(),
   LOVESPRIG_BILLING_SECRET: z
     .string()
     .overwrite((secret) => secret.replace(/^whsec_/, ""))
@@ -50,6 +69,17 @@ export type S3Config = {
 
 export type ListenAddress = { host: string; port: number };
 
+export type PagesConfig = {
+  operatorName?: string;
+  /** An email address or an HTTPS URL. */
+  operatorContact?: string;
+  iosInstallUrl?: string;
+  androidInstallUrl?: string;
+  iosAppId?: string;
+  /** Holds the operator's replacement texts. */
+  directory?: string;
+};
+
 export type Config = {
   databaseUrl: string;
   host: string;
@@ -67,6 +97,7 @@ export type Config = {
   /** Null trusts one proxy, and only if it connects from a loopback address. */
   trustedProxyCount: number | null;
   rateLimitMultiplier: number;
+  pages: PagesConfig;
   /** Both URLs may contain a `{userId}` placeholder. */
   billing: { secret: string | null; offer: Offer | null; manageUrl: string | null };
 };
@@ -127,6 +158,14 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     isRegistrationOpen: variables.LOVESPRIG_REGISTRATION_OPEN,
     trustedProxyCount: variables.LOVESPRIG_TRUSTED_PROXY_COUNT ?? null,
     rateLimitMultiplier: variables.LOVESPRIG_RATE_LIMIT_MULTIPLIER,
+    pages: {
+      operatorName: variables.LOVESPRIG_OPERATOR_NAME,
+      operatorContact: variables.LOVESPRIG_OPERATOR_CONTACT,
+      iosInstallUrl: variables.LOVESPRIG_IOS_INSTALL_URL,
+      androidInstallUrl: variables.LOVESPRIG_ANDROID_INSTALL_URL,
+      iosAppId: variables.LOVESPRIG_IOS_APP_ID,
+      directory: variables.LOVESPRIG_PAGES_DIRECTORY,
+    },
     billing: {
       secret: variables.LOVESPRIG_BILLING_SECRET ?? null,
       offer: parseOffer(variables),

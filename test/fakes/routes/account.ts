@@ -1,6 +1,7 @@
 import {
   API_LEVEL,
   createAccountSchema,
+  deviceFieldsSchema,
   formatRecoveryKey,
   recoverAccountSchema,
   RECOVERY_KEY_LENGTH,
@@ -22,18 +23,22 @@ export const PUBLIC_ROUTES: Record<string, (request: PublicRequest) => RouteResu
   "GET /health": () => [200, { service: SERVICE_NAME, apiLevel: API_LEVEL }],
   "POST /auth/session": ({ database, body }) => [
     200,
-    database.createSession(database.findOrCreateUser(signInSchema.parse(body).username)),
+    database.createSession(
+      database.findOrCreateUser(signInSchema.parse(body).username),
+      deviceFieldsSchema.parse(body).deviceName,
+    ),
   ],
   "POST /auth/recovery": ({ database, body }) => {
     const user = database.findOrCreateUser(recoverAccountSchema.parse(body).username);
     database.revokeSessions(user);
-    return [200, database.createSession(user)];
+    return [200, database.createSession(user, deviceFieldsSchema.parse(body).deviceName)];
   },
   "POST /auth/account": ({ database, body }) => {
     const { username, displayName, timeZone } = createAccountSchema.parse(body);
     if (database.usersByUsername.has(username)) throwApiError("USERNAME_TAKEN");
     const user = Object.assign(database.findOrCreateUser(username), { displayName, timeZone });
-    return [201, { ...database.createSession(user), recoveryKey: formatRecoveryKey(createCode(RECOVERY_KEY_LENGTH)) }];
+    const session = database.createSession(user, deviceFieldsSchema.parse(body).deviceName);
+    return [201, { ...session, recoveryKey: formatRecoveryKey(createCode(RECOVERY_KEY_LENGTH)) }];
   },
 };
 
@@ -55,8 +60,24 @@ export const ACCOUNT_ROUTES: SessionRoutes = {
   },
   "PUT /me/password": ({ database, user, token }) => database.revokeSessions(user, "passwordChanged", token),
   "POST /me/recovery-key": () => [201, { recoveryKey: formatRecoveryKey(createCode(RECOVERY_KEY_LENGTH)) }],
-  "PUT /me/push-token": ({ database, user, token, body }) =>
-    void database.sessionsByToken.set(token, { user, ...setPushTokenSchema.parse(body) }),
+  "GET /me/sessions": ({ database, user, token }) => {
+    const sessions = [...database.sessionsByToken]
+      .filter(([, session]) => session.user === user)
+      .map(([sessionToken, { id, deviceName, createdAt }]) => ({
+        id,
+        deviceName,
+        createdAt,
+        lastUsedAt: createdAt,
+        isCurrent: sessionToken === token,
+      }));
+    return [200, { sessions: sessions.reverse().sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent)) }];
+  },
+  "DELETE /me/sessions/:id": ({ database, user, id }) => {
+    const entry = [...database.sessionsByToken].find(([, session]) => session.user === user && session.id === id);
+    database.revokeSession(entry?.[0] ?? throwApiError("NOT_FOUND"), "signedOut");
+  },
+  "PUT /me/push-token": ({ database, token, body }) =>
+    void Object.assign(database.sessionsByToken.get(token)!, setPushTokenSchema.parse(body)),
   "POST /me/widget-token": () => [201, { widgetToken: randomUUID() }],
   "DELETE /account": ({ database, user }) => {
     database.dissolveCouple(user);

@@ -40,6 +40,20 @@ describeContract(() => {
     await expectSessionEnd(api, "passwordChanged");
   });
 
+  it("lists the sessions, and ends one by its id", async () => {
+    const { api, user, password } = await createAccount();
+    const request = { username: user.username, password, deviceName: "Pixel 9" };
+    const { token } = await createClient(null).account.createSession(request);
+    const { sessions } = await api.account.listSessions();
+    expect(sessions).toMatchObject([
+      { deviceName: null, isCurrent: true },
+      { deviceName: "Pixel 9", isCurrent: false },
+    ]);
+    await expectError((await createAccount()).api.account.revokeSession(sessions[1].id), 404, "NOT_FOUND");
+    await api.account.revokeSession(sessions[1].id);
+    await expectSessionEnd(createClient(token), "signedOut");
+  });
+
   it("issues a widget token that is no session token", async () => {
     const { widgetToken } = await (await createAccount()).api.account.createWidgetToken();
     await expectSessionEnd(createClient(widgetToken), null);

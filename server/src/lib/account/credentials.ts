@@ -1,16 +1,18 @@
 import {
+  formatRecoveryKey,
+  RECOVERY_KEY_LENGTH,
   type AccountResponse,
   type ChangePasswordRequest,
   type CreateAccountRequest,
-  formatRecoveryKey,
+  type DeviceFields,
   type RecoverAccountRequest,
-  RECOVERY_KEY_LENGTH,
   type SessionResponse,
   type SignInRequest,
   type User,
 } from "@lovesprig/core";
 import { randomUUID } from "node:crypto";
 
+import { deleteAccount } from "./account-deletion";
 import { queryRow, queryRows, runTransaction, type Transaction } from "../../db";
 import { ApiError, createFixedError, hasErrorCode } from "../../errors";
 import type { Context } from "../context";
@@ -100,7 +102,7 @@ async function findRepeatedRegistration(
 /** Until the account is used, the request can be repeated after a lost response, and gives a new recovery key. */
 export async function createAccount(
   context: Context,
-  request: CreateAccountRequest,
+  request: CreateAccountRequest & DeviceFields,
   address: string,
 ): Promise<AccountResponse> {
   const { config, pool, clock, rateLimiters } = context;
@@ -120,25 +122,35 @@ export async function createAccount(
       [randomUUID(), username, passwordHash, recoveryKeyHash, displayName, timeZone, clock.getNow()],
     );
     if (!user) throw createUsernameTakenError(username);
-    return { token: await createSession(transaction, user.id, clock.getNow()), user, recoveryKey };
+    return { token: await createSession(transaction, user.id, clock.getNow(), request), user, recoveryKey };
   });
 }
 
 export async function signIn(
   context: Context,
-  { username, password }: SignInRequest,
+  { username, password, deviceName }: SignInRequest & DeviceFields,
   address: string,
 ): Promise<SessionResponse> {
   const verified = await checkPassword(context, username, [password], address);
   return runTransaction(context.pool, async (transaction) => {
     const user = await lockVerifiedUser(transaction, verified);
-    return { token: await createSession(transaction, user.id, context.clock.getNow()), user };
+    return { token: await createSession(transaction, user.id, context.clock.getNow(), { deviceName }), user };
   });
+}
+
+/** For a caller without a session. A failure counts against the same limits as a failed sign-in. */
+export async function deleteAccountByPassword(
+  context: Context,
+  { username, password }: SignInRequest,
+  address: string,
+): Promise<void> {
+  const { userId } = await checkPassword(context, username, [password], address);
+  await deleteAccount(context, userId);
 }
 
 export function recoverAccount(
   context: Context,
-  { username, recoveryKey, password }: RecoverAccountRequest,
+  { username, recoveryKey, password, deviceName }: RecoverAccountRequest & DeviceFields,
   address: string,
 ): Promise<SessionResponse> {
   return limitCredentialFailures(context, "recoveryKey", username, address, async () => {
@@ -152,7 +164,7 @@ export function recoverAccount(
       if (!user) throw createFixedError("SIGN_IN_FAILED");
       const now = context.clock.getNow();
       await revokeUserSessions(transaction, user.id, { reason: "passwordChanged", now });
-      return { token: await createSession(transaction, user.id, now), user };
+      return { token: await createSession(transaction, user.id, now, { deviceName }), user };
     });
   });
 }

@@ -1,20 +1,6 @@
-export const ALBUM_STYLE = `
-:root {
-  color-scheme: light dark;
-  --background: #fff7f5; --surface: #ffffff; --tint: #fce6ec;
-  --text: #3a2c33; --muted: #6f5e66; --primary: #b5365f; --leaf: #2b7457;
-}
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #1e171b; --surface: #2b2127; --tint: #432833;
-    --text: #f7ecef; --muted: #c2afb7; --primary: #f29ab6; --leaf: #7fd0a8;
-  }
-}
-* { box-sizing: border-box; margin: 0; }
-body {
-  background: linear-gradient(var(--tint), var(--background) 340px) no-repeat var(--background);
-  color: var(--text); font: 16px/1.45 Nunito, ui-rounded, system-ui, sans-serif; overflow-wrap: anywhere;
-}
+import { BASE_STYLE } from "../pages/page-style";
+
+export const ALBUM_STYLE = `${BASE_STYLE}
 header, footer { padding: 48px 20px 8px; text-align: center; }
 footer { padding-bottom: 40px; font-size: 14px; }
 header p, footer, time { color: var(--muted); }

@@ -1,4 +1,6 @@
 import {
+  type DeviceFields,
+  type DeviceSession,
   type ErrorBody,
   HOUR_MS,
   type Instant,
@@ -9,7 +11,7 @@ import {
 
 import { queryRow, queryRows, runTransaction, type Transaction } from "../../db";
 import { queryBatchedRow } from "../../db/batches";
-import { ApiError, createUnauthorizedError } from "../../errors";
+import { ApiError, createNotFoundError, createUnauthorizedError } from "../../errors";
 import type { Context } from "../context";
 import { type Account, ACCOUNT_COLUMNS, ACCOUNT_TABLES, type AccountRow, lockUsers, mapAccountRow } from "./users";
 import { publishRevocations } from "../events/notifications";
@@ -71,13 +73,13 @@ export async function authenticateToken({ pool, clock }: Context, scope: TokenSc
   return { ...mapAccountRow(row), tokenHash };
 }
 
-/** The parameters of `conditionSql` start at `$3`. */
+/** Returns the number of ended sessions. The parameters of `conditionSql` start at `$3`. */
 async function endSessions(
   transaction: Transaction,
   { reason, now }: SessionEnd,
   conditionSql: string,
   values: unknown[],
-): Promise<void> {
+): Promise<number> {
   const sessions = await queryRows<SessionRow>(
     transaction,
     `WITH ended AS (
@@ -88,7 +90,7 @@ async function endSessions(
      SELECT ${SESSION_COLUMNS} FROM ended`,
     [reason, now, ...values],
   );
-  if (sessions.length === 0) return;
+  if (sessions.length === 0) return 0;
   await publishRevocations(
     transaction,
     sessions.flatMap(({ userId, tokenHash, pushTokenHash }) => [
@@ -96,10 +98,16 @@ async function endSessions(
       ...(pushTokenHash ? [{ userId, tokenHash: pushTokenHash }] : []),
     ]),
   );
+  return sessions.length;
 }
 
 /** Returns the session token. At `MAX_SESSION_COUNT`, the session replaces the least recently used one. */
-export async function createSession(transaction: Transaction, userId: string, now: Date): Promise<string> {
+export async function createSession(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+  { deviceName }: DeviceFields,
+): Promise<string> {
   await endSessions(
     transaction,
     { reason: "replaced", now },
@@ -110,28 +118,48 @@ export async function createSession(transaction: Transaction, userId: string, no
     [userId],
   );
   const token = generateToken();
-  await queryRows(transaction, "INSERT INTO sessions (token_hash, user_id, created_at) VALUES ($1, $2, $3)", [
-    hashSecret(token),
-    userId,
-    now,
-  ]);
+  await queryRows(
+    transaction,
+    "INSERT INTO sessions (token_hash, user_id, created_at, device_name) VALUES ($1, $2, $3, $4)",
+    [hashSecret(token), userId, now, deviceName],
+  );
   return token;
 }
 
-export function revokeSession({ pool, clock }: Context, { tokenHash }: Session): Promise<void> {
-  return runTransaction(pool, (transaction) =>
+export async function revokeSession({ pool, clock }: Context, { tokenHash }: Session): Promise<void> {
+  await runTransaction(pool, (transaction) =>
     endSessions(transaction, { reason: "signedOut", now: clock.getNow() }, "token_hash = $3", [tokenHash]),
   );
 }
 
+/** Returns the caller's session first, then the others by most recent use. */
+export function listSessions({ pool, clock }: Context, { user, tokenHash }: Session): Promise<DeviceSession[]> {
+  return queryRows(
+    pool,
+    `SELECT public_id AS id, device_name AS "deviceName", created_at AS "createdAt",
+       coalesce(last_used_at, created_at) AS "lastUsedAt", token_hash = $2 AS "isCurrent"
+     FROM sessions WHERE user_id = $1 AND coalesce(last_used_at, created_at) > $3
+     ORDER BY "isCurrent" DESC, "lastUsedAt" DESC, id`,
+    [user.id, tokenHash, new Date(clock.getNow().getTime() - SESSION_IDLE_TTL_MS)],
+  );
+}
+
+export function revokeSessionById({ pool, clock }: Context, userId: string, sessionId: string): Promise<void> {
+  return runTransaction(pool, async (transaction) => {
+    const end: SessionEnd = { reason: "signedOut", now: clock.getNow() };
+    const endedCount = await endSessions(transaction, end, "user_id = $3 AND public_id = $4", [userId, sessionId]);
+    if (endedCount === 0) throw createNotFoundError("session", "id");
+  });
+}
+
 /** `transaction` must hold the user's row lock, which excludes a concurrent sign-in. */
-export function revokeUserSessions(
+export async function revokeUserSessions(
   transaction: Transaction,
   userId: string,
   end: SessionEnd,
   exceptTokenHash = "",
 ): Promise<void> {
-  return endSessions(transaction, end, "user_id = $3 AND token_hash <> $4", [userId, exceptTokenHash]);
+  await endSessions(transaction, end, "user_id = $3 AND token_hash <> $4", [userId, exceptTokenHash]);
 }
 
 /** Also deletes the reasons of the sessions that ended `SESSION_IDLE_TTL_MS` ago. */
