@@ -22,3 +22,4 @@ export * from "./stroke-points";
 export * from "./stroke-size";
 export * from "./text";
 export * from "./typed-input";
+export * from "./widget";
