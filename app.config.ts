@@ -65,7 +65,8 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
         },
       ],
       ["expo-notifications", { icon: resolvePath("assets/images/notification-icon.png"), color: light.primary }],
-      ["expo-secure-store", { faceIDPermission: false }],
+      ["expo-local-authentication", { faceIDPermission: t("permissions.faceId") }],
+      ["expo-secure-store", { faceIDPermission: t("permissions.faceId") }],
       [
         "expo-splash-screen",
         {

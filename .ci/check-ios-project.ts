@@ -7,6 +7,7 @@ import { findFiles } from "./check-support";
 const APP_GROUP = "group.app.lovesprig";
 const EXPECTED_PURPOSE_KEYS = [
   "NSCameraUsageDescription",
+  "NSFaceIDUsageDescription",
   // expo-dev-client adds this one, with a build phase that removes it from a release.
   "NSLocalNetworkUsageDescription",
   "NSPhotoLibraryAddUsageDescription",

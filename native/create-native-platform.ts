@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { nativeApplicationVersion, nativeBuildVersion } from "expo-application";
 import { randomUUID } from "expo-crypto";
+import { modelName } from "expo-device";
 import { Paths } from "expo-file-system";
 
 import { parseServerUrl } from "@/services/api/server-url";
@@ -10,6 +12,7 @@ import { createBilling } from "./billing";
 import { createClock } from "./clock";
 import { createConnectivity } from "./connectivity";
 import { DatePicker } from "./date-picker";
+import { deviceLock } from "./device-lock";
 import { fetchResponse } from "./fetch";
 import { createLifecycle } from "./lifecycle";
 import { links } from "./links";
@@ -40,6 +43,9 @@ export function createNativePlatform(): Platform {
   return {
     defaultServerUrl: getDefaultServerUrl(),
     allowsHttpServer: false,
+    appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
+    deviceName: modelName,
+    deviceLock,
     createUuid: randomUUID,
     clock,
     lifecycle,

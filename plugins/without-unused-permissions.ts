@@ -5,9 +5,8 @@ const UNUSED_PERMISSIONS = [
   "android.permission.SYSTEM_ALERT_WINDOW",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.ACCESS_WIFI_STATE",
-  // androidx.biometric, through expo-secure-store
-  "android.permission.USE_BIOMETRIC",
-  "android.permission.USE_FINGERPRINT",
+  // Screenshot detection in expo-screen-capture. DETECT_SCREEN_CAPTURE stays: the module uses it at start-up.
+  "android.permission.READ_MEDIA_IMAGES",
   // expo-media-library, which the app uses only to write
   "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
   // Play's install referrer, through expo-application

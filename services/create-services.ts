@@ -1,6 +1,8 @@
 import { AccountService } from "./account/AccountService";
 import { createServiceContext, type ServiceContext } from "./context/service-context";
 import { CoupleService } from "./couple/CoupleService";
+import { InvitationService } from "./invitations/InvitationService";
+import { LinkRouter } from "./links/LinkRouter";
 import { MilestoneService } from "./milestones/MilestoneService";
 import { NoteService } from "./notes/NoteService";
 import { dismissStaleNotifications, notifyOfNewNotes } from "./notifications/note-notifications";
@@ -9,6 +11,7 @@ import { reconcileReminders } from "./notifications/reconcile-reminders";
 import { PlantService } from "./plant/PlantService";
 import type { Platform } from "./platform";
 import { PremiumService } from "./premium/PremiumService";
+import { AppLock } from "./privacy/AppLock";
 import { startSyncTriggers } from "./realtime/sync-triggers";
 import { createNotePrefetcher } from "./sync/prefetch-notes";
 import { SyncService } from "./sync/SyncService";
@@ -17,7 +20,10 @@ import { WidgetPublisher } from "./widgets/WidgetPublisher";
 
 export type Services = ServiceContext & {
   account: AccountService;
+  appLock: AppLock;
   couple: CoupleService;
+  invitations: InvitationService;
+  linkRouter: LinkRouter;
   milestones: MilestoneService;
   notes: NoteService;
   plant: PlantService;
@@ -47,12 +53,18 @@ export function createServices(platform: Platform): Services {
   ]);
   const account: AccountService = new AccountService(context, sync);
   const milestones: MilestoneService = new MilestoneService(context.api, context.preferences, sync);
+  const couple = new CoupleService(context, sync);
+  const invitations = new InvitationService(context, account, couple);
+  const appLock = new AppLock(context);
   const stopSyncTriggers = startSyncTriggers(context, sync);
   return {
     ...context,
     sync,
     account,
-    couple: new CoupleService(context, sync),
+    appLock,
+    couple,
+    invitations,
+    linkRouter: new LinkRouter(platform.links, invitations, appLock.isLocked),
     milestones,
     notes: new NoteService(context, sync),
     plant: new PlantService(context.api, sync),
@@ -60,6 +72,7 @@ export function createServices(platform: Platform): Services {
     stop: async () => {
       stopSyncTriggers();
       sync.stop();
+      appLock.stop();
       account.revocationTask.stop();
       context.api.cancelRequests();
       await context.coupleScopes.closeScope();

@@ -11,6 +11,7 @@ import { FakePushService } from "./stand-ins/FakePushService";
 import { emulateFontScale } from "./stand-ins/font-scale";
 import { createDeviceStore } from "./stand-ins/local-storage";
 import { NotificationCenter } from "./stand-ins/NotificationCenter";
+import { SimulatedDeviceLock } from "./stand-ins/SimulatedDeviceLock";
 
 /** The operating system around the app: the state that a real phone keeps outside it. */
 export class SimulatedPhone {
@@ -26,6 +27,7 @@ export class SimulatedPhone {
     () => this.settings.getValue().isAppOpen && !this.isInSystemSettings.getValue(),
   );
   readonly clock = this.createClock();
+  readonly deviceLock = new SimulatedDeviceLock();
   readonly network = new BrowserNetwork(deriveStore([this.settings], () => !this.settings.getValue().isAirplaneMode));
   readonly notifications = new NotificationCenter(this.settings, this.clock);
   readonly push = new FakePushService(this.notifications);

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import packageManifest from "@/package.json";
 import type { BackgroundExecution, Links, PhotoPermissions, Platform, WidgetKind, Widgets } from "@/services/platform";
 
 import { createSandboxBilling } from "../sandbox-billing";
@@ -26,6 +27,7 @@ function createLinks(phone: SimulatedPhone): Links {
         unsubscribe();
       };
     },
+    openWebPage: (url) => phone.recordSystemRequest({ type: "openWebPage", url }),
     openSettings: () => phone.recordSystemRequest({ type: "openSettings" }),
   };
 }
@@ -68,6 +70,9 @@ export function createBrowserPlatform(phone: SimulatedPhone, defaultServerUrl: s
   return {
     defaultServerUrl,
     allowsHttpServer: true,
+    appVersion: packageManifest.version,
+    deviceName: "Browser preview",
+    deviceLock: phone.deviceLock,
     createUuid: () => crypto.randomUUID(),
     clock: phone.clock,
     lifecycle: { isForeground: isForeground.getValue, subscribe: isForeground.subscribe },

@@ -50,6 +50,7 @@ export type SystemRequest =
   | { type: "shareText"; text: string }
   | ({ type: "shareFile" | "saveToPhotos" } & SharedFile)
   | { type: "openSettings" }
+  | { type: "openWebPage"; url: string }
   | { type: "requestBatteryExemption" }
   | { type: "pinWidget"; kind: WidgetKind };
 
@@ -57,6 +58,8 @@ export type DeviceState = {
   settings: DeviceSettings;
   /** Null while signed out. */
   username: string | null;
+  /** The app link of the invitation that Pairing shows. */
+  invitationLink: string | null;
   /** Since the page loaded, oldest first. */
   systemRequests: SystemRequest[];
   presentedNotifications: LocalNotification[];
@@ -68,7 +71,9 @@ export type DeviceState = {
 export interface PhoneControls {
   getState(): DeviceState;
   updateSettings(changes: Partial<DeviceSettings>): Promise<void>;
+  /** Also answers the prompt for notification permission. */
   signIn(credentials: SignInRequest): Promise<void>;
+  openLink(url: string): void;
   /** Resolves once the app has handled the push. */
   emitPush(): Promise<void>;
 }
@@ -77,6 +82,7 @@ export interface PhoneControls {
 export type PhoneCommand =
   | { type: "updateSettings"; changes: Partial<DeviceSettings> }
   | { type: "signIn"; credentials: SignInRequest }
+  | { type: "openLink"; url: string }
   | ({ type: "saveFile" } & SharedFile);
 
 declare global {

@@ -12,10 +12,13 @@ import { HOME_MESSAGES } from "./home";
 import { MILESTONES_MESSAGES } from "./milestones";
 import { NOTES_MESSAGES } from "./notes";
 import { NOTIFICATIONS_MESSAGES } from "./notifications";
+import { ONBOARDING_MESSAGES } from "./onboarding";
+import { PAGES_MESSAGES } from "./pages";
 import { PERMISSIONS_MESSAGES } from "./permissions";
 import { PHOTO_MESSAGES } from "./photo";
 import { PLANT_MESSAGES } from "./plant";
 import { PREMIUM_MESSAGES } from "./premium";
+import { PRIVACY_MESSAGES } from "./privacy";
 import { SETTINGS_MESSAGES } from "./settings";
 import { STICKERS_MESSAGES } from "./stickers";
 import { SYNC_MESSAGES } from "./sync";
@@ -37,10 +40,13 @@ export const ENGLISH_CATALOGUE = {
   milestones: MILESTONES_MESSAGES,
   notes: NOTES_MESSAGES,
   notifications: NOTIFICATIONS_MESSAGES,
+  onboarding: ONBOARDING_MESSAGES,
+  pages: PAGES_MESSAGES,
   permissions: PERMISSIONS_MESSAGES,
   photo: PHOTO_MESSAGES,
   plant: PLANT_MESSAGES,
   premium: PREMIUM_MESSAGES,
+  privacy: PRIVACY_MESSAGES,
   settings: SETTINGS_MESSAGES,
   stickers: STICKERS_MESSAGES,
   sync: SYNC_MESSAGES,

@@ -10,6 +10,7 @@ import { ApiError } from "@/services/errors/errors";
 import type { Platform, WidgetSnapshot } from "@/services/platform";
 import { PersistedStore } from "@/services/storage/PersistedStore";
 import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from "@/services/storage/preferences";
+import { receivedInvitationSchema, type ReceivedInvitation } from "@/services/storage/received-invitation";
 import {
   EMPTY_REMINDER_LOG,
   migrateReminderTimes,
@@ -43,6 +44,7 @@ export type ServiceContext = {
   /** The couples that this device saw end. It outlives sign-out. */
   endedCoupleIds: PersistedStore<readonly string[]>;
   reminderLog: PersistedStore<ReminderLog>;
+  receivedInvitation: PersistedStore<ReceivedInvitation | null>;
   preferences: PersistedStore<Preferences>;
   widgetSnapshot: PersistedStore<WidgetSnapshot>;
   /** Sends the device's zone if it changed since this device last sent it. */
@@ -60,6 +62,7 @@ async function restoreStoredState({
   pendingRevocations,
   endedCoupleIds,
   reminderLog,
+  receivedInvitation,
   platform,
   cache,
   coupleScopes,
@@ -75,6 +78,7 @@ async function restoreStoredState({
       pendingRevocations,
       endedCoupleIds,
       reminderLog,
+      receivedInvitation,
     ].map((store) => store.restoreValue()),
   );
   await cache.restoreData(session.getValue()?.userId ?? null);
@@ -140,6 +144,12 @@ export function createServiceContext(platform: Platform): ServiceContext {
       STORAGE_KEYS.endedCoupleIds,
       z.array(z.string()),
       [],
+    ),
+    receivedInvitation: new PersistedStore<ReceivedInvitation | null>(
+      storage,
+      STORAGE_KEYS.receivedInvitation,
+      receivedInvitationSchema,
+      null,
     ),
     reminderLog: new PersistedStore(storage, STORAGE_KEYS.reminderLog, reminderLogSchema, EMPTY_REMINDER_LOG),
     preferences,

@@ -1,5 +1,6 @@
 import type { Billing, BillingClient } from "./billing";
 import type { Clock, DatePicker, Lifecycle, Links, PhotoPermissions, Sharing } from "./device";
+import type { DeviceLock } from "./device-lock";
 import type { Connectivity, Fetch, OpenSocket } from "./network";
 import type { Notifications } from "./notifications";
 import type { BackgroundExecution, PushService } from "./push";
@@ -8,6 +9,7 @@ import type { Widgets } from "./widgets";
 
 export type * from "./billing";
 export type * from "./device";
+export type * from "./device-lock";
 export type * from "./network";
 export type * from "./notifications";
 export type * from "./push";
@@ -19,6 +21,10 @@ export interface Platform {
   /** Null when the build has none; Sign-in then asks for an address. */
   defaultServerUrl: string | null;
   allowsHttpServer: boolean;
+  appVersion: string;
+  /** The model, which names this device in the list of signed-in phones. */
+  deviceName: string | null;
+  deviceLock: DeviceLock;
   createUuid: () => string;
   clock: Clock;
   lifecycle: Lifecycle;

@@ -10,6 +10,8 @@ export const preferencesSchema = z.object({
   hasSeenWidgetOffer: z.boolean().catch(false),
   /** Whether widgets say only that a note is waiting. */
   isWidgetNoteHidden: z.boolean().catch(false),
+  isAppLockEnabled: z.boolean().catch(false),
+  /** Whether the user has answered or dismissed the offer of notifications. */
   hasRequestedNotifications: z.boolean().catch(false),
   /** Null until the user has answered. */
   isInstantDeliveryEnabled: z.boolean().nullable().catch(null),

@@ -9,6 +9,7 @@ export const STORAGE_KEYS = {
   pendingRevocations: "lovesprig.v1.pendingRevocations",
   sessionEndReason: "lovesprig.v1.sessionEndReason",
   endedCoupleIds: "lovesprig.v1.endedCoupleIds",
+  receivedInvitation: "lovesprig.v1.receivedInvitation",
   reminderLog: "lovesprig.v1.reminderLog",
   couplePrefix: "lovesprig.v1.couple.",
 } as const;

@@ -55,7 +55,10 @@ export function throwApiError(code: ErrorCode, message: string = code): never {
 /** The state and domain operations of the in-memory server. Tests also call these to act as the partner. */
 export class InMemoryDatabase {
   readonly usersByUsername = new Map<string, User>();
-  readonly sessionsByToken = new Map<string, { user: User; pushToken: string | null }>();
+  readonly sessionsByToken = new Map<
+    string,
+    { id: string; user: User; deviceName: string | null; createdAt: string; pushToken: string | null }
+  >();
   readonly endReasonByToken = new Map<string, SessionEndReason>();
   readonly endedCoupleIdByUser = new Map<User, string>();
   readonly cancelledNoteIds = new Set<string>();
@@ -83,9 +86,10 @@ export class InMemoryDatabase {
     return user;
   }
 
-  createSession(user: User) {
+  createSession(user: User, deviceName: string | null = null) {
     const token = randomUUID();
-    this.sessionsByToken.set(token, { user, pushToken: null });
+    const createdAt = new Date().toISOString();
+    this.sessionsByToken.set(token, { id: randomUUID(), user, deviceName, createdAt, pushToken: null });
     return { token, user };
   }
 

@@ -3,6 +3,7 @@ import { createElement } from "react";
 
 import { Store } from "@/services/async/Store";
 import type {
+  AuthenticationResult,
   BackgroundSettings,
   Bytes,
   Fetch,
@@ -39,6 +40,10 @@ export function createFakePlatform(network: Network) {
     backgroundSettings: null as BackgroundSettings | null,
     batteryExemptionRequestCount: 0,
     openSettingsCount: 0,
+    openedWebPages: [] as string[],
+    authenticationResult: "granted" as AuthenticationResult | Promise<AuthenticationResult>,
+    authenticationCount: 0,
+    hasSwitcherProtection: false,
     widgetSnapshots: [] as WidgetSnapshot[],
     widgetCredential: null as WidgetCredential | null,
     sharedItems: [] as ({ text: string } | { savedUri: string } | { uri: string; mimeType: string })[],
@@ -57,6 +62,16 @@ export function createFakePlatform(network: Network) {
   const platform = {
     defaultServerUrl: network.url as string | null,
     allowsHttpServer: false as boolean,
+    appVersion: "1.2.3 (45)",
+    deviceName: "Pixel 9" as string | null,
+    deviceLock: {
+      hasExternalSystemScreens: false as boolean,
+      authenticateOwner: async () => {
+        state.authenticationCount += 1;
+        return state.authenticationResult;
+      },
+      setSwitcherProtection: async (isEnabled) => void (state.hasSwitcherProtection = isEnabled),
+    },
     createUuid: () => randomUUID(),
     clock,
     lifecycle: { isForeground: state.isForeground.getValue, subscribe: state.isForeground.subscribe },
@@ -98,6 +113,7 @@ export function createFakePlatform(network: Network) {
       }),
     links: {
       subscribe: (listener) => addListener(linkListeners, listener),
+      openWebPage: async (url) => void state.openedWebPages.push(url),
       openSettings: async () => void (state.openSettingsCount += 1),
     },
     photoPermissions: {

@@ -34,6 +34,9 @@ const PUBLIC_ROUTES = [
   "POST /auth/account",
   "POST /auth/session",
   "POST /auth/recovery",
+  "POST /auth/account-deletion",
+  ...["join", "privacy", "terms", "support", "delete-account", "page-assets/:name"].map((path) => `GET /${path}`),
+  "GET /.well-known/apple-app-site-association",
   "POST /billing/events",
 ];
 
@@ -41,6 +44,8 @@ const PUBLIC_ROUTES = [
 const PRIVATE_ROUTES = [
   { route: "DELETE /auth/session", outcome: "204" },
   { route: "GET /me", outcome: "200" },
+  { route: "GET /me/sessions", outcome: "200" },
+  { route: "DELETE /me/sessions/:id", outcome: "404 NOT_FOUND" },
   { route: "PATCH /me", outcome: "200", body: { id: owner.user.id, displayName: "Changed" } },
   { route: "PUT /me/password", outcome: "204", body: { currentPassword: TEST_PASSWORD, password: "new password" } },
   { route: "POST /me/recovery-key", outcome: "201", body: { password: TEST_PASSWORD } },

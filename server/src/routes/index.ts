@@ -9,6 +9,7 @@ import { createAccountRouter, createMeRouter } from "./me";
 import { createMediaRouter } from "./media";
 import { createMilestonesRouter } from "./milestones";
 import { createNotesRouter } from "./notes";
+import { createPageRouters } from "./pages";
 import { createPlantRouter } from "./plant";
 import { createWidgetRouter } from "./widget";
 import type { Context } from "../lib/context";
@@ -43,6 +44,7 @@ const ADMISSION_RULES: Record<string, AdmissionRule[]> = {
     ["post", "/account", "password"],
     ["post", "/session", "password"],
     ["post", "/recovery", "password"],
+    ["post", "/account-deletion", "password"],
   ],
 };
 
@@ -76,6 +78,7 @@ export function createMounts(context: Context, hub: RealtimeHub): Mount[] {
   ];
   return [
     ...mounts.map((mount) => addAdmissionControl(context, mount)),
+    ...createPageRouters(context).map((mount) => ({ ...mount, guards: [] })),
     // Never refused, or a load balancer would move all of a busy instance's load to the others.
     { path: "/health", guards: [], router: createHealthRouter(context, hub) },
   ];

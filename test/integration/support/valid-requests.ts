@@ -37,13 +37,31 @@ async function createMilestoneId(member: TestMember): Promise<string> {
 /** A request that succeeds, for every route. Invalid requests are derived from it. */
 export const REQUEST_FACTORY_BY_ROUTE: Record<string, RequestFactory> = {
   "GET /health": () => ({}),
+  "GET /join": () => ({}),
+  "GET /privacy": () => ({}),
+  "GET /terms": () => ({}),
+  "GET /support": () => ({}),
+  "GET /delete-account": () => ({}),
+  "GET /page-assets/:name": () => ({ parameter: "logo.png" }),
+  "GET /.well-known/apple-app-site-association": () => ({}),
   "POST /auth/account": () => ({ body: createAccountBody(), isSingleUse: true }),
-  "POST /auth/session": ({ user }) => ({ body: { username: user.username, password: TEST_PASSWORD } }),
+  "POST /auth/session": ({ user }) => ({
+    body: { username: user.username, password: TEST_PASSWORD, deviceName: "Pixel 9" },
+  }),
+  "POST /auth/account-deletion": async (member) => ({
+    body: { username: (await createAccount(member)).user.username, password: TEST_PASSWORD },
+    isSingleUse: true,
+  }),
   "POST /auth/recovery": ({ user, recoveryKey }) => ({
     body: { username: user.username, recoveryKey, password: TEST_PASSWORD },
   }),
   "DELETE /auth/session": async (member) => ({ caller: await createSession(member), isSingleUse: true }),
   "GET /me": () => ({}),
+  "GET /me/sessions": () => ({}),
+  "DELETE /me/sessions/:id": async (member) => ({
+    parameter: (await callApi(await createSession(member), "GET /me/sessions")).sessions[0].id,
+    isSingleUse: true,
+  }),
   "PATCH /me": () => ({
     body: { displayName: "Mia", timeZone: "Asia/Tokyo", notifyNotes: true, notifyDates: true, notifyPlant: true },
   }),
