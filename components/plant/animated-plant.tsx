@@ -7,7 +7,7 @@ import { useIsScreenVisible } from "@/hooks/device/use-is-screen-visible";
 import type { GrowthEvent } from "@/hooks/plant/use-growth-event";
 
 import { getSoilY, VIEW_SIZE } from "./artwork/geometry";
-import { ConfettiEffect, WateringEffect } from "./growth-effects";
+import { ConfettiEffect, REWARD_DELAY_MS, WateringEffect } from "./growth-effects";
 import type { KeyframeAnimation } from "./keyframe-animation";
 import { PlantArtwork } from "./plant-artwork";
 
@@ -32,12 +32,13 @@ const SWAY_BY_STATE: Record<PlantState, KeyframeAnimation> = {
   wilted: createSwayAnimation(0.7, 4000),
 };
 
-type AnimatedPlantProps = { plant: Plant; size: number; growthEvent: GrowthEvent | null };
+type AnimatedPlantProps = { plant: Plant; size: number; growthEvent: GrowthEvent | null; isCelebrating?: boolean };
 
 export function AnimatedPlant({
-  plant: { stage, state, growthPoints },
+  plant: { stage, state, growthPoints, potDesign },
   size,
   growthEvent,
+  isCelebrating = false,
 }: AnimatedPlantProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   const isAnimated = useIsScreenVisible() && !isMotionReduced;
@@ -47,15 +48,17 @@ export function AnimatedPlant({
         stage={stage}
         state={state}
         size={size}
-        isDelighted={growthEvent !== null}
+        potDesign={potDesign}
+        isDelighted={growthEvent !== null || isCelebrating}
         foliageStyle={isAnimated && SWAY_BY_STATE[state]}
       />
       {isAnimated && growthEvent && (
         <Fragment key={growthPoints}>
           <WateringEffect size={size} soilY={getSoilY(stage) / VIEW_SIZE} />
-          {growthEvent === "newStage" && <ConfettiEffect size={size} />}
+          {growthEvent.kind !== "watered" && <ConfettiEffect size={size} delayMs={REWARD_DELAY_MS} />}
         </Fragment>
       )}
+      {isAnimated && isCelebrating && <ConfettiEffect size={size} delayMs={0} />}
     </View>
   );
 }

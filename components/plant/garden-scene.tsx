@@ -1,53 +1,77 @@
-import { clamp, getLocalTime, type Plant } from "@lovesprig/core";
-import { t } from "@lovesprig/locales";
-import { useEffect, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { getLocalTime, listEarnedDecorations, type Plant } from "@lovesprig/core";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 
-import { RADII, SPACING } from "@/constants/theme";
+import { RADII } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
 import { useGrowthEvent } from "@/hooks/plant/use-growth-event";
-import { playHaptic } from "@/hooks/ui/haptics";
-import { useShowToast } from "@/hooks/ui/use-show-toast";
+import { useStreakCelebration } from "@/hooks/plant/use-streak-celebration";
+import { useContentWidth } from "@/hooks/ui/use-content-width";
+import { getSeason } from "@/services/plant/seasons";
 
 import { AnimatedPlant } from "./animated-plant";
 import { Landscape } from "./artwork/landscape";
+import { SCENE_SIZE } from "./artwork/scenery";
+import { Celebration } from "./celebration";
+import { REWARD_DELAY_MS } from "./growth-effects";
+import type { KeyframeAnimation } from "./keyframe-animation";
 import { describePlant } from "./plant-labels";
 import { getDayPeriod } from "./plant-status";
 
-const PLANT_SIZE = { windowHeightFraction: 0.315, minimum: 180, maximum: 360 };
+/** In scene units. The tree moves back to make room for its decorations. */
+const PLANT_FRAMES = { alone: { size: 270, top: 54 }, decorated: { size: 210, top: 90 } };
+
+const FADE_OUT_ANIMATION: KeyframeAnimation = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0 } },
+  animationDelay: REWARD_DELAY_MS,
+  animationDuration: 900,
+  animationFillMode: "both",
+};
 
 type GardenSceneProps = { plant: Plant };
 
 export function GardenScene({ plant }: GardenSceneProps): ReactNode {
-  const { now, timeZone } = useClock();
-  const { height } = useWindowDimensions();
-  const plantSize = Math.round(clamp(height * PLANT_SIZE.windowHeightFraction, PLANT_SIZE.minimum, PLANT_SIZE.maximum));
+  const { now, today, timeZone } = useClock();
+  const width = useContentWidth();
+  const isMotionReduced = useReducedMotion();
   const growthEvent = useGrowthEvent("garden", plant.growthPoints);
-  const stageMessage =
-    growthEvent === "newStage" ? t("plant.newStage", { stage: t(`plant.stage.${plant.stage}`) }) : null;
-  const showToast = useShowToast();
-  useEffect(() => {
-    if (!stageMessage) return;
-    playHaptic("success");
-    showToast(stageMessage);
-  }, [showToast, stageMessage]);
+  const streakGoal = useStreakCelebration(plant, growthEvent !== null);
+  const decorationCount = listEarnedDecorations(plant.growthPoints).length;
+  const newDecorationCount = growthEvent?.newDecorations.length ?? 0;
+  const timeProps = { period: getDayPeriod(getLocalTime(now, timeZone).hour), season: getSeason(today, timeZone) };
+  const frame = decorationCount > 0 ? PLANT_FRAMES.decorated : PLANT_FRAMES.alone;
+  const scale = width / SCENE_SIZE;
 
   return (
-    <View accessible role="img" aria-label={describePlant(plant)} style={styles.scene}>
-      <View style={StyleSheet.absoluteFill}>
-        <Landscape period={getDayPeriod(getLocalTime(now, timeZone).hour)} />
+    <View>
+      <View
+        accessible
+        role="img"
+        aria-label={describePlant(plant)}
+        style={[styles.scene, { width, height: width, paddingTop: frame.top * scale }]}
+      >
+        <View style={StyleSheet.absoluteFill}>
+          <Landscape {...timeProps} decorationCount={decorationCount} />
+        </View>
+        {/* The previous landscape fades out over the new one, which reveals the decorations without redrawing an SVG. */}
+        {newDecorationCount > 0 && !isMotionReduced && (
+          <Animated.View style={[StyleSheet.absoluteFill, FADE_OUT_ANIMATION]}>
+            <Landscape {...timeProps} decorationCount={decorationCount - newDecorationCount} />
+          </Animated.View>
+        )}
+        <AnimatedPlant
+          plant={plant}
+          size={Math.round(frame.size * scale)}
+          growthEvent={growthEvent}
+          isCelebrating={streakGoal !== null}
+        />
       </View>
-      <AnimatedPlant plant={plant} size={plantSize} growthEvent={growthEvent} />
+      <Celebration stage={plant.stage} growthEvent={growthEvent} streakGoal={streakGoal} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: {
-    alignItems: "center",
-    overflow: "hidden",
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.xxl,
-    borderRadius: RADII.dialog,
-  },
+  scene: { alignItems: "center", alignSelf: "center", overflow: "hidden", borderRadius: RADII.dialog },
 });

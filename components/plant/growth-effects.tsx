@@ -19,7 +19,9 @@ const CONFETTI_COUNT = 15;
 /** Centred on straight up; the gap keeps the pot's face clear. */
 const CONFETTI_ARC_RADIANS = 1.3 * Math.PI;
 const CONFETTI_COLORS = [blush, gold, lilac, gold];
-const CONFETTI_TIMING_MS = { delay: 1500, interval: 120, duration: 1700 };
+/** When the watering has nearly ended. */
+export const REWARD_DELAY_MS = 1500;
+const CONFETTI_TIMING_MS = { interval: 120, duration: 1700 };
 
 type SpriteProps = { x: number; y: number; size: number; animation: KeyframeAnimation; children: ReactNode };
 
@@ -87,9 +89,9 @@ export const WateringEffect = memo(function WateringEffect({ size, soilY }: Wate
   );
 });
 
-type ConfettiEffectProps = { size: number };
+type ConfettiEffectProps = { size: number; delayMs: number };
 
-export const ConfettiEffect = memo(function ConfettiEffect({ size }: ConfettiEffectProps): ReactNode {
+export const ConfettiEffect = memo(function ConfettiEffect({ size, delayMs }: ConfettiEffectProps): ReactNode {
   return Array.from({ length: CONFETTI_COUNT }, (_, index) => {
     const angle = CONFETTI_ARC_RADIANS * (index / (CONFETTI_COUNT - 1) - 0.5);
     const distance = (0.38 + 0.07 * (index % 3)) * size;
@@ -110,7 +112,7 @@ export const ConfettiEffect = memo(function ConfettiEffect({ size }: ConfettiEff
               transform: [{ translateX }, { translateY: translateY + 0.08 * size }, { scale: 0.7 }],
             },
           },
-          animationDelay: CONFETTI_TIMING_MS.delay + (index % 3) * CONFETTI_TIMING_MS.interval,
+          animationDelay: delayMs + (index % 3) * CONFETTI_TIMING_MS.interval,
           animationDuration: CONFETTI_TIMING_MS.duration,
           animationTimingFunction: "ease",
         }}

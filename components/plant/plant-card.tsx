@@ -4,9 +4,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { Icon } from "@/components/ui/icon";
 import { SummaryCard } from "@/components/ui/summary-card";
 import { Text } from "@/components/ui/text";
-import { SIZES, SPACING } from "@/constants/theme";
+import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useGrowthEvent } from "@/hooks/plant/use-growth-event";
 import { usePlant } from "@/hooks/plant/use-plant";
 
@@ -14,14 +15,32 @@ import { AnimatedPlant } from "./animated-plant";
 import { describePlant, STATE_APPEARANCES } from "./plant-labels";
 import { ProgressBar } from "./progress-bar";
 
-const ARTWORK_SIZE = { narrow: 46, regular: 64 };
+const ARTWORK_SIZE = { narrow: 46, aboveStreak: 50, regular: 64 };
 
 type CardArtworkProps = { plant: Plant };
 
 function CardArtwork({ plant }: CardArtworkProps): ReactNode {
-  const size = useWindowDimensions().width < SIZES.narrowWindowWidth ? ARTWORK_SIZE.narrow : ARTWORK_SIZE.regular;
+  const hasStreak = plant.streakDays > 0;
+  const isCompact = useWindowDimensions().width < SIZES.narrowWindowWidth;
+  const width = isCompact ? ARTWORK_SIZE.narrow : ARTWORK_SIZE.regular;
   const growthEvent = useGrowthEvent("home", plant.growthPoints);
-  return <AnimatedPlant plant={plant} size={size} growthEvent={growthEvent} />;
+  return (
+    <View style={[styles.artwork, { minWidth: width }]}>
+      <AnimatedPlant
+        plant={plant}
+        size={hasStreak ? Math.min(width, ARTWORK_SIZE.aboveStreak) : width}
+        growthEvent={growthEvent}
+      />
+      {hasStreak && (
+        <View style={styles.streak}>
+          <Icon name="flame" size={13} />
+          <Text variant="label" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+            {plant.streakDays}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
 }
 
 export function PlantCard(): ReactNode {
@@ -29,9 +48,12 @@ export function PlantCard(): ReactNode {
   const plant = usePlant();
   if (!plant) return <SummaryCard />;
   const { color } = STATE_APPEARANCES[plant.state];
+  const labelValues = { description: describePlant(plant), health: plant.health, dayCount: plant.streakDays };
   return (
     <SummaryCard
-      aria-label={t("plant.cardLabel", { description: describePlant(plant), health: plant.health })}
+      aria-label={
+        plant.streakDays > 0 ? t("plant.cardLabelWithStreak", labelValues) : t("plant.cardLabel", labelValues)
+      }
       onPress={() => navigation.navigate("Tabs", { screen: "Garden" })}
       style={styles.card}
     >
@@ -59,6 +81,8 @@ export function PlantCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, paddingLeft: SPACING.xs },
+  artwork: { alignItems: "center" },
+  streak: { flexDirection: "row", alignItems: "center" },
   health: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   flexible: { flex: 1 },
 });

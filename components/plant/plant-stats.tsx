@@ -1,19 +1,30 @@
-import { getStageProgress, MAX_HEALTH, PLANT_STAGES, type Plant } from "@lovesprig/core";
+import {
+  DECORATIONS,
+  getDecorationProgress,
+  getStageProgress,
+  listEarnedDecorations,
+  MAX_HEALTH,
+  PLANT_STAGES,
+  type Plant,
+} from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
-import { SummaryCard } from "@/components/ui/summary-card";
 import { Text } from "@/components/ui/text";
 import { SPACING, type ColorName } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
-import { formatPastInstant } from "@/services/formatting/format-time";
 
+import { DecorationThumbnail } from "./decoration-thumbnail";
+import { DecorationsSheet } from "./decorations-sheet";
 import { STATE_APPEARANCES } from "./plant-labels";
 import { getCareAdvice } from "./plant-status";
 import { ProgressBar } from "./progress-bar";
+
+const SILHOUETTE_SIZE = 48;
 
 type MeterProps = {
   icon: IconName;
@@ -23,9 +34,11 @@ type MeterProps = {
   barLabel: string;
   fraction: number;
   caption: string;
+  /** Shown beside the bar. */
+  artwork?: ReactNode;
 };
 
-function Meter({ icon, color, title, value, barLabel, fraction, caption }: MeterProps): ReactNode {
+function Meter({ icon, color, title, value, barLabel, fraction, caption, artwork }: MeterProps): ReactNode {
   return (
     <View style={styles.meter}>
       <View style={styles.meterHeader}>
@@ -37,32 +50,59 @@ function Meter({ icon, color, title, value, barLabel, fraction, caption }: Meter
           {value}
         </Text>
       </View>
-      <ProgressBar label={barLabel} fraction={fraction} color={color} />
-      <Text variant="caption" color="textMuted">
-        {caption}
-      </Text>
+      <View style={styles.iconLabel}>
+        <View style={styles.progress}>
+          <ProgressBar label={barLabel} fraction={fraction} color={color} />
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        </View>
+        {artwork}
+      </View>
     </View>
   );
 }
 
-type StatTileProps = { icon: IconName; label: string; value: string; isWide?: boolean };
+type DecorationMeterProps = { growthPoints: number };
 
-function StatTile({ icon, label, value, isWide }: StatTileProps): ReactNode {
+function DecorationMeter({ growthPoints }: DecorationMeterProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const progress = getDecorationProgress(growthPoints);
   return (
-    <SummaryCard
-      accessible
-      role="group"
-      aria-label={`${label}: ${value}`}
-      style={[styles.tile, isWide && styles.wideTile]}
-    >
-      <View style={styles.iconLabel}>
-        <Icon name={icon} size={16} />
-        <Text variant="label" color="textMuted">
-          {label}
-        </Text>
-      </View>
-      <Text variant="heading">{value}</Text>
-    </SummaryCard>
+    <View>
+      <Meter
+        icon="flower"
+        color="primary"
+        title={t("plant.stage.tree")}
+        value={t("plant.decorationCount", {
+          number: listEarnedDecorations(growthPoints).length,
+          total: DECORATIONS.length,
+        })}
+        barLabel={t("plant.growth")}
+        fraction={progress?.fraction ?? 1}
+        caption={
+          progress
+            ? t("plant.remainingDecorationPoints", {
+                count: progress.remainingPoints,
+                decoration: t(`plant.decoration.${progress.nextDecoration}`),
+              })
+            : t("plant.allDecorationsEarned")
+        }
+        artwork={
+          progress && (
+            <DecorationThumbnail decoration={progress.nextDecoration} size={SILHOUETTE_SIZE} isEarned={false} />
+          )
+        }
+      />
+      <Button
+        label={t("plant.seeAllDecorations")}
+        variant="text"
+        isCompact
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.sheetButton}
+      />
+      {isSheetOpen && <DecorationsSheet growthPoints={growthPoints} onClose={() => setIsSheetOpen(false)} />}
+    </View>
   );
 }
 
@@ -73,44 +113,33 @@ export function PlantStats({ plant }: PlantStatsProps): ReactNode {
   const { icon, color } = STATE_APPEARANCES[plant.state];
   const progress = getStageProgress(plant.growthPoints);
   return (
-    <>
-      <Card style={styles.meters}>
-        <Meter
-          icon={icon}
-          color={color}
-          title={t(`plant.state.${plant.state}`)}
-          value={t("plant.healthValue", { health: plant.health, maximum: MAX_HEALTH })}
-          barLabel={t("plant.health")}
-          fraction={plant.health / MAX_HEALTH}
-          caption={getCareAdvice(plant, clock)}
-        />
+    <Card style={styles.meters}>
+      <Meter
+        icon={icon}
+        color={color}
+        title={t(`plant.state.${plant.state}`)}
+        value={t("plant.healthValue", { health: plant.health, maximum: MAX_HEALTH })}
+        barLabel={t("plant.health")}
+        fraction={plant.health / MAX_HEALTH}
+        caption={getCareAdvice(plant, clock)}
+      />
+      {progress ? (
         <Meter
           icon="flower"
           color="primary"
           title={t(`plant.stage.${plant.stage}`)}
           value={t("plant.stageNumber", { number: PLANT_STAGES.indexOf(plant.stage) + 1, total: PLANT_STAGES.length })}
           barLabel={t("plant.growth")}
-          fraction={progress?.fraction ?? 1}
-          caption={
-            progress
-              ? t("plant.remainingPoints", {
-                  count: progress.remainingPoints,
-                  stage: t(`plant.stage.${progress.nextStage}`),
-                })
-              : t("plant.fullyGrown")
-          }
+          fraction={progress.fraction}
+          caption={t("plant.remainingPoints", {
+            count: progress.remainingPoints,
+            stage: t(`plant.stage.${progress.nextStage}`),
+          })}
         />
-      </Card>
-      <View style={styles.tiles}>
-        <StatTile icon="flame" label={t("plant.streak")} value={t("plant.streakDays", { count: plant.streakDays })} />
-        <StatTile
-          isWide
-          icon="mail"
-          label={t("plant.lastNote")}
-          value={plant.lastNoteAt ? formatPastInstant(plant.lastNoteAt, clock) : t("plant.noneYet")}
-        />
-      </View>
-    </>
+      ) : (
+        <DecorationMeter growthPoints={plant.growthPoints} />
+      )}
+    </Card>
   );
 }
 
@@ -125,8 +154,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   iconLabel: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  tile: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  // Takes all the spare width of a row, while a stacked neighbour still fills its own.
-  wideTile: { flexGrow: 1000 },
+  progress: { flex: 1, gap: SPACING.sm },
+  sheetButton: { marginBottom: -SPACING.md },
 });

@@ -1,4 +1,4 @@
-import { getPlantStage } from "@lovesprig/core";
+import { type Decoration, getPlantStage, listEarnedDecorations } from "@lovesprig/core";
 import { useEffect } from "react";
 
 import { useIsScreenVisible } from "@/hooks/device/use-is-screen-visible";
@@ -7,12 +7,23 @@ import { useStore } from "@/hooks/ui/use-store";
 import { reportUnexpectedError } from "@/services/errors/errors";
 import type { Preferences } from "@/services/storage/preferences";
 
-export type GrowthEvent = "watered" | "newStage";
+type GrowthKind = "watered" | "newStage" | "newDecoration";
+export type GrowthEvent = { kind: GrowthKind; newDecorations: Decoration[] };
 
-/** A new stage is watered first, then celebrated. */
-export const GROWTH_EVENT_DURATION_MS: Record<GrowthEvent, number> = { watered: 2000, newStage: 3600 };
+/** A new stage or decoration is watered first, then celebrated. */
+export const GROWTH_EVENT_DURATION_MS: Record<GrowthKind, number> = {
+  watered: 2000,
+  newStage: 3600,
+  newDecoration: 3600,
+};
 
 type ScreenKey = keyof NonNullable<Preferences["seenGrowthPoints"]>;
+
+function createGrowthEvent(seenPoints: number, growthPoints: number): GrowthEvent {
+  const newDecorations = listEarnedDecorations(growthPoints).slice(listEarnedDecorations(seenPoints).length);
+  if (newDecorations.length > 0) return { kind: "newDecoration", newDecorations };
+  return { kind: getPlantStage(seenPoints) === getPlantStage(growthPoints) ? "watered" : "newStage", newDecorations };
+}
 
 function markGrowthSeen(preferences: Preferences, screenKey: ScreenKey, growthPoints: number): Preferences {
   const previous = preferences.seenGrowthPoints;
@@ -34,8 +45,8 @@ export function useGrowthEvent(screenKey: ScreenKey, growthPoints: number): Grow
   const { preferences } = useServices();
   const isVisible = useIsScreenVisible();
   const seenPoints = useStore(preferences).seenGrowthPoints?.[screenKey] ?? growthPoints;
-  const unseenEvent = getPlantStage(seenPoints) === getPlantStage(growthPoints) ? "watered" : "newStage";
-  const event = isVisible && growthPoints > seenPoints ? unseenEvent : null;
+  const event = isVisible && growthPoints > seenPoints ? createGrowthEvent(seenPoints, growthPoints) : null;
+  const kind = event?.kind;
 
   useEffect(() => {
     if (!isVisible) return;
@@ -43,10 +54,10 @@ export function useGrowthEvent(screenKey: ScreenKey, growthPoints: number): Grow
       void preferences
         .updateValue((value) => markGrowthSeen(value, screenKey, growthPoints))
         .catch(reportUnexpectedError);
-    if (!event) return saveBaseline();
-    const timer = setTimeout(saveBaseline, GROWTH_EVENT_DURATION_MS[event]);
+    if (!kind) return saveBaseline();
+    const timer = setTimeout(saveBaseline, GROWTH_EVENT_DURATION_MS[kind]);
     return () => clearTimeout(timer);
-  }, [event, growthPoints, isVisible, preferences, screenKey]);
+  }, [kind, growthPoints, isVisible, preferences, screenKey]);
 
   return event;
 }

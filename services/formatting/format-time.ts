@@ -49,7 +49,7 @@ export function formatPastInstant(instant: Instant, { now, timeZone }: { now: Da
 
 /** Returns the sentence of `messageGroup` for an `instant` today, tomorrow or later in the next week. */
 export function formatUpcomingInstant(
-  messageGroup: "couple.codeExpiry" | "plant.thirstyTime",
+  messageGroup: "couple.codeExpiry" | "plant.thirstyTime" | "plant.streakSafety",
   instant: Date,
   { today, timeZone }: { today: CalendarDate; timeZone: string },
 ): string {

@@ -39,7 +39,7 @@ test("a plant that decayed to thirsty is healthy again after a note, on both pho
   await sendDrawing(page);
 
   await expectPlant(partnerPage, "Seed, Healthy", 50);
-  await getButton(page, "Your plant: Seed, Healthy, health 50").click();
+  await getButton(page, "Your plant: Seed, Healthy, health 50, 1-day streak").click();
   await expectPlant(page, "Seed, Healthy", 50);
   await expect(page.getByRole("group", { name: "Streak" })).toContainText("1 day");
   await expect(page.getByRole("group", { name: "Last note" })).toContainText(/Just now|min ago/);
@@ -60,7 +60,7 @@ test("a note takes 195 growth points to 205, and the sprout becomes young", asyn
 
   await expectPlant(partnerPage, "Young, Healthy", 100);
   await expect(partnerPage.getByText(/^295 points to Blooming/)).toBeVisible();
-  await expect(getButton(page, "Your plant: Young, Healthy, health 100")).toBeVisible();
+  await expect(getButton(page, "Your plant: Young, Healthy, health 100, 1-day streak")).toBeVisible();
 });
 
 test("the plant keeps decaying offline, wilts in its stage and is revived by a note", async ({ server, openPhone }) => {

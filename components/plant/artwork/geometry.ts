@@ -18,6 +18,7 @@ export const HEART_PATH = "M0 9C-4 6-10 2-10-3.5C-10-9.5-2.5-11 0-5C2.5-11 10-9.
 export const DROP_PATH = "M0-10C3-5 7-1 7 3A7 7 0 0 1-7 3C-7-1-3-5 0-10Z";
 export const SPARKLE_PATH = "M0-10Q1.5-1.5 10 0Q1.5 1.5 0 10Q-1.5 1.5-10 0Q-1.5-1.5 0-10Z";
 
+export const CLOUD_PATH = "M-26 10A10 10 0 0 1-22-9A16 16 0 0 1 8-13A12 12 0 0 1 25-5A8 8 0 0 1 26 10Z";
 export const MOON_PATH = "M3-17A17 17 0 1 0 16 7A14 14 0 0 1 3-17Z";
 
 export const LINE_PROPS = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;

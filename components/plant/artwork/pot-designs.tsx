@@ -37,7 +37,7 @@ export const APPEARANCE_BY_POT_DESIGN: Record<PotDesign, PotAppearance> = {
     rimDetails: renderCopies(RIM_PLACEMENTS, <Path d={HEART_PATH} fill={cream} transform="scale(0.27)" />),
   },
   porcelain: {
-    tones: ["#FFFFFF", "#EDF2FC", "#C9D6F0", "#4468B8"],
+    tones: ["#F4F8FF", "#DFE8FA", "#BCCCEE", "#4468B8"],
     rim: "#4F76C9",
     lip: "#F4D58A",
     bodyDetails: (
@@ -166,7 +166,7 @@ export const APPEARANCE_BY_POT_DESIGN: Record<PotDesign, PotAppearance> = {
     rimDetails: renderCopies(RIM_PLACEMENTS, <Path d="M-3.4 0L-1.7-2.9H1.7L3.4 0L1.7 2.9H-1.7Z" fill={gold} />),
   },
   sweater: {
-    tones: ["#FFF8EC", "#FBE9D2", "#EBCBAA", "#B83F58"],
+    tones: ["#FFF1DC", "#F6DDBE", "#E5C09A", "#B83F58"],
     rim: "#D9536B",
     lip: "#F08A98",
     bodyDetails: (

@@ -1,7 +1,15 @@
 import { HOUR_MS, MINUTE_MS } from "@lovesprig/core";
 import { afterAll, beforeEach, expect, it } from "vitest";
 
-import { callApi, createCouple, getOutcome, openSocket, sendNote, startTestServer } from "@/test/support/test-server";
+import {
+  callApi,
+  createCouple,
+  getOutcome,
+  openSocket,
+  sendNote,
+  startTestServer,
+  subscribeAccount,
+} from "@/test/support/test-server";
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -92,4 +100,21 @@ it("extends the streak on westward travel, and never shortens it", async () => {
     await callApi(partner, "PATCH /me", { timeZone });
     expect((await getPlant(member)).streakExpiresAt).toBe("2027-05-03T07:00:00.000Z");
   }
+});
+
+it("shares a pot design with premium, and keeps it through notes, a rename and a lapse", async () => {
+  const [member, partner] = await createCouple(server);
+  expect(await getOutcome(member, "PUT /plant", { name: "Fern", potDesign: "frog" })).toBe("403 PREMIUM_REQUIRED");
+  expect(await getPlant(member)).toMatchObject({ name: null, potDesign: "classic" });
+
+  await subscribeAccount(server, partner, 1);
+  expect(await getOutcome(member, "PUT /plant", { potDesign: "golden" })).toBe("400 VALIDATION_FAILED");
+  await Promise.all([sendNote(partner), callApi(member, "PUT /v2/plant", { potDesign: "frog" }), sendNote(member)]);
+
+  server.clock.advanceTime(48 * HOUR_MS);
+  await callApi(partner, "PUT /plant", { name: "Fern" });
+  expect(await getOutcome(member, "PUT /plant", { potDesign: "kitten" })).toBe("403 PREMIUM_REQUIRED");
+  expect(await getPlant(partner)).toMatchObject({ name: "Fern", potDesign: "frog", growthPoints: 40 });
+  await callApi(member, "PUT /plant", { potDesign: "classic" });
+  expect(await getPlant(partner)).toMatchObject({ name: "Fern", potDesign: "classic" });
 });

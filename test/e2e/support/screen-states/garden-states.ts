@@ -8,7 +8,7 @@ import { openTab } from "../notes";
 
 export const GARDEN_STATES: StateGroup = {
   name: "garden",
-  routeNames: ["Tabs", "Garden"],
+  routeNames: ["Tabs", "Garden", "Home"],
   async visitStates({ server, user, partner, texts, openPhone, inspectState }) {
     await server.sendNote(partner);
     await updatePlant(server, { growthPoints: 640 });
@@ -33,5 +33,31 @@ export const GARDEN_STATES: StateGroup = {
     await inspectState("Garden, wilted", renameLabel, "Health 0 of 100");
     await getButton(page, renameLabel).click();
     await inspectState("rename plant", "Save");
+    await getDialogButton(page, "Cancel").click();
+
+    await getButton(page, "Choose a pot").click();
+    await inspectState("pots, without premium", "See Premium");
+    await server.purchasePremium(partner);
+    const kitten = page.getByRole("radio", { name: "Kitten", exact: true });
+    await kitten.waitFor();
+    await setAirplaneMode(true);
+    await kitten.click();
+    await inspectState("pots, offline", kitten, page.getByRole("alert"));
+    await setAirplaneMode(false);
+    await kitten.click();
+    await kitten.waitFor({ state: "hidden" });
+
+    await server.sendNote(user);
+    await updatePlant(server, { growthPoints: 14_590, health: 100 });
+    await server.sendNote(partner);
+    await inspectState("Garden, new decorations", renameLabel, /in your garden/);
+    await page.getByText(/in your garden/).waitFor({ state: "hidden" });
+    await page.getByRole("img", { name: /^365 days/ }).scrollIntoViewIfNeeded();
+    await inspectState("Garden, streak", "See all decorations", /^Safe until/);
+    await getButton(page, "See all decorations").click();
+    await inspectState("decorations", "Close");
+    await getDialogButton(page, "Close").click();
+    await openTab(page, "Home");
+    await inspectState("Home, tree and streak", "Draw");
   },
 };
