@@ -1,7 +1,9 @@
+import type { FontId } from "@lovesprig/core";
+
 import { FONTS } from "./theme";
 
 /** Sizes are for a text scale of 1 on a note that is 384 wide, and make the fonts look equally large. */
-export type NoteFont = {
+type NoteFont = {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;
@@ -9,8 +11,8 @@ export type NoteFont = {
   overhang: number;
 };
 
-export const NOTE_FONTS = {
+export const NOTE_FONTS: Record<FontId, NoteFont> = {
   handwriting: { fontFamily: FONTS.handwriting, fontSize: 36, lineHeight: 43, overhang: 6 },
   rounded: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 38, overhang: 0 },
   script: { fontFamily: "DancingScript-Bold", fontSize: 35, lineHeight: 43, overhang: 2 },
-} as const satisfies Record<string, NoteFont>;
+};

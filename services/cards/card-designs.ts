@@ -131,7 +131,7 @@ export function createAnniversaryCard(): CardDesign {
         [630, 762, 12, 20],
       ),
     ],
-    stickers: [createSticker("heartPair", [384, 478], 1.6), createSticker("ring", [384, 722], 0.52)],
+    stickers: [createSticker("heartPair", [384, 478], 1.6), createSticker("cheers", [384, 708], 0.62)],
     texts: [
       createText(t("cards.template.anniversary.title"), 146, { fontId: "script", scale: 1.25, color: CREAM }),
       createText(t("cards.template.anniversary.message"), 862, { scale: 0.95, color: "#FFD9E4" }),
@@ -184,7 +184,7 @@ export function createSorryCard(): CardDesign {
       ),
     ],
     stickers: [
-      createSticker("rainCloud", [226, 390], 1.2, -5),
+      createSticker("rainCloud", [200, 384], 1.15, -5),
       createSticker("mendedHeart", [390, 596], 1.5),
       createSticker("bouquet", [590, 636], 1, 18),
     ],
@@ -209,9 +209,9 @@ export function createGoodNightCard(): CardDesign {
         [700, 440, 16],
         [60, 250, 16],
         [560, 470, 13],
-        [706, 50, 15],
+        [734, 150, 12],
         [56, 610, 14],
-        [90, 52, 11],
+        [36, 40, 11],
       ),
       ...createShapes(
         "dot",
@@ -225,10 +225,10 @@ export function createGoodNightCard(): CardDesign {
         [730, 580, 4],
       ),
     ],
-    stickers: [createSticker("moon", [296, 446], 1.45, -6), createSticker("fox", [560, 664], 1.2)],
+    stickers: [createSticker("moon", [296, 446], 1.45, -6), createSticker("fox", [592, 668], 1.15)],
     texts: [
       createText(t("cards.template.goodNight.title"), 146, { fontId: "script", scale: 1.4, color: "#FFF2C4" }),
-      createText(t("cards.template.goodNight.message"), 874, { scale: 0.95, color: WHITE }),
+      createText(t("cards.template.goodNight.message"), 868, { scale: 0.95, color: WHITE }),
     ],
   };
 }

@@ -1,5 +1,6 @@
-import { isStickerId } from "@/constants/stickers";
 import { t } from "@lovesprig/locales";
+
+import { isStickerId } from "@/constants/stickers";
 
 export function getStickerName(stickerId: string): string {
   return isStickerId(stickerId) ? t(`stickers.name.${stickerId}`) : t("stickers.unknownName");

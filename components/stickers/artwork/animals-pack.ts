@@ -9,7 +9,7 @@ import {
   strokeShape,
 } from "./layers";
 import { COLORS, GRADIENTS } from "./palette";
-import { drawBlossom, drawFace, drawHeart, drawHighlight, drawLeaf } from "./parts";
+import { drawBlossom, drawBow, drawFace, drawHeart, drawHighlight, drawLeaf } from "./parts";
 import { DOT_PATH, HEART_PATH, mirrorPath, repeatPath, traceBox, traceEllipse, transformPath } from "./paths";
 
 function drawMuzzle(noseColor: string): Layer[] {
@@ -51,7 +51,7 @@ export const ANIMALS_PACK = {
     fillDetail("M0-4C8 12 20 14 40 25C32 37 14 40 0 40C-14 40-32 37-40 25C-20 14-8 12 0-4Z", GRADIENTS.cream[1]),
     strokeDetail("M0-27L0-15M-10-26L-8-18M10-26L8-18", GRADIENTS.orange[2], 3.6),
     drawFace("inLove", { y: 7, scale: 1.45 }, drawMuzzle(COLORS.blush)),
-    strokeShape(mirrorPath("M38 9L51 6M38 16L50 18"), COLORS.cocoa, 1.5),
+    strokeShape(mirrorPath("M37 9L49 6M37 16L48 18"), COLORS.cocoa, 1.5),
   ],
   puppy: () =>
     placeGroup(
@@ -80,14 +80,14 @@ export const ANIMALS_PACK = {
       fillShape("M-12 4L-16-20L-7-12L0-24L7-12L16-20L12 4Z", "gold"),
       fillShape(repeatPath(DOT_PATH, [-16, -21, 2.8], [0, -25, 3], [16, -21, 2.8]), "rose"),
     ),
-    fillShape("M-10-18L10-18C16-36 46-30 41-4C58 22 40 41 0 41C-40 41-58 22-41-4C-46-30-16-36-10-18Z", "green"),
-    fillDetail("M-37 31Q0 16 37 31Q24 41 0 41Q-24 41-37 31Z", COLORS.vein),
-    fillDetail(mirrorPath(traceEllipse(25, -12, 10.5)), COLORS.cream),
-    fillDetail(mirrorPath(traceEllipse(24, -11.5, 6, 6.8)), COLORS.ink),
-    fillDetail(repeatPath(DOT_PATH, [-26, -14, 2.3], [22, -14, 2.3], [-22, -9], [26, -9]), COLORS.white),
-    fillDetail(mirrorPath(traceEllipse(32, 10, 7, 4.5)), COLORS.pink),
-    fillDetail("M-13 5Q0 9 13 5C11 23-11 23-13 5Z", COLORS.ink),
-    fillDetail("M-7 16Q0 10 7 16Q0 21-7 16Z", COLORS.blush),
+    fillShape("M-10-18L10-18C16-36 46-30 41-4C58 22 40 41 0 41C-40 41-58 22-41-4C-46-30-16-36-10-18Z", "apple"),
+    fillDetail("M-34 33Q0 16 34 33Q21 41 0 41Q-21 41-34 33Z", GRADIENTS.lime[0]),
+    fillDetail(mirrorPath(traceEllipse(25, -11, 5.6, 6.4)), COLORS.ink),
+    fillDetail(repeatPath(DOT_PATH, [-26.8, -13.4, 2.2], [23.2, -13.4, 2.2], [-23, -8.6], [27, -8.6]), COLORS.white),
+    fillDetail(mirrorPath(traceEllipse(32, 6, 7, 4.5)), COLORS.cheek),
+    strokeDetail("M-12 2Q0 15 12 2", COLORS.ink, 2.8),
+    drawHighlight("M-37-14Q-35-21-29-22", 2.6),
+    drawBow("rose", { y: 39, scale: 0.85 }),
   ],
   fox: () => [
     fillShape(traceEllipse(10, 9, 39, 31), "orange"),
@@ -105,6 +105,7 @@ export const ANIMALS_PACK = {
     drawHeart("rose", { x: 32, y: -30, scale: 0.95, angle: 16 }),
   ],
   bee: () => [
+    fillBacking("M-30-12L-40-31L-23-38L0-40L0-12Z"),
     fillShape("M10-14C4-44 34-54 39-37C42-26 28-16 10-14Z", "blue"),
     fillShape("M6-14C-18-34-4-54 10-48C24-42 18-24 6-14Z", "ice"),
     strokeShape("M-28-12Q-30-24-38-28M-18-16Q-16-28-22-35", COLORS.ink, 2),
@@ -119,7 +120,7 @@ export const ANIMALS_PACK = {
     drawFace("happy", { x: -19, y: 13, scale: 0.9 }),
   ],
   whale: () => [
-    fillBacking("M-28-30L-12-40L4-30L-2-10L-22-10Z"),
+    fillBacking("M-26-29L-12-40L2-29L-2-10L-22-10ZM14-4L24-14L36 12Z"),
     strokeShape("M-12-14Q-14-30-27-27M-12-14Q-10-30 3-27", COLORS.blue, 3.6),
     drawHeart("rose", { x: -12, y: -39, scale: 1 }),
     fillShape(

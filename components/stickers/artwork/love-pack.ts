@@ -11,17 +11,7 @@ import {
   drawLeaf,
   drawSparkles,
 } from "./parts";
-import {
-  DOT_PATH,
-  DROP_PATH,
-  HEART_PATH,
-  mirrorPath,
-  radiatePath,
-  repeatPath,
-  SPARKLE_PATH,
-  traceBox,
-  traceEllipse,
-} from "./paths";
+import { DOT_PATH, DROP_PATH, HEART_PATH, mirrorPath, radiatePath, repeatPath, traceBox, traceEllipse } from "./paths";
 
 function traceArch(radius: number): string {
   return `M${-radius} 18C${-radius} ${14 - 1.45 * radius} ${radius} ${14 - 1.45 * radius} ${radius} 18`;
@@ -30,18 +20,14 @@ function traceArch(radius: number): string {
 export const LOVE_PACK = {
   heart: () => [
     drawHeart("rose", { y: 4, scale: 4.7, angle: -6 }),
-    placeGroup(
-      { y: 2, scale: 1.15, angle: -6 },
-      fillDetail(mirrorPath(traceEllipse(20, 6.8, 4.8, 3)), COLORS.white),
-      drawFace("happy", {}),
-    ),
+    drawFace("happy", { y: 2, scale: 1.15, angle: -6, isOnRed: true }),
     drawSparkles([38, 30, 0.9], [-36, 33, 0.6]),
   ],
   heartPair: () => [
-    fillBacking("M-14-16L0-34L16-32L20-8L0 30Z"),
+    fillBacking("M-12-16L3-33L22-23L20-4L0 8Z"),
     drawHeart("rose", { x: -20, y: 8, scale: 3.2, angle: -12 }),
-    drawFace("delighted", { x: -23, y: 6, scale: 0.75, angle: -12 }),
-    drawHeart("pink", { x: 23, y: 18, scale: 2.9, angle: 14 }),
+    drawFace("delighted", { x: -24, y: 6, scale: 0.72, angle: -12, isOnRed: true }),
+    drawHeart("pink", { x: 23, y: 18, scale: 2.8, angle: 14 }),
     drawFace("asleep", { x: 23, y: 16, scale: 0.75, angle: 14 }),
     drawHeart("red", { x: 3, y: -33, scale: 1.05, angle: -10 }),
     drawHeart("gold", { x: 22, y: -23, scale: 0.7, angle: 20 }),
@@ -95,15 +81,15 @@ export const LOVE_PACK = {
     drawFace("happy", { y: 1, scale: 1.1 }),
   ],
   moon: () => [
-    fillBacking("M-4-40L28-34L42-8L36 14L-10 10Z"),
+    strokeShape("M-2-44Q18-46 22-26", COLORS.lilac, 1.6),
     fillShape("M-4-46C-58-36-58 42-2 45C20 46 37 33 42 15Q43 10 38 12C4 24-16-12-1-41Q1-47-4-46Z", "gold"),
     fillDetail(repeatPath(DOT_PATH, [-20, -25, 4], [-31, -13, 2.4], [20, 29, 3.4]), COLORS.goldShade, 0.5),
     drawFace("asleep", { x: -19, y: 12, scale: 0.82, angle: 22 }),
     drawCloud({ x: 25, y: 37, scale: 0.5 }),
-    drawSparkles([20, -14, 1.3]),
-    fillShape(repeatPath(SPARKLE_PATH, [30, -35, 0.75], [41, -7, 0.6]), "lilac"),
+    drawHeart("rose", { x: 23, y: -18, scale: 1.35, angle: -8 }),
   ],
   rainbow: () => [
+    fillBacking(traceBox(30, 0, 32, 0)),
     strokeShape(traceArch(41), COLORS.blush, 9),
     strokeDetail(traceArch(33), COLORS.gold, 9),
     strokeDetail(traceArch(25), COLORS.mint, 9),
@@ -124,9 +110,9 @@ export const LOVE_PACK = {
   ],
   mendedHeart: () => [
     drawHeart("pink", { y: 4, scale: 4.7 }),
-    strokeDetail("M0-21L8-14L17-19L25-11L34-13", COLORS.rose, 2),
+    strokeDetail("M0-21L-4-15L3-11L0-6", COLORS.rose, 2),
     placeGroup(
-      { x: 24, y: -18, angle: 40 },
+      { x: 26, y: -19, angle: 40, scale: 1.08 },
       fillShape(traceBox(46, -8, 8, 8), "biscuit"),
       fillDetail(traceBox(16, -8, 8, 1), COLORS.cream),
       fillDetail(mirrorPath(repeatPath(DOT_PATH, [13, -3], [13, 3], [18, 0])), COLORS.biscuit),

@@ -40,20 +40,23 @@ const DRAW_EYES: Record<Expression, () => Drawing> = {
 
 function drawMouth(expression: Expression): Drawing {
   if (expression === "sad") return [drawInkLine("M-4 8.5Q0 4 4 8.5")];
-  if (expression === "calm" || expression === "asleep") return [drawInkLine("M-3.6 4.6Q0 8.6 3.6 4.6")];
+  if (expression === "calm" || expression === "asleep") return [drawInkLine("M-2.8 7.4Q0 11.4 2.8 7.4")];
   return [
     fillDetail("M-5.2 3Q0 4.4 5.2 3C5.2 12-5.2 12-5.2 3Z", COLORS.ink),
     fillDetail("M-3 8.4Q0 5.4 3 8.4Q0 10.8-3 8.4Z", COLORS.blush),
   ];
 }
 
+/** `isOnRed` lightens the cheeks, which would otherwise match the shape behind them. */
+type FaceOptions = Placement & { isOnRed?: boolean };
+
 /** The face is 50 units wide at a scale of 1. `mouth` replaces the mouth of `expression`. */
 export function drawFace(
   expression: Expression,
-  placement: Placement,
+  { isOnRed, ...placement }: FaceOptions,
   mouth: Drawing = drawMouth(expression),
 ): Layer[] {
-  const cheeks = fillDetail(mirrorPath(traceEllipse(20, 6.8, 4.8, 3)), COLORS.blush, 0.5);
+  const cheeks = fillDetail(mirrorPath(traceEllipse(20, 6.8, 4.8, 3)), isOnRed ? COLORS.pink : COLORS.cheek, 0.85);
   return placeGroup(placement, cheeks, ...DRAW_EYES[expression](), ...mouth);
 }
 

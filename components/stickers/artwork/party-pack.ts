@@ -53,7 +53,7 @@ function drawGlass(placement: Placement): Layer[] {
 
 export const PARTY_PACK = {
   cake: () => [
-    fillBacking("M-19-42L0-46L19-42L19-10L-19-10Z"),
+    fillBacking("M-18-30L18-30L18-10L-18-10Z"),
     fillShape(traceEllipse(0, 40, 49, 9), "lilac"),
     fillShape("M-39-6L39-6L39 34C39 46-39 46-39 34Z", "cream"),
     fillDetail("M-39 30C-30 39 30 39 39 30L39 35C36 46-36 46-39 35Z", COLORS.biscuit, 0.75),
@@ -75,7 +75,7 @@ export const PARTY_PACK = {
     drawBalloon("gold", { x: -27, y: -20, angle: -16 }),
     drawBalloon("blue", { x: 26, y: -23, angle: 14 }),
     drawBalloon("rose", { y: -3, scale: 1.12 }),
-    drawFace("happy", { y: -4, scale: 0.72 }),
+    drawFace("happy", { y: -4, scale: 0.72, isOnRed: true }),
     drawBow("lilac", { y: 39, scale: 0.55 }),
   ],
   gift: () =>
@@ -108,9 +108,10 @@ export const PARTY_PACK = {
       drawSparkles([-27, -8, 0.8], [24, -20, 0.65]),
     ),
   popper: () => [
-    fillBacking("M-20-14L-20-38L8-44L38-38L44-8L40 18L14 22Z"),
+    fillBacking("M-19-14C-34-34-20-47 5-46C34-50 52-36 47-4C52 22 36 30 18 21Z"),
     fillShape("M-19-15L19 21L-39 46Q-47 48-44 40Z", "gold"),
-    fillDetail("M-25-2Q-16 20 6 26.5L-4 31Q-21 24-29 7ZM-34 18Q-28 31-16 36L-25 40Q-34 36-38 27Z", COLORS.blush),
+    fillDetail("M-36 22Q-31 33-20 38L-28 41.3Q-35 37-39.3 29.5Z", COLORS.blush),
+    drawFace("delighted", { x: -14, y: 16, scale: 0.62, angle: 40 }),
     fillShape(transformPath(traceEllipse(0, 0, 26.5, 8), { y: 3, angle: 43.5 }), "orange"),
     strokeShape("M-4-2C6-14-12-18-4-27C0-32 6-32 5-43", COLORS.blue, 4),
     strokeShape("M6 7C16-4 22 12 31 4Q36-2 44 1", COLORS.lilac, 4),
@@ -120,7 +121,7 @@ export const PARTY_PACK = {
     fillShape(repeatPath(DOT_PATH, [41, -11, 2.8], [10, -25, 2.4], [24, -7, 2.4], [-14, -21, 2]), "peach"),
   ],
   cheers: () => [
-    fillBacking("M-22-36L0-44L22-36L28 44L-28 44Z"),
+    fillBacking("M-23-39L23-39L14 0L-14 0Z"),
     drawGlass({ x: -22, y: 9, angle: 13 }),
     drawGlass({ x: 22, y: 9, angle: -13 }),
     drawHeart("rose", { y: -39, scale: 1.1 }),
@@ -165,14 +166,14 @@ export const PARTY_PACK = {
       fillDetail(
         "M45-7L28 10L31 34Q32 46 21 41L0 31L-21 41Q-28 44-30 40L0 25L24 35L22 8L46-17Q51-14 45-7Z",
         COLORS.orange,
-        0.28,
+        0.2,
       ),
       drawHighlight("M-9-25L-2-39M-37-13L-30-14"),
       drawFace("winking", { y: -1 }),
     ),
   cupcake: () => [
     fillShape("M-33 8L33 8L26 44Q25 49 19 49L-19 49Q-25 49-26 44Z", "blue"),
-    strokeDetail(mirrorPath("M23 16L19 45M8 16L7 45"), COLORS.white, 3, 0.3),
+    strokeDetail(mirrorPath("M26 16L22 45M8 41L8 45"), COLORS.white, 2.4, 0.35),
     fillShape(
       "M-30-8C-46-4-43 19-26 16Q-14 23 0 17Q14 23 26 16C43 19 46-4 30-8C33-19 24-24 18-24C14-38-14-38-18-24C-24-24-33-19-30-8Z",
       "pink",

@@ -19,7 +19,7 @@ const CHERRY_PATH = "M0-18C28-30 34 22 0 23C-34 22-28-30 0-18Z";
 
 export const TREATS_PACK = {
   coffee: () => [
-    fillBacking("M-24-34L-4-42L16-34L18-10L-26-10Z"),
+    fillBacking("M-30-12C-36-56 28-56 22-12Z"),
     fillShape(traceEllipse(-3, 40, 44, 8), "pink"),
     strokeShape("M28 0C52-6 50 26 22 25", COLORS.mint, 7),
     fillShape("M-40-10L32-10C34 22 22 40-4 40C-30 40-42 22-40-10Z", "mint"),
@@ -53,7 +53,7 @@ export const TREATS_PACK = {
         "M0-36Q16-44 31-33Q25-28 18-28Q22-22 21-16Q11-17 6-23Q4-16 0-12Q-4-16-6-23Q-11-17-21-16Q-22-22-18-28Q-25-28-31-33Q-16-44 0-36Z",
         "green",
       ),
-      drawFace("happy", { y: 5, scale: 1.05 }),
+      drawFace("happy", { y: 5, scale: 1.05, isOnRed: true }),
     ),
   cherries: () => [
     strokeShape("M-25 6Q-18-22 4-38Q20-18 25 10", COLORS.stem, 3.6),
@@ -63,13 +63,13 @@ export const TREATS_PACK = {
       { x: -25, y: 21, angle: 8, scale: 1.05 },
       fillShape(CHERRY_PATH, "red"),
       drawHighlight("M-18-5Q-17-13-11-14", 2.6),
-      drawFace("happy", { y: 1, scale: 0.7 }),
+      drawFace("happy", { y: 1, scale: 0.7, isOnRed: true }),
     ),
     placeGroup(
       { x: 24, y: 25, angle: -10, scale: 1.05 },
       fillShape(CHERRY_PATH, "rose"),
       drawHighlight("M-18-5Q-17-13-11-14", 2.6),
-      drawFace("delighted", { y: 1, scale: 0.7 }),
+      drawFace("delighted", { y: 1, scale: 0.7, isOnRed: true }),
     ),
   ],
   avocado: () =>
@@ -166,12 +166,25 @@ export const TREATS_PACK = {
         index % 3 === 1 ? "cream" : "butter",
       ),
     ),
+    strokeDetail(
+      repeatPath(
+        "M-3-1Q0 3 3-1",
+        [-14, -35, 1, 20],
+        [9, -38, 1, -30],
+        [27, -27, 1, 60],
+        [-29, -21, 1, -50],
+        [-6, -21],
+        [13, -17, 1, 30],
+      ),
+      COLORS.goldShade,
+      1.8,
+    ),
     fillShape(
       "M-36-8Q-28-14-21-7Q-14-13-7-6Q0-12 7-6Q14-13 21-7Q28-14 36-8L28 44Q27 49 22 49L-22 49Q-27 49-28 44Z",
       "red",
     ),
     fillDetail(mirrorPath("M7-6Q14-13 21-7L16 49L5 49Z"), COLORS.cream),
-    fillShape(traceEllipse(0, 20, 23, 16), "cream"),
-    drawFace("happy", { y: 17, scale: 0.8 }),
+    fillShape("M-34 8Q0 12 34 8L30 35Q0 39-30 35Z", "butter"),
+    drawFace("happy", { y: 20, scale: 0.9 }),
   ],
 } satisfies Record<string, () => Drawing>;
