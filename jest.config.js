@@ -1,15 +1,6 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
-const ESM_PACKAGES = [
-  "@formatjs",
-  "clipper2-ts",
-  "d3-",
-  "internmap",
-  "p-limit",
-  "react-error-boundary",
-  "uqr",
-  "yocto-queue",
-];
+const ESM_PACKAGES = ["@formatjs", "clipper2-ts", "p-limit", "react-error-boundary", "uqr", "yocto-queue"];
 
 const createProject = (platform) => ({
   displayName: platform,
