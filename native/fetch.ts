@@ -3,9 +3,15 @@ import { fetch } from "expo/fetch";
 import type { HttpRequest, HttpResponse } from "@/services/platform";
 
 import { runUntilAborted } from "./run-until-aborted";
+import { uploadWithProgress } from "./upload-with-progress";
 
-export async function fetchResponse(url: string, request: HttpRequest): Promise<HttpResponse> {
+/** Progress counts the bytes handed to the socket, whose buffer takes a smaller body at once. */
+export const MIN_PROGRESS_BODY_BYTES = 128 * 1024;
+
+export async function fetchResponse(url: string, { onUploadProgress, ...request }: HttpRequest): Promise<HttpResponse> {
   const { signal } = request;
+  if (onUploadProgress && (request.body?.length ?? 0) >= MIN_PROGRESS_BODY_BYTES)
+    return runUntilAborted(signal, () => uploadWithProgress(url, request, onUploadProgress));
   const response = await runUntilAborted(signal, () =>
     fetch(url, {
       ...request,

@@ -47,7 +47,7 @@ async function killProcess() {
 }
 
 function sendNote() {
-  return services.coupleScopes.getValue()!.outbox.enqueueNote(createDraft(), RENDER_BYTES);
+  return services.coupleScopes.getValue()!.outbox.enqueueNote(createDraft(), { render: RENDER_BYTES, overlay: null });
 }
 
 async function sendPartnerNote() {

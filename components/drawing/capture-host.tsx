@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from "react";
-import { PixelRatio, Platform, View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { useDevice } from "@/hooks/device/use-device";
-import { captureView } from "@/hooks/drawing/capture-view";
+import { captureView, getCaptureWidth } from "@/hooks/drawing/capture-view";
 import { CaptureNoteContext, type CaptureNote, type CaptureRequest } from "@/hooks/drawing/use-capture-note";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { SerialQueue } from "@/services/async/SerialQueue";
+import { CancellationError } from "@/services/errors/errors";
 import type { Bytes } from "@/services/platform";
 
 import { NoteSurface } from "./note-surface";
@@ -33,9 +34,12 @@ export function CaptureHost({ children }: CaptureHostProps): ReactNode {
   const captureNote = useCallback<CaptureNote>(
     (request) =>
       queue.runTask(() =>
-        new Promise<Bytes>((resolve, reject) => setJob({ ...request, id: nextJobId++, resolve, reject })).finally(() =>
-          setJob(null),
-        ),
+        new Promise<Bytes>((resolve, reject) => {
+          const cancelJob = (): void => reject(new CancellationError("The capture's signal was aborted"));
+          if (request.signal?.aborted) return cancelJob();
+          request.signal?.addEventListener("abort", cancelJob);
+          setJob({ ...request, id: nextJobId++, resolve, reject });
+        }).finally(() => setJob(null)),
       ),
     [queue],
   );
@@ -53,7 +57,7 @@ type CaptureStageProps = { job: CaptureJob };
 
 function CaptureStage({ job }: CaptureStageProps): ReactNode {
   const { temporaryFiles } = useDevice();
-  const surfaceRef = useRef<View>(null);
+  const viewRef = useRef<View>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [isPhotoPending, setIsPhotoPending] = useState(job.photoUri !== null);
   const isReady = isLaidOut && !isPhotoPending;
@@ -65,16 +69,16 @@ function CaptureStage({ job }: CaptureStageProps): ReactNode {
   }, [job]);
 
   useEffect(() => {
-    if (isReady) captureView(surfaceRef.current, job, temporaryFiles).then(job.resolve, job.reject);
+    if (isReady) captureView(viewRef.current, job, temporaryFiles).then(job.resolve, job.reject);
   }, [isReady, job, temporaryFiles]);
 
   return (
     <View testID="capture-stage" style={useStyles().stage}>
       <NoteSurface
-        ref={surfaceRef}
+        {...(job.isOverlay ? { overlayRef: viewRef } : { ref: viewRef })}
         content={{ ...job.content, strokes: [] }}
         photoUri={job.photoUri}
-        width={job.widthPx / PixelRatio.get()}
+        width={getCaptureWidth(job.widthPx)}
         onLayout={() => setIsLaidOut(true)}
         onPhotoDisplay={() => setIsPhotoPending(false)}
         onPhotoError={({ error }) => job.reject(new Error(`The photo to capture failed to load: ${error}`))}

@@ -9,6 +9,7 @@ import { getNoteStatus, getStatusLabel, type NoteStatus } from "@/services/notes
 import type { ListedNote } from "@/services/notes/note-list";
 
 import { AnimatedHeart } from "./animated-heart";
+import { UploadProgressBar } from "./upload-progress-bar";
 
 const ICON_SIZE = 16;
 
@@ -27,26 +28,31 @@ export function StatusLabel({ note, hasIcon = true }: StatusLabelProps): ReactNo
   const status = getNoteStatus(note);
   const { icon, color } = STATUS_APPEARANCES[status];
   return (
-    <View aria-live="polite" style={styles.row}>
-      {hasIcon && <Icon name={icon} size={ICON_SIZE} color={color} />}
-      <Text
-        variant="label"
-        color={color}
-        numberOfLines={1}
-        style={styles.label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-      >
-        {getStatusLabel(status)}
-      </Text>
-      {/* Always mounted, so that a heart animates when it arrives but not when the screen opens. */}
-      <View accessible role="img" aria-label={t("common.hearted")} style={!note.liked && styles.hidden}>
-        <AnimatedHeart isFilled={note.liked} size={ICON_SIZE} />
+    <View style={styles.container}>
+      <View aria-live="polite" style={styles.row}>
+        {hasIcon && <Icon name={icon} size={ICON_SIZE} color={color} />}
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        >
+          {getStatusLabel(status)}
+        </Text>
+        {/* Always mounted, so that a heart animates when it arrives but not when the screen opens. */}
+        <View accessible role="img" aria-label={t("common.hearted")} style={!note.liked && styles.hidden}>
+          <AnimatedHeart isFilled={note.liked} size={ICON_SIZE} />
+        </View>
       </View>
+      {/* Outside the live region, so that a screen reader does not announce every step. */}
+      {status === "uploading" && <UploadProgressBar noteId={note.id} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexShrink: 1 },
   row: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   label: { flexShrink: 1 },
   hidden: { display: "none" },

@@ -1,20 +1,18 @@
-import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "@lovesprig/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 
-import { useCaptureNote } from "@/hooks/drawing/use-capture-note";
 import { playHaptic } from "@/hooks/ui/haptics";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import { reportUnexpectedError } from "@/services/errors/errors";
 
-const RENDER_OUTPUT = { widthPx: RENDER_WIDTH_PX, heightPx: RENDER_HEIGHT_PX, format: "png" } as const;
+import { useDraftCapture } from "./use-draft-capture";
 
 export type SendStatus = "idle" | "sending" | "failed";
 
 /** `sendNote` captures the draft, queues it and returns to Home. */
 export function useSendNote(editor: NoteEditor): { status: SendStatus; sendNote: () => Promise<void> } {
   const navigation = useNavigation();
-  const captureNote = useCaptureNote();
+  const captureDraft = useDraftCapture(editor);
   const [status, setStatus] = useState<SendStatus>("idle");
   const isSendingRef = useRef(false);
 
@@ -28,11 +26,9 @@ export function useSendNote(editor: NoteEditor): { status: SendStatus; sendNote:
     if (isSendingRef.current) return;
     isSendingRef.current = true;
     setStatus("sending");
-    const photoUri = editor.photoUri.getValue();
+
     try {
-      const isQueued = await editor
-        .sendNote((content) => captureNote({ ...RENDER_OUTPUT, content, photoUri }))
-        .finally(() => (isSendingRef.current = false));
+      const isQueued = await editor.sendNote(captureDraft).finally(() => (isSendingRef.current = false));
       if (!isQueued) return setStatus("idle");
       playHaptic("success");
       navigation.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));

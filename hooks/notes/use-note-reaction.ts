@@ -15,12 +15,5 @@ export function useNoteReaction(note: ListedNote): { isSeen: boolean; isLiked: b
 /** The returned function resolves once `reaction` is stored on the device. */
 export function useAddReaction(noteId: string): (reaction: NoteReaction) => Promise<void> {
   const { sync } = useServices();
-  const { reactions } = useCoupleScope();
-  return useCallback(
-    async (reaction) => {
-      await reactions.addReaction(noteId, reaction);
-      void sync.syncDevice(["feed"]);
-    },
-    [noteId, reactions, sync],
-  );
+  return useCallback((reaction) => sync.addReaction(noteId, reaction), [noteId, sync]);
 }

@@ -10,7 +10,7 @@ import {
 import { z } from "zod";
 
 import { ApiError, CancellationError, hasErrorCode, NetworkError } from "@/services/errors/errors";
-import type { Bytes, Fetch, HttpResponse } from "@/services/platform";
+import type { Bytes, Fetch, HttpRequest, HttpResponse } from "@/services/platform";
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** For a response of up to several megabytes. */
@@ -28,6 +28,7 @@ export type RequestOptions = {
   /** Applies from the arrival of the response headers. */
   bodyTimeoutMs?: number;
   signal?: AbortSignal;
+  onUploadProgress?: HttpRequest["onUploadProgress"];
   /** The lowest API level that reads the request correctly. A server below it fails with `UNAVAILABLE`. */
   apiLevel?: number;
 };
@@ -102,7 +103,7 @@ export class HttpClient {
     readBody: (response: HttpResponse) => Promise<T>,
     method: string,
     path: string,
-    { json, media, bodyTimeoutMs = REQUEST_TIMEOUT_MS, signal, apiLevel = 1 }: RequestOptions = {},
+    { json, media, bodyTimeoutMs = REQUEST_TIMEOUT_MS, signal, onUploadProgress, apiLevel = 1 }: RequestOptions = {},
   ): Promise<T> {
     const { fetch, onUnauthorized } = this.options;
     const { url, headers } = this.getRequestTarget(formatLevelPrefix(apiLevel) + path);
@@ -122,7 +123,7 @@ export class HttpClient {
     try {
       assertActive();
       const combinedSignal = signal ? AbortSignal.any([signal, controller.signal]) : controller.signal;
-      const response = await fetch(url, { method, headers, body, signal: combinedSignal });
+      const response = await fetch(url, { method, headers, body, signal: combinedSignal, onUploadProgress });
       clearTimeout(timer);
       timer = setTimeout(() => controller.abort(), bodyTimeoutMs);
       if (response.status >= 300) {

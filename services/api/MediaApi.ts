@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import type { Bytes, HttpResponse } from "@/services/platform";
 
-import { DOWNLOAD_OPTIONS, type HttpClient } from "./HttpClient";
+import { DOWNLOAD_OPTIONS, type HttpClient, type RequestOptions } from "./HttpClient";
 
 const keyResponseSchema = z.object({ key: z.string() });
 
@@ -17,8 +17,12 @@ async function readImageBody(response: HttpResponse): Promise<Bytes> {
 export class MediaApi {
   constructor(private readonly http: HttpClient) {}
 
-  uploadMedia(bytes: Bytes, contentType: MediaContentType, signal?: AbortSignal): Promise<{ key: string }> {
-    return this.http.fetchJson(keyResponseSchema, "POST", "/media", { media: { bytes, contentType }, signal });
+  uploadMedia(
+    bytes: Bytes,
+    contentType: MediaContentType,
+    options?: Pick<RequestOptions, "signal" | "onUploadProgress">,
+  ): Promise<{ key: string }> {
+    return this.http.fetchJson(keyResponseSchema, "POST", "/media", { ...options, media: { bytes, contentType } });
   }
 
   downloadMedia(key: string, width?: VariantWidth): Promise<Bytes> {

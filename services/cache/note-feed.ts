@@ -78,6 +78,20 @@ export function listLatestNotes({ latestNote, ownLatestNote }: NoteFeed): Note[]
   );
 }
 
+/** Applies a new or changed note ahead of catch-up. The cursor stays, so catch-up still reports its current state. */
+export function putNote(feed: NoteFeed, note: Note, userId: string): NoteFeed {
+  const latestField = note.senderId === userId ? "ownLatestNote" : "latestNote";
+  const isLatest = note.createdAt >= (feed[latestField]?.createdAt ?? "");
+  return {
+    ...applyChanges(feed, { notes: [note], syncCursor: feed.syncCursor, hasMore: false }),
+    ...(isLatest && { [latestField]: note }),
+  };
+}
+
+export function findNote(feed: NoteFeed, noteId: string): Note | undefined {
+  return [...listLatestNotes(feed), ...feed.notes].find(({ id }) => id === noteId);
+}
+
 /** Applies a deletion ahead of catch-up. */
 export function removeNote(feed: NoteFeed, noteId: string): NoteFeed {
   const notes = feed.notes.filter(({ id }) => id !== noteId);

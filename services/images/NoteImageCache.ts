@@ -35,9 +35,17 @@ function getImagePath(noteId: string, variant: ImageVariant): string {
   return `${getDirectory(noteId)}/${VARIANTS[variant].fileName}`;
 }
 
+/** Returns the load in progress for `key`, or starts one. */
+function shareLoad<T>(loadByKey: Map<string, Promise<T>>, key: string, startLoad: () => Promise<T>): Promise<T> {
+  const load = loadByKey.get(key) ?? startLoad().finally(() => loadByKey.delete(key));
+  loadByKey.set(key, load);
+  return load;
+}
+
 /** Stores renders and strokes as files per note, so that they work offline and can be deleted with their note. */
 export class NoteImageCache {
-  private readonly requestByPath = new Map<string, Promise<string>>();
+  private readonly imageLoadByPath = new Map<string, Promise<string>>();
+  private readonly strokesLoadByNoteId = new Map<string, Promise<Stroke[]>>();
   private readonly deletedNoteIds = new Set<string>();
   private readonly limitThumbnailDownload = pLimit(MAX_THUMBNAIL_DOWNLOAD_COUNT);
 
@@ -48,11 +56,7 @@ export class NoteImageCache {
 
   /** Downloads the image unless it is cached. Concurrent calls share one download. */
   getImageUri(note: NoteReference, variant: ImageVariant): Promise<string> {
-    const path = getImagePath(note.id, variant);
-    const request =
-      this.requestByPath.get(path) ?? this.loadImage(note, variant).finally(() => this.requestByPath.delete(path));
-    this.requestByPath.set(path, request);
-    return request;
+    return shareLoad(this.imageLoadByPath, getImagePath(note.id, variant), () => this.loadImage(note, variant));
   }
 
   /** For lists: downloads are queued, and one is skipped if `signal` aborts first, as when its note was scrolled past. */
@@ -94,16 +98,9 @@ export class NoteImageCache {
     await this.storeFile(noteId, VARIANTS.original.fileName, bytes);
   }
 
-  /** Downloads the strokes unless they are cached. */
-  async getStrokes(noteId: string): Promise<Stroke[]> {
-    const path = `${getDirectory(noteId)}/${STROKES_FILE_NAME}`;
-    const cachedStrokes = await readJsonFile(this.files, path, noteContentSchema.shape.strokes).catch(
-      reportUnexpectedError,
-    );
-    if (cachedStrokes) return cachedStrokes;
-    const { strokes } = (await this.api.notes.getNote(noteId)).note;
-    await this.storeFile(noteId, STROKES_FILE_NAME, JSON.stringify(strokes)).catch(reportUnexpectedError);
-    return strokes;
+  /** Downloads the strokes unless they are cached. Concurrent calls share one download. */
+  getStrokes(noteId: string): Promise<Stroke[]> {
+    return shareLoad(this.strokesLoadByNoteId, noteId, () => this.loadStrokes(noteId));
   }
 
   deleteImages(noteId: string): Promise<void> {
@@ -117,6 +114,17 @@ export class NoteImageCache {
     for (const noteId of await this.files.listDirectory(IMAGES_DIRECTORY)) {
       if (!notes.some(({ id }) => id === noteId)) await this.files.deletePath(getDirectory(noteId));
     }
+  }
+
+  private async loadStrokes(noteId: string): Promise<Stroke[]> {
+    const path = `${getDirectory(noteId)}/${STROKES_FILE_NAME}`;
+    const cachedStrokes = await readJsonFile(this.files, path, noteContentSchema.shape.strokes).catch(
+      reportUnexpectedError,
+    );
+    if (cachedStrokes) return cachedStrokes;
+    const { strokes } = (await this.api.notes.getNote(noteId)).note;
+    await this.storeFile(noteId, STROKES_FILE_NAME, JSON.stringify(strokes)).catch(reportUnexpectedError);
+    return strokes;
   }
 
   private async loadImage(note: NoteReference, variant: ImageVariant): Promise<string> {

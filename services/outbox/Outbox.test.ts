@@ -59,14 +59,14 @@ describe("delivery", () => {
   it("stores one note and adds health once when the response is lost and the client retries", async () => {
     database.getCoupleRecord(user).plant.health = 50;
     server.addFault({ route: "POST /notes", count: 1, dropsResponse: true });
-    server.addFault({ route: "GET /notes", errorCode: "UNAVAILABLE" });
+    for (const connection of server.connections) connection.isSilent = true;
     const noteId = await device.sendNote();
     await advanceTime(2 * SECOND_MS);
     expect(server.countRequests("POST /notes")).toBe(2);
     expect(server.countRequests("POST /media")).toBe(1);
     expect(listReceivedIds()).toEqual([noteId]);
     expect(database.getPlant(user).health).toBe(65);
-    expect(getStates()).toEqual(["sent"]);
+    expect([getStates(), device.listNoteIds()]).toEqual([[], [noteId]]);
   });
 
   it("times out a hanging upload, and retries it before the next note", async () => {
@@ -80,7 +80,7 @@ describe("delivery", () => {
 
   it("gives a large upload a longer timeout", async () => {
     server.addFault({ route: "POST /media", delayMs: 3 * MINUTE_MS });
-    const noteId = await device.getScope().outbox.enqueueNote(createDraft(), new Uint8Array(2_000_000));
+    const noteId = await device.sendNote({}, new Uint8Array(2_000_000));
     await advanceTime(3 * MINUTE_MS);
     expect(listReceivedIds()).toEqual([noteId]);
   });

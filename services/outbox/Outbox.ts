@@ -1,4 +1,4 @@
-import { DAY_MS } from "@lovesprig/core";
+import { type CreateNoteResponse, DAY_MS } from "@lovesprig/core";
 
 import { getRetryDelayMs } from "@/services/async/backoff";
 import { RetryingTask } from "@/services/async/RetryingTask";
@@ -7,8 +7,16 @@ import type { Draft } from "@/services/drafts/DraftStore";
 import { isPermanentError, reportUnexpectedError } from "@/services/errors/errors";
 import type { Bytes, Platform } from "@/services/platform";
 
-import { getFailureChanges, getRetryDeadline, isOutageError, isPending, type OutboxEntry } from "./outbox-entry";
+import {
+  getFailureChanges,
+  getRetryDeadline,
+  isOutageError,
+  isPending,
+  type NoteCapture,
+  type OutboxEntry,
+} from "./outbox-entry";
 import { type PostDependencies, postEntry } from "./post-entry";
+import { UploadProgress } from "./UploadProgress";
 
 /** An entry can be overtaken once it has failed this often for a reason that may be its own. */
 const OVERTAKING_FAILURE_COUNT = 3;
@@ -27,8 +35,9 @@ export class Outbox {
   readonly unreadableEntryIds: ReadableStore<readonly string[]>;
   /** Notes whose cancellation the server does not have yet. */
   readonly cancelledNoteIds: ReadableStore<readonly string[]>;
-  /** Increases each time the server accepts or refuses a note, or accepts a cancellation. */
-  readonly completionCount = new Store(0);
+  /** Changes each time the server accepts a note, and with a null `response` when it refuses one or accepts a cancellation. */
+  readonly lastCompletion = new Store<{ response: CreateNoteResponse | null }>({ response: null });
+  readonly uploadProgress = new UploadProgress();
   private readonly flushTask = new RetryingTask(() => this.processEntries());
   private readonly failureCountsByNoteId = new Map<string, FailureCounts>();
   private readonly backoffTimers: ReturnType<typeof setTimeout>[] = [];
@@ -43,10 +52,15 @@ export class Outbox {
   }
 
   /** Resolves to the note's id once it is durable and its draft is deleted. Delivery continues afterwards. */
-  async enqueueNote(draft: Draft, renderBytes: Bytes): Promise<string> {
+  async enqueueNote(draft: Draft, capture: NoteCapture | Bytes): Promise<string> {
     const { platform, store } = this.dependencies;
     const noteId = platform.createUuid();
-    await store.addEntry(noteId, draft, renderBytes, platform.clock.getNow().toISOString());
+    await store.addEntry(
+      noteId,
+      draft,
+      "render" in capture ? capture : { render: capture, overlay: null },
+      platform.clock.getNow().toISOString(),
+    );
     this.retryNow();
     return noteId;
   }
@@ -82,17 +96,19 @@ export class Outbox {
     this.retryNow();
   }
 
-  /** Removes an entry whose note is in the feed. `storeRender` can keep its picture. */
-  async completeEntry(entryId: string, storeRender: (bytes: Bytes) => Promise<void>): Promise<void> {
-    const { store } = this.dependencies;
-    await store.readImage(entryId, "render.png").then(storeRender).catch(reportUnexpectedError);
-    await store.removeEntry(entryId);
+  /** Removes an entry whose note is in the feed. */
+  async completeEntry(entryId: string): Promise<void> {
+    await this.dependencies.store.removeEntry(entryId);
     // An entry in backoff is completed when only its response was lost.
     if (this.failureCountsByNoteId.delete(entryId)) this.retryNow();
   }
 
   getRenderUri(entryId: string): Promise<string | null> {
-    return this.dependencies.store.getRenderUri(entryId);
+    return this.dependencies.store.getImageUri(entryId, "render.png");
+  }
+
+  readRender(entryId: string): Promise<Bytes> {
+    return this.dependencies.store.readImage(entryId, "render.png");
   }
 
   stop(): void {
@@ -146,7 +162,7 @@ export class Outbox {
         if (!isPermanentError(error)) return void this.startBackoff(noteId, error);
       }
       await store.completeCancellation(noteId);
-      this.reportCompletion(noteId);
+      this.reportCompletion(noteId, null);
     }
   }
 
@@ -176,10 +192,13 @@ export class Outbox {
     // A cancellation removes the entry, and so does the sync when an earlier attempt turns out to have succeeded.
     const isObsolete = (): boolean => this.isStopped || !this.entries.getValue().some(({ id }) => id === entry.id);
     this.activeAttempt = { entryId: entry.id, controller };
+    let response: CreateNoteResponse | null = null;
     try {
       await store.updateEntry(entry.id, { deliveryState: "uploading" });
       if (isObsolete()) return "completed";
-      await postEntry(this.dependencies, entry, controller.signal);
+      response = await this.uploadProgress.trackAttempt(entry.id, (onProgress) =>
+        postEntry(this.dependencies, entry, { signal: controller.signal, onProgress }),
+      );
       await store.updateEntry(entry.id, { deliveryState: "sent", failureReason: null });
     } catch (error) {
       if (isObsolete()) return "completed";
@@ -189,13 +208,13 @@ export class Outbox {
       await store.updateEntry(entry.id, this.canSend() || !result ? changes : { ...changes, failureReason: null });
       if (result) return result;
     }
-    this.reportCompletion(entry.id);
+    this.reportCompletion(entry.id, response);
     return "completed";
   }
 
-  private reportCompletion(noteId: string): void {
+  private reportCompletion(noteId: string, response: CreateNoteResponse | null): void {
     this.failureCountsByNoteId.delete(noteId);
-    this.completionCount.setValue(this.completionCount.getValue() + 1);
+    this.lastCompletion.setValue({ response });
   }
 
   private startBackoff(noteId: string, error: unknown): AttemptResult {

@@ -10,12 +10,12 @@ import { readJsonFile, readJsonItem, writeJsonItem } from "@/services/storage/js
 import { PersistedStore } from "@/services/storage/PersistedStore";
 import type { ScopedStorage } from "@/services/storage/ScopedStorage";
 
-import { outboxEntrySchema, type OutboxEntry } from "./outbox-entry";
+import { type NoteCapture, outboxEntrySchema, type OutboxEntry } from "./outbox-entry";
 
 const KEY_PREFIX = "outbox.";
 const DIRECTORY = "outbox";
 
-export type EntryImageName = "render.png" | "photo.jpg";
+export type EntryImageName = "render.png" | "overlay.png" | "photo.jpg";
 
 function getFilePath(entryId: string, fileName: EntryImageName | "strokes.json"): string {
   return `${DIRECTORY}/${entryId}/${fileName}`;
@@ -76,14 +76,15 @@ export class OutboxStore {
   }
 
   /** Moves `draft` into the outbox. If this rejects, nothing was queued and the draft is intact. */
-  addEntry(id: string, draft: Draft, renderBytes: Bytes, queuedAt: Instant): Promise<void> {
+  addEntry(id: string, draft: Draft, { render, overlay }: NoteCapture, queuedAt: Instant): Promise<void> {
     const { strokes, photoPath } = draft;
     const { documentFiles } = this.storage;
     return this.queue.runTask(async () => {
       const photoBytes = photoPath === null ? null : requireFile(await this.drafts.readPhoto(photoPath), photoPath);
       await Promise.all([
         documentFiles.writeFile(getFilePath(id, "strokes.json"), stringifyStrokes(strokes)),
-        documentFiles.writeFile(getFilePath(id, "render.png"), renderBytes),
+        documentFiles.writeFile(getFilePath(id, "render.png"), render),
+        overlay && documentFiles.writeFile(getFilePath(id, "overlay.png"), overlay),
         photoBytes && documentFiles.writeFile(getFilePath(id, "photo.jpg"), photoBytes),
       ]);
       const entry: OutboxEntry = {
@@ -145,8 +146,8 @@ export class OutboxStore {
     return requireFile(await this.storage.documentFiles.readBytes(path), path);
   }
 
-  getRenderUri(entryId: string): Promise<string | null> {
-    return this.storage.documentFiles.getFileUri(getFilePath(entryId, "render.png"));
+  getImageUri(entryId: string, fileName: EntryImageName): Promise<string | null> {
+    return this.storage.documentFiles.getFileUri(getFilePath(entryId, fileName));
   }
 
   private writeEntry(entry: OutboxEntry): Promise<void> {

@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { getErrorMessage } from "@/services/errors/error-messages";
 import { ApiError, hasErrorCode, isPermanentError, UnreadableRecordError } from "@/services/errors/errors";
+import type { Bytes } from "@/services/platform";
 
 const RETRY_WINDOW_MS = DAY_MS;
 
@@ -22,11 +23,15 @@ export const outboxEntrySchema = contentSummarySchema.extend({
   /** Keys of completed uploads, kept so that a retry does not upload again. */
   renderKey: z.string().nullable(),
   imageKey: z.string().nullable(),
+  overlayKey: z.string().nullish(),
   /** True until the draft that this entry came from is deleted. */
   hasDraft: z.boolean(),
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 export type DeliveryState = OutboxEntry["deliveryState"];
+
+/** The PNG images of a note. `overlay` is what lies on a photo, with a transparent background; null for a drawing. */
+export type NoteCapture = { render: Bytes; overlay: Bytes | null };
 
 export function isPending({ deliveryState }: OutboxEntry): boolean {
   return deliveryState === "queued" || deliveryState === "uploading";
@@ -44,7 +49,8 @@ export function isOutageError(error: unknown): boolean {
 
 /** Returns the changes to an entry after an attempt failed with `error`. */
 export function getFailureChanges(error: unknown): Partial<OutboxEntry> {
-  if (hasErrorCode(error, "MEDIA_NOT_FOUND")) return { deliveryState: "queued", renderKey: null, imageKey: null };
+  if (hasErrorCode(error, "MEDIA_NOT_FOUND"))
+    return { deliveryState: "queued", renderKey: null, imageKey: null, overlayKey: null };
   const isPermanent = isPermanentError(error) || error instanceof UnreadableRecordError;
   return { deliveryState: isPermanent ? "failed" : "queued", failureReason: getErrorMessage(error) };
 }

@@ -7,6 +7,8 @@ export type HttpRequest = {
   headers: Record<string, string>;
   body?: string | Bytes;
   signal: AbortSignal;
+  /** Receives the number of bytes of `body` that have been sent. A platform may skip it for a small body. */
+  onUploadProgress?: (sentBytes: number) => void;
 };
 export type HttpResponse = {
   status: number;

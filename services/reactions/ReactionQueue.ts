@@ -1,4 +1,4 @@
-import { noteReactionSchema, type NoteReaction } from "@lovesprig/core";
+import { noteReactionSchema, type Note, type NoteReaction } from "@lovesprig/core";
 import { z } from "zod";
 
 import type { ApiClient } from "@/services/api/ApiClient";
@@ -27,20 +27,23 @@ export class ReactionQueue {
   }
 
   /**
-   * Sends the pending reactions, then runs `refreshFeed`, and only then removes them, so that a heart never flickers.
-   * A failed reaction does not prevent `refreshFeed`; its error is thrown afterwards.
+   * Sends the pending reactions, then runs `updateFeed`, and only then removes them, so that a heart never flickers.
+   * `updateFeed` receives the updated notes, or null if any request failed. A retryable error is thrown afterwards.
    */
-  async flushReactions(refreshFeed: () => Promise<void>): Promise<void> {
+  async flushReactions(updateFeed: (notes: Note[] | null) => Promise<void>): Promise<void> {
     const completedReactions = new Set<NoteReaction>();
+    const updatedNotes: Note[] = [];
     const results = await Promise.allSettled(
       Object.entries(this.pendingReactions.getValue()).map(async ([noteId, reaction]) => {
-        await this.api.notes.updateNote(noteId, reaction).catch((error: unknown) => {
+        try {
+          updatedNotes.push((await this.api.notes.updateNote(noteId, reaction)).note);
+        } catch (error) {
           if (!isPermanentError(error)) throw error;
-        });
+        }
         completedReactions.add(reaction);
       }),
     );
-    await refreshFeed();
+    await updateFeed(updatedNotes.length === results.length ? updatedNotes : null);
     // A reaction that changed meanwhile is a new object, and stays pending.
     await this.pendingReactions.updateValue((reactions) =>
       Object.fromEntries(Object.entries(reactions).filter(([, reaction]) => !completedReactions.has(reaction))),

@@ -1,4 +1,7 @@
 import {
+  canReplayNote,
+  type Note,
+  type Plant,
   REALTIME_HEARTBEAT_INTERVAL_MS,
   REALTIME_PATH,
   realtimeEventSchema,
@@ -15,11 +18,10 @@ import type { SyncService } from "@/services/sync/SyncService";
 import { openReconnectingSocket } from "./reconnecting-socket";
 import { createSocketSwitch } from "./socket-switch";
 
-const STALE_RESOURCES_BY_EVENT: Record<RealtimeEvent["type"], readonly Resource[]> = {
-  "note.created": ["feed", "plant"],
-  "note.updated": ["feed"],
+type SignalEvent = Exclude<RealtimeEvent, { note: Note } | { plant: Plant }>;
+
+const STALE_RESOURCES_BY_EVENT: Record<SignalEvent["type"], readonly Resource[]> = {
   "note.deleted": ["feed"],
-  "plant.updated": ["plant"],
   "milestones.updated": ["milestones"],
   "couple.created": RESOURCES,
   "couple.updated": ["profile"],
@@ -27,8 +29,8 @@ const STALE_RESOURCES_BY_EVENT: Record<RealtimeEvent["type"], readonly Resource[
 };
 
 /**
- * Holds `/ws` while the app is signed in and in the foreground. Events only mark resources as stale:
- * the sync is the cache's single writer, so duplicated or reordered events cannot corrupt it.
+ * Holds `/ws` while the app is signed in and in the foreground. The sync is the cache's single writer, and
+ * fetches whatever an event cannot prove to be current, so duplicated or reordered events cannot corrupt it.
  */
 export function startRealtime(
   { platform, session, coupleScopes }: Pick<ServiceContext, "platform" | "session" | "coupleScopes">,
@@ -38,11 +40,14 @@ export function startRealtime(
     const event = realtimeEventSchema.safeParse(frame).data;
     if (!event) return;
     const userId = session.getValue()?.userId;
-    void sync.syncDevice(STALE_RESOURCES_BY_EVENT[event.type]);
+    if ("note" in event) void sync.receiveNote(event.note);
+    else if ("plant" in event) void sync.receivePlant(event.plant);
+    else void sync.syncDevice(STALE_RESOURCES_BY_EVENT[event.type]);
     const scope = coupleScopes.getValue();
     if (event.type === "note.created" && event.note.senderId !== userId && event.note.coupleId === scope?.coupleId) {
-      // Downloading beside the sync saves a round trip before Home can show the note.
+      // Downloading beside the sync saves a round trip before Home can show or replay the note.
       scope.images.getImageUri(event.note, "full").catch(reportUnexpectedError);
+      if (canReplayNote(event.note)) scope.images.getStrokes(event.note.id).catch(reportUnexpectedError);
     }
   }
 

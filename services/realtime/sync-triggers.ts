@@ -20,8 +20,13 @@ export function startSyncTriggers(
     push.onReceive(() => sync.runBackgroundSync()),
     coupleScopes.subscribe(() => {
       const outbox = coupleScopes.getValue()?.outbox;
-      // The profile is included because a rejected note can mean that the couple has ended.
-      outbox?.completionCount.subscribe(() => void sync.syncDevice(["profile", "feed", "plant"]));
+      outbox?.lastCompletion.subscribe(() => {
+        const { response } = outbox.lastCompletion.getValue();
+        // The profile is included because a rejected note can mean that the couple has ended.
+        if (!response) return void sync.syncDevice(["profile", "feed", "plant"]);
+        void sync.receiveNote(response.note);
+        void sync.receivePlant(response.plant);
+      });
       // Each queued note has a reminder for its deadline.
       let previousDeadlines = "";
       outbox?.entries.subscribe(() => {

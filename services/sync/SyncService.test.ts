@@ -79,6 +79,36 @@ describe("realtime", () => {
     expect(await device.getScope().images.getCachedImageUri(note.id, "full")).not.toBeNull();
   });
 
+  it("restores no earlier state when events are repeated in reverse order", async () => {
+    const publishSpy = jest.spyOn(database, "publishToCouple");
+    const deletedNoteId = await device.sendNote();
+    const note = database.createNote(partner);
+    await advanceTime();
+    await device.services.sync.addReaction(note.id, { liked: true });
+    await device.services.notes.deleteNote(deletedNoteId);
+    await device.services.plant.renamePlant("Fern");
+    await advanceTime();
+
+    for (const [, ...events] of publishSpy.mock.calls.splice(0).reverse()) database.publishToCouple(user, ...events);
+    await advanceTime();
+
+    expect(device.getData()).toMatchObject({
+      feed: { notes: [{ id: note.id, liked: true }], ownLatestNote: null },
+      plant: { growthPoints: 40, name: "Fern" },
+    });
+  });
+
+  it("shows a sent note from the response alone, and later catches up on a note that it missed", async () => {
+    for (const connection of server.connections) connection.isSilent = true;
+    const missedNote = database.createNote(partner);
+    const noteId = await device.sendNote();
+    await advanceTime();
+    expect(device.getData()).toMatchObject({ feed: { ownLatestNote: { id: noteId } }, plant: { growthPoints: 40 } });
+
+    await advanceTime(MINUTE_MS);
+    expect(device.listNoteIds()).toEqual([noteId, missedNote.id]);
+  });
+
   it("keeps one connection while heartbeats arrive", async () => {
     const [connection] = server.connections;
     await advanceTime(10 * MINUTE_MS);

@@ -1,10 +1,19 @@
-import type { Couple, Profile } from "@lovesprig/core";
+import {
+  type Couple,
+  isTombstone,
+  type Note,
+  type NoteReaction,
+  type Plant,
+  type Profile,
+  type Tombstone,
+} from "@lovesprig/core";
+import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { RetryingTask } from "@/services/async/RetryingTask";
 import { SerialQueue } from "@/services/async/SerialQueue";
 import { Store } from "@/services/async/Store";
 import { type DeviceData, type Resource, RESOURCES } from "@/services/cache/DeviceCache";
-import { listLatestNotes, removeNote } from "@/services/cache/note-feed";
+import { findNote, listLatestNotes, type NoteFeed, putNote, removeNote } from "@/services/cache/note-feed";
 import type { CoupleScope } from "@/services/context/CoupleScopeManager";
 import type { ServiceContext } from "@/services/context/service-context";
 import { reportUnexpectedError } from "@/services/errors/errors";
@@ -15,6 +24,10 @@ const MAX_ENDED_COUPLE_COUNT = 50;
 
 /** Makes one device feature match the cache. Idempotent; with an empty cache it clears the feature. */
 export type DeviceEffect = () => Promise<void>;
+
+function isDeepEqual(left: unknown, right: unknown): boolean {
+  return replaceEqualDeep(left, right) === left;
+}
 
 /** The single writer of the device cache. */
 export class SyncService {
@@ -43,13 +56,54 @@ export class SyncService {
     this.effectTasks = effects.map((effect) => new RetryingTask(() => context.restoreState().then(effect)));
   }
 
-  /** Refreshes `resources`, then starts the outbox and the effects. Resolves to whether it succeeded; never rejects. */
+  /**
+   * Sends pending reactions and refreshes `resources`, then starts the outbox and the effects.
+   * Resolves to whether it succeeded; never rejects.
+   */
   async syncDevice(resources: readonly Resource[] = RESOURCES): Promise<boolean> {
     for (const resource of resources) this.staleResources.add(resource);
     const isSuccessful = await this.syncTask.requestRun();
     void this.context.coupleScopes.getValue()?.outbox.flushEntries();
     void this.applyEffects();
     return isSuccessful;
+  }
+
+  /**
+   * Takes the note of an event or of a post's response. One that is in the outbox moves to the feed, and one that the
+   * feed already holds is ignored. Any other may be out of date, so it only starts a catch-up. Never rejects.
+   */
+  receiveNote(note: Note | Tombstone): Promise<void> {
+    return this.applyOrRefresh("feed", async (scope) => {
+      const { feed } = this.context.cache.getData();
+      if (!feed || isTombstone(note)) return false;
+      const cachedNote = findNote(feed, note.id);
+      if (!scope.outbox.entries.getValue().some(({ id }) => id === note.id)) return isDeepEqual(cachedNote, note);
+      if (!cachedNote) await this.putNotes(scope, [note]);
+      return !cachedNote;
+    });
+  }
+
+  /** Takes the plant of an event or of a post's response, and fetches it if it may be out of date. Never rejects. */
+  receivePlant(plant: Plant): Promise<void> {
+    const { cache } = this.context;
+    // Growth never decreases, so it orders two states. Publishing first lets a sync in progress persist the plant.
+    if (plant.growthPoints > (cache.getData().plant?.growthPoints ?? Infinity)) cache.publishData({ plant });
+    return this.applyOrRefresh("plant", async () => {
+      await cache.updateData();
+      return isDeepEqual(cache.getData().plant, plant);
+    });
+  }
+
+  /** Resolves once `reaction` is stored on the device, and then sends it. */
+  async addReaction(noteId: string, reaction: NoteReaction): Promise<void> {
+    const { cache, coupleScopes } = this.context;
+    const { feed } = cache.getData();
+    // A screen renders after the cache changes, so it can ask again for a mark that the server has just confirmed.
+    const { seen: _seen, ...otherFields } = reaction;
+    const changes = feed && findNote(feed, noteId)?.seenAt ? otherFields : reaction;
+    if (Object.keys(changes).length === 0) return;
+    await coupleScopes.getValue()?.reactions.addReaction(noteId, changes);
+    void this.syncDevice([]);
   }
 
   /** Syncs, and retries unsent notes without waiting for their backoff. */
@@ -136,6 +190,15 @@ export class SyncService {
     for (const task of [this.syncTask, ...this.effectTasks]) task.stop();
   }
 
+  /** Runs `apply` exclusively, and refreshes `resource` unless it resolves to true. */
+  private async applyOrRefresh(resource: Resource, apply: (scope: CoupleScope) => Promise<boolean>): Promise<void> {
+    const isApplied = await this.runExclusively(async () => {
+      const scope = this.context.coupleScopes.getValue();
+      return scope !== null && apply(scope);
+    }).catch(reportUnexpectedError);
+    await this.syncDevice(isApplied ? [] : [resource]);
+  }
+
   private async syncStaleResources(): Promise<void> {
     const resources = this.staleResources;
     this.staleResources = new Set();
@@ -159,9 +222,11 @@ export class SyncService {
     const scope = coupleScopes.getValue();
     const couple = profile?.couple;
     if (!couple || !scope) return;
+    const isFeedStale = isStale("feed") || !isFeedCurrentForPremium(feed, couple);
     const refreshes = [
-      (isStale("feed") || !isFeedCurrentForPremium(feed, couple)) &&
-        scope.reactions.flushReactions(() => this.refreshFeed(scope, couple)),
+      scope.reactions.flushReactions((notes) =>
+        notes && !isFeedStale ? this.putNotes(scope, notes) : this.refreshFeed(scope, couple),
+      ),
       isStale("plant") && api.plant.getPlant().then(({ plant }) => cache.publishData({ plant })),
       isStale("milestones") &&
         api.milestones.listMilestones().then(({ milestones }) => cache.publishData({ milestones })),
@@ -192,23 +257,46 @@ export class SyncService {
     await this.applyProfile(profile);
   }
 
-  private async refreshFeed({ outbox, images }: CoupleScope, couple: Couple): Promise<void> {
+  private async refreshFeed(scope: CoupleScope, couple: Couple): Promise<void> {
+    const { outbox, images } = scope;
     const { api, cache } = this.context;
     const shouldReload = this.shouldReloadFeed;
     this.shouldReloadFeed = false;
     const sentEntries = outbox.entries.getValue().filter(({ deliveryState }) => deliveryState === "sent");
     const cachedFeed = cache.getData().feed;
-    const update = await fetchFeedUpdate(api, cachedFeed, couple, shouldReload);
-    const { deletedNoteIds } = update;
-    const feed = outbox.cancelledNoteIds.getValue().reduce(removeNote, update.feed);
+    const { feed, deletedNoteIds } = await fetchFeedUpdate(api, cachedFeed, couple, shouldReload);
     if (cachedFeed && !deletedNoteIds) await this.discardDeviceTokens();
     // Images are deleted before the cursor advances, so that a crash in between repeats the deletion.
     if (deletedNoteIds) for (const noteId of deletedNoteIds) await images.deleteImages(noteId);
     else await images.retainImages([...feed.notes, ...listLatestNotes(feed)]);
-    await cache.updateData({ feed });
+    await this.commitFeed(scope, feed, [
+      ...[...sentEntries, ...feed.notes].map(({ id }) => id),
+      ...(deletedNoteIds ?? []),
+    ]);
+  }
 
-    const deliveredIds = new Set([...[...sentEntries, ...feed.notes].map(({ id }) => id), ...(deletedNoteIds ?? [])]);
-    for (const { id } of outbox.entries.getValue())
-      if (deliveredIds.has(id)) await outbox.completeEntry(id, (bytes) => images.storeOriginal(id, bytes));
+  /** `notes` must be newer than the latest catch-up. */
+  private async putNotes(scope: CoupleScope, notes: readonly Note[]): Promise<void> {
+    const { feed, profile } = this.context.cache.getData();
+    if (!feed || !profile) return;
+    const updatedFeed = notes.reduce((result, note) => putNote(result, note, profile.user.id), feed);
+    await this.commitFeed(
+      scope,
+      updatedFeed,
+      notes.map(({ id }) => id),
+    );
+  }
+
+  /** Stores `feed`, and removes the outbox entries of `deliveredNoteIds`. */
+  private async commitFeed({ outbox, images }: CoupleScope, feed: NoteFeed, deliveredNoteIds: string[]): Promise<void> {
+    const entries = outbox.entries.getValue().filter(({ id }) => deliveredNoteIds.includes(id));
+    // A render is cached before its note is in the feed, or a screen would download it.
+    for (const { id } of entries)
+      await outbox
+        .readRender(id)
+        .then((bytes) => images.storeOriginal(id, bytes))
+        .catch(reportUnexpectedError);
+    await this.context.cache.updateData({ feed: outbox.cancelledNoteIds.getValue().reduce(removeNote, feed) });
+    for (const { id } of entries) await outbox.completeEntry(id);
   }
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { captureRef } from "react-native-view-shot";
 
 import { NoteSurface } from "@/components/drawing/note-surface";
@@ -17,6 +17,12 @@ export async function layOutCapture() {
   const surface = (await screen.findByTestId("capture-stage")).findByType(NoteSurface);
   fireEvent(surface, "layout");
   return surface;
+}
+
+/** Waits for the second capture of a photo note, which has no photo. */
+export async function layOutOverlayCapture() {
+  await waitFor(() => expect(screen.getByTestId("capture-stage").findByType(NoteSurface).props.photoUri).toBeNull());
+  await layOutCapture();
 }
 
 /** Needs `jest.mock("react-native-view-shot")`. */

@@ -1,13 +1,25 @@
 import type { ReadableStore } from "@/services/async/Store";
-import type { Connectivity, OpenSocket } from "@/services/platform";
+import type { Connectivity, HttpRequest, OpenSocket } from "@/services/platform";
 
-/** Requests and sockets that fail while `onlineStore` is false, without the console errors of the browser's offline mode. */
+import { createSlowLink } from "../../slow-link";
+
+type BrowserRequest = Partial<HttpRequest> & Pick<HttpRequest, "signal">;
+
+/**
+ * Requests and sockets that fail while `onlineStore` is false, without the console errors of the browser's offline mode.
+ * While `isSlow` returns true, they pass through a slow link.
+ */
 export class BrowserNetwork {
   readonly connectivity: Connectivity;
   /** Aborted while offline. */
   private controller = new AbortController();
 
-  constructor(onlineStore: ReadableStore<boolean>) {
+  private readonly link = createSlowLink();
+
+  constructor(
+    onlineStore: ReadableStore<boolean>,
+    private readonly isSlow: () => boolean = () => false,
+  ) {
     this.connectivity = { isOnline: onlineStore.getValue, subscribe: onlineStore.subscribe, setServerUrl: () => {} };
     const updateController = (): void => {
       if (onlineStore.getValue()) this.controller = new AbortController();
@@ -17,8 +29,10 @@ export class BrowserNetwork {
     updateController();
   }
 
-  readonly fetch = (url: string, request: RequestInit & { signal: AbortSignal }): Promise<Response> =>
-    fetch(url, { ...request, signal: AbortSignal.any([request.signal, this.controller.signal]) });
+  readonly fetch = (url: string, request: BrowserRequest): Promise<Response> => {
+    const options = { ...request, signal: AbortSignal.any([request.signal, this.controller.signal]) };
+    return this.isSlow() ? this.fetchSlowly(url, options) : fetch(url, options);
+  };
 
   readonly openSocket: OpenSocket = ({ url, token }, { onMessage, onClose }) => {
     const { signal } = this.controller;
@@ -35,11 +49,30 @@ export class BrowserNetwork {
       else socket.close();
     };
     signal.addEventListener("abort", closeSocket);
-    socket.onmessage = (event: MessageEvent<string>) => onMessage(event.data);
+    socket.onmessage = async ({ data }: MessageEvent<string>) => {
+      if (this.isSlow()) await this.link.downlink.waitForArrival();
+      if (socket.onmessage) onMessage(data);
+    };
     socket.onclose = ({ code }) => {
+      socket.onmessage = null;
       signal.removeEventListener("abort", closeSocket);
       onClose(code);
     };
     return { close: closeSocket };
   };
+
+  /** A response is delayed by its decompressed size, because the browser does not report the other. */
+  private async fetchSlowly(url: string, request: BrowserRequest): Promise<Response> {
+    const { body = "", signal, onUploadProgress } = request;
+    const { uplink, downlink } = this.link;
+    let sentBytes = 0;
+    const bodyBytes = typeof body === "string" ? new TextEncoder().encode(body) : body;
+    await uplink.sendBytes(bodyBytes, ({ length }) => onUploadProgress?.((sentBytes += length)), signal);
+    await uplink.waitForArrival();
+    const response = await fetch(url, request);
+    const responseBytes = await response.bytes();
+    await downlink.sendBytes(responseBytes, () => {}, signal);
+    await downlink.waitForArrival();
+    return new Response(responseBytes.length > 0 ? responseBytes : null, response);
+  }
 }

@@ -56,7 +56,7 @@ it("refuses a new note before its body, and completes a note that has begun with
 
   expect(response).toMatchObject({ statusCode: 503, headers: { "retry-after": "2" } });
   expect(await callApi(recipient, `GET /media/${note.renderKey}?width=768`)).toEqual(
-    await encodeVariant(await mediaStore.readFile(renderKey), 768, true),
+    await encodeVariant({ base: await mediaStore.readFile(renderKey) }, 768, true),
   );
   await expect(uploadMedia(sender)).rejects.toThrow(REFUSED);
 });

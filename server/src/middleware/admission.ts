@@ -90,26 +90,34 @@ async function receiveBody(
 }
 
 /** Counts a response that its client has yet to read, and closes the connection on eviction. */
-async function drainResponse(response: Response, memory: MemoryBudget, allocation: Allocation): Promise<void> {
-  if (response.closed || response.writableLength === 0) return;
+async function drainResponse(
+  response: Response,
+  bodyBytes: number,
+  memory: MemoryBudget,
+  allocation: Allocation,
+): Promise<void> {
+  // A body that is being compressed has not reached the response's buffer yet.
+  const heldBytes = response.hasHeader("Content-Encoding") ? bodyBytes : response.writableLength;
+  if (response.closed || heldBytes === 0) return;
   allocation.transfer = new Transfer(0);
   allocation.isEvictable = true;
-  memory.addBytes(allocation, response.writableLength);
+  memory.addBytes(allocation, heldBytes);
   await once(response, "close", { signal: allocation.controller.signal }).catch(() => response.destroy());
 }
 
 /**
- * Calls `next`, and resolves when the handlers have finished. A handler continues after its client has disconnected,
- * and then ends the response without any event. A streaming handler stops by itself.
+ * Calls `next`, and resolves to the size of the final chunk when the handlers have finished. A handler continues after
+ * its client has disconnected, and then ends the response without any event. A streaming handler stops by itself.
  */
-function runHandlers(response: Response, next: NextFunction): Promise<void> {
+function runHandlers(response: Response, next: NextFunction): Promise<number> {
   return new Promise((resolve) => {
     const endResponse = response.end;
     response.end = (...parameters: unknown[]) => {
-      resolve();
+      const [chunk] = parameters;
+      resolve(typeof chunk === "string" || Buffer.isBuffer(chunk) ? Buffer.byteLength(chunk) : 0);
       return Reflect.apply(endResponse, response, parameters);
     };
-    response.once("close", () => response.headersSent && resolve());
+    response.once("close", () => response.headersSent && resolve(0));
     next();
   });
 }
@@ -148,14 +156,15 @@ export function createPermitGuard({ admission }: Context): RequestHandler {
       memory.addBytes(allocation, REQUEST_OVERHEAD_BYTES);
       if (maxBodyBytes) request.body = await receiveBody(request, maxBodyBytes, memory, allocation);
       const { byteCount } = allocation;
+      let responseBytes = 0;
       await queue.runTask({ subject, isContinuation, byteCount, signal: controller.signal }, async () => {
         response.off("close", cancelRequest);
         allocation.isEvictable = false;
-        await runHandlers(response, next);
+        responseBytes = await runHandlers(response, next);
         request.body = undefined;
         await waitForCooldown?.();
       });
-      await drainResponse(response, memory, allocation);
+      await drainResponse(response, responseBytes, memory, allocation);
     } finally {
       request.body = undefined;
       memory.releaseAllocation(allocation);

@@ -1,5 +1,6 @@
 import { VARIANT_WIDTHS, type VariantWidth } from "@lovesprig/core";
 
+import { encodeOriginal, type ImageSource } from "./images";
 import { queryRow } from "../../db";
 import { ApiError, createNotFoundError } from "../../errors";
 import type { Context } from "../context";
@@ -21,18 +22,39 @@ async function hasMediaRow({ pool }: Context, key: string): Promise<boolean> {
   return (await queryRow(pool, "SELECT FROM media WHERE key = $1", [key])) !== null;
 }
 
-/** Throws `NOT_FOUND` for deleted media. Returns null if the media exists and the store has lost its file. */
-export async function findOriginal(context: Context, key: string): Promise<Buffer | null> {
+/** Throws `NOT_FOUND` for deleted media. Returns null if the media exists and the store has lost a file of it. */
+async function findImageSource(context: Context, key: string): Promise<ImageSource | null> {
   const bytes = await context.mediaStore.readFile(key).catch(rethrowStoreError);
-  if (!bytes && !(await hasMediaRow(context, key))) throw createNotFoundError("image", "key");
-  return bytes;
+  if (bytes) return { base: bytes };
+  const row = await queryRow<{ photoKey: string | null; overlayKey: string | null }>(
+    context.pool,
+    `SELECT photo_key AS "photoKey", overlay_key AS "overlayKey" FROM media WHERE key = $1`,
+    [key],
+  );
+  if (!row) throw createNotFoundError("image", "key");
+  if (!row.photoKey || !row.overlayKey) return null;
+  const [photo, overlay] = await Promise.all([
+    findImageSource(context, row.photoKey),
+    findImageSource(context, row.overlayKey),
+  ]);
+  return photo && overlay && { base: photo.base, overlay: overlay.base };
 }
 
-/** Like `findOriginal`, but a lost file is a store failure. */
-export async function readOriginal(context: Context, key: string): Promise<Buffer> {
+/** Like `findImageSource`, but a lost file is a store failure. */
+export async function readImageSource(context: Context, key: string): Promise<ImageSource> {
   return (
-    (await findOriginal(context, key)) ?? rethrowStoreError(new Error(`The store has no file for media key ${key}`))
+    (await findImageSource(context, key)) ?? rethrowStoreError(new Error(`The store has no file for media key ${key}`))
   );
+}
+
+/** Returns the uploaded bytes, or the PNG of a composed render. Returns null if the store has lost a file. */
+export async function findOriginal(context: Context, key: string): Promise<Buffer | null> {
+  const source = await findImageSource(context, key);
+  return source && encodeOriginal(source);
+}
+
+export async function readOriginal(context: Context, key: string): Promise<Buffer> {
+  return encodeOriginal(await readImageSource(context, key));
 }
 
 /**

@@ -120,7 +120,9 @@ it.each(["srgb", "rgb16"])("preserves the colours of a Display P3 image (%s) whe
   expect(await sharp(rotatedImage).metadata()).toMatchObject({ space, hasProfile: true, orientation: 6 });
 
   for (const original of [image, await sanitizeBytes(rotatedImage, "png")]) {
-    expect(getColorDistance(await readPixel(await encodeVariant(original, 768), 0.5, 0.5), color)).toBeLessThan(5);
+    expect(
+      getColorDistance(await readPixel(await encodeVariant({ base: original }, 768), 0.5, 0.5), color),
+    ).toBeLessThan(5);
   }
 });
 
@@ -149,7 +151,7 @@ it("keeps the variants of typical notes small", async () => {
   const photoRender = await sharp(await createPhotoJpeg({ width: 768, height: 960 }))
     .png()
     .toBuffer();
-  expect((await encodeVariant(photoRender, 768)).length).toBeLessThan(200_000);
-  expect((await encodeVariant(photoRender, 320)).length).toBeLessThan(30_000);
-  expect((await encodeVariant(await createDrawingPng(), 320)).length).toBeLessThan(8000);
+  expect((await encodeVariant({ base: photoRender }, 768)).length).toBeLessThan(200_000);
+  expect((await encodeVariant({ base: photoRender }, 320)).length).toBeLessThan(30_000);
+  expect((await encodeVariant({ base: await createDrawingPng() }, 320)).length).toBeLessThan(8000);
 });

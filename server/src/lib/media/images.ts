@@ -1,11 +1,20 @@
 import {
   MAX_MEDIA_SIDE_PX,
   MEDIA_CONTENT_TYPES,
+  RENDER_HEIGHT_PX,
+  RENDER_WIDTH_PX,
   THUMBNAIL_WIDTH_PX,
   type MediaContentType,
   type VariantWidth,
 } from "@lovesprig/core";
-import sharp, { type Metadata, type Sharp, type WebpOptions } from "sharp";
+import sharp, {
+  type CreateRaw,
+  type Metadata,
+  type OutputInfo,
+  type ResizeOptions,
+  type Sharp,
+  type WebpOptions,
+} from "sharp";
 
 import { isJpeg, isPng, stripJpegMetadata, stripPngMetadata } from "./metadata";
 import { ApiError } from "../../errors";
@@ -21,8 +30,14 @@ const FORMAT_BY_CONTENT_TYPE = {
 const THUMBNAIL_WEBP_OPTIONS: WebpOptions = { quality: 65, effort: 4 };
 /** A larger variant is encoded while the recipient waits, so it trades compression for speed. */
 const WEBP_OPTIONS: WebpOptions = { quality: 80, effort: 2 };
-/** Encoding is the costliest step of a note. This saves a quarter of it, for a file about a third larger. */
-const OVERLOAD_WEBP_OPTIONS: WebpOptions = { effort: 0 };
+/** Encoding is the costliest step of a note. This saves over a third of it, for a file about a third larger. */
+const FAST_WEBP_OPTIONS: WebpOptions = { effort: 0 };
+/** The variant of an original below this size, such as a drawing, gains only a few kilobytes from fast encoding. */
+const SMALL_ORIGINAL_BYTES = 128 * 1024;
+const RENDER_RESIZE_OPTIONS: ResizeOptions = { width: RENDER_WIDTH_PX, height: RENDER_HEIGHT_PX, fit: "fill" };
+
+/** An upload, or the photo and the transparent overlay of a composed render. */
+export type ImageSource = { base: Buffer; overlay?: Buffer };
 
 // Each image is processed once, so the libvips operation cache would only retain memory.
 sharp.cache(false);
@@ -82,12 +97,39 @@ export async function sanitizeImage(
   }
 }
 
-export async function encodeVariant(original: Buffer, width: VariantWidth, isOverloaded = false): Promise<Buffer> {
-  return openAsSrgb(original, await sharp(original).metadata())
+/** Stretches both layers of a composed render to the size of a note, as the editor does. */
+async function openSource({ base, overlay }: ImageSource): Promise<Sharp> {
+  const image = openAsSrgb(base, await sharp(base).metadata());
+  if (!overlay) return image;
+  const layer = await openAsSrgb(overlay, await sharp(overlay).metadata())
+    .resize(RENDER_RESIZE_OPTIONS)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  // sharp resizes before it composites, so a further resize needs a new pipeline.
+  const { data, info } = await image
+    .resize(RENDER_RESIZE_OPTIONS)
+    .composite([{ input: layer.data, raw: getRawFormat(layer.info) }])
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sharp(data, { raw: getRawFormat(info) });
+}
+
+/** Omits `premultiplied`, which in an `OutputInfo` describes the pipeline and not the pixels. */
+function getRawFormat({ width, height, channels }: OutputInfo): CreateRaw {
+  return { width, height, channels };
+}
+
+export async function encodeOriginal(source: ImageSource): Promise<Buffer> {
+  return source.overlay ? (await openSource(source)).png({ adaptiveFiltering: true }).toBuffer() : source.base;
+}
+
+export async function encodeVariant(source: ImageSource, width: VariantWidth, isOverloaded = false): Promise<Buffer> {
+  const isThumbnail = width === THUMBNAIL_WIDTH_PX;
+  const isSmall = !source.overlay && source.base.length < SMALL_ORIGINAL_BYTES;
+  const isFast = isOverloaded || (isSmall && !isThumbnail);
+  return (await openSource(source))
     .resize({ width, withoutEnlargement: true })
-    .webp({
-      ...(width === THUMBNAIL_WIDTH_PX ? THUMBNAIL_WEBP_OPTIONS : WEBP_OPTIONS),
-      ...(isOverloaded && OVERLOAD_WEBP_OPTIONS),
-    })
+    .webp({ ...(isThumbnail ? THUMBNAIL_WEBP_OPTIONS : WEBP_OPTIONS), ...(isFast && FAST_WEBP_OPTIONS) })
     .toBuffer();
 }

@@ -9,9 +9,9 @@ const SAMPLE_SIZE = 50;
  */
 const SAMPLE_ORDERS = ["key", "created_at DESC"];
 
-/** An unclaimed upload is no evidence: its row is committed before its file is written. */
+/** A composed render has no file. An unclaimed upload may have none, because its row is committed first. */
 async function sampleNoteKeys({ pool }: Context, orderSql: string): Promise<string[]> {
-  const text = `SELECT key FROM media WHERE note_id IS NOT NULL ORDER BY ${orderSql} LIMIT $1`;
+  const text = `SELECT key FROM media WHERE note_id IS NOT NULL AND overlay_key IS NULL ORDER BY ${orderSql} LIMIT $1`;
   const rows = await runTransaction(pool, (transaction) =>
     queryBulkRows<{ key: string }>(transaction, text, [SAMPLE_SIZE]),
   );

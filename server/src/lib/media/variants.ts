@@ -1,6 +1,6 @@
 import type { VariantWidth } from "@lovesprig/core";
 
-import { getVariantName, readOriginal, rethrowStoreError, writeMediaFile } from "./files";
+import { getVariantName, readImageSource, rethrowStoreError, writeMediaFile } from "./files";
 import { encodeVariant } from "./images";
 import { queryRow } from "../../db";
 import { describeError } from "../../errors";
@@ -20,7 +20,8 @@ async function loadOrGenerateVariant(context: Context, key: string, width: Varia
   const name = getVariantName(key, width);
   const storedBytes = await context.mediaStore.readFile(name).catch(rethrowStoreError);
   if (storedBytes) return storedBytes;
-  const bytes = await encodeVariant(await readOriginal(context, key), width, context.admission.isOverloaded("notes"));
+  const source = await readImageSource(context, key);
+  const bytes = await encodeVariant(source, width, context.admission.isOverloaded("notes"));
   // A variant is only a cache, so a full or read-only store still serves it.
   await storeVariant(context, key, name, bytes).catch((error: unknown) => {
     context.logger.warn({ error: describeError(error) }, "Variant was not stored");

@@ -7,6 +7,7 @@ import {
   type Note,
   type StoredPlant,
 } from "@lovesprig/core";
+import { randomUUID } from "node:crypto";
 import pg from "pg";
 
 import { serializeNote, stringifyAdditionalContent } from "./note-rows";
@@ -29,11 +30,14 @@ const IS_UNCLAIMED_UPLOAD = "(couple_id = $2 AND uploader_id = $3 AND note_id IS
 const SELECT_STATE = `
   SELECT xmin AS "rowVersion", ${PLANT_COLUMN}, $1 = ANY(cancelled_note_ids) AS "isCancelled",
     EXISTS (SELECT FROM notes WHERE id = $1) AS "isIdUsed", ${USED_BYTES_SQL}::float8 AS "usedBytes",
-    (SELECT content_type FROM media WHERE key = $4 AND ${IS_UNCLAIMED_UPLOAD}) AS "renderType",
+    (SELECT content_type FROM media WHERE key = $4 AND ${IS_UNCLAIMED_UPLOAD}) AS "pngType",
     (SELECT content_type FROM media WHERE key = $5 AND ${IS_UNCLAIMED_UPLOAD}) AS "imageType"
   FROM couples WHERE id = $2 AND dissolved_at IS NULL`;
 
-/** Advances the couple, inserts the note, claims its uploads and notifies. With a stale row version it does nothing. */
+/**
+ * Advances the couple, inserts the note, claims its uploads and notifies. With a stale row version it does nothing.
+ * A render key other than the key of the PNG upload gets the media row of a composed render.
+ */
 const INSERT_NOTE = `
   WITH couple AS (
     UPDATE couples SET revision = revision + 1, last_note_ordinal = last_note_ordinal + 1,
@@ -42,9 +46,13 @@ const INSERT_NOTE = `
   ), inserted AS (
     INSERT INTO notes (id, couple_id, sender_id, render_key, image_key, kind, strokes, texts, background_style,
                        description, created_at, byte_size, additional_content, revision, ordinal)
-    SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $15, $16, revision, last_note_ordinal FROM couple
+    SELECT $1, $2, $3, $17, $5, $6, $7, $8, $9, $10, $11, $15, $16, revision, last_note_ordinal FROM couple
   ), claimed AS (
     UPDATE media SET note_id = $1 WHERE key IN ($4, $5) AND EXISTS (SELECT FROM couple)
+  ), composed AS (
+    INSERT INTO media (key, note_id, couple_id, uploader_id, overlay_key, photo_key, content_type, byte_size,
+                       created_at, write_started_at)
+    SELECT $17, $1, $2, $3, $4, $5, 'image/png', 0, $11, $11 FROM couple WHERE $17 <> $4
   )
   SELECT pg_notify('${NOTIFICATION_CHANNEL}', $14) FROM couple`;
 
@@ -57,7 +65,7 @@ type CreationState = {
   isCancelled: boolean;
   isIdUsed: boolean;
   usedBytes: number;
-  renderType: string | null;
+  pngType: string | null;
   imageType: string | null;
 };
 type CreationResult = CreateNoteResponse & { isCreated: boolean };
@@ -67,7 +75,12 @@ function getCreationTime({ lastNoteAt }: StoredPlant, now: Date): Date {
   return lastNoteAt ? new Date(Math.max(now.getTime(), Date.parse(lastNoteAt) + 1)) : now;
 }
 
-function assertUploadType(field: string, key: string, uploadType: string | null, expectedType: string): void {
+function assertUploadType(
+  field: string,
+  key: string | undefined,
+  uploadType: string | null,
+  expectedType: string,
+): void {
   if (!uploadType)
     throw new ApiError("MEDIA_NOT_FOUND", `${field}: The caller has no unclaimed upload with key ${key}`);
   if (uploadType !== expectedType)
@@ -88,10 +101,11 @@ async function attemptCreation(
   database: Queryable,
   { clock, config }: Context,
   member: Member,
-  { strokes, sentAt, ...fields }: CreateNoteRequest,
+  { strokes, sentAt, overlayKey, ...fields }: CreateNoteRequest,
 ): Promise<CreationResult | null> {
   const { user, couple } = member;
-  const identifiers = [fields.id, couple.id, user.id, fields.renderKey, fields.imageKey];
+  const pngKey = overlayKey ?? fields.renderKey;
+  const identifiers = [fields.id, couple.id, user.id, pngKey, fields.imageKey];
   const state = await queryRow<CreationState>(database, SELECT_STATE, identifiers);
   if (!state) throw createNotPairedError();
   const now = getCreationTime(state.plant, clock.getNow());
@@ -104,12 +118,13 @@ async function attemptCreation(
     const tombstone = { id: fields.id, deletedAt: now.toISOString() };
     return { note: tombstone, plant: evaluatePlant(state.plant, now), isCreated: false };
   }
-  assertUploadType("renderKey", fields.renderKey, state.renderType, "image/png");
+  assertUploadType(overlayKey ? "overlayKey" : "renderKey", pngKey, state.pngType, "image/png");
   if (fields.imageKey) assertUploadType("imageKey", fields.imageKey, state.imageType, "image/jpeg");
   const createdAt = now.toISOString();
   const contentVersion = getContentVersion({ ...fields, strokes });
   const note: Note = {
     ...fields,
+    renderKey: fields.renderKey ?? randomUUID(),
     contentVersion,
     senderId: user.id,
     seenAt: null,
@@ -143,6 +158,7 @@ async function attemptCreation(
     payload,
     byteSize,
     additionalJson,
+    note.renderKey,
   ]).catch((error: unknown) => rethrowInsertError(error, note.id));
   return row && { note, plant, isCreated: true };
 }
