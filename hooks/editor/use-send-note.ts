@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 
+import { useDraftCapture } from "@/hooks/drawing/use-draft-capture";
 import { playHaptic } from "@/hooks/ui/haptics";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import { reportUnexpectedError } from "@/services/errors/errors";
-
-import { useDraftCapture } from "./use-draft-capture";
 
 export type SendStatus = "idle" | "sending" | "failed";
 

@@ -8,7 +8,6 @@ import {
 import { useEffect, useRef } from "react";
 
 import { useIsScreenVisible } from "@/hooks/device/use-is-screen-visible";
-import { useCaptureNote, type CaptureNote } from "@/hooks/drawing/use-capture-note";
 import { useStore } from "@/hooks/ui/use-store";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import type { NoteCapture } from "@/services/outbox/outbox-entry";
