@@ -8,9 +8,14 @@ export const PAIRED_LOGINS = [
   { username: "test-theo", displayName: "Theo" },
 ] as const;
 
+export const PREMIUM_LOGINS = [
+  { username: "test-ines", displayName: "Inês" },
+  { username: "test-kai", displayName: "Kai" },
+] as const;
+
 export const UNPAIRED_LOGINS = [
   { username: "test-noor", displayName: "Noor" },
   { username: "test-jules", displayName: "Jules" },
 ] as const;
 
-export const TEST_LOGINS: readonly TestLogin[] = [...PAIRED_LOGINS, ...UNPAIRED_LOGINS];
+export const TEST_LOGINS: readonly TestLogin[] = [...PAIRED_LOGINS, ...PREMIUM_LOGINS, ...UNPAIRED_LOGINS];

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from "@lovesprig/core";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 
 import { renderApp } from "@/test/support/render-app";
 import { advanceTimers, expectText, pressButton } from "@/test/support/screen-actions";
-import { createPairedDevice } from "@/test/support/test-device";
+import { createPairedDevice, TestDevice } from "@/test/support/test-device";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-02-01T23:59:00Z") }));
 
@@ -18,17 +18,59 @@ async function openDates(dateByTitle: Record<string, string>) {
   return context;
 }
 
-it("lists the widget's date, then upcoming dates, then past dates, each nearest first", async () => {
-  await openDates({
-    Met: "2020-01-01",
-    Trip: "2027-06-01",
-    Moved: "2026-01-01",
-    Dinner: "2027-02-01",
+it("lists the widget's date, then the others by what comes next, then finished countdowns", async () => {
+  const { database, partner } = await openDates({
     Kiss: "2021-01-01",
+    Met: "2020-01-01",
+    Wedding: "2024-02-01",
+    Moved: "2026-12-01",
   });
+  database.saveMilestone(partner, { title: "Visit", date: "2027-01-20", kind: "countdown" });
+  database.saveMilestone(partner, { title: "Noah", date: "1999-02-03", kind: "birthday" });
+  for (const text of ["in 2 days", "Turns 28", "2,588 days since", "3 years today", "100 days on Mar 11, 2027"])
+    await expectText(text);
   expect(screen.getAllByLabelText(/^Options for /).map(({ props }) => props.accessibilityLabel)).toEqual(
-    ["Kiss", "Dinner", "Trip", "Moved", "Met"].map((title) => `Options for ${title}`),
+    ["Kiss", "Wedding", "Noah", "Moved", "Met", "Visit"].map((title) => `Options for ${title}`),
   );
+});
+
+it("adds a suggested countdown that does not repeat", async () => {
+  const { database, user, device } = await createPairedDevice();
+  await renderApp(device);
+  act(() => device.platform.emitLink("lovesprig://dates"));
+  await pressButton("Our next visit");
+  await pressButton("Save");
+  await expectText("On your widget");
+  expect([...database.getCoupleRecord(user).milestones.values()]).toMatchObject([
+    { title: "Our next visit", kind: "countdown", remindYearly: false },
+  ]);
+});
+
+it("keeps a widget choice through an outage, the partner's additions and a new sign-in", async () => {
+  const { server, database, user, partner, device } = await openDates({ Kiss: "2021-01-01", Trip: "2027-06-01" });
+  const getWidgetTitle = ({ services }) => services.widgetSnapshot.getValue().nextMilestoneTitle;
+  server.addFault({ route: "PUT /milestones/:id/widget", count: 1, dropsRequest: true });
+  await pressButton("Options for Trip");
+  await pressButton("Show on widget");
+  await waitFor(() => expect(getWidgetTitle(device)).toBe("Trip"));
+
+  database.saveMilestone(partner, { title: "Newest", date: "2022-01-01" });
+  await waitFor(() => expect(device.services.preferences.getValue().widgetMilestoneId).toBeNull());
+  const newDevice = await new TestDevice(server).signIn(user.username);
+  await newDevice.services.sync.runBackgroundSync();
+  expect([device, newDevice].map(getWidgetTitle)).toEqual(["Trip", "Trip"]);
+});
+
+it("celebrates each of today's dates on Home in turn, until it is dismissed", async () => {
+  const { database, partner, device } = await createPairedDevice();
+  database.saveMilestone(partner, { title: "Kiss", date: "2026-10-24" });
+  database.saveMilestone(partner, { title: "Noah’s birthday", date: "1999-02-01", kind: "birthday" });
+  await renderApp(device);
+  await expectText("Kiss: 100 days today!");
+  await pressButton("Dismiss the celebration");
+  await expectText("Noah’s birthday is today!");
+  await advanceTimers(MINUTE_MS);
+  expect(screen.queryByText(/today!$/)).toBeNull();
 });
 
 it("advances the count when midnight passes with the screen open", async () => {
@@ -55,9 +97,9 @@ it("shows why a deletion failed, and deletes on a retry", async () => {
 it.each(["2026-10-24", "2027-05-12"])(
   "gives the count for %s a line height at which iOS does not clip its digits",
   async (date) => {
-    await openDates({ Met: date, Kiss: "2021-01-01" });
-    const [digits, paragraph] = [screen.getByText("100"), screen.getByText(/100\sdays/)].map(({ props }) =>
-      StyleSheet.flatten(props.style),
+    await openDates({ Kiss: "2021-01-01", Met: date });
+    const [digits, paragraph] = [screen.getByText("100"), screen.getByText(/^(in 100 days|100 days since)$/)].map(
+      ({ props }) => StyleSheet.flatten(props.style),
     );
     const [descentEm, digitHeightEm] = [0.353, 0.72];
     expect(digits.fontSize).toBeGreaterThan(paragraph.fontSize);

@@ -45,6 +45,22 @@ it("creates one milestone with the latest fields when a save is retried after a 
   expect(listMilestones()).toMatchObject([milestone, { title: "Trip to Lisbon", date: "2027-02-13" }]);
 });
 
+it("follows the kind's default for repeating, until the user sets it", async () => {
+  const { listMilestones } = await openForm("New date");
+  const selectKind = (name: string) => act(async () => fireEvent.press(screen.getByRole("radio", { name })));
+  await fillFields({ Title: "Noah" });
+  await pickDate("1999-02-11");
+  await selectKind("Countdown");
+  expect(screen.getByRole("switch")).toHaveProp("value", false);
+  await selectKind("Anniversary");
+  expect(screen.getByRole("switch")).toHaveProp("value", true);
+  await act(async () => fireEvent(screen.getByRole("switch"), "valueChange", false));
+  await selectKind("Birthday");
+  await expectText("in 10 days");
+  await leaveForm("Save");
+  expect(listMilestones()[1]).toMatchObject({ kind: "birthday", date: "1999-02-11", remindYearly: false });
+});
+
 it("refuses a blank title, an overlong title and an out-of-range year without a request", async () => {
   const { server } = await openForm("New date");
   await pressButton("Save");

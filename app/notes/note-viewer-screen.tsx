@@ -14,6 +14,8 @@ import { SIZES, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
 import { useIsScreenVisible } from "@/hooks/device/use-is-screen-visible";
 import type { StackScreenProps } from "@/hooks/navigation/routes";
+import { EMPTY_FILTER } from "@/hooks/notes/use-filtered-notes";
+import type { FilteredPages } from "@/hooks/notes/use-filtered-pages";
 import { useNoteCaption } from "@/hooks/notes/use-note-caption";
 import { useOlderNotes } from "@/hooks/notes/use-older-notes";
 import { useViewedNote } from "@/hooks/notes/use-viewed-note";
@@ -35,19 +37,20 @@ function NoteHeader({ note }: NoteHeaderProps): ReactNode {
 
 type NoteViewerProps = {
   notes: readonly ListedNote[];
+  pages: FilteredPages | null;
   note: ListedNote;
   onSelect: (noteId: string) => void;
   onRemove: () => void;
 };
 
-function NoteViewer({ notes, note, onSelect, onRemove }: NoteViewerProps): ReactNode {
+function NoteViewer({ notes, pages, note, onSelect, onRemove }: NoteViewerProps): ReactNode {
   const isScreenVisible = useIsScreenVisible();
   const [pageNumber, setPageNumber] = useState(0);
   const [requestedReplay, setRequestedReplay] = useState<{ id: string; strokes: Stroke[] } | null>(null);
   if (requestedReplay && requestedReplay.id !== note.id) setRequestedReplay(null);
   const index = notes.indexOf(note);
   const remainingCount = notes.length - 1 - index;
-  useOlderNotes(remainingCount <= PAGING_THRESHOLD);
+  useOlderNotes(remainingCount <= PAGING_THRESHOLD, pages);
 
   function stepPage(step: PageStep): void {
     const targetNote = notes[index + step];
@@ -103,14 +106,15 @@ function NoteViewer({ notes, note, onSelect, onRemove }: NoteViewerProps): React
 
 /** The route's `noteId` is the only record of the current note, so a link can change it while the screen is open. */
 export function NoteViewerScreen({ navigation, route }: StackScreenProps<"NoteViewer">): ReactNode {
-  const { noteId } = route.params;
+  const { noteId, filter = EMPTY_FILTER } = route.params;
   const selectNote = useCallback((nextNoteId: string) => navigation.setParams({ noteId: nextNoteId }), [navigation]);
-  const { notes, note, isLastNoteRemoved, lookup, expectRemoval } = useViewedNote(noteId, selectNote);
+  const { notes, pages, note, isLastNoteRemoved, lookup, expectRemoval } = useViewedNote(noteId, filter, selectNote);
   useEffect(() => {
     if (isLastNoteRemoved) navigation.goBack();
   }, [isLastNoteRemoved, navigation]);
 
-  if (note) return <NoteViewer notes={notes} note={note} onSelect={selectNote} onRemove={expectRemoval} />;
+  if (note)
+    return <NoteViewer notes={notes} pages={pages} note={note} onSelect={selectNote} onRemove={expectRemoval} />;
   return (
     <Screen>
       <Header title={t("notes.note")} left={<BackButton />} />

@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 import { NotesIllustration } from "@/components/notes/notes-illustration";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
 
 type EmptyHistoryProps = { hasLockedNotes: boolean };
 
@@ -18,6 +19,21 @@ export function EmptyHistory({ hasLockedNotes }: EmptyHistoryProps): ReactNode {
       title={hasLockedNotes ? t("history.noRecentNotes", { dayCount: FREE_HISTORY_DAYS }) : t("history.emptyTitle")}
       message={hasLockedNotes ? undefined : t("history.emptyMessage")}
       action={{ label: t("history.drawANote"), icon: "brush", onPress: () => navigation.navigate("Canvas") }}
+      style={styles.card}
+    />
+  );
+}
+
+type NoMatchesProps = { hasSearchText: boolean; onClearFilter: () => void };
+
+export function NoMatches({ hasSearchText, onClearFilter }: NoMatchesProps): ReactNode {
+  useAnnouncement(t("history.noMatchesTitle"));
+  return (
+    <EmptyState
+      icon="search"
+      title={t("history.noMatchesTitle")}
+      message={hasSearchText ? t("history.searchHint") : undefined}
+      action={{ label: t("history.showAllNotes"), variant: "secondary", onPress: onClearFilter }}
       style={styles.card}
     />
   );

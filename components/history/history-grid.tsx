@@ -1,19 +1,21 @@
+import { isFilterEmpty, type NoteFilter } from "@lovesprig/core";
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
-import { FlatList, RefreshControl, StyleSheet, View } from "react-native";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, Keyboard, RefreshControl, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
-import { useNotes } from "@/hooks/notes/use-notes";
+import { useFilteredNotes } from "@/hooks/notes/use-filtered-notes";
 import { useOlderNotes } from "@/hooks/notes/use-older-notes";
 import { useManualRefresh } from "@/hooks/sync/use-manual-refresh";
 import { useContentWidth } from "@/hooks/ui/use-content-width";
-import { HISTORY_COLUMN_COUNT, type HistoryRow, listHistoryRows } from "@/services/history/history-rows";
+import { HISTORY_COLUMN_COUNT, listHistoryRows, type HistoryRow } from "@/services/history/history-rows";
 
-import { EmptyHistory } from "./empty-history";
+import { EmptyHistory, NoMatches } from "./empty-history";
 import { HistoryFooter } from "./history-footer";
 import { getTileHeight, NoteTile } from "./note-tile";
+import { OnThisDay } from "./on-this-day";
 
 const HEADING_HEIGHT = 40;
 const TILE_GAP = SPACING.sm;
@@ -21,12 +23,14 @@ const RENDER_BATCH_ROW_COUNT = 5;
 // In viewport heights.
 const RENDER_WINDOW_SIZE = 5;
 const PAGING_THRESHOLD = 2;
+/** Fewer matches page without `onEndReached`, which does not fire again for a list of unchanged height. */
+const MIN_MATCH_COUNT = 45;
 
 type RowLayout = { index: number; offset: number; length: number };
 
 /** Known row positions let the list scroll any distance without measuring. */
-function computeRowLayouts(rows: readonly HistoryRow[], tileWidth: number): RowLayout[] {
-  let endOffset = 0;
+function computeRowLayouts(rows: readonly HistoryRow[], tileWidth: number, headerHeight: number): RowLayout[] {
+  let endOffset = headerHeight;
   return rows.map(({ type }, index) => {
     const length = type === "heading" ? HEADING_HEIGHT : getTileHeight(tileWidth) + TILE_GAP;
     endOffset += length;
@@ -34,24 +38,42 @@ function computeRowLayouts(rows: readonly HistoryRow[], tileWidth: number): RowL
   });
 }
 
-export function HistoryGrid(): ReactNode {
+type HistoryGridProps = { filter: NoteFilter; onClearFilter: () => void };
+
+export function HistoryGrid({ filter, onClearFilter }: HistoryGridProps): ReactNode {
   const navigation = useNavigation();
   const clock = useClock();
   const refreshProps = useManualRefresh();
-  const { notes, lockedNoteCount } = useNotes();
+  const isFiltered = !isFilterEmpty(filter);
+  const { notes, lockedNoteCount, pages } = useFilteredNotes(filter);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const listRef = useRef<FlatList<HistoryRow>>(null);
   useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   // Paging is requested while the oldest note is the one at which the user reached the end.
   const oldestNoteId = notes.at(-1)?.id;
   const [endNoteId, setEndNoteId] = useState<string>();
-  const olderNotes = useOlderNotes(endNoteId === oldestNoteId);
+  const olderNotes = useOlderNotes(endNoteId === oldestNoteId || (isFiltered && notes.length < MIN_MATCH_COUNT), pages);
 
   const width = useContentWidth();
   const tileWidth = (width - (HISTORY_COLUMN_COUNT - 1) * TILE_GAP) / HISTORY_COLUMN_COUNT;
   const rows = useMemo(() => listHistoryRows(notes, clock.timeZone), [notes, clock.timeZone]);
-  const layouts = useMemo(() => computeRowLayouts(rows, tileWidth), [rows, tileWidth]);
-  const openNote = useCallback((noteId: string) => navigation.navigate("NoteViewer", { noteId }), [navigation]);
+  const layouts = useMemo(() => computeRowLayouts(rows, tileWidth, headerHeight), [rows, tileWidth, headerHeight]);
+  const openNote = useCallback(
+    (noteId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate("NoteViewer", { noteId, ...(isFiltered && { filter }) });
+    },
+    [navigation, isFiltered, filter],
+  );
+
+  function renderEmptyState(): ReactElement | null {
+    if (!isFiltered) return <EmptyHistory hasLockedNotes={lockedNoteCount > 0} />;
+    return olderNotes.hasOlderNotes && !olderNotes.error ? null : (
+      <NoMatches hasSearchText={filter.searchText !== undefined} onClearFilter={onClearFilter} />
+    );
+  }
 
   function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
     return row.type === "heading" ? (
@@ -82,7 +104,14 @@ export function HistoryGrid(): ReactNode {
       onEndReachedThreshold={PAGING_THRESHOLD}
       onEndReached={() => setEndNoteId(oldestNoteId)}
       refreshControl={<RefreshControl {...refreshProps} />}
-      ListEmptyComponent={<EmptyHistory hasLockedNotes={lockedNoteCount > 0} />}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      ListHeaderComponent={
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          {!isFiltered && <OnThisDay />}
+        </View>
+      }
+      ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={<HistoryFooter {...olderNotes} lockedNoteCount={lockedNoteCount} />}
       contentContainerStyle={[styles.content, { width }]}
     />

@@ -17,7 +17,7 @@ export function useCelebrationPrompt(): ReactNode {
     <PromptRow
       icon="sparkles"
       label={label}
-      detail={t("milestones.celebration.sendCard", { partnerName })}
+      detail={t(`milestones.celebration.${cardId ? "sendCard" : "sendNote"}`, { partnerName })}
       onPress={() => navigation.navigate("Canvas", { cardId })}
       dismissal={{ label: t("milestones.celebration.dismiss"), onPress: dismissCelebration }}
     />

@@ -52,7 +52,7 @@ export function SaveButton({ note, iconSize }: SaveButtonProps): ReactNode {
           icon="images"
           title={t("history.saveDeniedTitle")}
           message={t("history.saveDeniedMessage")}
-          confirmLabel={t("history.openSettings")}
+          confirmLabel={t("photo.openSettings")}
           onConfirm={openSettings}
           onClose={reset}
         />

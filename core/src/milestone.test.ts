@@ -2,7 +2,16 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { addCalendarDays, countDaysBetween } from "./calendar";
-import { getNextOccurrence, milestoneFieldsSchema, selectFeaturedOccurrence, selectWidgetMilestone } from "./milestone";
+import {
+  getCountedDate,
+  getNextOccurrence,
+  listNextCelebrations,
+  listRoundDays,
+  MILESTONE_KINDS,
+  milestoneFieldsSchema,
+  selectFeaturedOccurrence,
+  selectWidgetMilestone,
+} from "./milestone";
 
 const createMilestone = (id, date, remindYearly = false, createdAt = "2027-01-01T00:00:00.000Z") => ({
   id,
@@ -42,14 +51,75 @@ describe("occurrences", () => {
   });
 });
 
-it("selects the chosen widget milestone, else the one added last", () => {
-  const milestones = [
-    createMilestone("last", "2020-01-01", false, "2027-01-02T00:00:00.000Z"),
-    createMilestone("first", "2021-01-01"),
-  ];
-  expect(selectWidgetMilestone(milestones, "first").id).toBe("first");
-  expect(selectWidgetMilestone(milestones, "deleted").id).toBe("last");
-  expect(selectWidgetMilestone([], null)).toBeNull();
+it.each([
+  ["anniversary", true, "1999-01-08"],
+  ["birthday", false, "2027-01-08"],
+  ["countdown", false, "1999-01-08"],
+  ["countdown", true, "2027-01-08"],
+])("counts a past %s with remindYearly %s to %s", (kind, remindYearly, expectedDate) => {
+  expect(getCountedDate({ kind, remindYearly, date: "1999-01-08" }, "2027-01-07")).toBe(expectedDate);
+});
+
+describe("celebrations", () => {
+  const anniversary = { kind: "anniversary", date: "2020-01-01", remindYearly: false };
+
+  it.each([
+    [-30, [100, 200, 500]],
+    [100, [100, 200, 500]],
+    [101, [200, 500, 1000]],
+    [1000, [1000, 2000, 3000]],
+    [10_227, [11_000, 12_000, 13_000]],
+  ])("lists the round days after %i days as %j", (elapsedDays, expectedCounts) => {
+    expect(listRoundDays(anniversary, addCalendarDays(anniversary.date, elapsedDays), 3)).toEqual(
+      expectedCounts.map((count) => ({ count, unit: "days", date: addCalendarDays(anniversary.date, count) })),
+    );
+  });
+
+  it("orders the next celebrations by date, and gives a finished countdown none", () => {
+    const listDates = (kind, today) => listNextCelebrations({ ...anniversary, kind }, today).map(({ date }) => date);
+    expect(listDates("anniversary", "2020-02-01")).toEqual(["2020-04-10", "2021-01-01"]);
+    expect(listDates("anniversary", "2021-01-01")).toEqual(["2021-01-01", "2021-05-15"]);
+    expect(listDates("birthday", "2020-02-01")).toEqual(["2021-01-01"]);
+    expect(listDates("countdown", "2020-01-01")).toEqual(["2020-01-01"]);
+    expect(listDates("countdown", "2020-01-02")).toEqual([]);
+  });
+});
+
+describe("selectWidgetMilestone", () => {
+  const createMilestones = (entries) =>
+    entries.map(([createdBy, kind], index) => ({
+      id: `${index}`,
+      createdBy,
+      kind,
+      createdAt: new Date(index).toISOString(),
+    }));
+
+  it("prefers a pending choice, then the stored one, then the user's newest anniversary", () => {
+    const milestones = createMilestones([
+      ["partner", "anniversary"],
+      ["user", "anniversary"],
+      ["user", "anniversary"],
+      ["user", "birthday"],
+    ]);
+    expect(selectWidgetMilestone(milestones, "deleted", "user").id).toBe("2");
+    milestones[3].isChosenForWidget = true;
+    expect(selectWidgetMilestone(milestones, null, "user").id).toBe("3");
+    expect(selectWidgetMilestone(milestones, "0", "user").id).toBe("0");
+    expect(selectWidgetMilestone([], null, "user")).toBeNull();
+  });
+
+  it("never changes when the partner adds a milestone", () => {
+    const kindArbitrary = fc.constantFrom(...MILESTONE_KINDS);
+    const entriesArbitrary = fc.array(fc.tuple(fc.constantFrom("user", "partner"), kindArbitrary), { minLength: 1 });
+    const selectId = (entries) => selectWidgetMilestone(createMilestones(entries).reverse(), null, "user").id;
+    fc.assert(
+      fc.property(
+        entriesArbitrary,
+        kindArbitrary,
+        (entries, kind) => selectId([...entries, ["partner", kind]]) === selectId(entries),
+      ),
+    );
+  });
 });
 
 it.each(["2027-02-29", "1899-12-31", "2101-01-01", "2027-02-21T00:00:00Z"])("refuses the milestone date %s", (date) => {

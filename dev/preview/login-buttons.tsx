@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
-import { PAIRED_LOGINS, UNPAIRED_LOGINS } from "../test-logins";
+import { PAIRED_LOGINS, PREMIUM_LOGINS, UNPAIRED_LOGINS } from "../test-logins";
 
-const LOGINS_BY_GROUP = { Couple: PAIRED_LOGINS, Unpaired: UNPAIRED_LOGINS };
+const LOGINS_BY_GROUP = { Couple: PAIRED_LOGINS, Premium: PREMIUM_LOGINS, Unpaired: UNPAIRED_LOGINS };
 
 type LoginButtonsProps = { activeUsername: string | null; onSignIn: (username: string) => void };
 

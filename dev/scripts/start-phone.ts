@@ -32,4 +32,5 @@ void runDevScript(async (databaseUrl) => {
       EXPO_PUBLIC_DEV_SERVER_URL: server.url,
     }),
   );
+  await server.ensurePremiumCouple();
 });

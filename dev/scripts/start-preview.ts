@@ -45,4 +45,5 @@ void runDevScript(async (databaseUrl) => {
     waitForBundle(appUrl),
   ]);
   console.log(`\n  Open ${server.url}\n\nPress Ctrl-C to stop.`);
+  await server.ensurePremiumCouple();
 });

@@ -22,10 +22,15 @@ const LIKED_NOTE_INDEXES = [2, 5, 6, 11, 15, 20, 27, 38];
 
 function listMilestones(today: string): MilestoneFields[] {
   return [
-    { title: "Our first date", date: addCalendarYears(addCalendarDays(today, 47), -3), remindYearly: true },
-    { title: "Lisbon together", date: addCalendarDays(today, 12), remindYearly: true },
-    { title: "Theo’s birthday", date: addCalendarDays(today, 83), remindYearly: true },
     { title: "We adopted Miso", date: addCalendarDays(today, -100), remindYearly: false },
+    { title: "Our first date", date: addCalendarYears(addCalendarDays(today, 47), -3), remindYearly: true },
+    { kind: "countdown", title: "Lisbon together", date: addCalendarDays(today, 12), remindYearly: false },
+    {
+      kind: "birthday",
+      title: "Theo’s birthday",
+      date: addCalendarYears(addCalendarDays(today, 83), -29),
+      remindYearly: true,
+    },
   ];
 }
 
@@ -60,7 +65,7 @@ export async function seedDatabase(
   clock: OffsetClock,
   password = TEST_LOGIN_PASSWORD,
 ): Promise<Partners> {
-  await deleteTestAccounts(server);
+  await deleteTestAccounts(server, [...PAIRED_LOGINS, ...UNPAIRED_LOGINS]);
   for (const login of UNPAIRED_LOGINS) await createTestAccount(server, login, password);
   const partners = await createPartners(server, clock, password);
   const [author] = partners;

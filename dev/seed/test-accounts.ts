@@ -35,9 +35,9 @@ export async function resetTestCredentials(pool: Pool, password: string): Promis
   );
 }
 
-export async function deleteTestAccounts({ context }: RunningServer): Promise<void> {
+export async function deleteTestAccounts({ context }: RunningServer, logins: readonly TestLogin[]): Promise<void> {
   const users = await queryRows<{ id: string }>(context.pool, "SELECT id FROM users WHERE username = ANY($1)", [
-    TEST_USERNAMES,
+    logins.map(({ username }) => username),
   ]);
   for (const { id } of users) await deleteAccount(context, id);
 }

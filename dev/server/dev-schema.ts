@@ -6,9 +6,19 @@ import { queryRequiredRow, queryRow, queryRows } from "../../server/src/db";
 import type { MediaStore } from "../../server/src/lib/media-store/store";
 import { TEST_LOGIN_PASSWORD } from "../test-logins";
 
-export type DevState = { isSeeded: boolean; clockOffsetMs: number; testLoginPassword: string };
+export type DevState = {
+  isSeeded: boolean;
+  hasPremiumCouple: boolean;
+  clockOffsetMs: number;
+  testLoginPassword: string;
+};
 
-const INITIAL_STATE: DevState = { isSeeded: false, clockOffsetMs: 0, testLoginPassword: TEST_LOGIN_PASSWORD };
+const INITIAL_STATE: DevState = {
+  isSeeded: false,
+  hasPremiumCouple: false,
+  clockOffsetMs: 0,
+  testLoginPassword: TEST_LOGIN_PASSWORD,
+};
 
 /** `dev.state` is created before any other table, so tables without it are from another program. */
 const SELECT_FOREIGN_DATABASE = `

@@ -9,7 +9,7 @@ import { createNotFoundError } from "../../server/src/errors";
 import { parseInput } from "../../server/src/lib/validation";
 import { DEV_ROUTES, type PreviewState } from "../dev-routes";
 import { restoreTestAccount } from "../seed/test-accounts";
-import { TEST_LOGINS } from "../test-logins";
+import { PREMIUM_LOGINS, TEST_LOGINS } from "../test-logins";
 
 const advanceClockSchema = z.object({
   durationMs: z
@@ -45,6 +45,7 @@ function createControlRouter(server: SeededServer, phoneOrigins: string[]): Rout
     .post(DEV_ROUTES.testLogin, json(), async (request, response) => {
       const login = TEST_LOGINS.find(({ username }) => username === request.body?.username);
       if (!login) throw createNotFoundError("test login", "username");
+      if (PREMIUM_LOGINS.some((premiumLogin) => premiumLogin === login)) await server.ensurePremiumCouple();
       const state = await loadState();
       await restoreTestAccount(server, login, state.testLoginPassword);
       response.json(state);

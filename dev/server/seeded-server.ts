@@ -5,6 +5,7 @@ import { type DevServer, startDevServer } from "./dev-server";
 import { OffsetClock } from "./OffsetClock";
 import { createPool } from "../../server/src/db";
 import { generateCode } from "../../server/src/lib/security/secrets";
+import { seedPremiumCouple } from "../seed/premium-couple";
 import { seedDatabase } from "../seed/seed-database";
 import { resetTestCredentials } from "../seed/test-accounts";
 import { TEST_LOGIN_PASSWORD } from "../test-logins";
@@ -19,7 +20,12 @@ export type SeededServerOptions = {
   /** Whether other machines may reach the server. */
   isShared?: boolean;
 };
-export type SeededServer = DevServer & { clock: OffsetClock; testLoginPassword: string };
+export type SeededServer = DevServer & {
+  clock: OffsetClock;
+  testLoginPassword: string;
+  /** Seeds the premium couple, once for each database. It is separate, so that start-up need not wait for it. */
+  ensurePremiumCouple(): Promise<void>;
+};
 
 /** Replaces the published password of the test logins, once for each database. */
 async function ensurePrivatePassword(pool: Pool): Promise<void> {
@@ -40,7 +46,7 @@ export async function startSeededServer({
   const pool = createPool(databaseUrl);
   await ensureDevSchema(pool);
   if (isShared) await ensurePrivatePassword(pool);
-  const { isSeeded, clockOffsetMs, testLoginPassword } = await loadDevState(pool);
+  const { isSeeded, hasPremiumCouple, clockOffsetMs, testLoginPassword } = await loadDevState(pool);
   const clock = new OffsetClock(clockOffsetMs);
   const server = await startDevServer({
     clock,
@@ -52,5 +58,15 @@ export async function startSeededServer({
     await seedDatabase(server, clock, testLoginPassword);
     await updateDevState(pool, { isSeeded: true });
   }
-  return { ...server, clock, testLoginPassword, stop: () => server.stop().finally(() => pool.end()) };
+  let premiumSeeding = hasPremiumCouple ? Promise.resolve() : undefined;
+  return {
+    ...server,
+    clock,
+    testLoginPassword,
+    ensurePremiumCouple: () =>
+      (premiumSeeding ??= seedPremiumCouple(server, testLoginPassword).then(() =>
+        updateDevState(pool, { hasPremiumCouple: true }),
+      )),
+    stop: () => server.stop().finally(() => pool.end()),
+  };
 }

@@ -1,3 +1,4 @@
+import { isFilterEmpty, type NoteFilter } from "@lovesprig/core";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
 
@@ -7,12 +8,14 @@ import { useResource } from "@/hooks/sync/use-resource";
 import { listLatestNotes } from "@/services/cache/note-feed";
 import { findReplacementNote, type ListedNote } from "@/services/notes/note-list";
 
-import { useNotes } from "./use-notes";
+import { useFilteredNotes } from "./use-filtered-notes";
+import type { FilteredPages } from "./use-filtered-pages";
 
 export type NoteLookup = { isLoading: boolean; error: Error | null; retryLookup: () => void };
 
 type ViewedNote = {
   notes: readonly ListedNote[];
+  pages: FilteredPages | null;
   /** Undefined while `lookup` is loading or has found nothing, and when `isLastNoteRemoved`. */
   note: ListedNote | undefined;
   isLastNoteRemoved: boolean;
@@ -21,25 +24,30 @@ type ViewedNote = {
   expectRemoval: () => void;
 };
 
-/** History's notes, followed by each partner's latest where it is older than all of them. */
-function useViewableNotes(): readonly ListedNote[] {
-  const { notes } = useNotes();
+/** History's notes. Without a filter, each partner's latest follows where it is older than all of them. */
+function useViewableNotes(filter: NoteFilter, noteId: string | null): Pick<ViewedNote, "notes" | "pages"> {
+  const { notes, pages } = useFilteredNotes(filter, noteId);
   const feed = useResource("feed");
-  return useMemo(() => {
-    const olderNotes = (feed ? listLatestNotes(feed) : []).filter(
+  const viewableNotes = useMemo(() => {
+    const olderNotes = (feed && isFilterEmpty(filter) ? listLatestNotes(feed) : []).filter(
       (latestNote) => !notes.some(({ id }) => id === latestNote.id),
     );
     return [...notes, ...olderNotes];
-  }, [notes, feed]);
+  }, [notes, feed, filter]);
+  return { notes: viewableNotes, pages };
 }
 
 /**
  * Resolves `noteId` for the full view, and calls `selectNote` when it resolves to another id: a note that the user
  * removes gives its neighbour, and null follows the partner's latest note until a sync has confirmed it.
  */
-export function useViewedNote(noteId: string | null, selectNote: (noteId: string) => void): ViewedNote {
+export function useViewedNote(
+  noteId: string | null,
+  filter: NoteFilter,
+  selectNote: (noteId: string) => void,
+): ViewedNote {
   const services = useServices();
-  const notes = useViewableNotes();
+  const { notes, pages } = useViewableNotes(filter, noteId);
   const latestNoteId = useResource("feed")?.latestNote?.id;
   const [lastViewedNote, setLastViewedNote] = useState<ListedNote>();
   const [removedNoteId, setRemovedNoteId] = useState<string>();
@@ -66,6 +74,7 @@ export function useViewedNote(noteId: string | null, selectNote: (noteId: string
 
   return {
     notes,
+    pages,
     note,
     isLastNoteRemoved: isRemoved && !note,
     lookup: { isLoading: isFetching, error, retryLookup },

@@ -18,6 +18,7 @@ export const MILESTONES_MESSAGES = {
     days_one: "{{title}}: {{count, number}} day today!",
     days_other: "{{title}}: {{count, number}} days today!",
     sendCard: "Send {{partnerName}} a card",
+    sendNote: "Send {{partnerName}} a note",
     dismiss: "Dismiss the celebration",
   },
   roundDay_one: "{{count, number}} day",

@@ -1,8 +1,10 @@
-import { getCalendarDate, getInstantAtLocalHour, type Instant } from "@lovesprig/core";
+import { getCalendarDate, getMonthStart, type Instant } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 
 import { formatCalendarDate } from "@/services/formatting/format-time";
 import type { ListedNote } from "@/services/notes/note-list";
+
+import { getDayStart } from "./history-periods";
 
 export const HISTORY_COLUMN_COUNT = 3;
 
@@ -21,10 +23,10 @@ function groupByMonth(notes: readonly ListedNote[], timeZone: string): Section[]
       section.notes.push(note);
       continue;
     }
-    const firstDate = getCalendarDate(new Date(note.createdAt), timeZone).replace(/\d+$/, "01");
+    const firstDate = getMonthStart(getCalendarDate(new Date(note.createdAt), timeZone));
     sections.push({
       title: formatCalendarDate(firstDate, "monthAndYear"),
-      start: getInstantAtLocalHour(firstDate, 0, timeZone).toISOString(),
+      start: getDayStart(firstDate, timeZone),
       notes: [note],
     });
   }

@@ -1,9 +1,11 @@
 import type { Instant } from "@lovesprig/core";
 
-import { type NoteFeed, removeNote } from "@/services/cache/note-feed";
+import { removeNote, type NoteFeed } from "@/services/cache/note-feed";
 import type { ServiceContext } from "@/services/context/service-context";
 import { NetworkError, reportUnexpectedError } from "@/services/errors/errors";
 import { SyncService } from "@/services/sync/SyncService";
+
+import { updateFilteredPages } from "./filtered-pages";
 
 function isBeforeWindow(feed: NoteFeed | null, instant: Instant): boolean {
   return feed !== null && feed.hasOlderNotes && instant < (feed.notes.at(-1)?.createdAt ?? "");
@@ -11,15 +13,16 @@ function isBeforeWindow(feed: NoteFeed | null, instant: Instant): boolean {
 
 export class NoteService {
   constructor(
-    private readonly context: Pick<ServiceContext, "api" | "cache" | "coupleScopes">,
+    private readonly context: Pick<ServiceContext, "api" | "cache" | "coupleScopes" | "queryClient">,
     private readonly sync: SyncService,
   ) {}
 
   async deleteNote(noteId: string): Promise<void> {
-    const { api, coupleScopes } = this.context;
+    const { api, coupleScopes, queryClient } = this.context;
     await this.sync.commitWrite(api.notes.deleteNote(noteId), (_response, { feed }) => ({
       feed: feed && removeNote(feed, noteId),
     }));
+    updateFilteredPages(queryClient, (notes) => notes.filter(({ id }) => id !== noteId));
     await coupleScopes.getValue()?.images.deleteImages(noteId).catch(reportUnexpectedError);
   }
 

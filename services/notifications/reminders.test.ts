@@ -16,7 +16,7 @@ const INPUT = {
   timeZone: "UTC",
 };
 const PLANT = { name: "Fern", health: 45, updatedAt: NOW.toISOString() };
-const LEAP_DAY = { id: "leap-day", title: "First date", date: "2024-02-29", remindYearly: true };
+const LEAP_DAY = { id: "leap-day", kind: "anniversary", title: "First date", date: "2024-02-29", remindYearly: true };
 
 describe("planReminders", () => {
   it("reminds of February 29 at 09:00 on February 27 and 28, and on 28 and 29 in a leap year", () => {
@@ -27,6 +27,14 @@ describe("planReminders", () => {
       ["2028-02-28T17:00:00.000Z", "4 years tomorrow"],
       ["2028-02-29T17:00:00.000Z", "4 years today"],
     ]);
+  });
+
+  it.each([
+    ["anniversary", "3 years tomorrow", "lovesprig://canvas/anniversary"],
+    ["birthday", "It’s tomorrow", "lovesprig://canvas/birthday"],
+    ["countdown", "It’s tomorrow", "lovesprig://canvas"],
+  ])("leads from the reminder of a %s to its card", (kind, body, url) => {
+    expect(planReminders({ ...INPUT, milestones: [{ ...LEAP_DAY, kind }] })[0]).toMatchObject({ body, url });
   });
 
   it("obeys remindYearly, notifyDates and notifyPlant", () => {

@@ -93,13 +93,14 @@ test("saving offline says so and keeps the form", async ({ server, openPhone }) 
   await expect(getMilestone(partnerPage, "Reunion")).toContainText("in 12 days");
 });
 
-test("the date chosen for the widget heads the list on that phone only, also after a restart", async ({
+test("the date chosen for the widget heads the list for that partner only, also after a restart", async ({
   server,
   openPhone,
 }) => {
   const [alex, sam] = await server.createCouple();
   await createMilestone(server, alex, { title: "First kiss", date: "2026-10-24" });
-  await createMilestone(server, alex, { title: "Reunion", date: "2027-02-13" });
+  await createMilestone(server, alex, { title: "Moved in", date: "2026-12-01" });
+  await createMilestone(server, sam, { title: "Reunion", date: "2027-02-13" });
   const phone = await openPhone({ account: alex });
   const { page } = phone;
   const { page: partnerPage } = await openPhone({ account: sam });

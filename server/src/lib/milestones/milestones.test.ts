@@ -22,6 +22,8 @@ it("shares a milestone, with the same calendar date in Tokyo and Los Angeles", a
   const body = createMilestoneBody({ date: "2027-02-21" });
   const milestone = {
     ...body,
+    kind: "anniversary",
+    isChosenForWidget: false,
     coupleId: author.coupleId,
     createdBy: author.user.id,
     createdAt: "2027-02-20T15:30:00.000Z",
@@ -40,10 +42,33 @@ it("shares a milestone, with the same calendar date in Tokyo and Los Angeles", a
   await socket.waitForFrame("milestones.updated", 3);
 });
 
-it("refuses an invalid title or date", async () => {
+it("keeps the kind when an update omits it", async () => {
+  const [member] = await createCouple(server);
+  const body = createMilestoneBody();
+  const updateKind = async (kind) =>
+    (await callApi(member, `PUT /milestones/${body.id}`, { ...body, kind })).milestone.kind;
+  await callApi(member, "POST /milestones", { ...body, kind: "birthday" });
+  expect(await updateKind(undefined)).toBe("birthday");
+  expect(await updateKind("countdown")).toBe("countdown");
+});
+
+it("dates milestones in the order of creation, also when the clock goes back", async () => {
+  const [member] = await createCouple(server);
+  const { milestone: first } = await callApi(member, "POST /milestones", createMilestoneBody());
+  server.clock.advanceTime(-1000);
+  const { milestone: second } = await callApi(member, "POST /milestones", createMilestoneBody());
+  expect(Date.parse(second.createdAt)).toBeGreaterThan(Date.parse(first.createdAt));
+});
+
+it("refuses an invalid title, kind or date", async () => {
   const [member] = await createCouple(server);
   const dates = ["2027-02-29", "1899-12-31", "2101-01-01", "2027-02-21T00:00:00Z"];
-  for (const fields of [{ title: " " }, { title: "x".repeat(41) }, ...dates.map((date) => ({ date }))]) {
+  for (const fields of [
+    { kind: "holiday" },
+    { title: " " },
+    { title: "x".repeat(41) },
+    ...dates.map((date) => ({ date })),
+  ]) {
     expect(await getOutcome(member, "POST /milestones", createMilestoneBody(fields))).toBe("400 VALIDATION_FAILED");
   }
 });

@@ -8,13 +8,23 @@ import { openTab } from "../notes";
 
 export const DATES_STATES: StateGroup = {
   name: "dates",
-  routeNames: ["Tabs", "Dates", "MilestoneForm"],
+  routeNames: ["Tabs", "Home", "Dates", "MilestoneForm"],
   async visitStates({ server, user, partner, texts: { milestoneTitle: title }, openPhone, inspectState }) {
-    for (const [index, date] of ["1998-05-23", "2031-09-17", "2031-12-24", "2029-02-14"].entries())
-      await createMilestone(server, user, { title, date, remindYearly: index % 2 === 1 });
     const { page, setAirplaneMode } = await openPhone({ account: user });
     await openTab(page, "Dates");
-    await inspectState("Dates", "New date");
+    await inspectState("Dates, suggestions", "Our next visit");
+    for (const [kind, date] of [
+      ["anniversary", "1998-05-23"],
+      ["anniversary", "2028-09-17"],
+      ["birthday", "2002-10-29"],
+      ["countdown", "2031-12-24"],
+      ["countdown", "2031-02-14"],
+    ] as const)
+      await createMilestone(server, partner, { title, kind, date, remindYearly: kind !== "countdown" });
+    await inspectState("Dates", "New date", "Turns 29");
+    await openTab(page, "Home");
+    await inspectState("Home, celebrating", "Dismiss the celebration", "3 years today!");
+    await openTab(page, "Dates");
     await getButton(page, `Options for ${isolateDirection(title)}`)
       .last()
       .click();
