@@ -28,7 +28,10 @@ export class SimulatedPhone {
   );
   readonly clock = this.createClock();
   readonly deviceLock = new SimulatedDeviceLock();
-  readonly network = new BrowserNetwork(deriveStore([this.settings], () => !this.settings.getValue().isAirplaneMode));
+  readonly network = new BrowserNetwork(
+    deriveStore([this.settings], () => !this.settings.getValue().isAirplaneMode),
+    () => this.settings.getValue().isNetworkSlow,
+  );
   readonly notifications = new NotificationCenter(this.settings, this.clock);
   readonly push = new FakePushService(this.notifications);
 

@@ -18,6 +18,7 @@ export const SERVER_URL_PARAMETER = "server";
 export type DeviceSettings = {
   isAppOpen: boolean;
   isAirplaneMode: boolean;
+  isNetworkSlow: boolean;
   deniedPhotoSources: PhotoSource[];
   isNotificationPermissionDenied: boolean;
   purchaseResult: PurchaseResult;
@@ -33,6 +34,7 @@ export type DeviceSettings = {
 export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   isAppOpen: true,
   isAirplaneMode: false,
+  isNetworkSlow: false,
   deniedPhotoSources: [],
   isNotificationPermissionDenied: false,
   purchaseResult: "granted",

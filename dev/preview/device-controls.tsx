@@ -17,6 +17,11 @@ const SWITCHES: SwitchDefinition[] = [
     getChanges: (isOn) => ({ isAirplaneMode: isOn }),
   },
   {
+    label: "Slow network",
+    isOn: (settings) => settings.isNetworkSlow,
+    getChanges: (isOn) => ({ isNetworkSlow: isOn }),
+  },
+  {
     label: "Deny photo access",
     isOn: (settings) => settings.deniedPhotoSources.length > 0,
     getChanges: (isOn) => ({ deniedPhotoSources: isOn ? ["camera", "gallery"] : [] }),

@@ -6,6 +6,7 @@ import type { Context } from "./lib/context";
 import type { RealtimeHub } from "./lib/realtime/RealtimeHub";
 import { checkApiLevel } from "./middleware/api-level";
 import { isLocalProxy } from "./middleware/client-address";
+import { compressResponse } from "./middleware/compression";
 import { handleError, rejectUnknownRoute } from "./middleware/error-handler";
 import { createRequestLogger } from "./middleware/request-logger";
 import { createRequestMetrics } from "./middleware/request-metrics";
@@ -31,6 +32,7 @@ export function createApp(context: Context, hub: RealtimeHub, middleware: Reques
     helmet({
       contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
     }),
+    compressResponse,
     disableCaching,
     checkApiLevel,
   );
