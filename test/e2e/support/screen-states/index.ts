@@ -1,14 +1,15 @@
 // Visits every screen, dialog and state of the app, and lets a spec check each one.
-import { expect, type Locator, type Page, test } from "@playwright/test";
+import { expect, test, type Locator, type Page } from "@playwright/test";
 
 import { PAIRING_STATES, SIGNED_OUT_STATES } from "./account-states";
 import { DATES_STATES } from "./dates-states";
 import { CANVAS_STATES, PHOTO_STATES } from "./editor-states";
 import { GARDEN_STATES } from "./garden-states";
+import { HISTORY_STATES } from "./history-states";
 import { DELIVERY_STATES, FIRST_SYNC_STATES, NOTES_STATES } from "./note-states";
 import { PAYWALL_STATES, SETTINGS_STATES } from "./settings-states";
 import type { StateGroup } from "./state-group";
-import { type SampleTexts, TYPICAL_TEXTS } from "./texts";
+import { TYPICAL_TEXTS, type SampleTexts } from "./texts";
 import type { Phone, PhoneOptions, Stack } from "../fixtures";
 
 export const STATE_GROUPS = [
@@ -21,6 +22,7 @@ export const STATE_GROUPS = [
   PHOTO_STATES,
   GARDEN_STATES,
   DATES_STATES,
+  HISTORY_STATES,
   SETTINGS_STATES,
   PAYWALL_STATES,
 ];
