@@ -1,12 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type StoredPlant } from "@lovesprig/core";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { Landscape } from "@/components/plant/artwork/landscape";
 import { ConfettiEffect, WateringEffect } from "@/components/plant/growth-effects";
 import { PlantArtwork } from "@/components/plant/plant-artwork";
 import { GROWTH_EVENT_DURATION_MS } from "@/hooks/plant/use-growth-event";
 import { STREAK_CELEBRATION_DURATION_MS } from "@/hooks/plant/use-streak-celebration";
-import { waitFor } from "@/test/integration/support/cluster";
 import { renderApp } from "@/test/support/render-app";
 import { advanceTimers, expectText, fillFields, pressButton, queryButton } from "@/test/support/screen-actions";
 import { createPairedDevice } from "@/test/support/test-device";
@@ -152,7 +151,7 @@ it("saves a pot with premium, after a failed attempt", async () => {
   await act(() => device.services.sync.syncDevice());
   await openGarden();
   await pressButton("Choose a pot");
-  server.addFault({ errorCode: "PREMIUM_REQUIRED" });
+  server.addFault({ route: "PUT /plant", count: 1, errorCode: "PREMIUM_REQUIRED" });
   await selectPot("Frog");
   await expectText("This needs Premium");
   await selectPot("Frog");

@@ -24,6 +24,7 @@ export function PaywallScreen(): ReactNode {
         />
         <ListRow icon="color-palette" title={t("premium.widgetStyles")} detail={t("premium.widgetStylesDetail")} />
         <ListRow icon="brush" title={t("premium.noteBackgrounds")} detail={t("premium.backgroundsDetail")} />
+        <ListRow icon="flower" title={t("premium.potDesigns")} detail={t("premium.potDesignsDetail")} />
       </RowGroup>
       <PremiumStatus />
     </AccountLayout>

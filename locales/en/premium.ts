@@ -10,6 +10,8 @@ export const PREMIUM_MESSAGES = {
   widgetStylesDetail: "Dark and pastel, on both phones",
   noteBackgrounds: "Note backgrounds",
   backgroundsDetail: "Lined, dotted, pink and dark paper",
+  potDesigns: "Pot designs",
+  potDesignsDetail: "Eight more pots for your plant",
   premium: "Premium",
   contactOperator: "To change your subscription, contact whoever runs your Lovesprig server.",
   youreSubscribed: "You’re subscribed",

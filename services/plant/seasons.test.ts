@@ -1,5 +1,3 @@
-import { expect, it } from "vitest";
-
 import { getSeason } from "./seasons";
 
 const DATES = ["2028-02-29", "2028-03-01", "2028-05-31", "2028-06-01", "2028-09-01", "2028-11-30", "2028-12-01"];
