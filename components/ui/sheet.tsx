@@ -1,5 +1,5 @@
 import { t } from "@lovesprig/locales";
-import { type ReactNode, useEffect } from "react";
+import { useEffect, type ReactNode } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useOverlayRegistration } from "@/hooks/device/use-is-screen-visible";
+import { useIsAppLocked } from "@/hooks/privacy/lock-context";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { IconButton } from "./button";
@@ -37,9 +38,11 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
     () => offset.set(withTiming(0, { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) })),
     [offset],
   );
+  const isAppLocked = useIsAppLocked();
   useOverlayRegistration();
   return (
     <Modal
+      visible={!isAppLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
