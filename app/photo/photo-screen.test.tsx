@@ -5,7 +5,7 @@ import * as ImagePicker from "expo-image-picker";
 import { BackHandler, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
-import { layOutCapture, layOutNote, mockCapture } from "@/test/support/editor-actions";
+import { layOutCapture, layOutNote, layOutOverlayCapture, mockCapture } from "@/test/support/editor-actions";
 import { renderApp } from "@/test/support/render-app";
 import { fillFields, pressButton } from "@/test/support/screen-actions";
 import { createPairedDevice } from "@/test/support/test-device";
@@ -68,6 +68,7 @@ it("crops by the decoded size, captures once the photo shows, and frees every fi
   expect(captureRef).not.toHaveBeenCalled();
 
   fireEvent(photo, "display");
+  await layOutOverlayCapture();
   await waitFor(() => expect(device.getData().feed.notes).toMatchObject([{ kind: "photo" }]));
   expect(temporaryFiles.size).toBe(0);
   for (const { release } of [image, context])

@@ -12,6 +12,7 @@ import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
 import { Store } from "@/services/async/Store";
 import type { Draft, DraftStore, PendingInput } from "@/services/drafts/DraftStore";
 import type { Outbox } from "@/services/outbox/Outbox";
+import type { NoteCapture } from "@/services/outbox/outbox-entry";
 import type { Bytes } from "@/services/platform";
 
 import { DraftDocument } from "./DraftDocument";
@@ -155,11 +156,11 @@ export class NoteEditor {
   }
 
   /** Resolves to whether this call queued the note. If it rejects, the draft is intact and editable. */
-  async sendNote(captureRender: (draft: Draft) => Promise<Bytes>): Promise<boolean> {
+  async sendNote(captureDraft: (draft: Draft) => Promise<NoteCapture>): Promise<boolean> {
     this.finishInteraction();
     if (!hasRequiredContent(this.document.getDraft())) return false;
     const { outbox } = this.dependencies;
-    return this.document.closeDraft(async (draft) => outbox.enqueueNote(draft, await captureRender(draft)));
+    return this.document.closeDraft(async (draft) => outbox.enqueueNote(draft, await captureDraft(draft)));
   }
 
   async discardDraft(): Promise<void> {
