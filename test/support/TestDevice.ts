@@ -78,6 +78,6 @@ export class TestDevice {
   }
 
   sendNote(overrides?: Partial<Draft>, renderBytes = RENDER_BYTES) {
-    return this.getScope().outbox.enqueueNote(createDraft(overrides), renderBytes);
+    return this.getScope().outbox.enqueueNote(createDraft(overrides), { render: renderBytes, overlay: null });
   }
 }
