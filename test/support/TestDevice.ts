@@ -50,7 +50,9 @@ export class TestDevice {
     this.services = startServices(this.platform);
   }
 
+  /** Also answers the prompt for notification permission, which the app shows only after a tap. */
   async signIn(username: string, password = "any-password") {
+    await this.platform.notifications.requestPermission();
     await this.services.account.signIn({ username, password });
     await this.services.sync.runBackgroundSync();
     return this;
