@@ -18,6 +18,6 @@ it("offers a retry when the stored state cannot be read", async () => {
   jest.spyOn(device.platform.secureStorage, "getItem").mockRejectedValueOnce(new Error("The keychain is locked"));
   await renderApp(device);
   fireEvent.press(screen.getByRole("button", { name: "Try again" }));
-  expect(await screen.findByLabelText("Username")).toBeOnTheScreen();
+  expect(await screen.findByText("Get started")).toBeOnTheScreen();
   warn.mockRestore();
 });

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { LockBoundary } from "@/components/privacy/lock-boundary";
 import { ErrorScreenBoundary } from "@/components/ui/error-screen";
 import { RepeatedTapBlocker } from "@/components/ui/input-blocker";
 import { ToastHost } from "@/components/ui/toast";
@@ -25,9 +26,11 @@ export function App({ services }: AppProps): ReactNode {
             <StatusBar style="auto" />
             <ToastHost>
               <StartupBoundary>
-                <ErrorScreenBoundary>
-                  <RootNavigator />
-                </ErrorScreenBoundary>
+                <LockBoundary>
+                  <ErrorScreenBoundary>
+                    <RootNavigator />
+                  </ErrorScreenBoundary>
+                </LockBoundary>
               </StartupBoundary>
             </ToastHost>
             <RepeatedTapBlocker />

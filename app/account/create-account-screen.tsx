@@ -1,37 +1,46 @@
-import { createAccountSchema } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 
+import { LegalLinks } from "@/components/account/legal-links";
+import { ServerCaption } from "@/components/account/server-caption";
 import { getDisplayNameProps, getNewPasswordProps, getUsernameProps } from "@/components/forms/field-props";
 import { FormLayout } from "@/components/forms/form-layout";
+import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/text-field";
-import { useAccountCommands } from "@/hooks/account/use-account";
+import { useAccountForm } from "@/hooks/account/use-account-form";
+import { useReceivedInvitation } from "@/hooks/invitations/use-received-invitation";
 import type { StackScreenProps } from "@/hooks/navigation/routes";
-import { useRequestForm } from "@/hooks/ui/use-request-form";
-import { hasErrorCode } from "@/services/errors/errors";
 
-const formSchema = createAccountSchema.omit({ timeZone: true });
-
-export function CreateAccountScreen({ route }: StackScreenProps<"CreateAccount">): ReactNode {
-  const account = useAccountCommands();
-  const form = useRequestForm({
-    schema: formSchema,
-    defaultValues: { displayName: "", username: route.params.username, password: "" },
-    sendRequest: (fields) => account.createAccount(fields),
-    describeFailure: (error) => hasErrorCode(error, "USERNAME_TAKEN") && { fieldName: "username" },
-  });
+export function CreateAccountScreen({ navigation }: StackScreenProps<"CreateAccount">): ReactNode {
+  const form = useAccountForm();
+  const isInvited = useReceivedInvitation()?.isAccepted === true;
   return (
     <FormLayout
       form={form}
       icon="heart"
       title={t("account.createAnAccount")}
-      message={t("account.createAccountMessage")}
+      message={isInvited ? t("onboarding.invitation.accountMessage") : t("account.createAccountMessage")}
       submitLabel={t("account.createAccount")}
+      footer={
+        <>
+          <LegalLinks />
+          {isInvited && (
+            <Button
+              label={t("onboarding.haveAccount")}
+              variant="secondary"
+              isCompact
+              onPress={() => navigation.navigate("SignIn")}
+            />
+          )}
+          <ServerCaption />
+        </>
+      }
     >
       <FormField
         {...form.getFieldProps("displayName")}
         {...getDisplayNameProps()}
         hint={t("account.displayNameHint")}
+        autoFocus
       />
       <FormField {...form.getFieldProps("username")} {...getUsernameProps()} hint={t("account.usernameHint")} />
       <FormField {...form.getFieldProps("password")} {...getNewPasswordProps()} label={t("account.password")} />

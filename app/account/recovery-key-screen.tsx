@@ -9,6 +9,7 @@ import { CodeBox } from "@/components/forms/code-box";
 import { IconCard } from "@/components/forms/icon-card";
 import { Button } from "@/components/ui/button";
 import { ErrorMessage } from "@/components/ui/error-message";
+import { BackButton } from "@/components/ui/header";
 import { Text } from "@/components/ui/text";
 import { useAccountCommands, useAccountState } from "@/hooks/account/use-account";
 import type { StackScreenProps } from "@/hooks/navigation/routes";
@@ -31,6 +32,7 @@ export function RecoveryKeyScreen({ navigation }: StackScreenProps<"RecoveryKey"
       artwork={<IconCard icon="key" />}
       title={t("account.saveYourRecoveryKey")}
       message={t("account.recoveryKeyPurpose")}
+      navigationButton={<BackButton />}
     >
       <AccountCard>
         <CodeBox

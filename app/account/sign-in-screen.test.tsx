@@ -19,6 +19,7 @@ async function renderSignedOut(configurePlatform?: (platform: FakePlatform) => v
 }
 
 async function submitCredentials() {
+  if (queryButton("Get started")) await pressButton("Sign in");
   await fillFields(CREDENTIALS);
   await pressButton("Sign in");
 }
@@ -26,6 +27,8 @@ async function submitCredentials() {
 describe("signing in", () => {
   it("reports empty fields without a request", async () => {
     const { server } = await renderSignedOut();
+    await pressButton("Sign in");
+    await expectText("Welcome back");
     await pressButton("Sign in");
     await expectText("Enter your username");
     await expectText("Enter your password");
@@ -65,7 +68,7 @@ describe("signing in", () => {
     await expectText("Can’t reach Lovesprig");
     await pressButton("Sign out");
     await pressButton("Sign out");
-    await expectText("Create an account");
+    await expectText("Get started");
     expect(device.platform.secureStorage.items.size).toBe(0);
   });
 
@@ -85,8 +88,7 @@ describe("signing in", () => {
     const server = new InMemoryServer();
     server.addFault({ errorCode: "RATE_LIMITED", retryAfterSeconds: 841 });
     await renderApp(new TestDevice(server));
-    await fillFields({ Username: "mia", Password: "password" });
-    await pressButton("Sign in");
+    await submitCredentials();
     await expectText("Sign-in failed, try again in 15 minutes");
   });
 });
@@ -94,6 +96,7 @@ describe("signing in", () => {
 describe("the server address", () => {
   it("is requested first when the build has no default", async () => {
     await renderSignedOut((platform) => (platform.defaultServerUrl = null));
+    await pressButton("Sign in");
     expect(screen.queryByLabelText("Username")).toBeNull();
     await fillFields({ "Server address": " Lovesprig.example/ " });
     await pressButton("Connect");
@@ -103,8 +106,8 @@ describe("the server address", () => {
 
   it("changes only to an HTTPS address where a server answers", async () => {
     const { server, device } = await renderSignedOut((platform) => (platform.defaultServerUrl = "https://old.example"));
-    await expectText("Server: old.example");
-    await pressButton("Change server");
+    await pressButton("Server settings");
+    expect(screen.getByLabelText("Server address")).toHaveDisplayValue("https://old.example");
     for (const [address, expectedMessage] of [
       ["not an address", /doesn’t look like a server address/],
       ["http://lovesprig.example", /starts with https/],
@@ -117,6 +120,7 @@ describe("the server address", () => {
     }
     await fillFields({ "Server address": server.url });
     await pressButton("Connect");
+    await pressButton("Sign in");
     await expectText("Server: lovesprig.example");
   });
 });
@@ -125,9 +129,8 @@ describe("creating an account", () => {
   it("keeps the form after a taken username, and asks before discarding it", async () => {
     const { server } = await renderSignedOut();
     server.database.findOrCreateUser("mia");
-    await fillFields({ Username: "mia" });
-    await pressButton("Create an account");
-    await fillFields({ "Your name": "Mia", Password: "any-password" });
+    await pressButton("Get started");
+    await fillFields({ Username: "MIA", "Your name": "Mia", Password: "any-password" });
     await pressButton("Create account");
     await expectText("That username is taken");
     await pressButton("Back");
@@ -135,37 +138,66 @@ describe("creating an account", () => {
     expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Mia");
     await pressButton("Back");
     await pressButton("Discard");
-    await expectText("Change server");
+    await expectText("Get started");
   });
 
-  it("shows the recovery key in groups until it is confirmed, also after a restart", async () => {
-    const { device } = await renderSignedOut();
-    await pressButton("Create an account");
+  it("suggests a username from the name, and another when that one is taken", async () => {
+    const { server } = await renderSignedOut();
+    server.database.findOrCreateUser("mia");
+    await pressButton("Get started");
+    await fillFields({ "Your name": "Mía", Password: "any-password" });
+    expect(screen.getByLabelText("Username")).toHaveDisplayValue("mia");
+    await pressButton("Create account");
+    await expectText("“mia” is taken. How about this one?");
+    await pressButton("Create account");
+    await expectText(/^Signed in as mia\d{3}$/);
+  });
+
+  it("links to the server's terms and privacy policy", async () => {
+    const { server, device } = await renderSignedOut();
+    for (const name of ["Get started", "Terms of use", "Privacy policy"]) await pressButton(name);
+    expect(device.platform.state.openedWebPages).toEqual([`${server.url}/terms`, `${server.url}/privacy`]);
+  });
+
+  it("defers the recovery key: sign-out warns, and Home asks across restarts until it is confirmed", async () => {
+    const {
+      server: { database },
+      device,
+    } = await renderSignedOut();
+    await pressButton("Get started");
     await fillFields({ "Your name": "Mia", ...CREDENTIALS });
     await pressButton("Create account");
+    await expectText("Pair with your partner");
+    await pressButton("Sign out");
+    await expectText(/^You haven’t saved your recovery key/);
+    await pressButton("Save the key first");
     await expectText("Save your recovery key");
+    await pressButton("Back");
+    database.createCouple(database.findOrCreateUser("mia"), database.findOrCreateUser("noah"));
+    await expectText("Mia & Noah");
     const groups = device.services.session.getValue()!.unconfirmedRecoveryKey!.split("-");
 
     screen.unmount();
     await device.restartApp();
     await renderApp(device);
+    await pressButton("Save your recovery key");
     for (const group of groups) await expectText(group);
     await pressButton("Share");
     expect(device.platform.state.sharedItems).toEqual([
       { text: `Lovesprig\nUsername: mia\nRecovery key: ${groups.join("-")}` },
     ]);
     await pressButton("I’ve saved it");
-    await expectText("Pair with your partner");
+    await expectText("Turn on notifications");
+    expect(queryButton("Save your recovery key")).toBeNull();
     expect([...device.platform.secureStorage.items.values()].join()).not.toContain(groups.join("-"));
   });
 });
 
-it("absorbs a second tap on Create account for over 500 ms, so that it cannot dismiss the recovery key", async () => {
-  jest.useFakeTimers();
-  await renderApp(new TestDevice(new InMemoryServer()));
-  await pressButton("Create an account");
-  await fillFields({ "Your name": "Mia", Username: "mia", Password: "long enough" });
-  await pressButton("Create account", { nativeEvent: { pageX: 100, pageY: 400 } });
+it("absorbs a second tap on Home's prompt for over 500 ms, so that it cannot dismiss the recovery key", async () => {
+  const { device } = await createPairedDevice();
+  await device.services.account.replaceRecoveryKey("any-password");
+  await renderApp(device);
+  await pressButton("Save your recovery key", { nativeEvent: { pageX: 100, pageY: 400 } });
   await advanceTimers(500);
   expect(queryButton("I’ve saved it")).toBeOnTheScreen();
   expect(screen.getByTestId("input-blocker")).toHaveStyle({ left: 72, top: 372, width: 56, height: 56 });

@@ -38,7 +38,9 @@ it("shows the code with its expiry, and copies and shares it", async () => {
   await expectText("Copied");
   expect(setStringAsync).toHaveBeenCalledWith("KOI7AB");
   await pressButton("Share");
-  expect(device.platform.state.sharedItems).toEqual([{ text: "Pair with me on Lovesprig! My code is KOI7AB" }]);
+  expect(device.platform.state.sharedItems).toEqual([
+    { text: "Pair with me on Lovesprig! My code is KOI7AB\nTap to join: https://lovesprig.example/join#KOI7AB" },
+  ]);
   expect(queryButton("Subscription")).toBeNull();
 });
 
@@ -87,6 +89,6 @@ it("lets an unpaired subscriber cancel, and then delete the account", async () =
   expect(queryButton("Export")).toBeNull();
   await acknowledgeConsequences();
   await pressButton("Delete account");
-  await expectText("Create an account");
+  await expectText("Get started");
   expect(database.usersByUsername.has("mia")).toBe(false);
 });

@@ -13,7 +13,6 @@ import { FONTS, SIZES } from "@/constants/theme";
 import type { TabRoutes } from "@/hooks/navigation/routes";
 import { useAppLinks } from "@/hooks/navigation/use-app-links";
 import { usePhotoRecovery } from "@/hooks/navigation/use-photo-recovery";
-import { useRecoveryKeyPrompt } from "@/hooks/navigation/use-recovery-key-prompt";
 import { playHaptic } from "@/hooks/ui/haptics";
 import { useColors } from "@/hooks/ui/use-theme";
 
@@ -25,7 +24,6 @@ export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useAppLinks();
-  useRecoveryKeyPrompt();
   usePhotoRecovery();
   return (
     <Tabs.Navigator

@@ -122,6 +122,7 @@ it("shows a replaced recovery key again after a restart, until it is confirmed",
   screen.unmount();
   await device.restartApp();
   await renderApp(device);
+  await pressButton("Save your recovery key");
   await screen.findByLabelText(keyLabel);
   await pressButton("I’ve saved it");
   await expectText("Draw");

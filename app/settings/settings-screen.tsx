@@ -9,6 +9,8 @@ import { UnpairDialog } from "@/components/couple/unpair-dialog";
 import { ExportDialog } from "@/components/export/export-dialog";
 import { NotificationSettings } from "@/components/notifications/notification-settings";
 import { SubscriptionRow } from "@/components/premium/subscription-row";
+import { PrivacySettings } from "@/components/privacy/privacy-settings";
+import { AboutSettings } from "@/components/settings/about-settings";
 import { DialogRow } from "@/components/settings/dialog-row";
 import { Banner } from "@/components/ui/banner";
 import { BackButton, Header } from "@/components/ui/header";
@@ -53,6 +55,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
             onPress={() => navigation.navigate("WidgetGuide")}
           />
         </RowGroup>
+        <PrivacySettings />
         <RowGroup title={t("settings.account")}>
           <ListRow icon="at" title={t("forms.username")} detail={user.username} />
           <ListRow
@@ -62,7 +65,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
           />
           <ListRow
             icon="key"
-            title={t("account.newRecoveryKey")}
+            title={hasUnconfirmedKey ? t("account.saveYourRecoveryKey") : t("account.newRecoveryKey")}
             detail={hasUnconfirmedKey ? t("settings.unconfirmedKeyDetail") : t("settings.recoveryKeyDetail")}
             onPress={() => navigation.navigate(hasUnconfirmedKey ? "RecoveryKey" : "ReplaceRecoveryKey")}
           />
@@ -78,6 +81,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
           <DialogRow icon="heart-dislike" title={t("couple.unpair")} isDestructive dialog={UnpairDialog} />
           <DialogRow icon="trash" title={t("common.deleteAccount")} isDestructive dialog={DeletePairedAccountDialog} />
         </RowGroup>
+        <AboutSettings />
       </ScrollContent>
     </Screen>
   );

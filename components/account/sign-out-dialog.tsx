@@ -6,6 +6,8 @@ import { DestructiveDialog, type AccountDialogProps } from "@/components/forms/d
 import { useAccountCommands } from "@/hooks/account/use-account";
 import { useResource } from "@/hooks/sync/use-resource";
 
+import { UnsavedKeyWarning } from "./unsaved-key-warning";
+
 export function SignOutDialog({ onClose }: AccountDialogProps): ReactNode {
   const account = useAccountCommands();
   const profile = useResource("profile");
@@ -23,6 +25,7 @@ export function SignOutDialog({ onClose }: AccountDialogProps): ReactNode {
         {profile?.couple && <Consequence icon="phone-portrait" text={t("account.signOutClearsDevice")} />}
         <Consequence icon="key" text={t("account.signOutNeedsCredentials")} />
       </ConsequenceList>
+      <UnsavedKeyWarning onNavigate={onClose} />
     </DestructiveDialog>
   );
 }

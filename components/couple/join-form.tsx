@@ -6,30 +6,29 @@ import { CODE_PROPS } from "@/components/forms/field-props";
 import { SubmitButton } from "@/components/forms/submit-button";
 import { FormField } from "@/components/ui/text-field";
 import { FONTS } from "@/constants/theme";
-import { useCoupleCommands } from "@/hooks/couple/use-couple";
+import { useCodeForm } from "@/hooks/invitations/use-code-form";
 import { playHaptic } from "@/hooks/ui/haptics";
-import { useRequestForm } from "@/hooks/ui/use-request-form";
-import { joinFormSchema } from "@/services/account/shared-messages";
-import { hasErrorCode } from "@/services/errors/errors";
+
+type PartnerCodeFieldProps = { form: ReturnType<typeof useCodeForm>; autoFocus?: boolean };
+
+export function PartnerCodeField({ form, autoFocus }: PartnerCodeFieldProps): ReactNode {
+  return (
+    <FormField
+      {...form.getFieldProps("code")}
+      {...CODE_PROPS}
+      label={t("couple.partnersCode")}
+      autoFocus={autoFocus}
+      style={styles.input}
+    />
+  );
+}
 
 export function JoinForm(): ReactNode {
-  const couple = useCoupleCommands();
-  const form = useRequestForm({
-    schema: joinFormSchema,
-    defaultValues: { code: "" },
-    sendRequest: ({ code }) => couple.joinCouple(code).then(() => playHaptic("success")),
-    describeFailure: (error) =>
-      hasErrorCode(error, "CODE_EXPIRED", "CODE_NOT_FOUND", "SELF_PAIRING") && { fieldName: "code" },
-  });
+  const form = useCodeForm(() => playHaptic("success"));
   return (
     <>
-      <FormField
-        {...form.getFieldProps("code")}
-        {...CODE_PROPS}
-        label={t("couple.partnersCode")}
-        style={styles.input}
-      />
-      <SubmitButton form={form} label={t("couple.join")} />
+      <PartnerCodeField form={form} />
+      <SubmitButton form={form} label={t("couple.join")} variant={form.isDirty ? "primary" : "secondary"} />
     </>
   );
 }

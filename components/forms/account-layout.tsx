@@ -10,7 +10,7 @@ import { useColors } from "@/hooks/ui/use-theme";
 
 type AccountLayoutProps = {
   /** Shown above the title. */
-  artwork: ReactNode;
+  artwork?: ReactNode;
   /** Replaces `artwork` in a short window, where the main action needs the room. */
   compactArtwork?: ReactNode;
   title: string;

@@ -12,28 +12,33 @@ import { useShowToast } from "@/hooks/ui/use-show-toast";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { useTimeout } from "@/hooks/ui/use-timeout";
 
+/** Without its artwork. */
+const INVITE_BOX_HEIGHT = 188;
 const COPIED_LABEL_DURATION_MS = 2000;
 /** Two groups of a recovery key fit a 320 dp screen up to this scale. */
 const MAX_GROUP_FONT_SCALE = 1.5;
 
-type CodePlaceholderProps = { children: ReactNode };
+type CodePlaceholderProps = { artworkHeight: number; children: ReactNode };
 
 /** Its minimum height is that of a `CodeBox` with an invite code, so that loading does not move the form below it. */
-export function CodePlaceholder({ children }: CodePlaceholderProps): ReactNode {
+export function CodePlaceholder({ artworkHeight, children }: CodePlaceholderProps): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.box, styles.placeholder]}>{children}</View>;
+  const minHeight = INVITE_BOX_HEIGHT + artworkHeight;
+  return <View style={[styles.box, styles.placeholder, { minHeight }]}>{children}</View>;
 }
 
 type CodeBoxProps = {
   label: string;
   /** One tile each: the characters of an invite code, or the groups of a recovery key. */
   segments: string[];
+  /** Shown above the label. With it, Share is the main action. */
+  artwork?: ReactNode;
   caption?: string;
   copiedText: string;
   sharedText: string;
 };
 
-export function CodeBox({ label, segments, caption, copiedText, sharedText }: CodeBoxProps): ReactNode {
+export function CodeBox({ label, segments, artwork, caption, copiedText, sharedText }: CodeBoxProps): ReactNode {
   const styles = useStyles();
   const { sharing } = useDevice();
   const showToast = useShowToast();
@@ -56,6 +61,7 @@ export function CodeBox({ label, segments, caption, copiedText, sharedText }: Co
   return (
     <View style={styles.container}>
       <View style={styles.box}>
+        {artwork}
         <Text variant="label" color="textMuted" align="center" aria-hidden>
           {label}
         </Text>
@@ -94,7 +100,7 @@ export function CodeBox({ label, segments, caption, copiedText, sharedText }: Co
         <Button
           label={t("common.share")}
           icon="share"
-          variant="secondary"
+          variant={artwork ? "primary" : "secondary"}
           isCompact
           style={styles.action}
           onPress={shareCode}
@@ -107,7 +113,7 @@ export function CodeBox({ label, segments, caption, copiedText, sharedText }: Co
 const useStyles = createStylesHook((colors) => ({
   container: { gap: SPACING.sm },
   box: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.control, backgroundColor: colors.surfaceTint },
-  placeholder: { minHeight: 180, alignItems: "center", justifyContent: "center" },
+  placeholder: { alignItems: "center", justifyContent: "center" },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
   tile: { paddingVertical: SPACING.sm, borderRadius: RADII.control - SPACING.xs, backgroundColor: colors.surface },
   characterTile: { flex: 1 },

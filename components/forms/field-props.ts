@@ -17,14 +17,18 @@ export function getDisplayNameProps(): LabelledFieldProps {
 }
 
 export function getUsernameProps(): LabelledFieldProps {
-  return { ...VERBATIM_PROPS, label: t("forms.username"), autoComplete: "username" };
+  return { ...VERBATIM_PROPS, label: t("forms.username"), autoComplete: "username", importantForAutofill: "yes" };
 }
 
-export const CURRENT_PASSWORD_PROPS = { secureTextEntry: true, autoComplete: "current-password" } as const;
+export const CURRENT_PASSWORD_PROPS = {
+  secureTextEntry: true,
+  autoComplete: "current-password",
+  importantForAutofill: "yes",
+} as const;
 
 export function getNewPasswordProps(): FieldProps {
   return {
-    secureTextEntry: true,
+    ...CURRENT_PASSWORD_PROPS,
     autoComplete: "new-password",
     passwordRules: `minlength: ${MIN_PASSWORD_LENGTH}; maxlength: ${MAX_PASSWORD_LENGTH};`,
     hint: t("forms.atLeastMinimumCharacters", { minimum: MIN_PASSWORD_LENGTH }),

@@ -21,6 +21,10 @@ type FormLayoutProps = {
   submitLabel: string;
   /** When set, success shows it as a toast and returns to the previous screen. */
   successMessage?: string;
+  /** False lets the user leave without a question, for input that is nothing to lose. */
+  isGuarded?: boolean;
+  /** Shown below the card. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -30,6 +34,8 @@ export function FormLayout({
   icon,
   submitLabel,
   successMessage,
+  isGuarded = true,
+  footer,
   children,
   ...props
 }: FormLayoutProps): ReactNode {
@@ -49,7 +55,8 @@ export function FormLayout({
         {children}
         <SubmitButton form={form} label={submitLabel} />
       </AccountCard>
-      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSuccess} />
+      {footer}
+      <DiscardGuard hasUnsavedChanges={isGuarded && form.isDirty && !form.isSuccess} />
     </AccountLayout>
   );
 }

@@ -19,6 +19,7 @@ export function connectToPreview(
     if (origin !== previewOrigin) return;
     if (command.type === "updateSettings") void controls.updateSettings(command.changes);
     if (command.type === "signIn") void controls.signIn(command.credentials);
+    if (command.type === "openLink") controls.openLink(command.url);
     if (command.type === "saveFile") saveFile(command);
   });
 

@@ -19,12 +19,23 @@ type PhoneSectionProps = {
   now: Date;
   /** The server's offset, which the phone follows. */
   clockOffsetMs: number;
+  /** The link in the QR code that the other phone shows. */
+  otherInvitationLink: string | null;
+  onInvitationChange: (origin: string, link: string | null) => void;
   /** Resolves to null unless the test login is ready for use. */
   restoreLogin: (username: string) => Promise<PreviewState | null>;
 };
 
 /** One phone and its controls. The phone owns its settings; the controls show the state that it posts. */
-export function PhoneSection({ name, origin, now, clockOffsetMs, restoreLogin }: PhoneSectionProps): ReactNode {
+export function PhoneSection({
+  name,
+  origin,
+  now,
+  clockOffsetMs,
+  otherInvitationLink,
+  onInvitationChange,
+  restoreLogin,
+}: PhoneSectionProps): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [state, setState] = useState<DeviceState | null>(null);
   const settings = state?.settings ?? DEFAULT_DEVICE_SETTINGS;
@@ -47,6 +58,9 @@ export function PhoneSection({ name, origin, now, clockOffsetMs, restoreLogin }:
       sendCommand({ type: "updateSettings", changes: { clockOffsetMs } });
   }, [isReady, settings.clockOffsetMs, clockOffsetMs, sendCommand]);
 
+  const invitationLink = state?.invitationLink ?? null;
+  useEffect(() => onInvitationChange(origin, invitationLink), [origin, invitationLink, onInvitationChange]);
+
   function updateSettings(changes: Partial<DeviceSettings>): void {
     // A controlled input reverts unless its state changes during the event.
     setState(state && { ...state, settings: { ...settings, ...changes } });
@@ -64,6 +78,13 @@ export function PhoneSection({ name, origin, now, clockOffsetMs, restoreLogin }:
     <section aria-label={name}>
       <fieldset className="panel" disabled={!isReady}>
         <LoginButtons activeUsername={state?.username ?? null} onSignIn={signIn} />
+        {otherInvitationLink && (
+          <div className="card">
+            <button onClick={() => sendCommand({ type: "openLink", url: otherInvitationLink })}>
+              Open the other phone’s invitation
+            </button>
+          </div>
+        )}
         <DeviceControls settings={settings} onChange={updateSettings} />
         <SystemRequestList
           requests={state?.systemRequests ?? []}

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@lovesprig/core";
-import { type ReactNode, useEffect, useState } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 
 import { PhoneSection } from "./phone-section";
 import { usePreviewServer } from "./use-preview-server";
@@ -20,6 +20,11 @@ function useRealTimeMs(): number {
 export function Preview(): ReactNode {
   const { state, hasFailed, sendRequest } = usePreviewServer();
   const now = new Date(useRealTimeMs() + (state?.clockOffsetMs ?? 0));
+  const [linksByOrigin, setLinksByOrigin] = useState<Record<string, string | null>>({});
+  const recordInvitation = useCallback(
+    (origin: string, link: string | null) => setLinksByOrigin((links) => ({ ...links, [origin]: link })),
+    [],
+  );
   return (
     <>
       <header>
@@ -53,6 +58,8 @@ export function Preview(): ReactNode {
             origin={origin}
             now={now}
             clockOffsetMs={state.clockOffsetMs}
+            otherInvitationLink={linksByOrigin[state.phoneOrigins[1 - index]!] ?? null}
+            onInvitationChange={recordInvitation}
             restoreLogin={(username) => sendRequest(DEV_ROUTES.testLogin, { username })}
           />
         ))}

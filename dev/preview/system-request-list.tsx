@@ -14,6 +14,8 @@ function describeRequest(request: SystemRequest): string {
       return `Shared ${request.fileName}`;
     case "saveToPhotos":
       return `Saved ${request.fileName} to Photos`;
+    case "openWebPage":
+      return `Opened ${new URL(request.url).pathname} in the browser`;
     case "openSettings":
       return "Opened the system settings";
     case "requestBatteryExemption":
@@ -35,6 +37,9 @@ export function SystemRequestList({ requests, onSaveFile }: SystemRequestListPro
         .map(([index, request]) => (
           <div key={index} className="row">
             <span>{describeRequest(request)}</span>
+            {request.type === "openWebPage" && (
+              <button onClick={() => window.open(request.url, "_blank", "noopener")}>View</button>
+            )}
             {"uri" in request && <button onClick={() => onSaveFile(request)}>Save</button>}
           </div>
         ))}

@@ -6,8 +6,9 @@ import type { AccountService } from "@/services/account/AccountService";
 
 type AccountState = {
   isSignedIn: boolean;
-  /** The address that the next sign-in uses. */
+  /** The session's server or, without a session, the one that the next sign-in uses. */
   serverUrl: string | null;
+  isDefaultServer: boolean;
   unconfirmedRecoveryKey: string | null;
   sessionEndReason: SessionEndReason | "unknown" | null;
 };
@@ -15,9 +16,12 @@ type AccountState = {
 export function useAccountState(): AccountState {
   const services = useServices();
   const session = useStore(services.session);
+  const storedServerUrl = useStore(services.serverUrl);
+  const serverUrl = session?.serverUrl ?? storedServerUrl;
   return {
     isSignedIn: session !== null,
-    serverUrl: useStore(services.serverUrl),
+    serverUrl,
+    isDefaultServer: serverUrl === services.platform.defaultServerUrl,
     unconfirmedRecoveryKey: session?.unconfirmedRecoveryKey ?? null,
     sessionEndReason: useStore(services.sessionEndReason),
   };

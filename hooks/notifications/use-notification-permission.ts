@@ -3,11 +3,18 @@ import { useQuery } from "@tanstack/react-query";
 import { useCouple } from "@/hooks/couple/use-couple";
 import { useIsForeground } from "@/hooks/device/use-device-state";
 import { useServices } from "@/hooks/services/use-services";
+import { useStore } from "@/hooks/ui/use-store";
 
-type NotificationPermissionState = { isDenied: boolean; enableNotifications: () => Promise<void> };
+type NotificationPermissionState = {
+  isDenied: boolean;
+  /** True while the system can prompt, until the user has answered or dismissed the offer. */
+  shouldOffer: boolean;
+  enableNotifications: () => Promise<void>;
+  dismissOffer: () => Promise<void>;
+};
 
 export function useNotificationPermission(): NotificationPermissionState {
-  const { platform, sync } = useServices();
+  const { appLock, platform, preferences, sync } = useServices();
   const { notifications, links } = platform;
   const { data, refetch } = useQuery({
     queryKey: ["account", "notificationPermission"],
@@ -16,12 +23,20 @@ export function useNotificationPermission(): NotificationPermissionState {
     enabled: useIsForeground(),
     gcTime: 0,
   });
+  const { hasRequestedNotifications } = useStore(preferences);
+  const isDenied = data?.isGranted === false;
+  const dismissOffer = (): Promise<void> => preferences.updateFields({ hasRequestedNotifications: true });
   return {
-    isDenied: data?.isGranted === false,
+    isDenied,
+    shouldOffer: isDenied && data.canAskAgain && !hasRequestedNotifications,
+    dismissOffer,
     enableNotifications: async () => {
-      await (data?.canAskAgain ? notifications.requestPermission() : links.openSettings());
+      await (data?.canAskAgain
+        ? appLock.runWithSystemScreen(() => notifications.requestPermission())
+        : links.openSettings());
       await refetch();
       void sync.applyEffects();
+      await dismissOffer();
     },
   };
 }

@@ -26,7 +26,8 @@ type PickRequest = { source: PhotoSource; recoveredPhoto?: PickedPhoto };
 
 /** `recoveredPhoto` is treated as if it had just been picked. */
 export function usePhotoPicker(recoveredPhoto?: PickedPhoto): PhotoPicker {
-  const { photoPermissions, temporaryFiles, lifecycle } = useServices().platform;
+  const { appLock, platform } = useServices();
+  const { photoPermissions, temporaryFiles, lifecycle } = platform;
   const { drafts } = useCoupleScope();
   const pendingCrop = useQuery({ queryKey: ["pendingCrop"], queryFn: () => drafts.loadPendingCrop(), gcTime: 0 });
 
@@ -39,9 +40,12 @@ export function usePhotoPicker(recoveredPhoto?: PickedPhoto): PhotoPicker {
 
   const { mutate, variables, isPending, isError } = useMutation({
     mutationFn: async (request: PickRequest) => {
-      const hasAccess = request.recoveredPhoto !== undefined || (await photoPermissions.requestAccess(request.source));
+      const hasAccess =
+        request.recoveredPhoto !== undefined ||
+        (await appLock.runWithSystemScreen(() => photoPermissions.requestAccess(request.source)));
       void refetch();
-      const pickedPhoto = hasAccess && (request.recoveredPhoto ?? (await pickPhoto(request.source)));
+      const pickedPhoto =
+        hasAccess && (request.recoveredPhoto ?? (await appLock.runWithSystemScreen(() => pickPhoto(request.source))));
       if (!pickedPhoto) return;
       await consumeTemporaryFile(temporaryFiles, pickedPhoto.uri, async () => {
         const { uri, ...fields } = await measurePhoto(pickedPhoto);

@@ -1,5 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
-import { useForm, type Control, type DefaultValues, type FieldPath, type FieldValues } from "react-hook-form";
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormSetValue,
+} from "react-hook-form";
 import type { TextInputProps } from "react-native";
 import type { ZodType } from "zod";
 
@@ -35,6 +42,7 @@ type FieldProps<Values extends FieldValues, Name> = { control: Control<Values, u
 
 export type RequestForm<Values extends FieldValues> = FormSubmission & {
   getValues: () => Values;
+  setValue: UseFormSetValue<Values>;
   getFieldProps: <Name extends FieldPath<Values>>(name: Name) => FieldProps<Values, Name>;
 };
 
@@ -45,7 +53,11 @@ export function useRequestForm<Values extends FieldValues>({
   sendRequest,
   describeFailure,
 }: RequestFormOptions<Values>): RequestForm<Values> {
-  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm<Values, unknown, Values>({
+  const { control, formState, getValues, handleSubmit, setError, setFocus, setValue } = useForm<
+    Values,
+    unknown,
+    Values
+  >({
     resolver: createFormResolver(schema),
     defaultValues,
   });
@@ -66,6 +78,7 @@ export function useRequestForm<Values extends FieldValues>({
   return {
     submitForm,
     getValues,
+    setValue,
     isDirty: formState.isDirty,
     isPending,
     isSuccess,

@@ -1,6 +1,7 @@
 export const COUPLE_MESSAGES = {
   invitation: "Pair with me on Lovesprig! {{codeSentence}}",
   invitationCode: "My code is {{code}}",
+  invitationLink: "Tap to join: {{url}}",
   invitationServer: "Our server is {{serverUrl}}",
   codeExpiry: {
     today: "Expires today at {{time}}",
@@ -8,7 +9,7 @@ export const COUPLE_MESSAGES = {
     later: "Expires on {{weekday}} at {{time}}",
   },
   pairWithYourPartner: "Pair with your partner",
-  pairingMessage: "Send them your code, or enter theirs.",
+  pairingMessage: "Share your invitation, or let them scan it with their camera.",
   yourPairingHasEnded: "Your pairing has ended",
   dissolutionMessage:
     "The notes, dates and plant you shared are no longer here. Take all the time you need. You can pair again whenever you’re ready.",
@@ -17,6 +18,7 @@ export const COUPLE_MESSAGES = {
   unpair: "Unpair",
   summaryTitle: "You & {{partnerName}}",
   pairedSinceDate: "Paired since {{date}}",
+  qrCode: "QR code of your invitation",
   yourCode: "Your code",
   inviteOffline: "You’re offline. Your code will appear when you reconnect.",
   gettingYourCode: "Getting your code",

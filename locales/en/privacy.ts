@@ -18,7 +18,7 @@ export const PRIVACY_MESSAGES = {
   widgetOfferDecline: "Keep showing them",
   phones: "Signed-in phones",
   phonesDetail: "See them, and sign any out",
-  phonesAdvice: "Don’t recognise a phone? Sign it out, then change your password.",
+  phonesAdvice: "Tap a phone to sign it out. If you don’t recognise it, change your password too.",
   phonesFailure: "Couldn’t load your phones",
   phonesOffline: "You’re offline. The list will appear when you reconnect.",
   thisPhone: "This phone",

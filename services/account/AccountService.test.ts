@@ -27,7 +27,8 @@ describe("signed out", () => {
   it.each([
     [" Lovesprig.Example/ ", "changed"],
     ["HTTPS://lovesprig.example:443/health?x=1", "changed"],
-    [formatInvitation("KB27AC", "https://lovesprig.example"), "changed"],
+    [formatInvitation({ code: "KB27AC", serverUrl: "https://lovesprig.example" }, true), "changed"],
+    [formatInvitation({ code: "KB27AC", serverUrl: "https://lovesprig.example" }, false), "changed"],
     ["“lovesprig。example”. ", "changed"],
     ["http://lovesprig.example", "insecure"],
     ["other.example", "unreachable"],

@@ -1,11 +1,15 @@
-import type {
-  ChangePasswordRequest,
-  CreateAccountRequest,
-  RecoverAccountRequest,
-  SessionEndReason,
-  SessionResponse,
-  SignInRequest,
-  UpdateUserRequest,
+import {
+  type ChangePasswordRequest,
+  type CreateAccountRequest,
+  type DeviceFields,
+  deviceFieldsSchema,
+  type DeviceSession,
+  healthSchema,
+  type RecoverAccountRequest,
+  type SessionEndReason,
+  type SessionResponse,
+  type SignInRequest,
+  type UpdateUserRequest,
 } from "@lovesprig/core";
 
 import { ApiClient } from "@/services/api/ApiClient";
@@ -49,17 +53,22 @@ export class AccountService {
     return "changed";
   }
 
+  /** For use before sign-in. Afterwards, the profile has the level. */
+  async fetchApiLevel(serverUrl: string | null): Promise<number> {
+    return (await this.createClient(serverUrl, null).fetchJson(healthSchema, "GET", "/health")).apiLevel;
+  }
+
   async signIn(request: SignInRequest): Promise<void> {
-    await this.startSession((api) => api.account.createSession(request));
+    await this.startSession((api, device) => api.account.createSession({ ...request, ...device }));
   }
 
   async createAccount(fields: Omit<CreateAccountRequest, "timeZone">): Promise<void> {
     // The first sync reports the real zone; an unknown one must not prevent registration.
-    await this.startSession((api) => api.account.createAccount({ ...fields, timeZone: "UTC" }));
+    await this.startSession((api, device) => api.account.createAccount({ ...fields, ...device, timeZone: "UTC" }));
   }
 
   async recoverAccount(request: RecoverAccountRequest): Promise<void> {
-    await this.startSession((api) => api.account.recoverAccount(request));
+    await this.startSession((api, device) => api.account.recoverAccount({ ...request, ...device }));
   }
 
   changePassword(request: ChangePasswordRequest): Promise<void> {
@@ -74,6 +83,17 @@ export class AccountService {
 
   confirmRecoveryKey(): Promise<void> {
     return this.context.session.updateFields({ unconfirmedRecoveryKey: null });
+  }
+
+  async listSessions(): Promise<DeviceSession[]> {
+    return (await this.context.api.account.listSessions()).sessions;
+  }
+
+  /** Signs out another device. A session that has already ended is not an error. */
+  async revokeSession(sessionId: string): Promise<void> {
+    await this.context.api.account.revokeSession(sessionId).catch((error: unknown) => {
+      if (!hasErrorCode(error, "NOT_FOUND")) throw error;
+    });
   }
 
   /** Runs exclusively, so that consecutive changes apply in order and no earlier profile response overwrites them. */
@@ -149,12 +169,14 @@ export class AccountService {
   }
 
   private async startSession(
-    authenticate: (api: ApiClient) => Promise<SessionResponse & { recoveryKey?: string }>,
+    authenticate: (api: ApiClient, device: DeviceFields) => Promise<SessionResponse & { recoveryKey?: string }>,
   ): Promise<void> {
     const { session, sessionError, sessionEndReason, restoreState } = this.context;
     await restoreState();
     const serverUrl = this.context.serverUrl.getValue() ?? "";
-    const { token, user, recoveryKey = null } = await authenticate(this.createClient(serverUrl, null));
+    // An invalid model name must not prevent sign-in.
+    const device = deviceFieldsSchema.catch({}).parse({ deviceName: this.context.platform.deviceName });
+    const { token, user, recoveryKey = null } = await authenticate(this.createClient(serverUrl, null), device);
     if (session.getValue()) await this.signOut();
     await this.sync.runExclusively(async () => {
       sessionError.setValue(null);

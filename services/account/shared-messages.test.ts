@@ -1,7 +1,14 @@
 import { CODE_ALPHABET, formatRecoveryKey, INVITE_CODE_LENGTH, RECOVERY_KEY_LENGTH } from "@lovesprig/core";
 import fc from "fast-check";
 
-import { formatInvitation, formatRecoveryMessage, joinFormSchema, recoveryFormSchema } from "./shared-messages";
+import { formatAppInvitationLink, formatWebInvitationLink } from "./invitation-links";
+import {
+  formatInvitation,
+  formatRecoveryMessage,
+  joinFormSchema,
+  parsePastedInvitation,
+  recoveryFormSchema,
+} from "./shared-messages";
 
 /** A single-line field keeps a pasted line break, replaces it with a space or drops it, depending on the platform. */
 const lineBreakArbitrary = fc.constantFrom("\n", " ", "");
@@ -10,19 +17,34 @@ function createCodeArbitrary(length: number) {
   return fc.string({ unit: fc.constantFrom(...CODE_ALPHABET), minLength: length, maxLength: length });
 }
 
-it("reads the code from a whole pasted invitation", () => {
-  const serverUrlArbitrary = fc.constantFrom(null, "https://notes.example");
+it("reads the code and the server from a pasted invitation, and from each link alone", () => {
+  const invitationArbitrary = fc.record({
+    code: createCodeArbitrary(INVITE_CODE_LENGTH),
+    serverUrl: fc.constantFrom("https://notes.example", "https://notes.example:8443/a/b", "http://127.0.0.1:4000"),
+  });
   fc.assert(
-    fc.property(
-      createCodeArbitrary(INVITE_CODE_LENGTH),
-      serverUrlArbitrary,
-      lineBreakArbitrary,
-      (code, serverUrl, lineBreak) => {
-        const pastedText = formatInvitation(code, serverUrl).replaceAll("\n", lineBreak);
-        expect(joinFormSchema.parse({ code: pastedText })).toEqual({ code });
-      },
-    ),
+    fc.property(invitationArbitrary, lineBreakArbitrary, (invitation, lineBreak) => {
+      const messages = [true, false].map((hasJoinPage) => formatInvitation(invitation, hasJoinPage));
+      for (const text of [...messages, formatWebInvitationLink(invitation), formatAppInvitationLink(invitation)]) {
+        const pastedText = text.replaceAll("\n", lineBreak);
+        expect(joinFormSchema.parse({ code: pastedText })).toEqual({ code: invitation.code });
+        expect(parsePastedInvitation(pastedText)).toEqual(invitation);
+      }
+    }),
   );
+});
+
+it.each([
+  "KB27AC",
+  "lovesprig://home",
+  "lovesprig://join?code=KB27AC",
+  "lovesprig://join?code=KB27A&server=notes.example",
+  "lovesprig://join?code=KB27AC&server=ftp://notes.example",
+  "lovesprig://join?code=KB27AC&server=https://notes.example@other.example",
+  `lovesprig://join?code=KB27AC&server=https://notes.example/${"a".repeat(200)}`,
+  "https://notes.example/join",
+])("finds no invitation in %j", (text) => {
+  expect(parsePastedInvitation(text)).toBeNull();
 });
 
 it("reads the key from a whole pasted recovery message", () => {

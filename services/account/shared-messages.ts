@@ -2,10 +2,17 @@ import { foldTypedInput, INVITE_CODE_LENGTH, pairSchema, recoverAccountSchema } 
 import { t } from "@lovesprig/locales";
 import { z } from "zod";
 
-/** Pass `serverUrl` when the partner has to enter it: both accounts must be on one server. */
-export function formatInvitation(code: string, serverUrl: string | null): string {
-  const invitation = t("couple.invitation", { codeSentence: t("couple.invitationCode", { code }) });
-  return serverUrl ? `${invitation}\n${t("couple.invitationServer", { serverUrl })}` : invitation;
+import { createInvitation, findInvitation, formatWebInvitationLink, type Invitation } from "./invitation-links";
+
+/** The code sentence stays beside the link, because version 1.0.0 reads a pasted code from it. */
+export function formatInvitation(invitation: Invitation, hasJoinPage: boolean): string {
+  const { code, serverUrl } = invitation;
+  return [
+    t("couple.invitation", { codeSentence: t("couple.invitationCode", { code }) }),
+    hasJoinPage
+      ? t("couple.invitationLink", { url: formatWebInvitationLink(invitation) })
+      : t("couple.invitationServer", { serverUrl }),
+  ].join("\n");
 }
 
 /** Recovery needs the username too, and there is no email address to look it up by. */
@@ -29,10 +36,18 @@ function createExtractionSchema(getPattern: () => string): z.ZodString {
 }
 
 export const joinFormSchema = z.object({
-  code: createExtractionSchema(() => t("couple.invitationCode", { code: `(\\w{${INVITE_CODE_LENGTH}})` })).pipe(
-    pairSchema.shape.code,
-  ),
+  code: z
+    .string()
+    .overwrite((input) => findInvitation(input)?.code ?? input)
+    .pipe(createExtractionSchema(() => t("couple.invitationCode", { code: `(\\w{${INVITE_CODE_LENGTH}})` })))
+    .pipe(pairSchema.shape.code),
 });
+
+/** Returns null unless `text` names both a code and a server. */
+export function parsePastedInvitation(text: string): Invitation | null {
+  const code = joinFormSchema.shape.code.safeParse(text).data;
+  return findInvitation(text) ?? (code && text.includes("://") ? createInvitation(code, text) : null);
+}
 
 export const recoveryFormSchema = recoverAccountSchema.extend({
   recoveryKey: createExtractionSchema(() => t("account.sharedRecoveryKey", { recoveryKey: "(\\S+)" })).pipe(

@@ -14,7 +14,7 @@ export function parseServerUrl(input: string): string | null {
   try {
     const url = new URL(SCHEME_PATTERN.test(address) ? address : `https://${address}`);
     if (!["http:", "https:"].includes(url.protocol) || url.username || url.password) return null;
-    return url.origin + url.pathname.replace(/(\/health)?\/*$/, "");
+    return url.origin + url.pathname.replace(url.hash ? /(\/join)?\/*$/ : /(\/health)?\/*$/, "");
   } catch {
     return null;
   }

@@ -1,11 +1,10 @@
 import { INVITE_TTL_MS } from "@lovesprig/core";
 
 import type { AccountService, ServerChangeResult } from "@/services/account/AccountService";
+import type { Invitation } from "@/services/account/invitation-links";
 import type { ServiceContext } from "@/services/context/service-context";
 import type { CoupleService } from "@/services/couple/CoupleService";
 import type { ReceivedInvitation } from "@/services/storage/received-invitation";
-
-import type { Invitation } from "./invitation-links";
 
 /** Takes a partner's invitation from its link to the pairing. Nothing is sent before `acceptInvitation`. */
 export class InvitationService {

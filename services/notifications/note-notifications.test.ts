@@ -99,19 +99,16 @@ describe("note notifications", () => {
 });
 
 describe("push registration", () => {
-  it("asks for permission once, after pairing; when denied, notes still arrive in the open app", async () => {
-    const inviteeDevice = await new TestDevice(
-      server,
-      ({ notifications }) => (notifications.grantsPermission = false),
-    ).signIn("alex");
+  it("never prompts by itself; without permission, notes still arrive in the open app", async () => {
+    const inviteeDevice = new TestDevice(server);
+    await inviteeDevice.services.account.signIn({ username: "alex", password: "any-password" });
     const { notifications, state } = inviteeDevice.platform;
-    expect(notifications.promptCount).toBe(0);
     const inviter = database.findOrCreateUser("sam");
     database.createCouple(inviter, database.findOrCreateUser("alex"));
     await advanceTime();
     const note = database.createNote(inviter);
     await advanceTime(MINUTE_MS);
-    expect(notifications.promptCount).toBe(1);
+    expect(notifications.promptCount).toBe(0);
     expect(state.backgroundSettings.pushAddress).toBeNull();
     expect(inviteeDevice.listNoteIds()).toEqual([note.id]);
   });

@@ -3,21 +3,18 @@ import { PUSH_PATH } from "@lovesprig/core";
 import { getSocketAddress } from "@/services/api/server-url";
 import type { ServiceContext } from "@/services/context/service-context";
 
-/** Keeps the server's push token in step with the notification permission, which is requested once, after pairing. */
+/** Keeps the server's push token in step with the notification permission. Never prompts. */
 export async function registerPushToken({
   platform,
   api,
   session,
   cache,
-  preferences,
-}: Pick<ServiceContext, "platform" | "api" | "session" | "cache" | "preferences">): Promise<void> {
+}: Pick<ServiceContext, "platform" | "api" | "session" | "cache">): Promise<void> {
   const activeSession = session.getValue();
   if (!activeSession || !cache.getData().profile?.couple) return;
-  const shouldPrompt = platform.lifecycle.isForeground() && !preferences.getValue().hasRequestedNotifications;
-  const canRegister = shouldPrompt || (await platform.notifications.getPermission()).isGranted;
-  const pushToken = canRegister ? (activeSession.pushToken ?? (await platform.push.registerDevice())) : null;
+  const { isGranted } = await platform.notifications.getPermission();
+  const pushToken = isGranted ? (activeSession.pushToken ?? (await platform.push.registerDevice())) : null;
   if (session.getValue()?.token !== activeSession.token) return;
-  if (shouldPrompt) await preferences.updateFields({ hasRequestedNotifications: true });
   if (pushToken === activeSession.pushToken) return;
   await api.account.setPushToken(pushToken);
   await session.updateFields({ pushToken });

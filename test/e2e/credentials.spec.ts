@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { expectHome, getHeading, openSetting, submitForm, submitSignIn } from "./support/account";
+import { expectHome, getHeading, openSetting, openSignIn, submitForm, submitSignIn } from "./support/account";
 import { getButton } from "./support/editor";
 import { expect, test, TEST_PASSWORD } from "./support/fixtures";
 
@@ -46,6 +46,7 @@ test("only the newest recovery key resets the password, which signs out the othe
   expect(recoveryKey).toMatch(/^([A-Z2-9]{4}-){5}[A-Z2-9]{4}$/);
 
   const { page } = await openPhone();
+  await openSignIn(page);
   await getButton(page, "Forgot password").click();
   await submitForm(
     page,

@@ -9,7 +9,7 @@ import { serveWebExport } from "./support/web-export";
 import { DEV_ROUTES } from "../../dev/dev-routes";
 import { createPreviewPageRouter } from "../../dev/server/preview-page";
 import type { SeededServer } from "../../dev/server/seeded-server";
-import { TEST_LOGIN_PASSWORD } from "../../dev/test-logins";
+import { TEST_LOGIN_PASSWORD, UNPAIRED_LOGINS } from "../../dev/test-logins";
 import { callApi } from "../support/api-requests";
 import { createScratchDatabase } from "../support/scratch-database";
 
@@ -71,7 +71,7 @@ test("each phone of the preview has its own session, storage and airplane mode",
 
   await left.controls.getByRole("button", { name: "Sign in as Maya" }).click();
   await expectImageLoaded(getPartnerNote(left.screen, "on my way to you"));
-  await expect(right.screen.getByRole("textbox", { name: "Username" })).toBeVisible();
+  await expect(right.screen.getByRole("button", { name: "Get started" })).toBeVisible();
   await right.controls.getByRole("button", { name: "Sign in as Theo" }).click();
   await expectImageLoaded(getPartnerNote(right.screen, "Miso misses you"));
 
@@ -89,6 +89,19 @@ test("each phone of the preview has its own session, storage and airplane mode",
   await page.getByRole("button", { name: "+1 day" }).click();
   await expect(right.screen.getByRole("img", { name: /101 days since/ })).toBeVisible();
   expect(server.clock.offsetMs).toBe(DAY_MS);
+});
+
+test("one phone of the preview opens the other's invitation", async ({ page, startPreview }) => {
+  await page.goto((await startPreview()).url);
+  const phones = [getPhone(page, "Left phone"), getPhone(page, "Right phone")] as const;
+  const [left, right] = phones;
+  for (const [index, { controls, screen }] of phones.entries()) {
+    await controls.getByRole("button", { name: `Sign in as ${UNPAIRED_LOGINS[index]!.displayName}` }).click();
+    await expect(screen.getByRole("img", { name: "QR code of your invitation" })).toBeVisible();
+  }
+  await right.controls.getByRole("button", { name: "Open the other phone’s invitation" }).click();
+  await right.screen.getByRole("button", { name: "Accept invitation" }).click();
+  await expect(left.screen.getByText("No notes yet — send the first one")).toBeVisible();
 });
 
 test("a file that the app shares can be saved from the preview", async ({ page, startPreview }) => {

@@ -5,9 +5,10 @@ import { ServicesContext } from "@/hooks/services/use-services";
 import { useStore } from "@/hooks/ui/use-store";
 import type { Services } from "@/services/create-services";
 
-import type { SimulatedPhone } from "../SimulatedPhone";
+import { AuthenticationPrompt } from "./authentication-prompt";
 import { Launcher } from "./launcher";
 import { NotificationBanners } from "./notification-banners";
+import type { SimulatedPhone } from "../SimulatedPhone";
 
 type PhoneRootProps = { phone: SimulatedPhone; services: Services };
 
@@ -23,6 +24,7 @@ export function PhoneRoot({ phone, services }: PhoneRootProps): ReactNode {
   return (
     <>
       <App services={services} />
+      <AuthenticationPrompt deviceLock={phone.deviceLock} />
       <NotificationBanners phone={phone} isOverlay />
     </>
   );

@@ -18,24 +18,32 @@ export async function submitForm(page: Page, textByLabel: Record<string, string>
   await getButton(page, submitLabel).click();
 }
 
-export function submitSignIn(page: Page, username: string, password: string): Promise<void> {
-  return submitForm(page, { Username: username, Password: password }, "Sign in");
+/** Starts on Welcome or on the sign-in form. */
+export async function openSignIn(page: Page): Promise<void> {
+  await expect(async () => {
+    if (await getButton(page, "Get started").isVisible()) await getButton(page, "Sign in").click();
+    await expect(getHeading(page, "Welcome back")).toBeVisible({ timeout: 500 });
+  }).toPass();
 }
 
-/** Starts on Sign-in, and moves through the form with the return key only. */
+export async function submitSignIn(page: Page, username: string, password: string): Promise<void> {
+  await openSignIn(page);
+  await submitForm(page, { Username: username, Password: password }, "Sign in");
+}
+
+/** Starts on Welcome, and moves through the form with the return key only. */
 export async function createAccount(page: Page, displayName: string): Promise<void> {
-  await getButton(page, "Create an account").click();
-  await page.getByRole("textbox", { name: "Your name" }).focus();
+  await getButton(page, "Get started").click();
   for (const [name, text] of Object.entries({
     "Your name": displayName,
-    Username: displayName,
+    Username: "",
     Password: TEST_PASSWORD,
   })) {
     await expect(page.getByRole("textbox", { name })).toBeFocused();
     await page.keyboard.insertText(text);
     await page.keyboard.press("Enter");
   }
-  await getButton(page, "I’ve saved it").click();
+  await expectPairing(page);
 }
 
 export function submitInviteCode(page: Page, code: string): Promise<void> {

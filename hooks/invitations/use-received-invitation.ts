@@ -1,0 +1,38 @@
+import { t } from "@lovesprig/locales";
+import { useEffect } from "react";
+
+import { useServices } from "@/hooks/services/use-services";
+import { useResource } from "@/hooks/sync/use-resource";
+import { useShowToast } from "@/hooks/ui/use-show-toast";
+import { useStore } from "@/hooks/ui/use-store";
+import { reportUnexpectedError } from "@/services/errors/errors";
+import type { InvitationService } from "@/services/invitations/InvitationService";
+import type { ReceivedInvitation } from "@/services/storage/received-invitation";
+
+export function useReceivedInvitation(): ReceivedInvitation | null {
+  const { invitations, receivedInvitation } = useServices();
+  const invitation = useStore(receivedInvitation);
+  return invitation && !invitations.isExpired(invitation) ? invitation : null;
+}
+
+export function useInvitationCommands(): InvitationService {
+  return useServices().invitations;
+}
+
+/** Receives links while the app is mounted. A paired user's invitation is discarded, with an explanation. */
+export function useIncomingLinks(): void {
+  const { invitations, linkRouter } = useServices();
+  const showToast = useShowToast();
+  const invitation = useReceivedInvitation();
+  const partnerName = useResource("profile")?.couple?.partner.displayName;
+  useEffect(() => linkRouter.startRouting(), [linkRouter]);
+  useEffect(() => {
+    if (!invitation || partnerName === undefined) return;
+    invitations
+      .discardUnusedInvitation()
+      .then(
+        (isUnused) => isUnused && showToast(t("onboarding.invitation.alreadyPaired", { partnerName })),
+        reportUnexpectedError,
+      );
+  }, [invitation, partnerName, invitations, showToast]);
+}
