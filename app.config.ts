@@ -9,6 +9,8 @@ import { COLORS_BY_SCHEME } from "./constants/theme";
 import { version } from "./package.json";
 
 const APPLICATION_ID = "app.lovesprig";
+/** The server's host, for which iOS suggests and saves passwords. */
+const PASSWORD_DOMAIN = process.env.LOVESPRIG_PASSWORD_DOMAIN;
 const { light, dark } = COLORS_BY_SCHEME;
 
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
@@ -25,6 +27,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     primaryColor: light.primary,
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      associatedDomains: PASSWORD_DOMAIN ? [`webcredentials:${PASSWORD_DOMAIN}`] : undefined,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // The share sheet's "Save Image" action runs with the app's own permissions.

@@ -28,6 +28,7 @@ describe("the partner's note", () => {
     );
     database.createNote(partner, { kind: "photo" });
     await renderApp(device);
+    await pressButton("Get notes instantly");
     await reportImageEvent(await findPartnerNote(), "load");
     await act(() => device.services.sync.syncDevice());
     expect(server.countRequests("PATCH /notes/:id")).toBe(0);

@@ -4,11 +4,13 @@ import { ChangePasswordScreen } from "@/app/account/change-password-screen";
 import { DisplayNameScreen } from "@/app/account/display-name-screen";
 import { RecoveryKeyScreen } from "@/app/account/recovery-key-screen";
 import { ReplaceRecoveryKeyScreen } from "@/app/account/replace-recovery-key-screen";
+import { SessionsScreen } from "@/app/account/sessions-screen";
 import { CanvasScreen } from "@/app/editor/canvas-screen";
 import { MilestoneFormScreen } from "@/app/milestones/milestone-form-screen";
 import { NoteViewerScreen } from "@/app/notes/note-viewer-screen";
 import { PhotoScreen } from "@/app/photo/photo-screen";
 import { PaywallScreen } from "@/app/premium/paywall-screen";
+import { LicensesScreen } from "@/app/settings/licenses-screen";
 import { SettingsScreen } from "@/app/settings/settings-screen";
 import { WidgetGuideScreen } from "@/app/widgets/widget-guide-screen";
 import { WidgetStyleScreen } from "@/app/widgets/widget-style-screen";
@@ -37,7 +39,9 @@ export function CoupleNavigator(): ReactNode {
       <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="ReplaceRecoveryKey" component={ReplaceRecoveryKeyScreen} />
-      <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
+      <Stack.Screen name="Sessions" component={SessionsScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP_OPTIONS} />
     </Stack.Navigator>
   );

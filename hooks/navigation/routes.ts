@@ -13,12 +13,13 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   // Signed out
-  ServerSetup: undefined;
+  Welcome: undefined;
   SignIn: undefined;
+  EnterCode: undefined;
+  CreateAccount: undefined;
   /** `username` is the text already typed on Sign-in. */
-  CreateAccount: { username: string };
   RecoverAccount: { username: string };
-  ChangeServer: undefined;
+  ChangeServer: { nextRouteName: "SignIn" | "EnterCode" | "CreateAccount" } | undefined;
 
   // Signed in
   ProfileLoading: undefined;
@@ -31,6 +32,8 @@ export type StackRoutes = {
   DisplayName: undefined;
   ChangePassword: undefined;
   ReplaceRecoveryKey: undefined;
+  Sessions: undefined;
+  Licenses: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `cardId` names a card template to start from. */
   Canvas: { cardId?: string } | undefined;

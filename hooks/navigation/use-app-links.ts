@@ -9,11 +9,11 @@ import type { StackRoutes } from "./routes";
 
 /** Opens the target of a tapped widget or notification. */
 export function useAppLinks(): void {
-  const { links } = useServices().platform;
+  const { linkRouter } = useServices();
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
   useEffect(
     () =>
-      links.subscribe((url) => {
+      linkRouter.subscribe((url) => {
         const link = parseAppLink(url);
         if (link?.target === "note") navigation.navigate("NoteViewer", { noteId: link.noteId });
         else if (link?.target === "canvas") navigation.navigate("Canvas", { cardId: link.cardId }, { pop: true });
@@ -22,6 +22,6 @@ export function useAppLinks(): void {
             screen: ({ home: "Home", garden: "Garden", dates: "Dates" } as const)[link.target],
           });
       }),
-    [links, navigation],
+    [linkRouter, navigation],
   );
 }

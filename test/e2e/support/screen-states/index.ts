@@ -1,7 +1,7 @@
 // Visits every screen, dialog and state of the app, and lets a spec check each one.
 import { expect, test, type Locator, type Page } from "@playwright/test";
 
-import { PAIRING_STATES, SIGNED_OUT_STATES } from "./account-states";
+import { PAIRING_STATES, PRIVACY_STATES, SIGNED_OUT_STATES } from "./account-states";
 import { DATES_STATES } from "./dates-states";
 import { CANVAS_STATES, PHOTO_STATES } from "./editor-states";
 import { GARDEN_STATES } from "./garden-states";
@@ -24,6 +24,7 @@ export const STATE_GROUPS = [
   DATES_STATES,
   HISTORY_STATES,
   SETTINGS_STATES,
+  PRIVACY_STATES,
   PAYWALL_STATES,
 ];
 
