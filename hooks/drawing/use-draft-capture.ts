@@ -12,6 +12,8 @@ import { useStore } from "@/hooks/ui/use-store";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import type { NoteCapture } from "@/services/outbox/outbox-entry";
 
+import { type CaptureNote, useCaptureNote } from "./use-capture-note";
+
 /** Longer than the usual pause between two strokes. */
 export const EARLY_CAPTURE_DELAY_MS = 700;
 /** Capturing a drawing with more points could delay the start of the next stroke. */

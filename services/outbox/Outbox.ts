@@ -52,15 +52,10 @@ export class Outbox {
   }
 
   /** Resolves to the note's id once it is durable and its draft is deleted. Delivery continues afterwards. */
-  async enqueueNote(draft: Draft, capture: NoteCapture | Bytes): Promise<string> {
+  async enqueueNote(draft: Draft, capture: NoteCapture): Promise<string> {
     const { platform, store } = this.dependencies;
     const noteId = platform.createUuid();
-    await store.addEntry(
-      noteId,
-      draft,
-      "render" in capture ? capture : { render: capture, overlay: null },
-      platform.clock.getNow().toISOString(),
-    );
+    await store.addEntry(noteId, draft, capture, platform.clock.getNow().toISOString());
     this.retryNow();
     return noteId;
   }

@@ -125,13 +125,16 @@ export const DELIVERY_STATES: StateGroup = {
     await getButton(page, "Dismiss widget tip").click();
     await sendDrawing(page);
     await inspectState("Home, offline", "Draw", "Queued");
+    const posts = await suspendRequests(page, /\/notes$/);
+    await setAirplaneMode(false);
+    await inspectState("Home, slow upload", "Draw", page.getByRole("progressbar", { name: "Sending…" }));
+    await setAirplaneMode(true);
+    posts.failRequests();
     for (const color of ["Blue", "Green"]) await sendDrawing(page, { color });
     await inspectState("Home, several queued", "Show 1 more");
     await openTab(page, "History");
     await inspectState("History, offline", getHistoryTiles(page).first());
 
-    const uploads = await suspendRequests(page, /\/media$/);
-    uploads.failRequests();
     await setAirplaneMode(false);
     await getHistoryTiles(page).nth(2).click();
     await inspectState("note, delayed", "Cancel", /^Can’t reach Lovesprig/);
@@ -140,7 +143,7 @@ export const DELIVERY_STATES: StateGroup = {
     await inspectState("Home, delayed note", "Draw", /^Can’t reach Lovesprig/);
     await openTab(page, "History");
     await setAirplaneMode(true);
-    await uploads.restoreRequests();
+    await posts.restoreRequests();
 
     await server.runSql("UPDATE couples SET media_bytes = $1", [server.context.config.coupleQuotaBytes]);
     await setAirplaneMode(false);
