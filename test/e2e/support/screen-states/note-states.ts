@@ -54,6 +54,7 @@ export const FIRST_SYNC_STATES: StateGroup = {
     await inspectState("History, only locked notes", page.getByRole("button", { name: /^Premium/ }));
     await phone.updateSettings({ supportsInstantDelivery: true });
     await phone.restartApp();
+    await page.getByRole("button", { name: /^Get notes instantly/ }).click();
     await inspectState("instant delivery", "Turn on");
 
     await failItemReads(phone, STORAGE_KEYS.preferences);
