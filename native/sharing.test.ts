@@ -26,6 +26,7 @@ it("shares a file with its type", async () => {
 
 describe("saveToPhotos", () => {
   const NOTE_URI = "file:///cache/note.png";
+  beforeEach(() => jest.clearAllMocks());
 
   it.each([29, 30])("asks for write access only, and not from Android 11 (API level %i)", async (apiLevel) => {
     jest.spyOn(Platform, "Version", "get").mockReturnValue(apiLevel);

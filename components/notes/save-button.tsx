@@ -1,6 +1,6 @@
 import { t } from "@lovesprig/locales";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 
 import { ConfirmDialog } from "@/components/ui/dialog";
 import { Icon } from "@/components/ui/icon";
@@ -20,6 +20,8 @@ export function SaveButton({ note, iconSize }: SaveButtonProps): ReactNode {
   const { loadSharedImage } = useNoteCommands(note);
   const showError = useShowError();
   const showToast = useShowToast();
+  // The mutation's state changes only at the next render, which a second tap can precede.
+  const isRequestedRef = useRef(false);
   const confirmSave = (): void => showToast(t("history.savedToPhotos"));
   const {
     mutate,
@@ -30,7 +32,14 @@ export function SaveButton({ note, iconSize }: SaveButtonProps): ReactNode {
     mutationFn: async () => sharing.saveToPhotos((await loadSharedImage()).uri),
     onSuccess: (isGranted) => isGranted && confirmSave(),
     onError: showError,
+    onSettled: (isGranted) => void (isRequestedRef.current = isGranted ?? false),
   });
+
+  function saveNote(): void {
+    if (isSaved) confirmSave();
+    if (!isRequestedRef.current) mutate();
+    isRequestedRef.current = true;
+  }
 
   function openSettings(): void {
     reset();
@@ -43,7 +52,7 @@ export function SaveButton({ note, iconSize }: SaveButtonProps): ReactNode {
         aria-label={t("history.saveToPhotos")}
         caption={isSaved ? t("history.saved") : t("common.save")}
         isLoading={isPending}
-        onPress={() => (isSaved ? confirmSave() : mutate())}
+        onPress={saveNote}
       >
         <Icon name={isSaved ? "checkmark" : "download"} size={iconSize} />
       </RoundButton>

@@ -75,7 +75,7 @@ export function useFilteredPages(
   }, [canRefetch, pageCursor, feedCursor, refetch]);
 
   const retryLoading = (): void => void (isFetchNextPageError ? fetchNextPage : refetch)({ cancelRefetch: false });
-  useReconnectEffect(() => isEnabled && error && retryLoading());
+  useReconnectEffect(() => isEnabled && (error || !data) && retryLoading());
   return {
     notes,
     hasOlderNotes: isEnabled && (!data || isPlaceholderData || hasNextPage),
