@@ -12,15 +12,16 @@ import type { GrowthEvent } from "@/hooks/plant/use-growth-event";
 import { playHaptic } from "@/hooks/ui/haptics";
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
 
+import { DECORATION_LAYOUTS } from "./artwork/decoration-layouts";
 import { DecorationThumbnail } from "./decoration-thumbnail";
 
-type CelebrationCardProps = { message: string; children: ReactNode };
+type CelebrationCardProps = { message: string; isAtBottom?: boolean; children: ReactNode };
 
-function CelebrationCard({ message, children }: CelebrationCardProps): ReactNode {
+function CelebrationCard({ message, isAtBottom, children }: CelebrationCardProps): ReactNode {
   useAnnouncement(message);
   useEffect(() => playHaptic("success"), [message]);
   return (
-    <FadeInView style={styles.overlay}>
+    <FadeInView style={[styles.overlay, isAtBottom ? styles.bottom : styles.top]}>
       <Card role="status" style={styles.card}>
         {children}
         <Text variant="bodyBold" style={styles.message}>
@@ -33,7 +34,7 @@ function CelebrationCard({ message, children }: CelebrationCardProps): ReactNode
 
 type CelebrationProps = { stage: PlantStage; growthEvent: GrowthEvent | null; streakGoal: StreakGoal | null };
 
-/** Names the current reward, if any, over the top of the scene. */
+/** Names the current reward, if any, over a part of the scene that leaves the reward visible. */
 export function Celebration({ stage, growthEvent, streakGoal }: CelebrationProps): ReactNode {
   if (streakGoal)
     return (
@@ -52,6 +53,7 @@ export function Celebration({ stage, growthEvent, streakGoal }: CelebrationProps
   if (!decoration) return null;
   return (
     <CelebrationCard
+      isAtBottom={DECORATION_LAYOUTS[decoration].isInSky}
       message={t("plant.newDecorations", {
         count: newDecorations.length,
         decoration: t(`plant.decoration.${decoration}`),
@@ -65,12 +67,14 @@ export function Celebration({ stage, growthEvent, streakGoal }: CelebrationProps
 const styles = StyleSheet.create({
   overlay: {
     position: "absolute",
-    top: SPACING.sm,
+
     left: SPACING.sm,
     right: SPACING.sm,
     alignItems: "center",
     pointerEvents: "none",
   },
+  top: { top: SPACING.sm },
+  bottom: { bottom: SPACING.xxl },
   card: {
     maxWidth: "100%",
     flexDirection: "row",

@@ -156,7 +156,27 @@ export function Swing({ colors, season }: Scenery): ReactNode {
   );
 }
 
-export function Picnic({ colors }: Scenery): ReactNode {
+export function PicnicBasket({ colors }: Scenery): ReactNode {
+  return (
+    <>
+      <Path d="M3-12L10-24" {...LINE_PROPS} stroke={colors.straw} strokeWidth={5.5} />
+      <Circle cx={-5} cy={-15} r={4} fill={colors.heart} />
+      <Path d="M-10-13C-10-31 10-31 10-13" {...LINE_PROPS} stroke={colors.bark} strokeWidth={2} />
+      <Path d="M-13-13H13L11-2Q10.5 1 7 1H-7Q-10.5 1-11-2Z" fill={colors.wood} />
+      <Path
+        d="M-11-8H11M-10-3.5H10M-6-12V0M0-12V0M6-12V0"
+        {...LINE_PROPS}
+        stroke={colors.seedShade}
+        strokeWidth={0.9}
+      />
+      <Path d="M-13-13H13" {...LINE_PROPS} stroke={colors.bark} strokeWidth={2.6} />
+      <Path d="M-9-14.3H3L-3-6Z" fill={colors.white} />
+    </>
+  );
+}
+
+export function Picnic(scenery: Scenery): ReactNode {
+  const { colors } = scenery;
   return (
     <>
       <Path
@@ -174,18 +194,7 @@ export function Picnic({ colors }: Scenery): ReactNode {
         <Path d="M-36.2-8.5H39.6L41.4-3.5H-38.7ZM-41.5 2H43.4L45.7 8.5H-44.7Z" opacity={0.4} />
       </G>
       <G transform="translate(-19 0)">
-        <Path d="M3-12L10-24" {...LINE_PROPS} stroke={colors.straw} strokeWidth={5.5} />
-        <Circle cx={-5} cy={-15} r={4} fill={colors.heart} />
-        <Path d="M-10-13C-10-31 10-31 10-13" {...LINE_PROPS} stroke={colors.bark} strokeWidth={2} />
-        <Path d="M-13-13H13L11-2Q10.5 1 7 1H-7Q-10.5 1-11-2Z" fill={colors.wood} />
-        <Path
-          d="M-11-8H11M-10-3.5H10M-6-12V0M0-12V0M6-12V0"
-          {...LINE_PROPS}
-          stroke={colors.seedShade}
-          strokeWidth={0.9}
-        />
-        <Path d="M-13-13H13" {...LINE_PROPS} stroke={colors.bark} strokeWidth={2.6} />
-        <Path d="M-9-14.3H3L-3-6Z" fill={colors.white} />
+        <PicnicBasket {...scenery} />
       </G>
       {[
         { x: -20, color: colors.goldShade },

@@ -2,7 +2,7 @@ import type { Decoration } from "@lovesprig/core";
 import type { ComponentType } from "react";
 
 import { Beehive, Butterflies, Cat, Nest, Swans } from "./animal-decorations";
-import { Cottage, Fence, Mailbox, Picnic, Swing, Windmill } from "./built-decorations";
+import { Cottage, Fence, Mailbox, Picnic, PicnicBasket, Swing, Windmill } from "./built-decorations";
 import { Mushrooms, Pond, SteppingStones, Tulips } from "./ground-decorations";
 import type { Scenery } from "./scenery";
 import { Balloon, Lanterns, Rainbow, RainbowThumbnail } from "./sky-decorations";
@@ -42,7 +42,7 @@ export const DECORATION_LAYOUTS: Record<Decoration, DecorationLayout> = {
   steppingStones: { Artwork: SteppingStones, x: 180, y: 304, thumbnailViewBox: "-30 -11 60 60" },
   pond: { Artwork: Pond, x: 290, y: 314, thumbnailViewBox: "-60 -68 124 124" },
   swans: { Artwork: Swans, x: 288, y: 314, thumbnailViewBox: "-32 -46 64 64" },
-  picnic: { Artwork: Picnic, x: 92, y: 314, thumbnailViewBox: "-52 -58 104 104" },
+  picnic: { Artwork: Picnic, x: 92, y: 314, Thumbnail: PicnicBasket, thumbnailViewBox: "-18 -31 36 36" },
   cat: { Artwork: Cat, x: 114, y: 322, thumbnailViewBox: "-24 -35 48 48" },
   tulips: { Artwork: Tulips, x: 32, y: 350, thumbnailViewBox: "-29 -52 58 58" },
   mushrooms: { Artwork: Mushrooms, x: 328, y: 351, thumbnailViewBox: "-25 -39 48 48" },

@@ -75,6 +75,9 @@ const TINTS_BY_PERIOD: Record<DayPeriod, { land: string; decorations: string }> 
   night: { land: "#6A7DC6", decorations: "#CFC9EC" },
 };
 
+/** The blue night tint would turn autumn's yellows grey. */
+const AUTUMN_NIGHT_LAND_TINT = "#8864D2";
+
 type LandColors = (typeof LAND_COLORS_BY_SEASON)[Season];
 export type SceneColors = Record<keyof typeof DAYLIGHT_COLORS | keyof LandColors, string>;
 
@@ -104,12 +107,13 @@ function multiplyColors(color: string, tint: string): string {
 
 export function createScenery(season: Season, period: DayPeriod): Scenery {
   const tints = TINTS_BY_PERIOD[period];
+  const landTint = season === "autumn" && period === "night" ? AUTUMN_NIGHT_LAND_TINT : tints.land;
   return {
     season,
     isLit: period === "dusk" || period === "night",
     colors: {
       ...mapColors(DAYLIGHT_COLORS, (color) => multiplyColors(color, tints.decorations)),
-      ...mapColors(LAND_COLORS_BY_SEASON[season], (color) => multiplyColors(color, tints.land)),
+      ...mapColors(LAND_COLORS_BY_SEASON[season], (color) => multiplyColors(color, landTint)),
     },
   };
 }
