@@ -1,23 +1,26 @@
-import { clamp, countPoints, sliceStrokes, type VisibleContent } from "@lovesprig/core";
+import { clamp, countReplaySteps, sliceStrokes, type VisibleContent } from "@lovesprig/core";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { NoteSurface } from "./note-surface";
 
-const POINT_DURATION_MS = 12;
+const STEP_DURATION_MS = 12;
 const MIN_STROKES_DURATION_MS = 700;
 const MAX_STROKES_DURATION_MS = 1650;
 const TEXT_FADE_DURATION_MS = 250;
 
 type NoteReplayProps = { note: VisibleContent; width: number; onFinish: () => void };
 
-/** Draws `note` stroke by stroke on mount, then fades its texts in. The finished note stays; remount to play again. */
+/** Draws `note` stroke by stroke on mount, then fades in its texts and stickers. Remount it to play again. */
 export function NoteReplay({ note, width, onFinish }: NoteReplayProps): ReactNode {
-  const { strokes, texts } = note;
-  const pointCount = countPoints(strokes);
+  const { strokes, texts, stickers } = note;
+  const stepCount = countReplaySteps(strokes);
   const strokesDurationMs =
-    pointCount && clamp(pointCount * POINT_DURATION_MS, MIN_STROKES_DURATION_MS, MAX_STROKES_DURATION_MS);
-  const elapsedMs = useElapsedTime(strokesDurationMs + (texts.length && TEXT_FADE_DURATION_MS), onFinish);
+    stepCount && clamp(stepCount * STEP_DURATION_MS, MIN_STROKES_DURATION_MS, MAX_STROKES_DURATION_MS);
+  const elapsedMs = useElapsedTime(
+    strokesDurationMs + (texts.length + stickers.length && TEXT_FADE_DURATION_MS),
+    onFinish,
+  );
 
   const visibleStrokes = elapsedMs < strokesDurationMs ? sliceStrokes(strokes, elapsedMs / strokesDurationMs) : strokes;
   return (

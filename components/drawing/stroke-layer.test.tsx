@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import Svg, { Path } from "react-native-svg";
 
-import { StrokeLayer } from "./stroke-layer";
+import { MergedStrokeLayer, StrokeLayer } from "./stroke-layer";
 
 const STROKES = Array.from({ length: 101 }, (_, index) => ({
   color: `#${String(index).padStart(6, "0")}`,
@@ -25,4 +25,17 @@ it("adds a stroke without updating the bitmap of the older ones", () => {
   const previousProps = getLowerBitmapProps();
   screen.rerender(<StrokeLayer strokes={STROKES} />);
   expect(getLowerBitmapProps()).toBe(previousProps);
+});
+
+it.each([
+  ["editing", StrokeLayer],
+  ["capture", MergedStrokeLayer],
+])("draws a later fill below the lines, and each marker separately, for %s", (_purpose, Layer) => {
+  render(<Layer strokes={["brush", "marker", "marker", "fill"].map((tool) => ({ ...STROKES[0], tool }))} />);
+  expect(screen.UNSAFE_getAllByType(Path).map(({ props }) => props.fillRule ?? props.strokeOpacity)).toEqual([
+    "evenodd",
+    "nonzero",
+    0.45,
+    0.45,
+  ]);
 });

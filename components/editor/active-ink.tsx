@@ -1,12 +1,13 @@
-import { NOTE_ASPECT_RATIO, type Point, RENDER_WIDTH_PX } from "@lovesprig/core";
+import { getStrokePaint, NOTE_ASPECT_RATIO, type Point, RENDER_WIDTH_PX } from "@lovesprig/core";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedProps, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { Path } from "react-native-svg";
 
-import { INK_PATH_PROPS, SvgLayer } from "@/components/drawing/stroke-layer";
-import { ERASER_RADIUS_PX, INK_COLORS } from "@/constants/brush";
+import { SvgLayer } from "@/components/drawing/svg-layer";
+import { INK_COLORS } from "@/constants/brush";
 import { RADII } from "@/constants/theme";
+import { playHaptic } from "@/hooks/ui/haptics";
 import { useStore } from "@/hooks/ui/use-store";
 import type { InkController } from "@/services/editor/InkController";
 
@@ -19,6 +20,13 @@ type ActiveInkProps = { ink: InkController };
 
 /** The key replaces the active path in the same React commit that shows its result, so that no frame lacks both. */
 export function ActiveInk({ ink }: ActiveInkProps): ReactNode {
+  useEffect(
+    () =>
+      ink.activeShapeName.subscribe(() => {
+        if (ink.activeShapeName.getValue()) playHaptic("impact");
+      }),
+    [ink],
+  );
   return (
     <SvgLayer>
       <ActivePath key={useStore(ink.finishedGestureCount)} ink={ink} />
@@ -28,7 +36,7 @@ export function ActiveInk({ ink }: ActiveInkProps): ReactNode {
 
 function ActivePath({ ink }: ActiveInkProps): ReactNode {
   useStore(ink.tool);
-  const { color, width } = ink.getActivePathStyle();
+  useStore(ink.zoomFactor);
   const path = useSharedValue(ink.activePath.getValue() ?? EMPTY_PATH);
   const animatedProps = useAnimatedProps(() => ({ d: path.get() }));
   useEffect(
@@ -39,13 +47,14 @@ function ActivePath({ ink }: ActiveInkProps): ReactNode {
       }),
     [ink, path],
   );
-  return <AnimatedPath {...INK_PATH_PROPS} stroke={color} strokeWidth={width} animatedProps={animatedProps} />;
+  return <AnimatedPath {...getStrokePaint(ink.getActivePathStyle())} animatedProps={animatedProps} />;
 }
 
 type EraserCursorProps = ActiveInkProps & { noteWidth: number };
 
 export function EraserCursor({ ink, noteWidth }: EraserCursorProps): ReactNode {
-  const radius = (ERASER_RADIUS_PX / RENDER_WIDTH_PX) * noteWidth;
+  useStore(ink.zoomFactor);
+  const radius = (ink.getEraserRadiusPx() / RENDER_WIDTH_PX) * noteWidth;
   const noteHeight = noteWidth / NOTE_ASPECT_RATIO;
   const position = useSharedValue<Point | null>(null);
   const animatedStyle = useAnimatedStyle(() => {

@@ -49,13 +49,13 @@ export const strokeSchema = z
   .object({
     color: colorSchema,
     width: z.int().min(MIN_STROKE_WIDTH_PX).max(MAX_STROKE_WIDTH_PX),
-    /** The centre line, or the outer ring of a fill. */
+    /** The centre line, or the largest ring of a fill. */
     points: z.array(pointSchema).min(1),
     tool: introduceField(2, z.enum(STROKE_TOOLS).optional(), "pen"),
     /** A brush's width at each point, in render pixels. Without it, the width is constant. */
     pointWidths: introduceField(2, z.array(z.number().positive().max(MAX_STROKE_WIDTH_PX)).optional()),
-    /** The inner rings of a fill. */
-    holes: introduceField(2, z.array(z.array(pointSchema).min(3)).optional()),
+    /** The holes and detached parts of a fill, which the even-odd rule combines with `points`. */
+    extraRings: introduceField(2, z.array(z.array(pointSchema).min(3)).optional()),
   })
   .refine(
     ({ tool, width, points, pointWidths }) =>
@@ -63,7 +63,10 @@ export const strokeSchema = z
       (tool === "brush" && pointWidths.length === points.length && pointWidths.every((value) => value <= width)),
     { path: ["pointWidths"], message: "Expected the tool brush, and one value of at most width per point" },
   )
-  .refine(({ tool, holes }) => !holes || tool === "fill", { path: ["holes"], message: "Expected the tool fill" });
+  .refine(({ tool, extraRings }) => !extraRings || tool === "fill", {
+    path: ["extraRings"],
+    message: "Expected the tool fill",
+  });
 
 export const noteTextValueSchema = createTextSchema(MAX_NOTE_TEXT_LENGTH).check(
   createRuleCheck("textRequired", (text) => !isBlank(text)),

@@ -17,7 +17,13 @@ const DRAWING = {
 describe("createNoteSchema", () => {
   it("applies defaults and lowercases ids", () => {
     const note = createNoteSchema.parse({ ...DRAWING, id: DRAWING.id.toUpperCase(), description: "  " });
-    expect(note).toEqual({ ...DRAWING, backgroundStyle: "plain", description: null });
+    expect(note).toEqual({
+      ...DRAWING,
+      backgroundStyle: "plain",
+      backgroundColor: null,
+      stickers: [],
+      description: null,
+    });
   });
 
   it.each([

@@ -1,12 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
+import { createArc, pointArbitrary as point } from "@/test/support/stroke-fixtures";
+
 import { strokeSchema } from "./note-content";
 import { eraseStrokes } from "./stroke-eraser";
 import { getDistancePx, interpolatePoint, toRenderPoint } from "./stroke-points";
+import { isInsideFill } from "./stroke-rings";
 
-const coordinate = fc.integer({ min: 0, max: 10_000 }).map((step) => step / 10_000);
-const point = fc.tuple(coordinate, coordinate);
 const stroke = fc.record({
   color: fc.constant("#E5322D"),
   width: fc.constantFrom(6, 12, 22),
@@ -85,6 +86,38 @@ describe("eraseStrokes", () => {
       fc.property(stroke, (stroke) => {
         const sweeps = listSegments(stroke).map((segment) => ({ ...segment, radiusPx: 5 }));
         expect(sweeps.reduce(eraseStrokes, [stroke])).toEqual([]);
+      }),
+    );
+  });
+});
+
+describe("eraseStrokes with other tools", () => {
+  const ring = fc.array(point, { minLength: 3, maxLength: 8 });
+  const fill = fc
+    .tuple(ring, fc.array(ring, { maxLength: 2 }))
+    .map(([points, extraRings]) => ({ color: "#E5322D", width: 1, tool: "fill", points, extraRings }));
+
+  it("keeps the width of a brush at every remaining position", () => {
+    const brush = { ...createStroke([0, 0.5], [0.25, 0.5], [1, 0.5]), tool: "brush", pointWidths: [2, 12, 3] };
+    const fragments = eraseStrokes([brush], { start: [0.5, 0], end: [0.5, 1], radiusPx: 30 });
+    expect(fragments.map(({ pointWidths }) => pointWidths.join())).toEqual(["2,12,9.6", "8.4,3"]);
+  });
+
+  it("removes exactly the swept area of a fill, and a repeated sweep changes nothing", () => {
+    const samples = [40, 120, 200, 280, 360].flatMap((radiusPx) => createArc(() => radiusPx, 0, 6, 30));
+    fc.assert(
+      fc.property(fill, fc.array(sweep, { minLength: 1, maxLength: 4 }), (fill, sweeps) => {
+        const remainder = sweeps.reduce(eraseStrokes, [fill]);
+        strokeSchema.array().max(1).parse(remainder);
+        expect(eraseStrokes(remainder, sweeps.at(-1))).toBe(remainder);
+        const edges = [fill.points, ...fill.extraRings].flatMap((ring) => listSegments({ points: [...ring, ring[0]] }));
+        for (const sample of samples) {
+          const clearancePx = Math.min(...sweeps.map((sweep) => getSegmentDistancePx(sample, sweep) - sweep.radiusPx));
+          const isFilled = remainder.some((stroke) => isInsideFill(stroke, sample));
+          if (clearancePx <= 0) expect(isFilled).toBe(false);
+          else if (clearancePx > 2 && edges.every((edge) => getSegmentDistancePx(sample, edge) > 2))
+            expect(isFilled).toBe(isInsideFill(fill, sample));
+        }
       }),
     );
   });

@@ -1,13 +1,15 @@
 import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "./limits";
 import type { Point, Stroke } from "./note-content";
 import {
+  extractSection,
   getDistancePx,
-  interpolatePoint,
+  isFill,
+  listRings,
   memoizeByStroke,
-  quantizePoint,
   toRenderPoint,
   type RenderPoint,
 } from "./stroke-points";
+import { clipFill, createCapsuleRing, isInsideFill } from "./stroke-rings";
 
 /** Exceeds the quantisation error, so that a cut end is never hit again by the same sweep. */
 const CUT_MARGIN_PX = 0.25;
@@ -37,7 +39,7 @@ function getBounds(points: readonly Point[], marginPx = 0): Bounds {
 }
 
 const getStrokeCorners = memoizeByStroke((stroke): { topLeft: Point; bottomRight: Point } => {
-  const { left, top, right, bottom } = getBounds(stroke.points);
+  const { left, top, right, bottom } = getBounds(stroke.extraRings ? listRings(stroke).flat() : stroke.points);
   return { topLeft: [left, top], bottomRight: [right, bottom] };
 });
 
@@ -107,10 +109,7 @@ function intersectCapsule(segment: Segment, axis: Segment, radius: number): Inte
 }
 
 /** Returns the covered interval by segment index. A single point counts as one segment of zero length. */
-function findCuts(stroke: Stroke, axis: Segment, sweepBounds: Bounds, radius: number): Map<number, Interval> | null {
-  const { topLeft, bottomRight } = getStrokeCorners(stroke);
-  if (!overlapsBounds(topLeft, bottomRight, sweepBounds)) return null;
-  const { points } = stroke;
+function findCuts(points: Point[], axis: Segment, sweepBounds: Bounds, radius: number): Map<number, Interval> | null {
   const segmentCount = Math.max(1, points.length - 1);
   let cuts: Map<number, Interval> | null = null;
   let isTouched = false;
@@ -127,35 +126,49 @@ function findCuts(stroke: Stroke, axis: Segment, sweepBounds: Bounds, radius: nu
   return isTouched ? cuts : null;
 }
 
-function splitStroke(stroke: Stroke, cuts: Map<number, Interval>): Stroke[] {
-  const fragments: Point[][] = [[]];
-  stroke.points.forEach((point, index) => {
-    const cut = cuts.get(index);
-    const nextPoint = stroke.points[index + 1] ?? point;
-    fragments.at(-1)!.push(point);
-    if (!cut) return;
-    fragments.at(-1)!.push(quantizePoint(interpolatePoint(point, nextPoint, cut[0])));
-    fragments.push([quantizePoint(interpolatePoint(point, nextPoint, cut[1]))]);
+function splitLine(line: Stroke, cuts: Map<number, Interval>): Stroke[] {
+  const fragments: Stroke[] = [];
+  let start = 0;
+  const addFragment = (end: number): void => {
+    if (end > start) fragments.push(extractSection(line, start, end));
+  };
+  cuts.forEach((cut, index) => {
+    addFragment(index + cut[0]);
+    start = index + cut[1];
   });
-  // A covered point ends up alone between two cuts, so this filter also removes it.
-  return fragments
-    .filter((points) => points.some((point) => getDistancePx(points[0]!, point) >= MIN_FRAGMENT_EXTENT_PX))
-    .map((points) => ({ ...stroke, points }));
+  addFragment(line.points.length - 1);
+  return fragments.filter(({ points }) =>
+    points.some((point) => getDistancePx(points[0]!, point) >= MIN_FRAGMENT_EXTENT_PX),
+  );
+}
+
+/** Returns what remains of `stroke`, or null when `sweep` does not touch it. */
+function cutStroke(stroke: Stroke, sweep: EraserSweep, sweepBounds: Bounds): Stroke[] | null {
+  const { topLeft, bottomRight } = getStrokeCorners(stroke);
+  if (!overlapsBounds(topLeft, bottomRight, sweepBounds)) return null;
+  const { start, end, radiusPx } = sweep;
+  const axis = { start: toRenderPoint(start), end: toRenderPoint(end) };
+  if (!isFill(stroke)) {
+    const cuts = findCuts(stroke.points, axis, sweepBounds, radiusPx + stroke.width / 2);
+    return cuts && splitLine(stroke, cuts);
+  }
+  const touchesRing = (ring: Point[]): boolean => findCuts([...ring, ring[0]!], axis, sweepBounds, radiusPx) !== null;
+  if (!isInsideFill(stroke, end) && !listRings(stroke).some(touchesRing)) return null;
+  const remainder = clipFill(stroke, createCapsuleRing(start, end, radiusPx + CUT_MARGIN_PX), "outside");
+  return remainder ? [remainder] : [];
 }
 
 /** Cuts all ink that `sweep` touches. Untouched strokes keep their identity, and so does `strokes` without a hit. */
 export function eraseStrokes(strokes: Stroke[], sweep: EraserSweep): Stroke[] {
-  const axis = { start: toRenderPoint(sweep.start), end: toRenderPoint(sweep.end) };
   const maxWidthPx = strokes.reduce((maximum, { width }) => Math.max(maximum, width), 0);
   const sweepBounds = getBounds([sweep.start, sweep.end], sweep.radiusPx + maxWidthPx / 2 + CUT_MARGIN_PX);
   const remainingStrokes: Stroke[] = [];
   let hasHit = false;
   for (const stroke of strokes) {
-    const radius = sweep.radiusPx + stroke.width / 2;
-    const cuts = findCuts(stroke, axis, sweepBounds, radius);
-    if (cuts) remainingStrokes.push(...splitStroke(stroke, cuts));
+    const fragments = cutStroke(stroke, sweep, sweepBounds);
+    if (fragments) remainingStrokes.push(...fragments);
     else remainingStrokes.push(stroke);
-    hasHit ||= cuts !== null;
+    hasHit ||= fragments !== null;
   }
   return hasHit ? remainingStrokes : strokes;
 }

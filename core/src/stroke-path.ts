@@ -1,18 +1,33 @@
-import type { Point } from "./note-content";
-import { getDistancePx, interpolatePoint, quantizePoint, toRenderPoint } from "./stroke-points";
+import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "./limits";
+import type { Point, Stroke } from "./note-content";
+import { getDistancePx, interpolatePoint, quantizePoint } from "./stroke-points";
 
 /** Closer samples add only jitter and bytes. */
 export const MIN_POINT_SPACING_PX = 3;
 /** Bounds how far the curve leaves the polyline, which is what the eraser cuts. */
 const MAX_CORNER_LENGTH_PX = 48;
 
+export type LineGeometry = Pick<Stroke, "points" | "pointWidths">;
+
+export function formatPosition(xPx: number, yPx: number): string {
+  return `${Math.round(xPx * 10) / 10} ${Math.round(yPx * 10) / 10}`;
+}
+
 function formatPoint(point: Point): string {
-  const { x, y } = toRenderPoint(point);
-  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+  return formatPosition(point[0] * RENDER_WIDTH_PX, point[1] * RENDER_HEIGHT_PX);
+}
+
+/** Returns the fraction of a segment, of the given extent in render pixels, that the curve around one end replaces. */
+function getCornerFraction(deltaX: number, deltaY: number): number {
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  return squaredLength > 4 * MAX_CORNER_LENGTH_PX * MAX_CORNER_LENGTH_PX
+    ? MAX_CORNER_LENGTH_PX / Math.sqrt(squaredLength)
+    : 0.5;
 }
 
 function getCornerEnd(corner: Point, neighbor: Point): Point {
-  return interpolatePoint(corner, neighbor, Math.min(0.5, MAX_CORNER_LENGTH_PX / getDistancePx(corner, neighbor)));
+  const deltaX = (neighbor[0] - corner[0]) * RENDER_WIDTH_PX;
+  return interpolatePoint(corner, neighbor, getCornerFraction(deltaX, (neighbor[1] - corner[1]) * RENDER_HEIGHT_PX));
 }
 
 /** Returns the commands that `points[index]` makes final: the start, or the curve around the point before it. */
@@ -35,19 +50,76 @@ export function formatStrokePath(points: readonly Point[]): string {
   return points.map((_, index) => formatCommands(points, index)).join("") + formatEnd(points);
 }
 
+export function formatRingPath(ring: readonly Point[]): string {
+  return `M${ring.map(formatPoint).join("L")}Z`;
+}
+
+/** Visits the vertices of a polyline within `tolerancePx` of the curve of `formatStrokePath`. It allocates nothing. */
+export function flattenCurve(
+  { points, pointWidths, width }: Omit<Stroke, "color">,
+  tolerancePx: number,
+  visitVertex: (xPx: number, yPx: number, widthPx: number) => void,
+): void {
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index]!;
+    const x = point[0] * RENDER_WIDTH_PX;
+    const y = point[1] * RENDER_HEIGHT_PX;
+    const widthPx = pointWidths ? pointWidths[index]! : width;
+    if (index === 0 || index === points.length - 1) {
+      visitVertex(x, y, widthPx);
+      continue;
+    }
+    const previous = points[index - 1]!;
+    const next = points[index + 1]!;
+    const backwardX = previous[0] * RENDER_WIDTH_PX - x;
+    const backwardY = previous[1] * RENDER_HEIGHT_PX - y;
+    const forwardX = next[0] * RENDER_WIDTH_PX - x;
+    const forwardY = next[1] * RENDER_HEIGHT_PX - y;
+    const backwardFraction = getCornerFraction(backwardX, backwardY);
+    const forwardFraction = getCornerFraction(forwardX, forwardY);
+    // The middle of the curve is this far from the corner, and n chords leave 1/n² of that distance as their error.
+    const offsetX = (backwardX * backwardFraction + forwardX * forwardFraction) / 4;
+    const offsetY = (backwardY * backwardFraction + forwardY * forwardFraction) / 4;
+    const squaredError = (offsetX * offsetX + offsetY * offsetY) / (tolerancePx * tolerancePx);
+    if (squaredError <= 1) {
+      visitVertex(x, y, widthPx);
+      continue;
+    }
+    const chordCount = Math.ceil(squaredError ** 0.25);
+    const backwardWidth = pointWidths ? pointWidths[index - 1]! - widthPx : 0;
+    const forwardWidth = pointWidths ? pointWidths[index + 1]! - widthPx : 0;
+    for (let step = 0; step <= chordCount; step++) {
+      const progress = step / chordCount;
+      const backward = (1 - progress) * (1 - progress) * backwardFraction;
+      const forward = progress * progress * forwardFraction;
+      visitVertex(
+        x + backwardX * backward + forwardX * forward,
+        y + backwardY * backward + forwardY * forward,
+        widthPx + backwardWidth * backward + forwardWidth * forward,
+      );
+    }
+  }
+}
+
 /** Quantises and thins touch samples, and extends their path without formatting earlier points again. */
 export class StrokeBuilder {
   readonly points: Point[] = [];
   private commands = "";
 
-  /** Returns false when `sample` is within `MIN_POINT_SPACING_PX` of the last point, and is dropped. */
+  constructor(private readonly minSpacingPx = MIN_POINT_SPACING_PX) {}
+
+  /** Returns false when `sample` is within `minSpacingPx` of the last point, and is dropped. */
   addSample(sample: Point): boolean {
     const point = quantizePoint(sample);
     const lastPoint = this.points.at(-1);
-    if (lastPoint && getDistancePx(lastPoint, point) < MIN_POINT_SPACING_PX) return false;
+    if (lastPoint && getDistancePx(lastPoint, point) < this.minSpacingPx) return false;
     this.points.push(point);
     this.commands += formatCommands(this.points, this.points.length - 1);
     return true;
+  }
+
+  getGeometry(): LineGeometry {
+    return { points: this.points };
   }
 
   /** Equal to `formatStrokePath(points)`. */

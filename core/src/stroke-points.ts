@@ -3,7 +3,7 @@ import type { Point, Stroke } from "./note-content";
 import { clamp } from "./scalars";
 
 /** Four decimals resolve a tenth of a render pixel. */
-const COORDINATE_STEP_COUNT = 10_000;
+export const COORDINATE_STEP_COUNT = 10_000;
 
 /** A position in render pixels. Distances are measured here, because the normalised axes have different scales. */
 export type RenderPoint = { x: number; y: number };
@@ -39,23 +39,40 @@ export function memoizeByStroke<T>(compute: (stroke: Stroke) => T): (stroke: Str
   };
 }
 
-export function countPoints(strokes: readonly Stroke[]): number {
-  return strokes.reduce((pointCount, { points }) => pointCount + points.length, 0);
+export function isFill({ tool }: Stroke): boolean {
+  return tool === "fill";
 }
 
-/** Returns the first `fraction` (0–1) of a drawing, measured in points. Complete strokes keep their identity. */
-export function sliceStrokes(strokes: readonly Stroke[], fraction: number): Stroke[] {
-  const slice: Stroke[] = [];
-  let remainingCount = countPoints(strokes) * fraction;
-  for (const stroke of strokes) {
-    if (remainingCount < 1) break;
-    if (remainingCount >= stroke.points.length) slice.push(stroke);
-    else {
-      const points = stroke.points.slice(0, Math.floor(remainingCount));
-      points.push(interpolatePoint(points.at(-1)!, stroke.points[points.length]!, remainingCount % 1));
-      slice.push({ ...stroke, points });
-    }
-    remainingCount -= stroke.points.length;
-  }
-  return slice;
+export function listRings({ points, extraRings = [] }: Stroke): Point[][] {
+  return [points, ...extraRings];
+}
+
+export function countPoints(strokes: readonly Stroke[]): number {
+  return strokes.flatMap(listRings).reduce((pointCount, ring) => pointCount + ring.length, 0);
+}
+
+/** Returns the distance from the first point to each point, along the polyline. */
+export function listDistancesPx(points: readonly Point[]): number[] {
+  let distancePx = 0;
+  return points.map((point, index) => (distancePx += getDistancePx(points[index - 1] ?? point, point)));
+}
+
+/** A stored width has one decimal. */
+export function quantizeWidth(widthPx: number): number {
+  return Math.max(1, Math.round(widthPx * 10)) / 10;
+}
+
+/** Returns the part of a line between two fractional point indexes, with `start` below `end`. */
+export function extractSection(line: Stroke, start: number, end: number): Stroke {
+  const sliceValues = <T>(values: T[], interpolate: (first: T, second: T, fraction: number) => T): T[] => {
+    const getValue = (index: number): T =>
+      interpolate(values[Math.floor(index)]!, values[Math.ceil(index)]!, index % 1);
+    return [getValue(start), ...values.slice(Math.floor(start) + 1, Math.ceil(end)), getValue(end)];
+  };
+  const points = sliceValues(line.points, (...parameters) => quantizePoint(interpolatePoint(...parameters)));
+  if (!line.pointWidths) return { ...line, points };
+  const pointWidths = sliceValues(line.pointWidths, (first, second, fraction) =>
+    quantizeWidth(first + (second - first) * fraction),
+  );
+  return { ...line, points, pointWidths };
 }

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { MAX_NOTE_BODY_BYTES, MAX_NOTE_TEXT_COUNT } from "./limits";
 import { createNoteSchema } from "./note";
+import { MAX_NOTE_STICKER_COUNT } from "./note-content";
 import { getStrokesByteLength, MAX_STROKES_BYTES, stringifyStrokes } from "./stroke-size";
 import { getUtf8ByteLength } from "./text";
 
@@ -12,14 +13,16 @@ describe("stroke sizes", () => {
     expect(stringifyStrokes(strokes)).toBe(JSON.stringify(strokes));
   });
 
-  it("reserves room for the largest valid texts and description", () => {
+  it("reserves room for the largest valid texts, stickers and description", () => {
     const text = "\u0001".repeat(139) + "あ" + "\u20D7".repeat(2100);
+    const placement = { x: 1e-5 / 3, y: 1e-5 / 3, scale: 1 / 3, rotationDegrees: -1e-5 / 3 };
     const request = createNoteSchema.parse({
       id: crypto.randomUUID(),
       coupleId: crypto.randomUUID(),
       kind: "photo",
       strokes: [],
-      texts: Array(MAX_NOTE_TEXT_COUNT).fill({ text, x: 1 / 3, y: 1 / 3, scale: 1 / 3, color: "#E5322D" }),
+      texts: Array(MAX_NOTE_TEXT_COUNT).fill({ text, ...placement, color: "#E5322D", fontId: "handwriting" }),
+      stickers: Array(MAX_NOTE_STICKER_COUNT).fill({ stickerId: "s".repeat(40), ...placement }),
       description: text,
       imageKey: "k".repeat(128),
       renderKey: "k".repeat(128),

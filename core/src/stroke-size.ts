@@ -17,6 +17,7 @@ const MAX_ENVELOPE_BYTES = 16 * 1024;
 /** Strokes of this size fit in a `POST /notes` body together with any valid texts and description. */
 export const MAX_STROKES_BYTES = MAX_NOTE_BODY_BYTES - MAX_TEXTS_BYTES - MAX_ENVELOPE_BYTES;
 export const MAX_POINT_BYTES = "[0.1234,0.1234],".length;
+export const MAX_BRUSH_POINT_BYTES = MAX_POINT_BYTES + "12.3,".length;
 
 const stringifyStroke = memoizeByStroke((stroke) => JSON.stringify(stroke));
 

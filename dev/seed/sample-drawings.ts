@@ -1,4 +1,4 @@
-import type { NoteContent } from "@lovesprig/core";
+import { createEmptyContent, type NoteContent } from "@lovesprig/core";
 
 import { ANIMAL_MOTIFS } from "./motifs/animals";
 import { FOOD_MOTIFS } from "./motifs/food";
@@ -17,7 +17,7 @@ export function getSampleDrawing(index: number): NoteContent {
   const { drawLayers, captions, captionInk, description, backgroundStyle = "plain" } = MOTIFS[index % MOTIFS.length]!;
   const text = captions[Math.floor(index / MOTIFS.length) % captions.length]!;
   return {
-    kind: "drawing",
+    ...createEmptyContent("drawing"),
     strokes: drawLayers().flat(),
     texts: [{ text, x: 0.5, y: 0.86, scale: 1, color: INK_COLORS[captionInk] }],
     backgroundStyle,

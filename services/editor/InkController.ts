@@ -1,48 +1,60 @@
 import {
-  countPoints,
-  eraseStrokes,
+  clamp,
+  createFill,
   getStrokesByteLength,
+  MAX_STROKE_WIDTH_PX,
   MAX_STROKES_BYTES,
-  type NoteKind,
+  MIN_STROKE_WIDTH_PX,
   type Point,
+  type ShapeName,
   type Stroke,
+  type StrokeStyle,
   type StrokeTool,
 } from "@lovesprig/core";
 
 import { BRUSH_WIDTHS_PX, ERASER_RADIUS_PX, ERASER_TRAIL_COLOR } from "@/constants/brush";
-import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
+import { getPaperColor } from "@/constants/note-backgrounds";
+import { getToolWidthPx } from "@/constants/tool-widths";
 import { Store } from "@/services/async/Store";
 
-import type { DraftDocument } from "./DraftDocument";
 import { getRemainingPointCount } from "./drawing-capacity";
-import { GestureTrace } from "./GestureTrace";
+import type { EditorDocument } from "./editor-document";
+import { EraserGesture } from "./EraserGesture";
+import type { InkGesture, SampleDynamics } from "./ink-gesture";
+import { LineGesture } from "./LineGesture";
 
-/** More ink is too slow to redraw on every frame of an eraser gesture. A photo allows more, as nothing can mask its ink. */
-const MAX_LIVE_ERASE_POINT_COUNT_BY_KIND: Record<NoteKind, number> = { drawing: 1500, photo: 5000 };
-
+export type { SampleDynamics };
 /** `widthPx` is the pen's width without zoom; the other tools derive theirs from it. */
 export type InkTool = { strokeTool: StrokeTool; color: string; widthPx: number; isEraser: boolean };
-/** `timeMs` defaults to the time of the call. Only a stylus has a `pressure`, from 0 to 1. */
-export type SampleDynamics = { timeMs?: number; pressure?: number };
-export type ActivePathStyle = Omit<Stroke, "points">;
 
-type InkGesture = { trace: GestureTrace; commitEdit: () => void };
+/** Fills the area around `start` when the finger lifts. */
+function createFillGesture(start: Point, color: string): InkGesture {
+  return {
+    addSample: () => undefined,
+    editStrokes(strokes) {
+      const fill = createFill(strokes, start, color);
+      return fill && getRemainingPointCount([...strokes, fill]) > 0 ? [...strokes, fill] : strokes;
+    },
+  };
+}
 
-/** Turns touches into brush and eraser edits. */
+/** Turns touches into edits of the strokes. A gesture makes at most one edit, when it finishes. */
 export class InkController {
   readonly tool: Store<InkTool>;
   /** SVG path data of the gesture in progress. It changes with every point, so React must not subscribe to it. */
   readonly activePath = new Store<string | null>(null);
+  /** The shape that has replaced the line in progress. */
+  readonly activeShapeName = new Store<ShapeName | null>(null);
   readonly eraserPosition = new Store<Point | null>(null);
   readonly finishedGestureCount = new Store(0);
   /** The strokes to draw in place of the draft's during an eraser gesture. */
   readonly previewStrokes = new Store<Stroke[] | null>(null);
-  /** Tools keep their size on the screen, so they draw finer when this is above 1. */
+  /** Above 1, the tools are finer. */
   readonly zoomFactor = new Store(1);
   private gesture: InkGesture | null = null;
 
   constructor(
-    private readonly document: DraftDocument,
+    private readonly document: EditorDocument,
     color: string,
   ) {
     this.tool = new Store<InkTool>({ strokeTool: "pen", color, widthPx: BRUSH_WIDTHS_PX.Medium, isEraser: false });
@@ -53,70 +65,81 @@ export class InkController {
     this.tool.setValue({ ...this.tool.getValue(), ...changes });
   }
 
-  getActivePathStyle(): ActivePathStyle {
-    const { color, widthPx, isEraser } = this.tool.getValue();
-    const { kind, backgroundStyle } = this.document.getDraft();
-    const eraserColor = kind === "photo" ? ERASER_TRAIL_COLOR : NOTE_BACKGROUNDS[backgroundStyle].paperColor;
-    return isEraser ? { color: eraserColor, width: 2 * ERASER_RADIUS_PX } : { color, width: widthPx };
+  /** The eraser keeps its size on the screen. */
+  getEraserRadiusPx(): number {
+    return ERASER_RADIUS_PX / this.zoomFactor.getValue();
   }
 
-  /** With `ignoresTap`, a brush gesture that does not move leaves no dot. */
+  /** A line narrows with the square root of the zoom, so that it stays visible on the whole note. */
+  getActivePathStyle(): StrokeStyle {
+    const { strokeTool, color, widthPx, isEraser } = this.tool.getValue();
+    const draft = this.document.getDraft();
+    if (isEraser)
+      return {
+        color: draft.kind === "photo" ? ERASER_TRAIL_COLOR : getPaperColor(draft),
+        width: 2 * this.getEraserRadiusPx(),
+      };
+    const zoomedWidthPx = getToolWidthPx(strokeTool, widthPx) / Math.sqrt(this.zoomFactor.getValue());
+    const width = clamp(Math.round(zoomedWidthPx), MIN_STROKE_WIDTH_PX, MAX_STROKE_WIDTH_PX);
+    return strokeTool === "pen" ? { color, width } : { color, width, tool: strokeTool };
+  }
+
+  /** With `ignoresTap`, a gesture that does not move leaves no dot and no fill. */
   beginGesture(sample: Point, ignoresTap = false, dynamics?: SampleDynamics): void {
     this.finishGesture();
     if (this.document.state.getValue().isLocked) return;
-    this.gesture = this.tool.getValue().isEraser ? this.createEraserGesture() : this.createBrushGesture(ignoresTap);
+    this.gesture = this.createGesture(sample, ignoresTap);
     this.extendGesture(sample, dynamics);
   }
 
-  extendGesture(sample: Point, _dynamics?: SampleDynamics): void {
-    this.gesture?.trace.addSample(sample);
+  extendGesture(sample: Point, dynamics: SampleDynamics = {}): void {
+    this.gesture?.addSample(sample, dynamics);
   }
 
   finishGesture(): void {
-    this.gesture?.commitEdit();
+    if (!this.gesture) return;
+    const previousStrokes = this.document.getDraft().strokes;
+    const strokes = this.gesture.editStrokes(previousStrokes);
+    if (strokes !== previousStrokes && getStrokesByteLength(strokes) <= MAX_STROKES_BYTES)
+      this.document.applyEdit({ strokes });
     this.cancelGesture();
   }
 
   /** Ends the gesture without an edit. */
   cancelGesture(): void {
     if (!this.gesture) return;
+    this.gesture.stopTimers?.();
     this.gesture = null;
-    this.document.finishGesture();
     this.activePath.setValue(null);
+    this.activeShapeName.setValue(null);
+    this.previewStrokes.setValue(null);
     this.eraserPosition.setValue(null);
     this.finishedGestureCount.setValue(this.finishedGestureCount.getValue() + 1);
   }
 
-  private createBrushGesture(ignoresTap: boolean): InkGesture {
-    const style = this.getActivePathStyle();
-    const hasInk = (): boolean => trace.pointCount > (ignoresTap ? 1 : 0);
-    const trace: GestureTrace = new GestureTrace(getRemainingPointCount(this.document.getDraft().strokes), () => {
-      if (hasInk()) this.activePath.setValue(trace.getPath());
-    });
-    const commitEdit = (): void => {
-      const newStrokes = trace.listLines().map((points) => ({ ...style, points }));
-      if (hasInk()) this.applyStrokes([...this.document.getDraft().strokes, ...newStrokes], trace);
+  private createGesture(start: Point, ignoresTap: boolean): InkGesture | null {
+    const { strokeTool, color, isEraser } = this.tool.getValue();
+    const { kind, strokes } = this.document.getDraft();
+    const options = {
+      strokes,
+      zoomFactor: this.zoomFactor.getValue(),
+      onPathChange: (path: string) => this.activePath.setValue(path),
     };
-    return { trace, commitEdit };
-  }
-
-  /** With much ink, the active path covers the erased area until the gesture ends. */
-  private createEraserGesture(): InkGesture {
-    const draft = this.document.getDraft();
-    let { strokes } = draft;
-    const isDeferred = countPoints(strokes) > MAX_LIVE_ERASE_POINT_COUNT_BY_KIND[draft.kind];
-    const commitEdit = (): void => this.applyStrokes(strokes, trace);
-    const trace: GestureTrace = new GestureTrace(Infinity, (start, end) => {
-      strokes = eraseStrokes(strokes, { start, end, radiusPx: ERASER_RADIUS_PX });
-      this.eraserPosition.setValue(end);
-      if (isDeferred) this.activePath.setValue(trace.getPath());
-      else commitEdit();
+    if (isEraser) {
+      return new EraserGesture({
+        ...options,
+        kind,
+        radiusPx: this.getEraserRadiusPx(),
+        onMove: (position) => this.eraserPosition.setValue(position),
+        onStrokesChange: (remainingStrokes) => this.previewStrokes.setValue(remainingStrokes),
+      });
+    }
+    if (strokeTool === "fill") return ignoresTap ? null : createFillGesture(start, color);
+    return new LineGesture({
+      ...options,
+      style: this.getActivePathStyle(),
+      ignoresTap,
+      onShapeChange: (shapeName) => this.activeShapeName.setValue(shapeName),
     });
-    return { trace, commitEdit };
-  }
-
-  private applyStrokes(strokes: Stroke[], trace: GestureTrace): void {
-    if (strokes === this.document.getDraft().strokes || getStrokesByteLength(strokes) > MAX_STROKES_BYTES) return;
-    this.document.applyEdit({ strokes }, trace);
   }
 }

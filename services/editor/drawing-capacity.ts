@@ -5,10 +5,10 @@ const HEADROOM_BYTES = 32 * 1024;
 const FULL_POINT_COUNT = 100;
 const ALMOST_FULL_POINT_COUNT = 5000;
 
-/** Returns how many more points the brush may add to `strokes`. */
-export function getRemainingPointCount(strokes: readonly Stroke[]): number {
-  const pointCount = Math.floor((MAX_STROKES_BYTES - HEADROOM_BYTES - getStrokesByteLength(strokes)) / MAX_POINT_BYTES);
-  return pointCount < FULL_POINT_COUNT ? 0 : pointCount;
+/** Returns how many more points a tool may add to `strokes`. */
+export function getRemainingPointCount(strokes: readonly Stroke[], pointBytes = MAX_POINT_BYTES): number {
+  const pointCount = Math.floor((MAX_STROKES_BYTES - HEADROOM_BYTES - getStrokesByteLength(strokes)) / pointBytes);
+  return pointCount * pointBytes < FULL_POINT_COUNT * MAX_POINT_BYTES ? 0 : pointCount;
 }
 
 export function getCapacityWarning(strokes: readonly Stroke[]): "almostFull" | "full" | null {

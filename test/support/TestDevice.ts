@@ -33,6 +33,8 @@ export function createDraft(overrides: Partial<Draft> = {}): Draft {
     strokes: [{ color: "#E5322D", width: 12, points: [[0.2, 0.2]] }],
     texts: [{ text: "hi", x: 0.5, y: 0.5, scale: 1, color: "#222222" }],
     backgroundStyle: "plain",
+    backgroundColor: null,
+    stickers: [],
     description: null,
     photoPath: null,
     ...overrides,

@@ -118,6 +118,8 @@ export async function prepareNote(
     imageKey: photo && (await uploadMedia(sender, photo, "image/jpeg")),
     renderKey: overrides.renderKey ?? (await uploadMedia(sender)),
     backgroundStyle: "plain",
+    backgroundColor: null,
+    stickers: [],
     description: null,
     ...overrides,
   };

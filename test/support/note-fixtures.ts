@@ -1,10 +1,10 @@
-import type { Note } from "@lovesprig/core";
+import { createEmptyContent, type Note, pickContentSummary } from "@lovesprig/core";
 import { randomUUID } from "node:crypto";
 
 import type { OutboxEntry } from "@/services/outbox/outbox-entry";
 
 const INSTANT = "2027-03-15T12:00:00.000Z";
-const CONTENT = { kind: "drawing", backgroundStyle: "plain", description: null, imageKey: null } as const;
+const CONTENT = { ...pickContentSummary(createEmptyContent("drawing")), imageKey: null };
 
 export function buildNote(overrides: Partial<Note> = {}): Note {
   return {
