@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, type StoredPlant } from "@lovesprig/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { Landscape } from "@/components/plant/artwork/landscape";
+import { GardenScene } from "@/components/plant/garden-scene";
 import { ConfettiEffect, WateringEffect } from "@/components/plant/growth-effects";
 import { PlantArtwork } from "@/components/plant/plant-artwork";
 import { GROWTH_EVENT_DURATION_MS } from "@/hooks/plant/use-growth-event";
@@ -38,7 +39,7 @@ async function selectPot(name: string) {
 }
 
 function getShownPotDesign() {
-  return screen.UNSAFE_getAllByType(PlantArtwork)[0].props.potDesign;
+  return screen.UNSAFE_getByType(GardenScene).findByType(PlantArtwork).props.potDesign;
 }
 
 function countEffects() {

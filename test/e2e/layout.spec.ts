@@ -2,7 +2,7 @@ import { expect, test, VIEWPORTS } from "./support/fixtures";
 import { findOverflow, findReachabilityProblems, findSmallTargets } from "./support/layout";
 import { visitStateGroup, type ScreenState, STATE_GROUPS } from "./support/screen-states";
 import { MAX_FONT_SCALE, SIZES, TEXT_VARIANTS } from "../../constants/theme";
-import { DATES_STATES } from "./support/screen-states/garden-states";
+import { DATES_STATES } from "./support/screen-states/dates-states";
 import { SETTINGS_STATES } from "./support/screen-states/settings-states";
 import { createLongestTexts } from "./support/screen-states/texts";
 

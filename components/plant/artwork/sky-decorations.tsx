@@ -3,7 +3,6 @@ import { Circle, Ellipse, G, Path, Rect } from "react-native-svg";
 
 import { renderMirrored } from "./copies";
 import { CLOUD_PATH, HEART_PATH, LINE_PROPS } from "./geometry";
-
 import { DAYLIGHT_COLORS, LAMP_COLOR, type SceneColors, type Scenery } from "./scenery";
 
 const RAINBOW_COLOR_NAMES = ["rose", "fur", "gold", "leafLight", "water", "lilac"] as const;
