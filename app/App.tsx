@@ -8,12 +8,24 @@ import { LockBoundary } from "@/components/privacy/lock-boundary";
 import { ErrorScreenBoundary } from "@/components/ui/error-screen";
 import { RepeatedTapBlocker } from "@/components/ui/input-blocker";
 import { ToastHost } from "@/components/ui/toast";
+import { useLinkRouting } from "@/hooks/invitations/use-link-routing";
 import { ServicesProvider } from "@/hooks/services/services-provider";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import type { Services } from "@/services/create-services";
 
 import { RootNavigator } from "./navigation/root-navigator";
 import { StartupBoundary } from "./startup-boundary";
+
+function AppContent(): ReactNode {
+  useLinkRouting();
+  return (
+    <LockBoundary>
+      <ErrorScreenBoundary>
+        <RootNavigator />
+      </ErrorScreenBoundary>
+    </LockBoundary>
+  );
+}
 
 type AppProps = { services: Services };
 
@@ -26,11 +38,7 @@ export function App({ services }: AppProps): ReactNode {
             <StatusBar style="auto" />
             <ToastHost>
               <StartupBoundary>
-                <LockBoundary>
-                  <ErrorScreenBoundary>
-                    <RootNavigator />
-                  </ErrorScreenBoundary>
-                </LockBoundary>
+                <AppContent />
               </StartupBoundary>
             </ToastHost>
             <RepeatedTapBlocker />

@@ -102,7 +102,7 @@ it("signs out of another server only on request, for a pasted invitation too", a
   await expectText(/^Your account is on default.example/);
   expect(server.requestLog).toEqual([]);
   await pressButton("Sign out and accept");
-  await pressButton("Accept invitation");
+  await pressButton("Continue");
   await pressButton("I already have an account");
   await expectText("Server: lovesprig.example");
   await fillFields({ Username: "mia", Password: "any-password" });

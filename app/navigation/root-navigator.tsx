@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { COLORS_BY_SCHEME, type ColorScheme } from "@/constants/theme";
 import { CoupleContext, useCoupleContextValue } from "@/hooks/couple/use-couple";
-import { useIncomingLinks } from "@/hooks/invitations/use-received-invitation";
+import { useUnusedInvitationNotice } from "@/hooks/invitations/use-received-invitation";
 import { useScheme } from "@/hooks/ui/use-theme";
 
 import { AccountNavigator } from "./account-navigator";
@@ -25,7 +25,7 @@ export function RootNavigator(): ReactNode {
   const scheme = useScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   const coupleContext = useCoupleContextValue();
-  useIncomingLinks();
+  useUnusedInvitationNotice();
   return (
     <FadeInView key={coupleContext?.couple.id} style={styles.container}>
       <CoupleContext value={coupleContext}>

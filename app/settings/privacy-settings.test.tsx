@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { reportImageEvent } from "@/test/support/note-screens";
 import { renderApp } from "@/test/support/render-app";
@@ -67,13 +67,16 @@ describe("the app lock", () => {
     expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Mimi");
   });
 
-  it("keeps a note that arrives meanwhile unseen", async () => {
+  it("keeps a note unseen while it is covered", async () => {
     const { device, database, partner } = await createPairedDevice();
     await device.services.appLock.setEnabled(true);
+    database.createNote(partner, { kind: "photo" });
     await renderApp(device);
     await lockApp(device);
-    database.createNote(partner, { kind: "photo" });
-    await reportImageEvent(await screen.findByTestId("partner-note", { includeHiddenElements: true }), "load");
+    configure({ defaultIncludeHiddenElements: true });
+    await reportImageEvent(await screen.findByTestId("partner-note"), "load").finally(() =>
+      configure({ defaultIncludeHiddenElements: false }),
+    );
     await act(() => device.services.sync.syncDevice());
     expect(database.listNotes(partner)[0]?.seenAt).toBeNull();
     await unlockApp(device);

@@ -14,8 +14,9 @@ import { useInvitationCommands } from "@/hooks/invitations/use-received-invitati
 import { playHaptic } from "@/hooks/ui/haptics";
 import { useShowError } from "@/hooks/ui/use-show-error";
 import { createStylesHook } from "@/hooks/ui/use-theme";
-import { formatServerAddress, isCodeRefusal, type Invitation } from "@/services/account/invitation-links";
+import { formatServerAddress, isCodeRefusal } from "@/services/account/invitation-links";
 import { getErrorMessage } from "@/services/errors/error-messages";
+import type { ReceivedInvitation } from "@/services/storage/received-invitation";
 
 type DiscardButtonProps = { label: string; disabled?: boolean };
 
@@ -32,7 +33,7 @@ function DiscardButton(props: DiscardButtonProps): ReactNode {
   );
 }
 
-type InvitationCardProps = { invitation: Invitation; onAccept?: () => void };
+type InvitationCardProps = { invitation: ReceivedInvitation; onAccept?: () => void };
 
 /** The confirmation that names the server. A link changes nothing until it is accepted here. */
 export function InvitationCard({ invitation, onAccept }: InvitationCardProps): ReactNode {
@@ -49,6 +50,7 @@ export function InvitationCard({ invitation, onAccept }: InvitationCardProps): R
     mutationFn: () => invitations.acceptInvitation(invitation),
     onSuccess: (changeResult) => changeResult === "changed" && onAccept?.(),
   });
+  const acceptLabel = invitation.isAccepted ? t("onboarding.continue") : t("onboarding.invitation.accept");
   return (
     <Card style={styles.card}>
       <Text color="textMuted" align="center">
@@ -70,7 +72,7 @@ export function InvitationCard({ invitation, onAccept }: InvitationCardProps): R
         <ErrorMessage message={t(`onboarding.invitation.${result}`)} />
       )}
       <Button
-        label={needsSignOut ? t("onboarding.invitation.signOutAndAccept") : t("onboarding.invitation.accept")}
+        label={needsSignOut ? t("onboarding.invitation.signOutAndAccept") : acceptLabel}
         isLoading={isPending}
         onPress={mutate}
       />

@@ -1,6 +1,7 @@
 import { t } from "@lovesprig/locales";
 import { useEffect } from "react";
 
+import { useIsAppLocked } from "@/hooks/privacy/lock-context";
 import { useServices } from "@/hooks/services/use-services";
 import { useResource } from "@/hooks/sync/use-resource";
 import { useShowToast } from "@/hooks/ui/use-show-toast";
@@ -19,20 +20,20 @@ export function useInvitationCommands(): InvitationService {
   return useServices().invitations;
 }
 
-/** Receives links while the app is mounted. A paired user's invitation is discarded, with an explanation. */
-export function useIncomingLinks(): void {
-  const { invitations, linkRouter } = useServices();
+/** Discards the invitation of a paired user, with an explanation. */
+export function useUnusedInvitationNotice(): void {
+  const { invitations } = useServices();
+  const isAppLocked = useIsAppLocked();
   const showToast = useShowToast();
   const invitation = useReceivedInvitation();
   const partnerName = useResource("profile")?.couple?.partner.displayName;
-  useEffect(() => linkRouter.startRouting(), [linkRouter]);
   useEffect(() => {
-    if (!invitation || partnerName === undefined) return;
+    if (!invitation || partnerName === undefined || isAppLocked) return;
     invitations
       .discardUnusedInvitation()
       .then(
         (isUnused) => isUnused && showToast(t("onboarding.invitation.alreadyPaired", { partnerName })),
         reportUnexpectedError,
       );
-  }, [invitation, partnerName, invitations, showToast]);
+  }, [invitation, partnerName, isAppLocked, invitations, showToast]);
 }
