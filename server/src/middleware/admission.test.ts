@@ -2,9 +2,11 @@ import { MAX_MEDIA_BYTES } from "@lovesprig/core";
 import { once } from "node:events";
 import http from "node:http";
 import net from "node:net";
+import sharp from "sharp";
 import { afterAll, afterEach, expect, it, onTestFinished, vi } from "vitest";
 
 import { countOutcomes, WAIT_OPTIONS } from "@/test/support/concurrency";
+import { createPhotoJpeg } from "@/test/support/images";
 import {
   callApi,
   createCouple,
@@ -48,7 +50,12 @@ const startUpload = (member) => startRequest(member, "POST /media", { "content-l
 
 it("refuses a new note before its body, and completes a note that has begun with the faster encoding", async () => {
   const [sender, recipient] = await createCouple(server);
-  const renderKey = await uploadMedia(sender);
+  const renderKey = await uploadMedia(
+    sender,
+    await sharp(await createPhotoJpeg())
+      .png()
+      .toBuffer(),
+  );
   congestWorkload("notes");
 
   const [response] = await once(startUpload(recipient), "response");
@@ -136,6 +143,18 @@ it("counts a response that its client does not read, and closes it when the budg
   expect((await callApi(member, `GET /media/${renderKey}`)).length).toBe(image.length);
 
   await expect(unreadResponse.toArray()).rejects.toThrow("aborted");
+  await vi.waitFor(() => expect(memory.usedBytes).toBe(0), WAIT_OPTIONS);
+});
+
+it("counts a compressed response until it has been sent", async () => {
+  const [member] = await createCouple(server);
+  const strokes = [{ color: "#E5322D", width: 12, points: Array(8000).fill([0.25, 0.75]) }];
+  const { id } = await sendNote(member, { strokes });
+  const addBytes = vi.spyOn(memory, "addBytes");
+
+  const body = await callApi(member, `GET /notes/${id}`, undefined, { "accept-encoding": "gzip" });
+
+  expect(addBytes).toHaveBeenLastCalledWith(expect.anything(), JSON.stringify(body).length);
   await vi.waitFor(() => expect(memory.usedBytes).toBe(0), WAIT_OPTIONS);
 });
 
