@@ -1,11 +1,12 @@
 import { setPushTokenSchema } from "@lovesprig/core";
 import { randomUUID } from "node:crypto";
 
+import type { SocketAddress, SocketHandlers } from "@/services/platform";
 import { createFakePlatform } from "@/test/fakes/fake-platform";
 import { InMemoryServer } from "@/test/fakes/InMemoryServer";
 import { notificationPermissions, webSocketModule } from "@/test/fakes/native";
 
-import { NativePushService } from "./NativePushService";
+import { MAX_SILENCE_MS, NativePushService } from "./NativePushService";
 import { createNotifications } from "./notifications";
 import { openSocket } from "./socket";
 
@@ -37,4 +38,56 @@ it("reconnects only when the address changes", () => {
     "Bearer second",
   ]);
   expect(webSocketModule.close).toHaveBeenCalledTimes(2);
+});
+
+describe("while the processor can sleep", () => {
+  const ADDRESS = { url: "wss://lovesprig.example/ws/push", token: "token" };
+
+  function connectService() {
+    const openFakeSocket = jest.fn((_address: SocketAddress, _handlers: SocketHandlers) => ({ close() {} }));
+    const service = new NativePushService({ ...createFakePlatform(new InMemoryServer()), openSocket: openFakeSocket });
+    const handleActivity = jest.fn();
+    const getHandlers = () => openFakeSocket.mock.lastCall![1];
+    const receiveFrame = (type: string) => getHandlers().onMessage(JSON.stringify({ type }));
+    service.setAddress(ADDRESS);
+    receiveFrame("ready");
+    service.onActivity(handleActivity);
+    return { service, openFakeSocket, handleActivity, getHandlers, receiveFrame };
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it("reports a push and a lost connection as activity, but no heartbeat", () => {
+    const { handleActivity, getHandlers, receiveFrame } = connectService();
+    receiveFrame("heartbeat");
+    expect(handleActivity).not.toHaveBeenCalled();
+    receiveFrame("push");
+    getHandlers().onClose(1006);
+    expect(handleActivity).toHaveBeenCalledTimes(2);
+  });
+
+  it("reports only the loss and the first refusal of an outage", () => {
+    const { handleActivity, getHandlers, openFakeSocket } = connectService();
+    for (let attemptIndex = 0; attemptIndex < 10; attemptIndex += 1) {
+      getHandlers().onClose(1006);
+      jest.advanceTimersToNextTimer();
+    }
+    expect(openFakeSocket).toHaveBeenCalledTimes(11);
+    expect(handleActivity).toHaveBeenCalledTimes(2);
+  });
+
+  it("replaces a connection that missed its heartbeat while no timer ran", () => {
+    const { service, openFakeSocket, receiveFrame } = connectService();
+    jest.setSystemTime(Date.now() + MAX_SILENCE_MS);
+    receiveFrame("heartbeat");
+    jest.setSystemTime(Date.now() + MAX_SILENCE_MS);
+    service.setAddress(ADDRESS);
+    expect(openFakeSocket).toHaveBeenCalledTimes(1);
+
+    jest.setSystemTime(Date.now() + 1);
+    service.setAddress(ADDRESS);
+    service.setAddress(ADDRESS);
+    expect(openFakeSocket).toHaveBeenCalledTimes(2);
+  });
 });

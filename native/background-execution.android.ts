@@ -1,16 +1,27 @@
+import { MINUTE_MS, SECOND_MS } from "@lovesprig/core";
 import { applicationId } from "expo-application";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { AppRegistry } from "react-native";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
+import { reportUnexpectedError } from "@/services/errors/errors";
 import type { BackgroundExecution, Lifecycle, SocketAddress } from "@/services/platform";
 
-import { ACTION_NAME, startBackgroundAction, stopBackgroundAction } from "./background-action";
+import {
+  ACTION_NAME,
+  renewWakeLock,
+  type ServiceType,
+  startBackgroundAction,
+  stopBackgroundAction,
+} from "./background-action";
 import type { NativePushService } from "./NativePushService";
 import { type BackgroundSync, definePeriodicSync, setPeriodicSyncEnabled } from "./periodic-sync";
 
 /** If one process starts the service more often than this, the periodic sync restarts it instead of Android. */
 const MAX_RESUMABLE_START_COUNT = 100;
+/** Covers the sync after a push, or the first attempts to reconnect. */
+const PUSH_WAKE_LOCK_MS = 30 * SECOND_MS;
+const UPLOAD_WAKE_LOCK_MS = 3 * MINUTE_MS;
 
 export function registerBackgroundHandlers(runSync: BackgroundSync): void {
   definePeriodicSync(runSync);
@@ -20,17 +31,27 @@ export function registerBackgroundHandlers(runSync: BackgroundSync): void {
     AppRegistry.registerHeadlessTask(ACTION_NAME + startCount, () => async () => void (await runSync()));
 }
 
+/** One foreground service runs while Instant delivery is on or an upload is active. */
 export function createBackgroundExecution(
-  push: Pick<NativePushService, "setAddress">,
+  push: Pick<NativePushService, "setAddress" | "onActivity">,
   lifecycle: Lifecycle,
 ): BackgroundExecution {
   const queue = new SerialQueue();
-  let isServiceRunning = false;
+  let runningType: ServiceType | null = null;
+  /** Null while Instant delivery is off, and undefined until the settings are first applied. */
+  let deliveryAddress: SocketAddress | null | undefined;
+  let activeTaskCount = 0;
 
-  async function startService(): Promise<void> {
+  function updateWakeLock(): void {
+    if (runningType)
+      renewWakeLock(activeTaskCount > 0 ? UPLOAD_WAKE_LOCK_MS : PUSH_WAKE_LOCK_MS).catch(reportUnexpectedError);
+  }
+
+  async function startService(serviceType: ServiceType): Promise<void> {
     try {
-      await startBackgroundAction();
-      isServiceRunning = true;
+      await startBackgroundAction(serviceType);
+      runningType = serviceType;
+      updateWakeLock();
     } catch (error) {
       await stopBackgroundAction();
       // Without the battery exemption, Android refuses a start from the background. The next sync tries again.
@@ -38,21 +59,34 @@ export function createBackgroundExecution(
     }
   }
 
-  async function updateService(pushAddress: SocketAddress | null): Promise<void> {
-    if (pushAddress && !isServiceRunning) await startService();
-    push.setAddress(isServiceRunning ? pushAddress : null);
-    if (!pushAddress && isServiceRunning) {
+  async function updateService(): Promise<void> {
+    const uploadType = activeTaskCount > 0 ? "shortService" : null;
+    const requiredType = deliveryAddress ? "specialUse" : uploadType;
+    if (runningType && runningType !== requiredType) {
+      runningType = null;
+      push.setAddress(null);
       await stopBackgroundAction();
-      isServiceRunning = false;
     }
+    if (requiredType && !runningType) await startService(requiredType);
+    push.setAddress(runningType === "specialUse" ? (deliveryAddress ?? null) : null);
   }
 
+  async function changeTaskCount(difference: number): Promise<void> {
+    activeTaskCount += difference;
+    updateWakeLock();
+    // Android may have restarted Instant delivery's service, which could not start again once an upload had stopped it.
+    if (deliveryAddress === undefined && difference > 0 && !lifecycle.isForeground()) return;
+    await queue.runTask(updateService).catch(reportUnexpectedError);
+  }
+
+  push.onActivity(updateWakeLock);
   return {
     supportsInstantDelivery: true,
     async applySettings({ isPeriodicSyncEnabled, isInstantDeliveryEnabled, pushAddress }) {
+      deliveryAddress = isInstantDeliveryEnabled ? pushAddress : null;
       await Promise.all([
         queue.runTask(() => setPeriodicSyncEnabled(isPeriodicSyncEnabled)),
-        queue.runTask(() => updateService(isInstantDeliveryEnabled ? pushAddress : null)),
+        queue.runTask(updateService),
       ]);
     },
     async requestBatteryExemption() {
@@ -60,7 +94,15 @@ export function createBackgroundExecution(
         data: `package:${applicationId}`,
       });
     },
-    // Android does not suspend a process when its activity stops; the periodic sync resumes an interrupted flush.
-    runWithoutSuspension: (task) => task(),
+    // Once the user leaves, React Native pauses timers, and Android 15 blocks the network, unless a service runs.
+    async runWithoutSuspension(task) {
+      // The upload does not wait for the service.
+      void changeTaskCount(1);
+      try {
+        await task();
+      } finally {
+        await changeTaskCount(-1);
+      }
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { Platform } from "react-native";
 
 import type { BackgroundSettings } from "@/services/platform";
@@ -13,8 +14,9 @@ const SETTINGS: BackgroundSettings = {
   pushAddress: { url: "wss://lovesprig.example/ws/push", token: "token" },
 };
 const setAddress = jest.fn();
+const onActivity = jest.fn();
 const startAction = jest.spyOn(backgroundActions, "start");
-const createBackground = () => createBackgroundExecution({ setAddress }, createLifecycle());
+const createBackground = () => createBackgroundExecution({ setAddress, onActivity }, createLifecycle());
 
 registerBackgroundHandlers(async () => true);
 
@@ -109,6 +111,69 @@ if (Platform.OS === "ios") {
     const result = createBackground().applySettings(SETTINGS).catch(String);
     await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
     expect(await result).toContain("did not start");
+  });
+
+  it("runs an upload at once, under a short service that outlasts leaving the app", async () => {
+    jest.useFakeTimers();
+    const background = createBackground();
+    await background.runWithoutSuspension(async () => {
+      expect(startAction).not.toHaveBeenCalled();
+      setAppState("background");
+      await jest.advanceTimersByTimeAsync(0);
+      await background.runWithoutSuspension(async () => {});
+      expect(backgroundActions.activeOptions).toMatchObject({ foregroundServiceType: ["shortService"] });
+      expect(backgroundActions.wakeLockEndMs - Date.now()).toBe(180_000);
+    });
+    expect(startAction).toHaveBeenCalledTimes(1);
+    expect(backgroundActions).toMatchObject({ activeOptions: null, wakeLockEndMs: 0 });
+  });
+
+  it("keeps an upload under a service when Instant delivery is turned off", async () => {
+    const background = createBackground();
+    await background.applySettings(SETTINGS);
+    await background.runWithoutSuspension(async () => {
+      await background.applySettings({ ...SETTINGS, isInstantDeliveryEnabled: false });
+      expect(backgroundActions.activeOptions).toMatchObject({ foregroundServiceType: ["shortService"] });
+      expect(setAddress).toHaveBeenLastCalledWith(null);
+    });
+    expect(backgroundActions.activeOptions).toBeNull();
+  });
+
+  it("completes an upload whose service is refused", async () => {
+    const background = createBackground();
+    await background.applySettings({ ...SETTINGS, isInstantDeliveryEnabled: false });
+    setAppState("background");
+    startAction.mockRejectedValueOnce(new Error("ForegroundServiceStartNotAllowedException"));
+    await expect(background.runWithoutSuspension(() => delay(1))).resolves.toBeUndefined();
+    expect(startAction).toHaveBeenCalledTimes(1);
+  });
+
+  it("leaves a restarted service alone during an upload that precedes the settings", async () => {
+    setAppState("background");
+    await createBackground().runWithoutSuspension(() => delay(1));
+    expect(startAction).not.toHaveBeenCalled();
+  });
+
+  it("holds the wake lock for 30 s after the start and after a push, and not while idle", async () => {
+    const background = createBackground();
+    await background.applySettings(SETTINGS);
+    jest.useFakeTimers({ now: Date.now() + 30_001 });
+    await background.applySettings(SETTINGS);
+    expect(backgroundActions.wakeLockEndMs).toBeLessThan(Date.now());
+
+    onActivity.mock.lastCall[0]();
+    expect(backgroundActions.wakeLockEndMs - Date.now()).toBe(30_000);
+  });
+
+  it("does not let a push shorten an upload's wake lock", async () => {
+    const background = createBackground();
+    await background.applySettings(SETTINGS);
+    jest.useFakeTimers();
+    await background.runWithoutSuspension(async () => {
+      onActivity.mock.lastCall[0]();
+      expect(backgroundActions.wakeLockEndMs - Date.now()).toBe(180_000);
+    });
+    expect(backgroundActions.wakeLockEndMs - Date.now()).toBe(30_000);
   });
 
   it("requests the battery exemption for this app", async () => {

@@ -9,7 +9,7 @@ export { definePeriodicSync as registerBackgroundHandlers } from "./periodic-syn
 
 /** The iOS implementation. A suspended app cannot hold a socket, so it does not use Android's parameters. */
 export function createBackgroundExecution(
-  _push: Pick<NativePushService, "setAddress">,
+  _push: Pick<NativePushService, "setAddress" | "onActivity">,
   _lifecycle: Lifecycle,
 ): BackgroundExecution {
   let activeTaskCount = 0;
@@ -21,7 +21,7 @@ export function createBackgroundExecution(
     async runWithoutSuspension(task) {
       activeTaskCount += 1;
       try {
-        await startBackgroundAction().catch(reportUnexpectedError);
+        await startBackgroundAction("shortService").catch(reportUnexpectedError);
         await task();
       } finally {
         activeTaskCount -= 1;

@@ -12,7 +12,7 @@ const SERVICE = {
     "android:name": "com.asterinet.react.bgactions.RNBackgroundActionsTask",
     "android:exported": "false" as const,
     // Android limits the `dataSync` type to six hours a day.
-    "android:foregroundServiceType": "specialUse",
+    "android:foregroundServiceType": "specialUse|shortService",
   },
   property: [
     {
@@ -25,7 +25,7 @@ const SERVICE = {
   ],
 };
 
-/** Declares the foreground service behind "Instant delivery". */
+/** Declares the foreground service: `specialUse` for "Instant delivery", and `shortService` for an upload. */
 const withDeliveryService: ConfigPlugin = (config) =>
   withAndroidManifest(AndroidConfig.Permissions.withPermissions(config, PERMISSIONS), (modConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);

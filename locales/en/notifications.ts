@@ -29,4 +29,6 @@ export const NOTIFICATIONS_MESSAGES = {
   yourNoteWasntSent: "Your note wasn’t sent",
   unsentNoteBody: "It’s safe on this phone. Tap to try again.",
   serviceDescription: "Ready for your partner’s next note",
+  uploadTitle: "Sending your note",
+  uploadDescription: "It’s on its way",
 } as const;

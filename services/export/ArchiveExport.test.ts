@@ -7,7 +7,9 @@ import { ArchiveExport } from "./ArchiveExport";
 beforeEach(() => jest.useFakeTimers({ now: Date.parse("2027-02-14T12:00:00Z") }));
 
 function createExport(device: TestDevice) {
-  return new ArchiveExport(device.services, device.getScope().storage.cacheFiles);
+  return new ArchiveExport(device.services, device.getScope().storage.cacheFiles, (uri, mimeType) =>
+    device.platform.sharing.shareFile(uri, mimeType),
+  );
 }
 
 function listArchiveNames(device: TestDevice) {

@@ -2,7 +2,7 @@ import { getCalendarDate } from "@lovesprig/core";
 
 import { Store } from "@/services/async/Store";
 import type { ServiceContext } from "@/services/context/service-context";
-import type { FileStorage } from "@/services/platform";
+import type { FileStorage, Sharing } from "@/services/platform";
 
 const EXPORT_DIRECTORY = "export";
 
@@ -23,6 +23,7 @@ export class ArchiveExport {
   constructor(
     private readonly context: Pick<ServiceContext, "api" | "platform" | "cache">,
     private readonly files: FileStorage,
+    private readonly shareFile: Sharing["shareFile"],
   ) {}
 
   /**
@@ -40,7 +41,7 @@ export class ArchiveExport {
       const uri = await this.files.getFileUri(path);
       if (!uri) throw new Error(`The downloaded archive ${path} does not exist`);
       this.state.setValue({ phase: "ready", receivedByteCount });
-      if (!signal.aborted) await this.context.platform.sharing.shareFile(uri, "application/zip");
+      if (!signal.aborted) await this.shareFile(uri, "application/zip");
     } catch (error) {
       this.state.setValue(signal.aborted ? { phase: "idle" } : { phase: "failed", error });
     } finally {

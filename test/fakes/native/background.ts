@@ -45,11 +45,18 @@ export function runHeadlessTask(taskName: string) {
 export const backgroundActions = defineReactNativeModule("RNBackgroundActions", {
   /** Those of the running foreground service or iOS background assertion. */
   activeOptions: null as { taskName: string } | null,
+  /** When the Android service releases its wake lock. */
+  wakeLockEndMs: 0,
+  async renewWakeLock(timeoutMs: number): Promise<void> {
+    this.wakeLockEndMs = Date.now() + timeoutMs;
+  },
   async start(options: { taskName: string }): Promise<void> {
+    this.wakeLockEndMs = Infinity;
     this.activeOptions = options;
     if (Platform.OS === "android") setTimeout(() => void runHeadlessTask(options.taskName), 0);
   },
   async stop(): Promise<void> {
+    this.wakeLockEndMs = 0;
     this.activeOptions = null;
   },
 });
