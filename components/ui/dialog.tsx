@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SIZES, SPACING } from "@/constants/theme";
 import { useOverlayRegistration } from "@/hooks/device/use-is-screen-visible";
 import { useIsAppLocked } from "@/hooks/privacy/lock-context";
+import { useModalPresentation } from "@/hooks/ui/use-modal-presentation";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 
 import { Button } from "./button";
@@ -31,7 +32,7 @@ export function Dialog({ title, message, icon, isDestructive, onClose, children 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShortWindow = useWindowDimensions().height < SIZES.shortWindowHeight;
-  const isAppLocked = useIsAppLocked();
+  const presentation = useModalPresentation(!useIsAppLocked());
   useOverlayRegistration();
   const padding = {
     paddingHorizontal: isShortWindow ? SPACING.lg : SPACING.xl,
@@ -40,7 +41,7 @@ export function Dialog({ title, message, icon, isDestructive, onClose, children 
   };
   return (
     <Modal
-      visible={!isAppLocked}
+      {...presentation}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
