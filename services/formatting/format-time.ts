@@ -13,10 +13,9 @@ import {
 import { t, type Catalogue } from "@lovesprig/locales";
 import { format } from "date-fns/format";
 
-const WEEK_DAY_COUNT = 7;
+import { getTimeFormatter } from "./time-formatter";
 
-// The default locale selects the 12-hour or 24-hour clock.
-const timeFormatter = new Intl.DateTimeFormat(undefined, { hour: "numeric", minute: "2-digit", timeZone: "UTC" });
+const WEEK_DAY_COUNT = 7;
 
 type DateStyle = keyof Catalogue["formatting"]["datePattern"];
 
@@ -25,7 +24,7 @@ export function formatCalendarDate(date: CalendarDate, style: DateStyle = "mediu
 }
 
 export function formatTimeOfDay({ hour, minute }: LocalTime): string {
-  return timeFormatter.format(Date.UTC(2000, 0, 1, hour, minute));
+  return getTimeFormatter().format(Date.UTC(2000, 0, 1, hour, minute));
 }
 
 /** Formats a past `instant` as "Just now", "5 min ago", "Today, 9:41 AM", "Yesterday, …", "Monday, …" or a date. */
