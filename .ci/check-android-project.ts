@@ -59,8 +59,10 @@ export async function checkAndroidProject(androidDirectory: string): Promise<voi
   assert.equal(application.$["android:usesCleartextTraffic"], undefined);
   assert.equal(getMainApplicationMetaDataValue(manifest, "firebase_messaging_auto_init_enabled"), "false");
 
+  assert.match(readFileSync(path.join(androidDirectory, "app/build.gradle"), "utf8"), /versionCode \d{7,}$/m);
+
   const service = application.service?.find(({ $ }) => $["android:name"].endsWith(".RNBackgroundActionsTask"));
-  assert.equal(service?.$["android:foregroundServiceType"], "specialUse");
+  assert.equal(service?.$["android:foregroundServiceType"], "specialUse|shortService");
   assert(findFiles(sourceDirectory, "notification_icon.png").length > 0, "The service's icon resource is missing");
 
   const widgetReceivers = application.receiver?.filter((receiver) =>

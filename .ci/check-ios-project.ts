@@ -21,6 +21,20 @@ function findMatches(filePaths: string[], pattern: RegExp): (string | undefined)
     .sort();
 }
 
+/** With scenes, Expo's scene delegate creates the window, and the app delegate starts the host for a background launch. */
+function checkLaunch(appDirectory: string): void {
+  assert.match(
+    readFileSync(path.join(appDirectory, "Info.plist"), "utf8"),
+    /<key>UIApplicationSceneManifest<.*<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s,
+  );
+  const appDelegateSource = readFileSync(path.join(appDirectory, "AppDelegate.swift"), "utf8");
+  assert.match(appDelegateSource, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider \{/);
+  assert.doesNotMatch(appDelegateSource, /UIWindow\(frame:|startReactNative\(/);
+  const [launchSource = ""] = /reactNativeFactory = factory.*?return super/s.exec(appDelegateSource) ?? [];
+  assert.match(launchSource, /initializeReactHost\(/);
+  assert.match(launchSource, /isExcludedFromBackup = true/);
+}
+
 export function checkIosProject(iosDirectory: string): void {
   const appDirectory = path.join(iosDirectory, "Lovesprig");
   const extensionDirectory = path.join(iosDirectory, "ExpoWidgetsTarget");
@@ -36,6 +50,15 @@ export function checkIosProject(iosDirectory: string): void {
     findMatches([path.join(appDirectory, "Info.plist")], /<key>(\w+UsageDescription)</g),
     EXPECTED_PURPOSE_KEYS,
   );
+
+  checkLaunch(appDirectory);
+
+  // App Store Connect requires the extension's build number to equal the app's.
+  const buildNumbers = findMatches(
+    [appDirectory, extensionDirectory].map((directory) => path.join(directory, "Info.plist")),
+    /<key>CFBundleVersion<\/key>\s*<string>(\d{7,})</g,
+  );
+  assert.deepEqual(buildNumbers, [buildNumbers[0], buildNumbers[0]]);
 
   const swiftPaths = findFiles(extensionDirectory, ".swift");
   assert.equal(findMatches(swiftPaths, /struct (\w+): Widget \{/g).length, 2, "Expected 2 iOS widgets");

@@ -4,8 +4,9 @@ import path from "node:path";
 
 import { checkAndroidProject } from "./check-android-project";
 import { checkIosProject } from "./check-ios-project";
-import { checkPatches } from "./check-patches";
-import { createScratchDirectory, REPOSITORY_DIRECTORY, runCommand } from "./check-support";
+import { checkNativeSyntax } from "./check-native-syntax";
+import { checkPatches, listPatchedFiles } from "./check-patches";
+import { createScratchDirectory, findFiles, REPOSITORY_DIRECTORY, runCommand } from "./check-support";
 
 const CONFIG_INPUTS = ["app.config.ts", "package.json", "tsconfig.json", "assets", "constants", "plugins", "widgets"];
 
@@ -17,8 +18,11 @@ async function checkNativeProjects(): Promise<void> {
     cpSync(path.join(REPOSITORY_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
   symlinkSync(path.join(REPOSITORY_DIRECTORY, "node_modules"), path.join(projectDirectory, "node_modules"));
   runCommand("npx", ["expo", "prebuild", "--no-install"], projectDirectory);
-  checkIosProject(path.join(projectDirectory, "ios"));
-  await checkAndroidProject(path.join(projectDirectory, "android"));
+  const iosDirectory = path.join(projectDirectory, "ios");
+  const androidDirectory = path.join(projectDirectory, "android");
+  checkIosProject(iosDirectory);
+  await checkAndroidProject(androidDirectory);
+  await checkNativeSyntax([...findFiles(iosDirectory), ...findFiles(androidDirectory), ...listPatchedFiles()]);
   console.log("The patches and both native projects are as expected");
 }
 

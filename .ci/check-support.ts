@@ -21,7 +21,7 @@ export function createScratchDirectory(): string {
   return directory;
 }
 
-export function findFiles(directory: string, extension: string): string[] {
+export function findFiles(directory: string, extension = ""): string[] {
   return readdirSync(directory, { recursive: true, encoding: "utf8" })
     .filter((filePath) => filePath.endsWith(extension))
     .map((filePath) => path.join(directory, filePath))

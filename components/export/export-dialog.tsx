@@ -8,7 +8,6 @@ import { useArchiveExport } from "@/hooks/export/use-archive-export";
 
 import { ExportControl } from "./export-control";
 
-/** Stays open under the share sheet: on iOS, dismissing it would dismiss the sheet too. */
 export function ExportDialog({ onClose }: AccountDialogProps): ReactNode {
   const archiveExport = useArchiveExport();
   return (
