@@ -32,6 +32,9 @@ export const secureStore = defineExpoModule("ExpoSecureStore", {
   deleteValueWithKeyAsync: async (key: string) => void keychainItems.delete(key),
 });
 
+export const localization = defineExpoModule("ExpoLocalization", {
+  getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
+});
 defineExpoModule("ExpoCrypto", { randomUUID });
 export const splashScreen = defineExpoModule("ExpoSplashScreen", {
   preventAutoHideAsync: jest.fn(async () => true),
