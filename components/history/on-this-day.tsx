@@ -7,7 +7,7 @@ import { useWindowDimensions, View } from "react-native";
 import { NoteImage } from "@/components/notes/note-image";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
 import { useHistoryRange } from "@/hooks/history/use-history-range";
 import { useFilteredNotes } from "@/hooks/notes/use-filtered-notes";
@@ -15,8 +15,11 @@ import { createStylesHook } from "@/hooks/ui/use-theme";
 import { getDayStart, listMemoryPeriods, MONTHS_PER_YEAR, type MemoryPeriod } from "@/services/history/history-periods";
 
 const THUMBNAIL_WIDTH = 48;
+const NARROW_THUMBNAIL_WIDTH = 36;
 /** At a font scale of 1. */
-const MIN_CARD_WIDTH = 165;
+const MIN_CARD_WIDTH = 140;
+/** From this window width per unit of font scale, two cards of full size fit a row. */
+const MIN_WIDE_SCALED_WIDTH = 375;
 
 type MemoryCardProps = MemoryPeriod & { timeZone: string };
 
@@ -24,7 +27,9 @@ type MemoryCardProps = MemoryPeriod & { timeZone: string };
 function MemoryCard({ monthCount, firstDate, lastDate, timeZone }: MemoryCardProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDE_SCALED_WIDTH;
+  const thumbnailStyle = [styles.thumbnail, { width: isNarrow ? NARROW_THUMBNAIL_WIDTH : THUMBNAIL_WIDTH }];
   const filter = useMemo(
     () => ({
       createdFrom: getDayStart(firstDate, timeZone),
@@ -39,15 +44,19 @@ function MemoryCard({ monthCount, firstDate, lastDate, timeZone }: MemoryCardPro
     <Card
       aria-label={`${t("history.onThisDay")}, ${age}`}
       onPress={() => navigation.navigate("NoteViewer", { noteId: note.id, filter })}
-      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.compact) }]}
+      style={[
+        styles.card,
+        isNarrow && styles.narrowCard,
+        { flexBasis: MIN_CARD_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.compact) },
+      ]}
     >
       <View>
         {nextNote && (
-          <View key={nextNote.id} style={[styles.thumbnail, styles.backThumbnail]}>
+          <View key={nextNote.id} style={[thumbnailStyle, styles.backThumbnail]}>
             <NoteImage note={nextNote} variant="thumbnail" />
           </View>
         )}
-        <View key={note.id} style={styles.thumbnail}>
+        <View key={note.id} style={thumbnailStyle}>
           <NoteImage note={note} variant="thumbnail" />
         </View>
       </View>
@@ -55,7 +64,7 @@ function MemoryCard({ monthCount, firstDate, lastDate, timeZone }: MemoryCardPro
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
           {t("history.onThisDay")}
         </Text>
-        <Text variant="bodyBold" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+        <Text variant={isNarrow ? "label" : "bodyBold"} color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
           {age}
         </Text>
       </View>
@@ -86,11 +95,12 @@ const useStyles = createStylesHook((colors) => ({
     marginTop: SPACING.sm,
     padding: SPACING.md,
     paddingRight: SPACING.xs,
+    borderRadius: RADII.control,
     backgroundColor: colors.surfaceTint,
   },
+  narrowCard: { gap: SPACING.sm, paddingLeft: SPACING.sm },
   thumbnail: {
-    width: THUMBNAIL_WIDTH,
-    height: THUMBNAIL_WIDTH / NOTE_ASPECT_RATIO,
+    aspectRatio: NOTE_ASPECT_RATIO,
     overflow: "hidden",
     borderRadius: SPACING.sm,
     borderWidth: 1,

@@ -1,40 +1,44 @@
+import { clamp } from "@lovesprig/core";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Text, type TextProps } from "@/components/ui/text";
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from "@/constants/theme";
 import type { DayCount } from "@/services/milestones/day-count";
 
-/** iOS keeps the font's descent (0.353 em) and clips from the top, where a digit needs 0.72 em. */
-const STACKED_LINE_HEIGHT_EM = 1.09;
+// Mean advances in Nunito.
+const DIGIT_WIDTH_EM = 0.6;
+const LETTER_WIDTH_EM = 0.48;
 
 type DayCountTextProps = Pick<TextProps, "align"> & {
   count: DayCount;
   variant: "title" | "numeral" | "display";
-  /** Puts the suffix on a second line. */
-  isStacked?: boolean;
+  /** The value shrinks to keep the count on one line of this width. */
+  maxWidth?: number;
 };
 
 /** One text node that reads as `count.label`, with the value enlarged. */
 export function DayCountText({
-  count: { prefix, value, suffix },
+  count: { prefix, value, suffix, label },
   variant,
   align,
-  isStacked,
+  maxWidth = Infinity,
 }: DayCountTextProps): ReactNode {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.compact);
+  const wordVariant = variant === "display" ? "heading" : "label";
+  const wordFontSize = TEXT_VARIANTS[wordVariant].fontSize;
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
-  const sharedProps = {
-    align,
-    maxFontSizeMultiplier: MAX_FONT_SCALE.compact,
-    // iOS takes a paragraph's line height from its first span, which would clip the value after a prefix.
-    style: { lineHeight: isStacked && suffix ? Math.ceil(fontSize * STACKED_LINE_HEIGHT_EM) : lineHeight },
-  };
+  const valueWidth = maxWidth / fontScale - (label.length - value.length) * LETTER_WIDTH_EM * wordFontSize;
+  const valueFontSize = clamp(Math.floor(valueWidth / (value.length * DIGIT_WIDTH_EM)), wordFontSize, fontSize);
+  const sharedProps = { align, maxFontSizeMultiplier: MAX_FONT_SCALE.compact };
+  // iOS takes a paragraph's line height from its first span, which would clip the value after a prefix.
   return (
-    <Text {...sharedProps} variant={variant === "display" ? "heading" : "label"} color="textMuted">
+    <Text {...sharedProps} variant={wordVariant} color="textMuted" style={{ lineHeight }}>
       {prefix && `${prefix} `}
-      <Text {...sharedProps} variant={variant} color="primary">
+      <Text {...sharedProps} variant={variant} color="primary" style={{ fontSize: valueFontSize, lineHeight }}>
         {value}
       </Text>
-      {suffix && `${isStacked ? "\n" : " "}${suffix}`}
+      {suffix && ` ${suffix}`}
     </Text>
   );
 }

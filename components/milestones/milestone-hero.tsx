@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { useContentWidth } from "@/hooks/ui/use-content-width";
 import { createStylesHook, useColors } from "@/hooks/ui/use-theme";
 import { formatCalendarDate } from "@/services/formatting/format-time";
 import { getDayCount } from "@/services/milestones/day-count";
@@ -25,6 +26,7 @@ type MilestoneHeroProps = {
 export function MilestoneHero({ milestone, today, badge, titleLineCount, children }: MilestoneHeroProps): ReactNode {
   const styles = useStyles();
   const { surface, surfaceTint } = useColors();
+  const countWidth = useContentWidth() - 2 * SPACING.lg;
   const countedDate = getCountedDate(milestone, today);
   return (
     <LinearGradient colors={[surfaceTint, surface]} start={{ x: 0.2, y: 0 }} end={{ x: 0.8, y: 1 }} style={styles.card}>
@@ -44,7 +46,7 @@ export function MilestoneHero({ milestone, today, badge, titleLineCount, childre
       >
         {milestone.title}
       </Text>
-      <DayCountText count={getDayCount(countedDate, today)} variant="display" align="center" />
+      <DayCountText count={getDayCount(countedDate, today)} variant="display" align="center" maxWidth={countWidth} />
       <Text color="textMuted" align="center">
         {formatCalendarDate(countedDate, "full")}
       </Text>

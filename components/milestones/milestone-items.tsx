@@ -1,7 +1,7 @@
 import { getCountedDate, type CalendarDate, type Milestone } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -29,16 +29,16 @@ type MilestoneItemProps = {
   onShowOptions: (milestoneId: string) => void;
 };
 
-type OptionsButtonProps = Pick<MilestoneItemProps, "milestone" | "onShowOptions"> & { style?: StyleProp<ViewStyle> };
+type OptionsButtonProps = Pick<MilestoneItemProps, "milestone" | "onShowOptions">;
 
-function OptionsButton({ milestone: { id, title }, onShowOptions, style }: OptionsButtonProps): ReactNode {
+function OptionsButton({ milestone: { id, title }, onShowOptions }: OptionsButtonProps): ReactNode {
   return (
     <IconButton
       icon="ellipsis-vertical"
       color="textMuted"
       label={t("milestones.optionsForTitle", { title })}
       onPress={() => onShowOptions(id)}
-      style={style}
+      style={styles.options}
     />
   );
 }
@@ -56,7 +56,7 @@ export function WidgetMilestoneCard({ milestone, today, onEdit, onShowOptions }:
           <RoundDays milestone={milestone} today={today} />
         </MilestoneHero>
       </Touchable>
-      <OptionsButton milestone={milestone} onShowOptions={onShowOptions} style={styles.cardOptions} />
+      <OptionsButton milestone={milestone} onShowOptions={onShowOptions} />
     </View>
   );
 }
@@ -75,7 +75,9 @@ export function MilestoneRow({ milestone, today, onEdit, onShowOptions }: Milest
       >
         {hasIcon && <IconCircle name={ICON_BY_KIND[milestone.kind]} size={KIND_ICON_SIZE} />}
         <View style={styles.labels}>
-          <Text variant="bodyBold">{milestone.title}</Text>
+          <Text variant="bodyBold" style={styles.title}>
+            {milestone.title}
+          </Text>
           <View style={styles.countLine}>
             <DayCountText count={getDayCount(countedDate, today)} variant="title" />
             <Text variant="caption" color="textMuted">
@@ -85,16 +87,22 @@ export function MilestoneRow({ milestone, today, onEdit, onShowOptions }: Milest
           <MilestoneCaptions milestone={milestone} today={today} />
         </View>
       </Touchable>
-      <OptionsButton milestone={milestone} onShowOptions={onShowOptions} style={styles.rowOptions} />
+      <OptionsButton milestone={milestone} onShowOptions={onShowOptions} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  cardOptions: { position: "absolute", top: SPACING.xs, right: 0 },
-  rowOptions: { marginTop: SPACING.md },
+  options: { position: "absolute", top: SPACING.xs, right: 0 },
+  title: { marginRight: SPACING.xxl },
   row: { flexDirection: "row", marginTop: SPACING.sm, padding: 0 },
-  rowButton: { flex: 1, flexDirection: "row", gap: SPACING.md, paddingVertical: SPACING.md, paddingLeft: SPACING.lg },
+  rowButton: { flex: 1, flexDirection: "row", gap: SPACING.md, padding: SPACING.md, paddingLeft: SPACING.lg },
   labels: { flex: 1 },
-  countLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
+  countLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.sm,
+    marginRight: SPACING.lg,
+  },
 });

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
 import { useResource } from "@/hooks/sync/use-resource";
+import { useContentWidth } from "@/hooks/ui/use-content-width";
 import { formatCalendarDate } from "@/services/formatting/format-time";
 import { getDayCount } from "@/services/milestones/day-count";
 
@@ -17,10 +18,7 @@ import { DayCountText } from "./day-count-text";
 import { ICON_BY_KIND } from "./kind-icons";
 
 const EMPTY_ICON_SIZE = 34;
-// On a 320 dp screen, a longer label does not fit one line at the numeral size, and at the title size.
-const MAX_NUMERAL_LABEL_LENGTH = "in 999 days".length;
-const MAX_TITLE_LABEL_LENGTH = "999 days since".length;
-/** From this window width per unit of font scale, every label fits one line. */
+/** Below this window width per unit of font scale, the title needs the room of the icon. */
 const MIN_WIDE_SCALED_WIDTH = 375;
 
 export function NextDateCard(): ReactNode {
@@ -29,6 +27,8 @@ export function NextDateCard(): ReactNode {
   const { today } = useClock();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDE_SCALED_WIDTH;
+  // The card takes half of a row.
+  const countWidth = (useContentWidth() - SPACING.md) / 2 - 2 * SPACING.md;
   if (!milestones) return <SummaryCard />;
 
   const openDates = (): void => navigation.navigate("Tabs", { screen: "Dates" });
@@ -53,11 +53,7 @@ export function NextDateCard(): ReactNode {
           {title}
         </Text>
       </View>
-      <DayCountText
-        count={count}
-        variant={count.label.length > MAX_NUMERAL_LABEL_LENGTH ? "title" : "numeral"}
-        isStacked={isNarrow && count.label.length > MAX_TITLE_LABEL_LENGTH}
-      />
+      <DayCountText count={count} variant="numeral" maxWidth={countWidth} />
     </SummaryCard>
   );
 }

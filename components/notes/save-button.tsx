@@ -54,7 +54,7 @@ export function SaveButton({ note, iconSize }: SaveButtonProps): ReactNode {
         isLoading={isPending}
         onPress={saveNote}
       >
-        <Icon name={isSaved ? "checkmark" : "download"} size={iconSize} />
+        <Icon name={isSaved ? "checkmark" : "images"} size={iconSize} />
       </RoundButton>
       {isSaved === false && (
         <ConfirmDialog

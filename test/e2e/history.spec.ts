@@ -1,7 +1,9 @@
 import { DAY_MS, MAX_PAGE_SIZE } from "@lovesprig/core";
 import type { Locator, Page } from "@playwright/test";
 
-import { createNoteText, sendNote } from "../support/api-requests";
+import { seedPremiumCouple } from "../../dev/seed/premium-couple";
+import { TEST_PASSWORD, createNoteText, sendNote } from "../support/api-requests";
+import { getButton } from "./support/editor";
 import { expect, test } from "./support/fixtures";
 import {
   expectImageLoaded,
@@ -72,4 +74,32 @@ test("the Premium banner counts notes older than 30 days, also as cached ones ag
   await phone.setAirplaneMode(false);
   await banner.click();
   await expect(page.getByRole("heading", { name: "Lovesprig Premium" })).toBeVisible();
+});
+
+test("the premium sample couple celebrates a round day, and finds and saves a photo of last year", async ({
+  server,
+  openPhone,
+}) => {
+  test.slow();
+  await server.setClock("2031-09-17T10:30:00Z");
+  const [account] = await seedPremiumCouple(server, TEST_PASSWORD);
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await expect(page.getByText("The day we met: 1,000 days today!")).toBeVisible();
+  await openTab(page, "History");
+  await expect(getButton(page, "On this day, 1 year ago")).toBeVisible();
+
+  await getButton(page, "Jump to a month").click();
+  await getButton(page, "September 2030").click();
+  await page.getByRole("checkbox", { name: "Photos" }).click();
+  await expect(getHistoryTiles(page)).toHaveCount(8);
+  await getButton(page, "Search notes").click();
+  await page.getByRole("textbox").fill("CAFE with");
+  await expect(getHistoryTiles(page)).toHaveCount(3);
+
+  await getHistoryTiles(page, "Café with a view").last().click();
+  await expectImageLoaded(getViewedNote(page));
+  await getButton(page, "Save to Photos").dblclick();
+  await expect(page.getByText("Saved to Photos")).toBeVisible();
+  expect((await phone.getDeviceState()).systemRequests).toMatchObject([{ type: "saveToPhotos" }]);
 });
