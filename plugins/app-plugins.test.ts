@@ -28,11 +28,11 @@ async function runManifestMod(plugin: ConfigPlugin, permissionNames: string[] = 
   return (await runMod(plugin, "android", "manifest", { manifest })).manifest;
 }
 
-it("declares one private specialUse service beside the existing ones", async () => {
+it("declares one private foreground service beside the existing ones", async () => {
   expect((await runManifestMod(withDeliveryService)).application[0].service).toMatchObject([
     { $: { "android:name": ".OtherService" } },
     {
-      $: { "android:exported": "false", "android:foregroundServiceType": "specialUse" },
+      $: { "android:exported": "false", "android:foregroundServiceType": "specialUse|shortService" },
       property: [{ $: { "android:name": "android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE" } }],
     },
   ]);
