@@ -161,7 +161,7 @@ it("delivers each note once when the user opens the app and sends during a headl
   await runPeriodicTask();
   expect((await listDeliveredNoteIds())?.sort()).toEqual([queuedNoteId, sentNoteId].sort());
   expect(server.countRequests("POST /notes")).toBe(2);
-  expect(hasBackgroundAssertion).toBe(Platform.OS === "ios");
+  expect(hasBackgroundAssertion).toBe(true);
 });
 
 it("leaves no task, service, notification or credential after sign-out", async () => {
