@@ -50,5 +50,5 @@ it("accepts a sticker alone as a drawing, but not on a photo", () => {
 it.each(["pen", "brush", "marker", "fill"])("has a finite path for every degenerate %s stroke", (tool) => {
   const [first, second] = RING;
   for (const points of [[first], [first, second], [first, first, first], [first, second, first, first, second]])
-    expect(getStrokePath(parseContent(buildStrokes({ tool, points })).data.strokes[0])).toMatch(/^M[\d .LQZl-]+$/);
+    expect(getStrokePath(parseContent(buildStrokes({ tool, points })).data.strokes[0])).toMatch(/^M[\d .ALQZl-]+$/);
 });

@@ -1,14 +1,9 @@
-import { getStrokeOutlinePoints, getStrokePoints } from "perfect-freehand";
-
-import { MAX_STROKE_WIDTH_PX } from "./limits";
-import type { Point, Stroke } from "./note-content";
+import type { Point } from "./note-content";
 import { clamp } from "./scalars";
-import { flattenCurve, formatPosition, formatRingPath, type LineGeometry, StrokeBuilder } from "./stroke-path";
+import { formatOutlinePath } from "./stroke-outline";
+import { type LineGeometry, StrokeBuilder } from "./stroke-path";
 import { getDistancePx, listDistancesPx, quantizeWidth } from "./stroke-points";
-import { createCapsuleRing } from "./stroke-rings";
 
-const CURVE_TOLERANCE_PX = 0.3;
-const MIN_VERTEX_SPACING_PX = 0.5;
 /** The length of a tapered end, as a multiple of the brush's width. */
 const TAPER_LENGTH_RATIO = 2.2;
 const TIP_WIDTH_PX = 2;
@@ -23,26 +18,6 @@ const SECTION_POINT_COUNT = 32;
 
 /** `pressure`, from 0 to 1, takes precedence. `speedPxPerMs` is measured on the screen, in render pixels without zoom. */
 export type BrushDynamics = { speedPxPerMs?: number; pressure?: number };
-
-/** Returns the outline of a brush stroke as SVG path data in render pixels, to be filled with the nonzero rule. */
-export function formatBrushPath(stroke: Omit<Stroke, "color">): string {
-  const vertices: [x: number, y: number, pressure: number][] = [];
-  flattenCurve(stroke, CURVE_TOLERANCE_PX, (x, y, widthPx) => {
-    const previous = vertices.at(-1);
-    // A repeated vertex has no direction.
-    if (!previous || Math.hypot(x - previous[0], y - previous[1]) > MIN_VERTEX_SPACING_PX)
-      vertices.push([x, y, widthPx / MAX_STROKE_WIDTH_PX]);
-  });
-  // perfect-freehand ignores the pressure of fewer than 3 points.
-  if (vertices.length < 3) {
-    const radiusPx = (Math.max(...vertices.map((vertex) => vertex[2])) * MAX_STROKE_WIDTH_PX) / 2;
-    return formatRingPath(createCapsuleRing(stroke.points[0]!, stroke.points.at(-1)!, radiusPx));
-  }
-  // With a `thinning` of 1, the radius is `size` times the pressure.
-  const options = { size: MAX_STROKE_WIDTH_PX / 2, thinning: 1, smoothing: 0.03, simulatePressure: false };
-  const outline = getStrokeOutlinePoints(getStrokePoints(vertices, { size: 0, streamline: 0, last: true }), options);
-  return `M${outline.map((vertex) => formatPosition(vertex[0], vertex[1])).join("L")}Z`;
-}
 
 function getTaperedWidth(widthPx: number, tipDistancePx: number, taperLengthPx: number): number {
   if (tipDistancePx >= taperLengthPx || widthPx <= TIP_WIDTH_PX) return quantizeWidth(widthPx);
@@ -125,6 +100,6 @@ export class BrushBuilder extends StrokeBuilder {
   }
 
   private formatSection(start: number, end: number): string {
-    return formatBrushPath({ ...this.getSection(start, end), width: this.maxWidthPx });
+    return formatOutlinePath({ ...this.getSection(start, end), width: this.maxWidthPx });
   }
 }

@@ -20,14 +20,14 @@ import { createFillFromRings } from "./stroke-rings";
 
 /** A disc of this radius cannot pass a gap of 16 render pixels between lines, whose cells are narrower than their ink. */
 const MAX_DISC_RADIUS_CELLS = 6;
-/** In a narrow area the disc is this much smaller than would fit, so that an uneven width does not divide the area. */
+/** An area has this much room around the disc somewhere, so that an uneven band or a corner is not divided. */
 const DISC_CLEARANCE_CELLS = 2;
 const MAX_SEED_STEP_COUNT = 8;
 /** Normalised. A ring passes this far outside the note's edge until it is simplified, which would otherwise bare the edge. */
 const EDGE_OVERSHOOT = 0.01;
 
-/** `blocked` holds the cells that the centre of the disc cannot enter. */
-type Disc = { center: Cell; radius: number; blocked: CellMask };
+/** `blocked` holds the cells that the centre of the disc cannot enter, and `narrow` also those without its clearance. */
+type Disc = { center: Cell; radius: number; blocked: CellMask; narrow: CellMask };
 
 /** Moves `seed` away from `barrier`, and returns the largest useful disc that fits there. */
 function fitDisc(seed: Cell, barrier: CellMask): Disc {
@@ -42,7 +42,7 @@ function fitDisc(seed: Cell, barrier: CellMask): Disc {
     dilations.push(dilation);
   }
   const radius = Math.max(0, dilations.length - 1 - DISC_CLEARANCE_CELLS);
-  return { center, radius, blocked: dilations[radius]! };
+  return { center, radius, blocked: dilations[radius]!, narrow: dilations.at(-1)! };
 }
 
 /**
@@ -50,11 +50,11 @@ function fitDisc(seed: Cell, barrier: CellMask): Disc {
  * at one speed, so they meet in the middle of each gap, and a last flood adds the corners that the disc could not enter.
  */
 function findEnclosedArea(seed: Cell, barrier: CellMask): CellMask {
-  const { center, radius, blocked } = fitDisc(seed, barrier);
+  const { center, radius, blocked, narrow } = fitDisc(seed, barrier);
   let area = createMask();
   addCell(area, center.column, center.row);
   area = floodMask(area, blocked);
-  let otherAreas = invertMask(uniteMasks(blocked, area));
+  let otherAreas = floodMask(invertMask(uniteMasks(narrow, area)), blocked);
   for (let step = 0; step < 2 * radius; step++) {
     otherAreas = subtractMask(dilateMask(otherAreas), uniteMasks(barrier, area));
     area = subtractMask(dilateMask(area), uniteMasks(barrier, otherAreas));

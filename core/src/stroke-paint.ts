@@ -1,6 +1,6 @@
 // How a stroke is drawn as one SVG path.
 import type { Stroke } from "./note-content";
-import { formatBrushPath } from "./stroke-brush";
+import { formatOutlinePath } from "./stroke-outline";
 import { formatRingPath, formatStrokePath } from "./stroke-path";
 import { isFill, listRings, memoizeByStroke } from "./stroke-points";
 
@@ -35,7 +35,7 @@ export function getStrokePaint({ color, width, tool }: StrokeStyle): StrokePaint
 /** Returns SVG path data in render pixels. */
 export const getStrokePath = memoizeByStroke((stroke): string => {
   if (stroke.tool === "fill") return listRings(stroke).map(formatRingPath).join("");
-  return stroke.tool === "brush" ? formatBrushPath(stroke) : formatStrokePath(stroke.points);
+  return stroke.tool === "brush" ? formatOutlinePath(stroke) : formatStrokePath(stroke.points);
 });
 
 /** Returns the strokes from the bottom up. Every fill is below every line, so appending one never covers an outline. */

@@ -4,17 +4,9 @@ import { mkdir } from "node:fs/promises";
 import path from "node:path";
 
 import { composeStrip } from "./screenshot-strip";
-import { BRUSH_WIDTHS_PX, INK_COLORS } from "../../constants/brush";
+import { openDraft } from "../../bench/support/phones";
 import { getLaunchOptions } from "../../test/e2e/support/chromium";
-import {
-  addText,
-  dragElement,
-  drawStroke,
-  getButton,
-  getOption,
-  getTextBox,
-  openCanvas,
-} from "../../test/e2e/support/editor";
+import { getButton } from "../../test/e2e/support/editor";
 import { expectImageLoaded, getPartnerNote, openTab } from "../../test/e2e/support/notes";
 import { openPhone, type PhoneOptions } from "../../test/e2e/support/phone";
 import { type Stack, startStack } from "../../test/e2e/support/stack";
@@ -28,7 +20,6 @@ const OUTPUT_PATH = path.join(__dirname, "../../docs/images/screens.png");
 const CAPTURE_TIME = new Date(2027, 4, 21, 9, 41);
 const CANVAS_SAMPLE_INDEX = 5;
 const NIGHT_SAMPLE_INDEX = 8;
-const CAPTION_OFFSET_PX = 170;
 const VISIBLE_TILE_COUNT = 12;
 
 async function openHome(browser: Browser, stack: Stack, options: PhoneOptions): Promise<Page> {
@@ -37,22 +28,6 @@ async function openHome(browser: Browser, stack: Stack, options: PhoneOptions): 
   await page.getByRole("switch", { name: "Heart" }).click();
   await expectImageLoaded(getPartnerNote(page));
   return page;
-}
-
-async function drawSample(page: Page, sampleIndex: number): Promise<void> {
-  const { strokes, texts } = getSampleDrawing(sampleIndex);
-  const findName = (values: object, value: unknown): string =>
-    Object.entries(values).find((entry) => entry[1] === value)![0];
-  for (const { color, width, points } of strokes) {
-    await getOption(page, findName(INK_COLORS, color)).click();
-    await getOption(page, `${findName(BRUSH_WIDTHS_PX, width)} brush`).click();
-    await drawStroke(page, points, 1);
-  }
-  for (const { text, color } of texts) {
-    await getOption(page, findName(INK_COLORS, color)).click();
-    await addText(page, text);
-    await dragElement(getTextBox(page, text), 0, CAPTION_OFFSET_PX);
-  }
 }
 
 /** Waits until two consecutive screenshots are equal. */
@@ -67,8 +42,7 @@ async function captureScreens(browser: Browser, stack: Stack): Promise<Buffer[]>
   const page = await openHome(browser, stack, { account: { ...user, password: TEST_LOGIN_PASSWORD } });
   const screens = [await captureScreen(page)];
 
-  await openCanvas(page);
-  await drawSample(page, CANVAS_SAMPLE_INDEX);
+  await openDraft({ page, member: user }, getSampleDrawing(CANVAS_SAMPLE_INDEX));
   screens.push(await captureScreen(page));
   await getButton(page, "Close").click();
 

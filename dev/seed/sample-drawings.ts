@@ -4,7 +4,6 @@ import { ANIMAL_MOTIFS } from "./motifs/animals";
 import { FOOD_MOTIFS } from "./motifs/food";
 import { OUTDOOR_MOTIFS } from "./motifs/outdoors";
 import { SKY_MOTIFS } from "./motifs/sky";
-import { INK_COLORS } from "../../constants/brush";
 
 const MOTIF_GROUPS = [SKY_MOTIFS, ANIMAL_MOTIFS, FOOD_MOTIFS, OUTDOOR_MOTIFS];
 /** Takes one motif from each group in turn, so that consecutive notes differ in subject. */
@@ -14,13 +13,13 @@ const MOTIFS = MOTIF_GROUPS.flatMap((group) => [...group.entries()])
 
 /** Cycles through the motifs, with the next caption on each pass. */
 export function getSampleDrawing(index: number): NoteContent {
-  const { drawLayers, captions, captionInk, description, backgroundStyle = "plain" } = MOTIFS[index % MOTIFS.length]!;
+  const { drawLayers, captions, captionColor, fontId, description, backgroundColor } = MOTIFS[index % MOTIFS.length]!;
   const text = captions[Math.floor(index / MOTIFS.length) % captions.length]!;
   return {
     ...createEmptyContent("drawing"),
     strokes: drawLayers().flat(),
-    texts: [{ text, x: 0.5, y: 0.86, scale: 1, color: INK_COLORS[captionInk] }],
-    backgroundStyle,
+    texts: [{ text, x: 0.5, y: 0.86, scale: 1, color: captionColor, ...(fontId && { fontId }) }],
+    backgroundColor,
     description,
   };
 }

@@ -1,119 +1,156 @@
-import { drawPath, fillPath } from "../pen";
-import { formatShapePath } from "../shapes";
-import { drawFace, type Motif } from "./motif";
+import type { Stroke } from "@lovesprig/core";
 
-function drawPenguin(x: number, facing: 1 | -1): ReturnType<Motif["drawLayers"]> {
-  const at = (offset: number, y: number): string => `${x + offset * facing} ${y}`;
+import { drawFace, FACE_COLOR, fillGround, fillShapes, formatWaves, type Motif, WHITE } from "./motif";
+import { INK_SHADES } from "../../../constants/ink-shades";
+import { drawBrush, drawMarker, drawPen, fillPath } from "../pen";
+
+const { Blue, Brown, Green, Mint, Orange, Pink, Purple, Red, Sky, Yellow } = INK_SHADES;
+
+function drawPenguin(x: number, facing: 1 | -1, scarfColor: string): Stroke[][] {
+  const formatPoint = (offset: number, y: number): string => `${x + offset * facing} ${y}`;
+  const mirrorPath = (path: string): string =>
+    path.replace(/(-?[\d.]+) ([\d.]+)/g, (_match, offset: string, y: string) => formatPoint(Number(offset), Number(y)));
   return [
-    fillPath(
-      "Black",
-      `M${at(3, 32)}C${at(-12, 32)} ${at(-18, 70)} ${at(-1, 70)}C${at(16, 70)} ${at(15, 32)} ${at(3, 32)}`,
-    ),
-    fillPath(
-      "White",
-      `M${at(5, 38)}C${at(-4, 38)} ${at(-8, 67)} ${at(1, 67)}C${at(11, 67)} ${at(11, 38)} ${at(5, 38)}`,
-    ),
-    drawPath("Black", `M${at(5, 42)}M${at(-9, 50)}L${at(-15, 60)}`, "Thick"),
-    drawPath("Orange", `M${at(11, 44)}L${at(14.5, 45)}M${at(-6, 72)}L${at(-2, 72)}M${at(3, 72)}L${at(7, 72)}`, "Thick"),
-    drawPath("Pink", `M${at(2.5, 46.5)}L${at(3.5, 46.5)}`, "Thick"),
+    fillPath(Orange[3], mirrorPath("M-8 73Q-5 67 -1 73ZM1 73Q5 67 9 73ZM10 40L16 42.5L10 45Z")),
+    fillPath(Blue[5], mirrorPath("M2 30C-13 30 -20 71 -1 71C18 71 16 30 2 30M-8 48Q-17 54 -18 63Q-11 61 -8 56Z")),
+    fillPath(WHITE, mirrorPath("M5 35C-4 35 -10 68.5 1 68.5C14 68.5 12 35 5 35")),
+    fillPath(scarfColor, mirrorPath("M-11 47Q1 51 12.8 47L13.2 51Q1 55 -12 51ZM-6 51L-1.5 52L-3 61L-7.5 60Z")),
+    drawBrush(FACE_COLOR, mirrorPath("M3.5 41Q5.5 38 7.5 41"), "Thin"),
+    drawMarker(Pink[3], mirrorPath("M2.5 44L4 44"), "Thin"),
   ];
 }
 
 export const ANIMAL_MOTIFS: Motif[] = [
   {
-    description: "A ginger cat with closed eyes",
+    description: "A ginger cat peeking over a blanket",
     captions: ["Miso misses you", "your side is taken"],
-    captionInk: "Black",
+    captionColor: Mint[5],
+    backgroundColor: Yellow[0],
     drawLayers: () => [
-      fillPath("Orange", "M17 40L17 20L31 30Q40 27 49 30L63 20L63 40C72 62 56 70 40 70C24 70 8 62 17 40"),
-      drawPath("Pink", "M20.5 27L21 34L25 31ZM59.5 27L59 34L55 31Z", "Thick"),
-      drawPath("Brown", "M35 31L36 37M40 30L40 38M45 31L44 37"),
-      fillPath("White", "M40 53C30 52 28 65 40 65C52 65 50 52 40 53"),
-      drawPath("Black", "M25 48Q29 43 33 48M47 48Q51 43 55 48M34 58Q37 62 40 57Q43 62 46 58"),
-      drawPath("Pink", "M39 54L41 54L40 55", "Thick"),
-      drawPath("Black", "M22 54L7 51M22 58L7 60M58 54L73 51M58 58L73 60", "Thin"),
-      fillPath("Red", formatShapePath("heart", 41, 18, 4.2, 0.2)),
+      fillPath(
+        Orange[2],
+        "M16 42Q13 27 17 21Q25 22 31 31Q40 28 49 31Q55 22 63 21Q67 27 64 42C74 64 58 74 40 74C22 74 6 64 16 42",
+      ),
+      fillPath(Red[2], "M19.5 26Q18 32 19.5 38L26.5 33Q24 28 19.5 26M60.5 26Q62 32 60.5 38L53.5 33Q56 28 60.5 26"),
+      fillPath(Orange[0], "M40 49C35 56 26 57 27 66Q40 80 53 66C54 57 45 56 40 49"),
+      drawBrush(Orange[4], "M34.5 31L36 39M40 30L40 41M45.5 31L44 39M14.5 47L21 48.5M65.5 47L59 48.5"),
+      drawBrush(FACE_COLOR, "M24 50Q28.5 56 33 50M47 50Q51.5 56 56 50"),
+      fillShapes(Pink[4], "heart", [40, 56.5, 2]),
+      drawPen(FACE_COLOR, "M35 60.5Q38 63.5 40 58.8Q42 63.5 45 60.5", "Thin"),
+      drawMarker(Red[2], "M23 57.5L25.5 57.5M54.5 57.5L57 57.5"),
+      drawBrush(Brown[4], "M19 57Q12 54 5 55M19 60Q12 60 6 63M61 57Q68 54 75 55M61 60Q68 60 74 63", "Thin"),
+      fillGround(Mint[3], "M-1 71Q40 66 81 71"),
+      fillGround(Mint[1], "M-1 77Q40 72 81 77"),
+      fillShapes(Orange[0], "circle", [22, 70, 5.4], [58, 70, 5.4]),
+      drawBrush(Orange[3], "M20.3 71L20.3 75M23.7 71L23.7 75M56.3 71L56.3 75M59.7 71L59.7 75", "Thin"),
+      fillShapes(Red[2], "heart", [41, 16, 5.5, 0.15]),
+      fillShapes(Pink[2], "heart", [30, 10, 2.4, -0.3], [52, 8, 2, 0.4]),
     ],
   },
   {
     description: "A whale blowing hearts",
     captions: ["whale, I love you", "oceans of love"],
-    captionInk: "Blue",
+    captionColor: WHITE,
+    fontId: "rounded",
+    backgroundColor: Sky[0],
     drawLayers: () => [
+      fillGround(Sky[1], formatWaves(60, -2.5, 4)),
       fillPath(
-        "Sky",
-        "M9 55C9 32 44 30 51 52Q58 58 62 46Q55 43 56 36Q62 36 65 41Q68 36 74 37Q74 45 68 47C68 74 9 78 9 55",
+        Sky[3],
+        "M9 55C9 30 44 29 51 52Q58 58 62 46Q55 43 56 36Q62 36 65 41Q68 36 74 37Q74 45 68 47C68 76 9 80 9 55",
       ),
-      drawFace(27, 52, 7.5),
-      drawPath("Blue", "M41 60Q44 67 48 61M29 35Q28 27 22 27M30 35Q32 27 38 28"),
-      fillPath("Red", formatShapePath("heart", 30, 18, 4.5)),
-      fillPath("Pink", formatShapePath("heart", 16, 25, 2.4, -0.4) + formatShapePath("heart", 44, 24, 2.4, 0.4)),
-      drawPath("Blue", "M5 72Q11 77 17 71Q23 77 29 71Q35 77 41 71Q47 77 53 71Q59 77 65 71Q70 76 75 72", "Thick"),
+      fillPath(WHITE, "M10.4 61Q28 66 45 71C30 74 15 71 10.4 61"),
+      drawFace(27, 51, 7.5, Pink[3]),
+      fillPath(Sky[4], "M41 59Q44 68 51 65Q50 59 41 59"),
+      drawBrush(Sky[4], "M29 35Q28 23 19 27M30.5 35Q32 23 41 27M29.7 33L29.9 22"),
+      fillShapes(Red[2], "heart", [30, 14, 5.5]),
+      fillShapes(Pink[3], "heart", [15, 21, 3, -0.4], [45, 20, 3, 0.4]),
+      fillShapes(WHITE, "cloud", [65, 15, 9]),
+      fillGround(Sky[4], formatWaves(71, 3, 4)),
+      fillGround(Sky[5], formatWaves(77, -3, 3)),
     ],
   },
   {
     description: "A bee with a heart-shaped trail",
     captions: ["bee mine?", "hi, honey"],
-    captionInk: "Black",
+    captionColor: FACE_COLOR,
+    backgroundColor: null,
     drawLayers: () => [
-      fillPath("Sky", "M46 28C32 14 46 7 48 26M51 27C50 6 67 12 54 27"),
-      fillPath("Yellow", "M31 40C31 24 70 22 70 39C70 55 31 56 31 40"),
-      drawPath(
-        "Black",
-        "M39 30Q36 40 39 50M41 29Q38 40 41 51M48 28Q45 40 48 52M50 27Q47 40 50 52M30 41L27 42M62 36",
-        "Thick",
+      fillPath(Sky[1], "M48 29C22 12 48 0 48 29"),
+      fillPath(Sky[2], "M49 29C46 0 72 11 49 29"),
+      fillPath(FACE_COLOR, "M32 38L25 42L32 44Z"),
+      fillPath(Yellow[3], "M30 40C30 22 71 20 71 39C71 58 30 58 30 40"),
+      fillPath(
+        FACE_COLOR,
+        "M36 30.6Q33 41 36.5 50L41 52Q37.5 40 40.6 28.2ZM45.5 26.7Q42 40 45.8 53.1L50.5 53.4Q47 40 50.2 25.7Z",
       ),
-      drawPath("Black", "M61 43Q64 46 67 42M63 28Q64 21 68 20M67 31Q70 26 74 26"),
-      drawPath("Pink", "M56 41L57 41", "Thick"),
-      drawPath("Red", "M23 44C5 50 6 78 30 75Q40 73 46 66C51 58 41 56 39 63C36 56 27 59 32 66Q42 78 64 70", "Thin"),
+      drawFace(60, 38, 4.2),
+      drawPen(FACE_COLOR, "M61 27Q61 20 65 18M66 29.5Q69 24 73 24", "Thin"),
+      drawPen(FACE_COLOR, "M65 18M73 24", "Thick"),
+      drawBrush(Pink[3], "M22 43C2 50 5 78 30 76Q42 74 49 66C54 57 42 55 40 63C37 55 26 58 31 66Q42 81 70 68"),
+      fillShapes(Yellow[2], "sparkle", [14, 22, 4], [23, 12, 2], [70, 57, 2.5]),
+      drawMarker(Yellow[3], "M24 87L56 86", "Thick"),
     ],
   },
   {
     description: "Two penguins, beak to beak",
     captions: ["you’re my penguin", "stay warm today"],
-    captionInk: "Black",
+    captionColor: Blue[5],
+    backgroundColor: Sky[2],
     drawLayers: () => [
-      ...drawPenguin(24, 1),
-      ...drawPenguin(56, -1),
-      fillPath("Red", formatShapePath("heart", 40, 21, 6.5)),
-      drawPath("Sky", "M10 20M20 12M62 13M70 24M6 38M74 40M55 23M25 24", "Thick"),
+      fillGround(Sky[1], "M-1 58L10 46L24 60L44 52L56 58L70 44L81 55"),
+      fillGround(WHITE, "M-1 70Q40 62 81 70"),
+      fillShapes(Sky[1], "shadow", [24, 73, 14], [56, 73, 14]),
+      ...drawPenguin(24, 1, Red[2]),
+      ...drawPenguin(56, -1, Yellow[3]),
+      fillShapes(Red[3], "heart", [40, 20, 7]),
+      drawBrush(Red[1], "M35 19.5Q34.6 16.6 37 16", "Thin"),
+      drawPen(WHITE, "M10 20M22 9M61 11M71 24M6 36", "Thick"),
+      drawPen(WHITE, "M75 37M55 23M25 23M40 6M7 7M73 6M16 30"),
     ],
   },
   {
     description: "A snail carrying a letter",
     captions: ["running a bit late", "snail mail for you"],
-    captionInk: "Green",
+    captionColor: Green[5],
+    backgroundColor: Green[0],
     drawLayers: () => [
-      fillPath("Mint", "M7 71Q30 62 52 60C50 38 72 38 70 54Q70 72 56 72Z"),
-      fillPath("Pink", formatShapePath("circle", 33, 50, 16)),
-      drawPath("Purple", "M33 51C38 50 36 43 31 44C23 46 25 58 34 58C46 57 46 38 32 38C20 39 17 52 22 60"),
-      drawPath("Green", "M58 43L55 34M65 43L68 34"),
-      drawPath("Black", "M55 33M68 33", "Thick"),
-      drawPath("Black", "M58 52Q62 57 66 52"),
-      drawPath("Black", "M21 19L41 16L43 30L23 33ZM21 19L32 25L41 16"),
-      drawPath("Red", formatShapePath("heart", 32, 25, 1.6), "Thick"),
+      fillShapes(WHITE, "cloud", [64, 14, 10]),
+      fillGround(Green[1], "M-1 70Q40 64 81 70"),
+      fillPath(Yellow[2], "M6 73Q28 62 51 60C48 36 74 37 72 55Q71 74 56 74Z"),
+      fillShapes(Pink[3], "circle", [33, 51, 17]),
+      drawBrush(Pink[5], "M33 52C38 51 36 44 31 45C23 47 25 59 34 59C47 58 46 39 32 39C20 40 17 53 23 61"),
+      drawBrush(Yellow[4], "M58 43L55 33M65 43L68 33"),
+      fillShapes(Red[2], "heart", [54.5, 31.5, 2.3, -0.3], [68.5, 31.5, 2.3, 0.3]),
+      drawFace(61.5, 51, 4),
+      fillPath(WHITE, "M19 20L42 16.5L44.5 32.5L21.5 36Z"),
+      drawPen(Brown[2], "M19 20L42 16.5L44.5 32.5L21.5 36ZM19 20L28.5 25M42 16.5L35 24", "Thin"),
+      fillShapes(Red[3], "heart", [32, 26.5, 3.2, -0.15]),
+      drawBrush(Green[2], "M6 68L4 61M8 68L10 60M75 70L74 63M77 70L79 64"),
     ],
   },
   {
     description: "An octopus holding up a heart",
     captions: ["eight-arm hug", "squeeze!"],
-    captionInk: "Purple",
-    backgroundStyle: "pink",
+    captionColor: Purple[4],
+    fontId: "rounded",
+    backgroundColor: Mint[1],
     drawLayers: () => [
-      fillPath("Mint", "M24 53C12 16 68 16 56 53Q40 59 24 53"),
-      ...[0, 1.6].map((shift) =>
-        drawPath(
-          "Mint",
-          `M25 ${50 + shift}Q10 ${56 + shift} ${10 - shift} 44M${27 + shift} 54Q${22 + shift} ${68 + shift} 12 ${63 + shift}` +
-            `M${32 + shift} 55Q${33 + shift} ${72 + shift} 23 ${72 + shift}M${37 + shift} 56Q${39 + shift} 68 ${34 + shift} 75` +
-            `M${42 + shift} 56Q${41 + shift} 68 ${45 + shift} 75M${48 - shift} 55Q${48 - shift} ${72 + shift} 57 ${72 + shift}` +
-            `M${53 - shift} 54Q${58 - shift} ${68 + shift} 68 ${63 + shift}M55 ${50 + shift}Q70 ${54 + shift} ${68 + shift} 36`,
-          "Thick",
-        ),
+      fillGround(Yellow[0], formatWaves(76, 3, 1)),
+      drawBrush(Mint[4], "M5 76Q1 70 5 65Q8 61 5 56M75 78Q79 72 75 67Q72 63 76 57", "Thick"),
+      fillPath(
+        Purple[3],
+        "M27 50Q23 63 12 62C11 70 30 69 34 53ZM53 50Q57 63 68 62C69 70 50 69 46 53ZM35 54Q38 66 33 72C39 76 43 64 40 54ZM40 54Q38 74 47 72Q43 66 46 54Z",
       ),
-      drawFace(40, 41, 7),
-      fillPath("Red", formatShapePath("heart", 68, 28, 6, 0.2)),
-      drawPath("White", formatShapePath("circle", 14, 28, 3) + formatShapePath("circle", 21, 17, 2)),
+      fillPath(
+        Purple[2],
+        "M25 46Q14 54 12 43C4 46 13 64 29 54ZM55 46Q67 51 66 36C76 36 72 63 51 54ZM29 53Q31 66 21 70C26 77 39 68 37 54ZM51 53Q49 66 59 70C54 77 41 68 43 54Z",
+      ),
+      fillPath(Purple[2], "M24 52C8 10 72 10 56 52Q40 62 24 52"),
+      drawBrush(Purple[0], "M26 34Q27 27 34 25"),
+      drawFace(40, 41, 7, Pink[4]),
+      fillShapes(Red[2], "heart", [69, 29, 8, 0.2]),
+      fillShapes(WHITE, "circle", [12, 29, 3], [18, 17, 2], [11, 9, 1.3], [60, 11, 1.8]),
     ],
   },
 ];
