@@ -1,4 +1,5 @@
 import {
+  countPoints,
   hasRequiredContent,
   pickContentSummary,
   RENDER_HEIGHT_PX,
@@ -12,7 +13,7 @@ import { useStore } from "@/hooks/ui/use-store";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import type { NoteCapture } from "@/services/outbox/outbox-entry";
 
-import { type CaptureNote, useCaptureNote } from "./use-capture-note";
+import { useCaptureNote, type CaptureNote } from "./use-capture-note";
 
 /** Longer than the usual pause between two strokes. */
 export const EARLY_CAPTURE_DELAY_MS = 700;
@@ -33,8 +34,7 @@ function isSameContent(left: NoteContent, right: NoteContent): boolean {
 }
 
 function canCaptureEarly(content: NoteContent): boolean {
-  const pointCount = content.strokes.reduce((count, { points }) => count + points.length, 0);
-  return hasRequiredContent(content) && pointCount <= MAX_EARLY_CAPTURE_POINT_COUNT;
+  return hasRequiredContent(content) && countPoints(content.strokes) <= MAX_EARLY_CAPTURE_POINT_COUNT;
 }
 
 async function captureImages(
