@@ -1,0 +1,3 @@
+import { stringifyCoreResults } from "./core-results";
+
+console.log(stringifyCoreResults());
