@@ -1,12 +1,18 @@
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+/** @jest-environment node */
+import { PLANT_STAGES, PLANT_STATES, POT_DESIGNS } from "@lovesprig/core";
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { SHARED_FILE_PATHS } from "@/native/widgets/SharedNoteFiles";
+import { SHARED_DIRECTORY_PATH, SHARED_FILE_PATHS } from "@/native/widgets/SharedWidgetFiles";
+import type { TimelineRequest } from "@/widgets/ios-timeline";
+import { getPlantImageName } from "@/widgets/widget-layout";
 
-import { installAndroidProvider, installIosProviders } from "./with-widgets";
+import { installAndroidSources, installIosSources } from "./with-widgets";
 
-const SWIFT_SOURCE = "StaticConfiguration(kind: name, provider: WidgetsTimelineProvider(name: name))";
+const WIDGET_NAMES = ["NoteWidget", "PlantWidget", "DateWidget"];
+const LIBRARY_DIRECTORY = path.dirname(require.resolve("expo-widgets/package.json"));
+const SWIFT_SOURCE = "provider: WidgetsTimelineProvider(name: name)) { entry in WidgetsEntryView(entry: entry) }";
 const JAVA_DIRECTORY = "app/src/main/java/app/example/widget";
 
 let projectDirectory: string;
@@ -24,27 +30,59 @@ function readSource(relativePath: string) {
 }
 
 function runIosPlugin(generatedSource: string) {
-  for (const name of ["NoteWidget", "DateWidget"]) writeSource(`ExpoWidgetsTarget/${name}.swift`, generatedSource);
-  installIosProviders(projectDirectory);
+  for (const name of WIDGET_NAMES) writeSource(`ExpoWidgetsTarget/${name}.swift`, generatedSource);
+  installIosSources(projectDirectory);
 }
 
 function runAndroidPlugin(superclass: string) {
-  writeSource(`${JAVA_DIRECTORY}/DateWidget.java`, `public class DateWidget extends ${superclass} {}`);
-  installAndroidProvider(projectDirectory, "app.example.widget");
+  for (const name of WIDGET_NAMES)
+    writeSource(`${JAVA_DIRECTORY}/${name}.java`, `public class ${name} extends ${superclass} {}`);
+  installAndroidSources(projectDirectory, "app.example.widget");
 }
 
-test.each(["Note", "Date"])("wraps the generated provider of the iOS %s widget", (prefix) => {
+test("gives every iOS widget the provider, which is defined once", () => {
   runIosPlugin(SWIFT_SOURCE);
-  const source = readSource(`ExpoWidgetsTarget/${prefix}Widget.swift`);
-  expect(source).toContain(`provider: ${prefix}TimelineProvider(base: WidgetsTimelineProvider(name: name)))`);
-  expect(source).toContain(`struct ${prefix}TimelineProvider: TimelineProvider`);
+  const sources = WIDGET_NAMES.map((name) => readSource(`ExpoWidgetsTarget/${name}.swift`));
+  for (const source of sources)
+    expect(source).toContain(
+      "SnapshotTimelineProvider(name: name)) { entry in SnapshotEntryView(name: name, entry: entry) }",
+    );
+  expect(sources.filter((source) => source.includes("struct SnapshotTimelineProvider"))).toHaveLength(1);
 });
 
-test("the Swift provider and the app use the same files", () => {
+test("the Swift provider agrees with the app on files, with the script on fields, and with the library on its key", () => {
   runIosPlugin(SWIFT_SOURCE);
-  const { credential, image, entityTag } = SHARED_FILE_PATHS;
-  for (const filePath of [path.posix.join("ExpoWidgets", credential), image, entityTag])
-    expect(readSource("ExpoWidgetsTarget/NoteWidget.swift")).toContain(`appendingPathComponent("${filePath}")`);
+  const source = readSource("ExpoWidgetsTarget/NoteWidget.swift");
+  expect(source).toContain(`appendingPathComponent("${SHARED_DIRECTORY_PATH}"`);
+  expect(new Set(source.match(/(?<=getUrl\(")[^"]+/g))).toEqual(new Set(Object.values(SHARED_FILE_PATHS)));
+  expect(source.match(/(?<=^ +")\w+(?=": )/gm)).toEqual([
+    "name",
+    "family",
+    "width",
+    "height",
+    "nowMs",
+    "timeZone",
+    "noteDirectoryUri",
+    "resourceDirectoryUri",
+    "snapshotJson",
+    "responseJson",
+    "entityTag",
+  ] satisfies (keyof TimelineRequest)[]);
+  expect(readFileSync(path.join(LIBRARY_DIRECTORY, "ios/WidgetObject.swift"), "utf8")).toContain(
+    source.match(/"__expo_widgets.+?"/)![0],
+  );
+});
+
+test("both platforms get an image of every plant", () => {
+  runIosPlugin(SWIFT_SOURCE);
+  runAndroidPlugin("RNWidgetProvider");
+  const fileNames = POT_DESIGNS.flatMap((potDesign) =>
+    PLANT_STAGES.flatMap((stage) =>
+      PLANT_STATES.map((state) => `${getPlantImageName({ potDesign, stage, state })}.webp`),
+    ),
+  );
+  for (const directory of ["ExpoWidgetsTarget/Resources", "app/src/main/res/drawable-nodpi"])
+    expect(fileNames.filter((fileName) => !existsSync(path.join(projectDirectory, directory, fileName)))).toEqual([]);
 });
 
 test.each([0, 2])("throws when the Swift anchor occurs %i times", (count) => {
@@ -60,5 +98,5 @@ test("gives the Android date widget its midnight alarm", () => {
 });
 
 test("throws when the Java anchor is missing", () => {
-  expect(() => runAndroidPlugin("AppWidgetProvider")).toThrow("DateWidget.java, but found 0");
+  expect(() => runAndroidPlugin("AppWidgetProvider")).toThrow("NoteWidget.java, but found 0");
 });

@@ -1,130 +1,157 @@
-// The library calls these components as plain functions: they cannot use hooks or fragments, or return null.
+// The library calls components as plain functions: they cannot use hooks or fragments, or return null.
 "use no memo";
 
 import type { JSX } from "react";
 import {
   FlexWidget,
-  type FlexWidgetStyle,
+  type HexColor,
   ImageWidget,
   type ImageWidgetSource,
+  OverlapWidget,
   SvgWidget,
   TextWidget,
-  type TextWidgetProps,
 } from "react-native-android-widget";
 
 import { FONTS } from "@/constants/theme";
-import type { WidgetColors } from "@/constants/widget-styles";
 
-import { getNoteImageSize, getNumeralFontSize, WIDGET_METRICS, type WidgetSize } from "./widget-metrics";
-import type { CountContent, MessageContent, NoteImageContent, WidgetProps } from "./widget-props";
+import {
+  FLEX_ALIGNMENTS,
+  type Frame,
+  type LabelElement,
+  type Span,
+  type WidgetElement,
+  type WidgetLayout,
+} from "./widget-layout";
 
-const { cornerRadius, padding, notePadding, gap, imageRadius, fontSize, titleFontSize } = WIDGET_METRICS;
-const HEART_PATH = "M12 21.5C5 16.8 2 13 2 8.6a5.4 5.4 0 0 1 10-2.9a5.4 5.4 0 0 1 10 2.9c0 4.4-3 8.2-10 12.9z";
-const MIN_HEIGHT_FOR_MESSAGE_ICON = 130;
 const FILL_STYLE = { width: "match_parent", height: "match_parent" } as const;
-const CENTERED_STYLE: FlexWidgetStyle = {
-  ...FILL_STYLE,
-  alignItems: "center",
-  justifyContent: "center",
-  flexGap: gap,
-  padding: notePadding,
-};
 
-type ContentProps<Content> = { content: Content; colors: WidgetColors; size: WidgetSize };
-type HeartProps = { color: string; size: number };
+type FrameStyle = Record<"marginLeft" | "marginTop" | "width" | "height", number>;
 
-function Heart({ color, size }: HeartProps): JSX.Element {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path d="${HEART_PATH}" fill="${color}"/></svg>`;
-  return <SvgWidget svg={svg} style={{ width: size, height: size }} />;
+function getFrameStyle({ x, y, width, height }: Frame): FrameStyle {
+  return { marginLeft: x, marginTop: y, width, height };
 }
 
-/** The widget is a bitmap of a fixed size, so its text does not follow the system font scale. */
-function Label({ style, ...props }: TextWidgetProps): JSX.Element {
+function renderSpan(span: Span, { align, maxLines }: LabelElement): JSX.Element {
+  if ("icon" in span) {
+    // AndroidSVG has no eight-digit colours.
+    const opacity = parseInt(span.color.slice(7) || "FF", 16) / 255;
+    const path = `<path d="${span.icon.path}" fill="${span.color.slice(0, 7)}" fill-opacity="${opacity}"/>`;
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24">${path}</svg>`;
+    return <SvgWidget svg={svg} style={{ width: span.size, height: span.size }} />;
+  }
+  // The widget is a bitmap of a fixed size, so its text does not follow the system font scale.
   return (
     <TextWidget
+      text={span.text}
       allowFontScaling={false}
-      maxLines={1}
+      maxLines={maxLines}
       truncate="END"
-      {...props}
-      style={{ fontFamily: FONTS.bold, fontSize, ...style }}
+      style={{
+        fontFamily: FONTS[span.weight],
+        fontSize: span.size,
+        color: span.color as HexColor,
+        textAlign: align === "center" ? "center" : "left",
+      }}
     />
   );
 }
 
-function NoteLayout({ content, colors, size }: ContentProps<NoteImageContent>): JSX.Element {
-  const imageSize = getNoteImageSize(size);
-  return (
-    <FlexWidget style={CENTERED_STYLE}>
-      <ImageWidget
-        // The library's type omits `file:` URIs, which its ResourceUtils.getBitmap decodes.
-        image={content.imageUri as ImageWidgetSource}
-        imageWidth={imageSize.width}
-        imageHeight={imageSize.height}
-        radius={imageRadius}
-        style={imageSize}
-      />
-      <FlexWidget style={{ flexDirection: "row", alignItems: "center", flexGap: gap, paddingHorizontal: notePadding }}>
-        <Heart color={colors.accent} size={WIDGET_METRICS.captionIconSize} />
-        <Label text={content.senderName} style={{ color: colors.text }} />
-      </FlexWidget>
-    </FlexWidget>
-  );
-}
-
-function CountLayout({ content, colors, size }: ContentProps<CountContent>): JSX.Element {
-  return (
-    <FlexWidget style={{ ...FILL_STYLE, padding }}>
-      <FlexWidget style={{ flex: 1, height: 0 }}>
-        <Label text={content.title} maxLines={2} style={{ color: colors.text }} />
-      </FlexWidget>
-      {/* A horizontal LinearLayout with top gravity aligns its texts by baseline. */}
-      <FlexWidget style={{ flexDirection: "row", alignItems: "flex-start", flexGap: gap }}>
-        {content.prefix !== "" && <Label text={content.prefix} style={{ color: colors.textMuted }} />}
-        <Label
-          text={content.value}
-          style={{ color: colors.accent, fontFamily: FONTS.heavy, fontSize: getNumeralFontSize(content, size) }}
-        />
-      </FlexWidget>
-      {content.suffix !== "" && <Label text={content.suffix} style={{ color: colors.textMuted }} />}
-    </FlexWidget>
-  );
-}
-
-function MessageLayout({ content, colors, size }: ContentProps<MessageContent>): JSX.Element {
-  return (
-    <FlexWidget style={CENTERED_STYLE}>
-      {size.height >= MIN_HEIGHT_FOR_MESSAGE_ICON && (
-        <Heart color={colors.accent} size={WIDGET_METRICS.messageIconSize} />
-      )}
-      <Label text={content.title} style={{ color: colors.text, fontSize: titleFontSize }} />
-      <Label
-        text={content.detail}
-        maxLines={3}
-        style={{ color: colors.textMuted, fontFamily: FONTS.regular, textAlign: "center" }}
-      />
-    </FlexWidget>
-  );
-}
-
-/** The layout of both Android widgets. `size` is in dp. */
-export function renderAndroidWidget(
-  { content, colors, url, accessibilityLabel }: WidgetProps,
-  size: WidgetSize,
-): JSX.Element {
+function renderLabel(label: LabelElement): JSX.Element {
+  const { frame, spans, capsule } = label;
+  const capsuleStyle = capsule && {
+    height: frame.height,
+    paddingHorizontal: capsule.padding,
+    borderRadius: frame.height / 2,
+    backgroundColor: capsule.color as HexColor,
+  };
+  // A horizontal LinearLayout with top gravity aligns its texts by baseline.
+  const alignItems = capsule || spans.some((span) => "icon" in span) ? "center" : "flex-start";
   return (
     <FlexWidget
-      clickAction="OPEN_URI"
-      clickActionData={{ uri: url }}
-      accessibilityLabel={accessibilityLabel}
       style={{
-        ...FILL_STYLE,
-        borderRadius: cornerRadius,
-        backgroundGradient: { from: colors.backgroundTop, to: colors.backgroundBottom, orientation: "TOP_BOTTOM" },
+        ...getFrameStyle(frame),
+        alignItems: FLEX_ALIGNMENTS[label.align],
+        justifyContent: FLEX_ALIGNMENTS[label.verticalAlign],
       }}
     >
-      {content.type === "note" && <NoteLayout content={content} colors={colors} size={size} />}
-      {content.type === "count" && <CountLayout content={content} colors={colors} size={size} />}
-      {content.type === "message" && <MessageLayout content={content} colors={colors} size={size} />}
+      <FlexWidget style={{ flexDirection: "row", alignItems, flexGap: label.gap, ...capsuleStyle }}>
+        {spans.map((span) => renderSpan(span, label))}
+      </FlexWidget>
     </FlexWidget>
   );
+}
+
+/** The library's type omits `file:` URIs and drawable names, which its ResourceUtils.getBitmap decodes. */
+function renderImage(source: string, frame: Frame): JSX.Element {
+  return (
+    <ImageWidget
+      image={source as ImageWidgetSource}
+      imageWidth={frame.width}
+      imageHeight={frame.height}
+      style={getFrameStyle(frame)}
+    />
+  );
+}
+
+function renderBox(frame: Frame, borderRadius: number, color: string, child?: JSX.Element): JSX.Element {
+  return (
+    <FlexWidget style={{ ...getFrameStyle(frame), borderRadius, backgroundColor: color as HexColor }}>
+      {child}
+    </FlexWidget>
+  );
+}
+
+function renderElement(element: WidgetElement): JSX.Element {
+  const { frame } = element;
+  switch (element.type) {
+    case "label":
+      return renderLabel(element);
+    case "box":
+      return renderBox(frame, element.radius, element.color);
+    case "note":
+      return <FlexWidget style={getFrameStyle(frame)}>{renderImage(element.uri, element.imageFrame)}</FlexWidget>;
+    case "plant":
+      return renderImage(element.imageName, frame);
+    case "bar":
+    case "ring": {
+      const valueFrame = { x: 0, y: 0, width: frame.width * element.fraction, height: frame.height };
+      return renderBox(
+        frame,
+        frame.height / 2,
+        element.trackColor,
+        renderBox(valueFrame, frame.height / 2, element.color),
+      );
+    }
+  }
+}
+
+function renderLayout({ background: [from, to], cornerRadius, areas }: WidgetLayout): JSX.Element {
+  return (
+    <OverlapWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: areas[0].url }}
+      accessibilityLabel={areas[0].accessibilityLabel}
+      style={{
+        ...FILL_STYLE,
+        overflow: "hidden",
+        borderRadius: cornerRadius,
+        backgroundGradient: { from: from as HexColor, to: to as HexColor, orientation: "TOP_BOTTOM" },
+      }}
+    >
+      {areas.map(({ frame, url, accessibilityLabel, elements }, index) => (
+        <OverlapWidget
+          key={index}
+          {...(index > 0 && { clickAction: "OPEN_URI", clickActionData: { uri: url }, accessibilityLabel })}
+          style={getFrameStyle(frame)}
+        >
+          {elements.map(renderElement)}
+        </OverlapWidget>
+      ))}
+    </OverlapWidget>
+  );
+}
+
+/** Draws a `WidgetLayout` per orientation. The library's patch gives the launcher each child as a view of its own. */
+export function renderAndroidWidget(portraitLayout: WidgetLayout, landscapeLayout: WidgetLayout): JSX.Element {
+  return <OverlapWidget>{[portraitLayout, landscapeLayout].map(renderLayout)}</OverlapWidget>;
 }

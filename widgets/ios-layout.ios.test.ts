@@ -3,8 +3,16 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { createContext, runInContext } from "node:vm";
 
-import { COLORS_BY_WIDGET_STYLE } from "@/constants/widget-styles";
-import { findNodes, type LayoutNode, WIDGET_CASES } from "@/test/support/widget-cases";
+import {
+  createLayout,
+  findNodes,
+  type LayoutNode,
+  listElements,
+  listTexts,
+  listTextSpans,
+  WIDGET_CASES,
+  WIDGET_STATES,
+} from "@/test/support/widget-cases";
 
 import { renderIosWidget } from "./ios-layout";
 
@@ -13,7 +21,7 @@ const LIBRARY_DIRECTORY = path.dirname(require.resolve("expo-widgets/package.jso
 const UI_DIRECTORY = path.dirname(require.resolve("@expo/ui/package.json"));
 const IOS_16_ENVIRONMENT = { widgetFamily: "systemSmall", showsContainerBackground: true, timestamp: 1 };
 const ENVIRONMENT = { ...IOS_16_ENVIRONMENT, widgetContentMargins: { top: 16, bottom: 16, leading: 16, trailing: 16 } };
-const NOTE_PROPS = WIDGET_CASES[0]!.props;
+const NOTE_PROPS = { light: createLayout("note") };
 
 const runtime = createContext({});
 
@@ -34,7 +42,7 @@ function evaluateLayout(props: object, environment: object = ENVIRONMENT): Layou
 }
 
 function findModifier(node: LayoutNode, type: string) {
-  return node.props.modifiers.find(({ $type }: { $type: string }) => $type === type);
+  return node.props.modifiers?.find(({ $type }: { $type: string }) => $type === type);
 }
 
 function collectMatches(text: string, pattern: RegExp) {
@@ -45,19 +53,49 @@ test("Babel serialises the layout", () => {
   expect(typeof renderIosWidget).toBe("string");
 });
 
-test.each(WIDGET_CASES)("renders $name", ({ props, style, expectedTexts, expectedImageUris, expectedUrl }) => {
-  const { backgroundTop, backgroundBottom, ...foregrounds } = COLORS_BY_WIDGET_STYLE[style];
-  for (const widgetFamily of ["systemSmall", "systemMedium", "systemLarge"]) {
-    const root = evaluateLayout(props, { ...ENVIRONMENT, widgetFamily });
-    const texts = findNodes(root, "TextView");
-    expect(texts.map((node) => node.props.text)).toEqual(expectedTexts);
-    expect(findNodes(root, "ImageView").flatMap((node) => node.props.uiImage ?? [])).toEqual(expectedImageUris);
-    expect(findModifier(root, "widgetURL").url).toBe(expectedUrl);
-    expect(findModifier(root, "accessibilityLabel").label).toContain(expectedTexts[0]);
-    expect(findModifier(root, "containerBackground").style.colors).toEqual([backgroundTop, backgroundBottom]);
-    for (const text of texts)
-      expect(Object.values(foregrounds)).toContain(findModifier(text, "foregroundStyle").style.color);
-  }
+test.each(WIDGET_CASES.filter(({ family }) => family !== "accessoryInline"))(
+  "draws all of $name",
+  ({ layout, family }) => {
+    const root = evaluateLayout(
+      { light: layout, resourceDirectoryUri: "file:///appex/" },
+      { ...ENVIRONMENT, widgetFamily: family },
+    );
+    expect(listTextSpans(layout)).toMatchObject(
+      findNodes(root, "TextView").map((node) => ({
+        text: node.props.text,
+        color: findModifier(node, "foregroundStyle").style.color,
+        size: findModifier(node, "font").size,
+      })),
+    );
+    expect(findNodes(root, "ImageView").flatMap((node) => node.props.uiImage ?? [])).toEqual(
+      listElements(layout, "note", "plant").map((element) =>
+        "uri" in element ? element.uri : `file:///appex/${element.imageName}.webp`,
+      ),
+    );
+    const linkUrls = findNodes(root, "LinkView").map(({ props }) => props.destination);
+    expect([findModifier(root, "widgetURL").url, ...linkUrls]).toEqual(layout.areas.map(({ url }) => url));
+    expect(
+      findNodes(root, "ZStackView").flatMap((node) => findModifier(node, "accessibilityLabel")?.label ?? []),
+    ).toEqual(layout.areas.map(({ accessibilityLabel }) => accessibilityLabel));
+    expect(findModifier(root, "containerBackground").style.colors).toEqual(layout.background);
+  },
+);
+
+test.each(WIDGET_CASES.filter(({ family }) => family === "accessoryInline"))(
+  "$name is one label",
+  ({ layout, family }) => {
+    const root = evaluateLayout({ light: layout }, { ...ENVIRONMENT, widgetFamily: family });
+    expect(root).toMatchObject({
+      type: "LabelView",
+      props: { title: listTexts(layout).join(), systemImage: expect.any(String) },
+    });
+  },
+);
+
+test("selects the layout of the system scheme", () => {
+  const props = { ...NOTE_PROPS, dark: createLayout("note", {}, { scheme: "dark" }) };
+  const root = evaluateLayout(props, { ...ENVIRONMENT, colorScheme: "dark" });
+  expect(findModifier(root, "containerBackground").style.colors).toEqual(props.dark.background);
 });
 
 test("renders a placeholder with a container background for empty props", () => {
@@ -66,24 +104,31 @@ test("renders a placeholder with a container background for empty props", () => 
   expect(findNodes(root, "ImageView")).toMatchObject([{ props: { systemName: "heart.fill" } }]);
 });
 
-test("shows the note uncropped, and in full colour on a tinted home screen", () => {
-  const image = findNodes(evaluateLayout(NOTE_PROPS), "ImageView")[0]!;
-  expect(findModifier(image, "resizable")).toBeDefined();
-  expect(findModifier(image, "aspectRatio").contentMode).toBe("fit");
-  expect(findModifier(image, "widgetAccentedRenderingMode").renderingMode).toBe("fullColor");
+test("crops a photo by shifting it, without stretching it", () => {
+  const image = findNodes(evaluateLayout({ light: createLayout("note", WIDGET_STATES.photo) }), "ImageView")[0]!;
+  expect(findModifier(image, "frame")).toMatchObject({ width: 158, height: 197.5 });
+  expect(findModifier(image, "offset")).toMatchObject({ x: 0, y: -39.5 });
+});
+
+test("a tinted home screen shows the note in full colour, with nothing above it", () => {
+  const root = evaluateLayout(NOTE_PROPS, { ...ENVIRONMENT, widgetRenderingMode: "accented" });
+  expect(findModifier(findNodes(root, "ImageView")[0]!, "widgetAccentedRenderingMode").renderingMode).toBe("fullColor");
+  expect([...findNodes(root, "TextView"), ...findNodes(root, "RoundedRectangleView")]).toEqual([]);
 });
 
 test("draws its own background on iOS 16", () => {
   expect(findModifier(evaluateLayout(NOTE_PROPS, IOS_16_ENVIRONMENT), "background").style.type).toBe("linearGradient");
 });
 
-test("uses the system text colour when the background is removed", () => {
-  const root = evaluateLayout(NOTE_PROPS, { ...ENVIRONMENT, showsContainerBackground: false });
-  expect(findModifier(findNodes(root, "TextView")[0]!, "foregroundStyle").style.hierarchical).toBe("primary");
+test("text is white when StandBy removes the background", () => {
+  const root = evaluateLayout({ light: createLayout("date") }, { ...ENVIRONMENT, showsContainerBackground: false });
+  expect(findModifier(findNodes(root, "TextView")[0]!, "foregroundStyle").style.color).toBe("#FFFFFF");
 });
 
 test("uses only views and modifiers that the extension implements, since it ignores others silently", () => {
-  const output = JSON.stringify([{}, ...WIDGET_CASES.map(({ props }) => props)].map((props) => evaluateLayout(props)));
+  const output = JSON.stringify(
+    [{}, ...WIDGET_CASES.map(({ layout }) => ({ light: layout }))].map((props) => evaluateLayout(props)),
+  );
   const viewSource = readFileSync(path.join(LIBRARY_DIRECTORY, "ios/Widgets/DynamicView.swift"), "utf8");
   const modifierSource = [
     path.join(LIBRARY_DIRECTORY, "ios/Widgets/WidgetModifiers.swift"),

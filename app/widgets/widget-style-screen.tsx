@@ -10,13 +10,13 @@ import { BackButton, Header } from "@/components/ui/header";
 import { RowGroup } from "@/components/ui/list-row";
 import { Screen, ScrollContent } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { WidgetPreviewRow } from "@/components/widgets/widget-preview-row";
+import { WidgetShowcase } from "@/components/widgets/widget-showcase";
 import { WidgetStyleOption } from "@/components/widgets/widget-style-option";
 import { SPACING } from "@/constants/theme";
 import { useCouple, useCoupleCommands } from "@/hooks/couple/use-couple";
 import type { StackScreenProps } from "@/hooks/navigation/routes";
 import { useShowToast } from "@/hooks/ui/use-show-toast";
-import { useWidgetProps } from "@/hooks/widgets/use-widget-props";
+import { useWidgetSource } from "@/hooks/widgets/use-widget-source";
 import { getErrorMessage } from "@/services/errors/error-messages";
 
 /** Selecting a style only previews it, so that a free couple can see all of them; the button applies it. */
@@ -25,7 +25,7 @@ export function WidgetStyleScreen({ navigation }: StackScreenProps<"WidgetStyle"
   const showToast = useShowToast();
   const [previewedStyle, setPreviewedStyle] = useState<WidgetStyle | null>(null);
   const selectedStyle = previewedStyle ?? couple.widgetStyle;
-  const widgets = useWidgetProps(selectedStyle);
+  const source = useWidgetSource();
   const commands = useCoupleCommands();
   const styleUpdate = useMutation({ mutationFn: (style: WidgetStyle) => commands.setWidgetStyle(style) });
   const isLocked = (style: WidgetStyle): boolean => !hasPremium && style !== FREE_WIDGET_STYLE;
@@ -59,7 +59,7 @@ export function WidgetStyleScreen({ navigation }: StackScreenProps<"WidgetStyle"
     <Screen>
       <Header title={t("widgets.widgetStyle")} left={<BackButton />} />
       <ScrollContent>
-        <WidgetPreviewRow widgets={widgets} />
+        <WidgetShowcase source={{ ...source, snapshot: { ...source.snapshot, style: selectedStyle } }} />
         <View role="radiogroup" aria-label={t("widgets.widgetStyle")}>
           <RowGroup>
             {WIDGET_STYLES.map((style) => (

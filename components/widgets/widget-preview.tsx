@@ -1,106 +1,166 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Image, StyleSheet, Text, View, type ViewStyle } from "react-native";
+import Svg, { Circle, Path } from "react-native-svg";
 
-import { Text, type TextProps } from "@/components/ui/text";
-import type { WidgetColors } from "@/constants/widget-styles";
-import { getNoteImageSize, getNumeralFontSize, NUMERAL_LINE_HEIGHT_EM, WIDGET_METRICS } from "@/widgets/widget-metrics";
-import type { CountContent, MessageContent, NoteImageContent, WidgetProps } from "@/widgets/widget-props";
+import { PlantArtwork } from "@/components/plant/plant-artwork";
+import { FONTS } from "@/constants/theme";
+import { SAMPLE_NOTE_URI } from "@/widgets/sample-source";
+import {
+  FLEX_ALIGNMENTS,
+  type Frame,
+  type GaugeElement,
+  type LabelElement,
+  LINE_HEIGHT_EM,
+  type NoteElement,
+  type WidgetElement,
+  type WidgetLayout,
+} from "@/widgets/widget-layout";
 
-/** The side of a small widget on a 390-point iPhone. */
-export const WIDGET_PREVIEW_SIZE = 158;
-const LAYOUT_SIZE = { width: WIDGET_PREVIEW_SIZE, height: WIDGET_PREVIEW_SIZE };
+import { SampleNote } from "./sample-note";
 
-type ContentProps<Content> = { content: Content; colors: WidgetColors };
+const RING_WIDTH = 6;
 
-function FixedText(props: TextProps): ReactNode {
-  return <Text variant="label" numberOfLines={1} allowFontScaling={false} {...props} />;
+function getFrameStyle({ x, y, width, height }: Frame): ViewStyle {
+  return { position: "absolute", left: x, top: y, width, height };
 }
 
-function NoteLayout({ content, colors }: ContentProps<NoteImageContent>): ReactNode {
+function Label({ spans, gap, align, verticalAlign, maxLines, capsule, frame: { height } }: LabelElement): ReactNode {
+  const capsuleStyle = capsule && {
+    height,
+    paddingHorizontal: capsule.padding,
+    borderRadius: height / 2,
+    backgroundColor: capsule.color,
+  };
+  const alignItems = capsule || spans.some((span) => "icon" in span) ? "center" : "baseline";
   return (
-    <View style={styles.centered}>
-      <Image source={content.imageUri || null} cachePolicy="none" accessibilityLabel="" style={styles.image} />
-      <View style={styles.caption}>
-        <Ionicons name="heart" size={WIDGET_METRICS.captionIconSize} color={colors.accent} />
-        <FixedText style={[styles.senderName, { color: colors.text }]}>{content.senderName}</FixedText>
+    <View style={[styles.fill, { alignItems: FLEX_ALIGNMENTS[align], justifyContent: FLEX_ALIGNMENTS[verticalAlign] }]}>
+      <View style={[styles.spans, { alignItems, gap }, capsuleStyle]}>
+        {spans.map((span, index) =>
+          "icon" in span ? (
+            <View key={index}>
+              <Svg width={span.size} height={span.size} viewBox="0 0 24 24">
+                <Path d={span.icon.path} fill={span.color} />
+              </Svg>
+            </View>
+          ) : (
+            <Text
+              key={index}
+              numberOfLines={maxLines}
+              allowFontScaling={false}
+              style={[
+                styles.text,
+                {
+                  color: span.color,
+                  fontFamily: FONTS[span.weight],
+                  fontSize: span.size,
+                  lineHeight: span.size * LINE_HEIGHT_EM,
+                  textAlign: align === "center" ? "center" : "left",
+                },
+              ]}
+            >
+              {span.text}
+            </Text>
+          ),
+        )}
       </View>
     </View>
   );
 }
 
-function CountLayout({ content, colors }: ContentProps<CountContent>): ReactNode {
-  const fontSize = getNumeralFontSize(content, LAYOUT_SIZE);
-  const numeralStyle = { color: colors.accent, fontSize, lineHeight: fontSize * NUMERAL_LINE_HEIGHT_EM };
+function Note({ uri, imageFrame }: NoteElement): ReactNode {
   return (
-    <View style={styles.count}>
-      <View style={styles.countTitle}>
-        <FixedText numberOfLines={2} style={{ color: colors.text }}>
-          {content.title}
-        </FixedText>
+    <View style={styles.clip}>
+      <View style={getFrameStyle(imageFrame)}>
+        {uri === SAMPLE_NOTE_URI ? (
+          <SampleNote />
+        ) : (
+          uri !== "" && <Image source={{ uri }} fadeDuration={0} style={styles.fill} />
+        )}
       </View>
-      <View style={styles.numeralRow}>
-        {content.prefix !== "" && <FixedText style={{ color: colors.textMuted }}>{content.prefix}</FixedText>}
-        <FixedText variant="display" style={numeralStyle}>
-          {content.value}
-        </FixedText>
-      </View>
-      {content.suffix !== "" && <FixedText style={{ color: colors.textMuted }}>{content.suffix}</FixedText>}
     </View>
   );
 }
 
-function MessageLayout({ content, colors }: ContentProps<MessageContent>): ReactNode {
+function Ring({ frame: { width }, fraction, color, trackColor }: GaugeElement): ReactNode {
+  const center = width / 2;
+  const circle = { cx: center, cy: center, r: center - RING_WIDTH / 2, strokeWidth: RING_WIDTH, fill: "none" };
+  const length = 2 * Math.PI * circle.r;
   return (
-    <View style={styles.centered}>
-      <Ionicons name="heart" size={WIDGET_METRICS.messageIconSize} color={colors.accent} />
-      <FixedText variant="bodyBold" style={{ color: colors.text }}>
-        {content.title}
-      </FixedText>
-      <FixedText
-        variant="caption"
-        align="center"
-        numberOfLines={3}
-        style={[styles.detail, { color: colors.textMuted }]}
-      >
-        {content.detail}
-      </FixedText>
-    </View>
+    <Svg width={width} height={width}>
+      <Circle {...circle} stroke={trackColor} />
+      <Circle
+        {...circle}
+        stroke={color}
+        strokeLinecap="round"
+        strokeDasharray={[fraction * length, length]}
+        transform={`rotate(-90 ${center} ${center})`}
+      />
+    </Svg>
   );
 }
 
-type WidgetPreviewProps = { widget: WidgetProps; size?: number };
+function renderElement(element: WidgetElement): ReactNode {
+  const { width, height } = element.frame;
+  switch (element.type) {
+    case "label":
+      return <Label {...element} />;
+    case "box":
+      return <View style={[styles.fill, { backgroundColor: element.color, borderRadius: element.radius }]} />;
+    case "note":
+      return <Note {...element} />;
+    case "plant":
+      return <PlantArtwork {...element.appearance} size={width} />;
+    case "ring":
+      return <Ring {...element} />;
+    case "bar":
+      return (
+        <View style={{ backgroundColor: element.trackColor, borderRadius: height }}>
+          <View
+            style={{ backgroundColor: element.color, borderRadius: height, width: width * element.fraction, height }}
+          />
+        </View>
+      );
+  }
+}
 
-/** A picture of a small home screen widget, scaled to a square whose side is `size`. */
-export function WidgetPreview({ widget, size = WIDGET_PREVIEW_SIZE }: WidgetPreviewProps): ReactNode {
-  const { content, colors, accessibilityLabel } = widget;
+type WidgetPreviewProps = { layout: WidgetLayout; scale?: number };
+
+/** Draws a `WidgetLayout` in React Native, as a picture. */
+export function WidgetPreview({
+  layout: { size, cornerRadius, background, areas },
+  scale = 1,
+}: WidgetPreviewProps): ReactNode {
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} style={[styles.frame, { width: size, height: size }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={areas.map(({ accessibilityLabel }) => accessibilityLabel).join(". ")}
+      style={[styles.frame, { width: size.width * scale, height: size.height * scale }]}
+    >
       <LinearGradient
-        colors={[colors.backgroundTop, colors.backgroundBottom]}
-        style={[styles.widget, { transform: [{ scale: size / WIDGET_PREVIEW_SIZE }] }]}
+        colors={background}
+        style={[styles.widget, size, { borderRadius: cornerRadius, transform: [{ scale }] }]}
       >
-        {content.type === "note" && <NoteLayout content={content} colors={colors} />}
-        {content.type === "count" && <CountLayout content={content} colors={colors} />}
-        {content.type === "message" && <MessageLayout content={content} colors={colors} />}
+        {areas.map(({ frame, elements }, areaIndex) => (
+          <View key={areaIndex} style={getFrameStyle(frame)}>
+            {elements.map((element, index) => (
+              <View key={index} style={getFrameStyle(element.frame)}>
+                {renderElement(element)}
+              </View>
+            ))}
+          </View>
+        ))}
       </LinearGradient>
     </View>
   );
 }
 
-const { cornerRadius, padding, notePadding, gap, imageRadius } = WIDGET_METRICS;
-
 const styles = StyleSheet.create({
   frame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
-  widget: { ...LAYOUT_SIZE, borderRadius: cornerRadius, overflow: "hidden" },
-  centered: { flex: 1, alignItems: "center", justifyContent: "center", gap, padding: notePadding },
-  image: { ...getNoteImageSize(LAYOUT_SIZE), borderRadius: imageRadius },
-  caption: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap, paddingHorizontal: notePadding },
-  senderName: { flexShrink: 1 },
-  detail: { maxWidth: "100%" },
-  count: { flex: 1, padding },
-  countTitle: { flex: 1 },
-  numeralRow: { flexDirection: "row", alignItems: "baseline", gap },
+  widget: { overflow: "hidden" },
+  fill: { flex: 1 },
+  clip: { flex: 1, overflow: "hidden" },
+  spans: { flexDirection: "row", maxWidth: "100%" },
+  text: { flexShrink: 1 },
 });

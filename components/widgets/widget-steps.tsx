@@ -1,36 +1,40 @@
 import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
-import type { IconName } from "@/components/ui/icon";
-import { ListRow, RowGroup } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import { SPACING } from "@/constants/theme";
 
-type Step = { icon: IconName; title: string; detail: string };
+import { StepIllustration, type StepScene } from "./step-illustration";
+
+const IOS_SCENES: StepScene[] = ["hold", "edit", "search"];
+const ANDROID_SCENES: StepScene[] = ["hold", "menu", "drag"];
 
 type WidgetStepsProps = { title: string };
 
 /** How to add a widget through this platform's widget picker. */
 export function WidgetSteps({ title }: WidgetStepsProps): ReactNode {
-  const firstStep: Step = {
-    icon: "finger-print",
-    title: t("widgets.touchAndHold"),
-    detail: t("widgets.touchAndHoldDetail"),
-  };
-  const iosSteps: Step[] = [
-    firstStep,
-    { icon: "add", title: t("widgets.tapEditThenAdd"), detail: t("widgets.orTapTopCorner") },
-    { icon: "search", title: t("widgets.searchForLovesprig"), detail: t("widgets.pickWidgetTapAdd") },
-  ];
-  const androidSteps: Step[] = [
-    firstStep,
-    { icon: "grid", title: t("widgets.tapWidgets"), detail: t("widgets.thenFindLovesprigList") },
-    { icon: "move", title: t("widgets.dragWidgetIntoPlace"), detail: t("widgets.holdAgainMakeBigger") },
-  ];
   return (
     <RowGroup title={title}>
-      {(Platform.OS === "android" ? androidSteps : iosSteps).map((step, index) => (
-        <ListRow key={step.title} {...step} title={`${index + 1}. ${step.title}`} />
+      {(Platform.OS === "android" ? ANDROID_SCENES : IOS_SCENES).map((scene, index) => (
+        <View key={scene} accessible style={styles.step}>
+          <StepIllustration scene={scene} />
+          <View style={styles.texts}>
+            <Text variant="bodyBold">
+              {t("widgets.numberedStep", { number: index + 1, title: t(`widgets.steps.${scene}.title`) })}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t(`widgets.steps.${scene}.detail`)}
+            </Text>
+          </View>
+        </View>
       ))}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
+  texts: { flex: 1 },
+});

@@ -11,6 +11,7 @@ export const widgetStateQuerySchema = z.object({ milestoneId: idSchema.optional(
 /** All that the widgets of a paired user show, except the note's image. */
 const widgetStateSchema = z.object({
   partnerName: z.string(),
+  hasPremium: z.boolean(),
   widgetStyle: widgetStyleSchema,
   /** The partner's latest. */
   note: noteSchema.nullable(),

@@ -1,38 +1,43 @@
 import { Directory, File } from "expo-file-system";
 
 import { createPairedDevice } from "@/test/support/test-device";
-import type { Timeline } from "@/widgets/ios-timelines";
 
 import { createNativeWidgets } from "./index";
 
-const createMockWidget = () => ({ reload: jest.fn(), updateTimeline: jest.fn<void, [Timeline]>() });
-const mockWidgets = { NoteWidget: createMockWidget(), DateWidget: createMockWidget() };
+const mockReload = jest.fn();
 
 jest.mock("expo-widgets", () => ({
   widgetsDirectory: "file:///mock/document/group/ExpoWidgets/",
-  createWidget: (name: keyof typeof mockWidgets) => mockWidgets[name],
+  createWidget: (name: string) => ({ reload: () => mockReload(name) }),
 }));
 jest.mock("react-native-android-widget", () => {
   throw new Error("react-native-android-widget must not be evaluated on iOS");
 });
 
 const container = new Directory("file:///mock/document/group");
-const credentialFile = new File(container, "Library/Caches/widget-credential.json");
-const imageFile = new File(container, "ExpoWidgets/note.webp");
-const entityTagFile = new File(container, "ExpoWidgets/note.etag");
+const getSharedFile = (path: string) => new File(container, "Library/Caches/Widgets", path);
+const credentialFile = getSharedFile("credential.json");
+const snapshotFile = getSharedFile("snapshot.json");
+const responseFile = getSharedFile("response.json");
+const imageFile = getSharedFile("note/image");
+const copyFile = getSharedFile("note/480.png");
+const entityTagFile = getSharedFile("note/etag");
 
 beforeEach(() => {
   if (container.exists) container.delete();
   for (const path of ["", "ExpoWidgets", "Library", "Library/Caches"]) new Directory(container, path).create();
 });
 
-function getTimeline(name: keyof typeof mockWidgets) {
-  return mockWidgets[name].updateTimeline.mock.lastCall![0];
+function readFile(file: File) {
+  return file.exists ? file.textSync() : null;
+}
+
+function listFiles(directory = container): File[] {
+  return directory.list().flatMap((entry) => (entry instanceof File ? entry : listFiles(entry)));
 }
 
 function simulateExtensionDownload() {
-  imageFile.write("a newer render");
-  entityTagFile.write('"newer"');
+  for (const file of [responseFile, imageFile, copyFile, entityTagFile]) file.write("downloaded");
 }
 
 async function createFixture() {
@@ -43,43 +48,40 @@ async function createFixture() {
   fixture.database.saveMilestone(fixture.partner, { title: "Wedding", date: "2020-06-01" });
   const note = fixture.database.createNote(fixture.partner);
   await runSync();
+  mockReload.mockClear();
   return { ...fixture, note, runSync };
 }
 
-test("shares the image, its entity tag and a token other than the session's with the extension", async () => {
+test("shares the snapshot, the image, its entity tag and a token other than the session's", async () => {
   const { server, device, note } = await createFixture();
   const { token, widgetToken } = device.services.session.getValue()!;
-  expect(imageFile.textSync()).toBe(`render of ${note.id}`);
-  expect(entityTagFile.textSync()).toBe(`"${note.id}"`);
-  expect(JSON.parse(credentialFile.textSync())).toEqual({ url: `${server.url}/widget/note`, token: widgetToken });
-  expect(widgetToken).not.toBe(token);
-  expect(getTimeline("NoteWidget")[0]?.props.content).toEqual({
-    type: "note",
-    imageUri: imageFile.uri,
-    senderName: "Noah",
+  expect([imageFile, entityTagFile].map(readFile)).toEqual([`render of ${note.id}`, `"${note.id}"`]);
+  expect(JSON.parse(snapshotFile.textSync())).toEqual(device.services.widgetSnapshot.getValue());
+  expect(JSON.parse(credentialFile.textSync())).toEqual({
+    noteUrl: `${server.url}/widget/note`,
+    stateUrl: `${server.url}/widget/state`,
+    token: widgetToken,
   });
-  expect(getTimeline("DateWidget")[365]?.props.content).toMatchObject({ type: "count", title: "Wedding" });
+  expect(widgetToken).not.toBe(token);
 });
 
-test("an unchanged sync reloads nothing, and a new note reloads only the note widget", async () => {
-  const { database, partner, runSync } = await createFixture();
-  jest.clearAllMocks();
-  await runSync();
-  expect(mockWidgets.NoteWidget.updateTimeline).not.toHaveBeenCalled();
+test("keeps every file out of backups, and deletes those of version 1.0.0", async () => {
+  for (const path of ["ExpoWidgets/note.webp", "ExpoWidgets/note.etag", "Library/Caches/widget-credential.json"])
+    new File(container, path).write("legacy");
+  await createFixture();
+  expect(listFiles().filter(({ uri }) => !uri.includes("/Library/Caches/Widgets/"))).toEqual([]);
+});
 
+test("an unchanged sync reloads nothing; a new note replaces the extension's files and reloads every widget", async () => {
+  const { database, partner, runSync } = await createFixture();
+  await runSync();
+  expect(mockReload).not.toHaveBeenCalled();
+
+  simulateExtensionDownload();
   const note = database.createNote(partner);
   await runSync();
-  expect(imageFile.textSync()).toBe(`render of ${note.id}`);
-  expect(mockWidgets.NoteWidget.updateTimeline).toHaveBeenCalledTimes(1);
-  expect(mockWidgets.NoteWidget.reload).not.toHaveBeenCalled();
-  expect(mockWidgets.DateWidget.updateTimeline).not.toHaveBeenCalled();
-});
-
-test("a time zone change moves the midnights", async () => {
-  const { device, runSync } = await createFixture();
-  device.platform.state.timeZone.setValue("Africa/Lagos");
-  await runSync();
-  expect(getTimeline("DateWidget")[1]?.date.toISOString()).toMatch(/T23:00:00.000Z$/);
+  expect([imageFile, copyFile, responseFile].map(readFile)).toEqual([`render of ${note.id}`, null, null]);
+  expect(new Set(mockReload.mock.calls.flat())).toEqual(new Set(["NoteWidget", "PlantWidget", "DateWidget"]));
 });
 
 test("deleting the only note deletes the image and keeps the credential", async () => {
@@ -90,48 +92,57 @@ test("deleting the only note deletes the image and keeps the credential", async 
 });
 
 test.each([
-  ["download", simulateExtensionDownload, "a newer render"],
-  ["deletion", () => [imageFile, entityTagFile].forEach((file) => file.delete()), false],
-])("an offline start does not undo the extension's %s", async (_, simulateRefresh, expectedImage) => {
-  const { device, runSync } = await createFixture();
-  device.platform.state.isOnline.setValue(false);
-  simulateRefresh();
-  await device.restartApp();
-  await runSync();
-  expect(imageFile.exists && imageFile.textSync()).toBe(expectedImage);
-});
+  ["download", simulateExtensionDownload, "downloaded"],
+  ["deletion", () => imageFile.parentDirectory.delete(), null],
+])(
+  "neither an offline start nor hiding notes undoes the extension's %s",
+  async (_, simulateRefresh, expectedContent) => {
+    const { device, runSync } = await createFixture();
+    device.platform.state.isOnline.setValue(false);
+    simulateRefresh();
+    await device.restartApp();
+    await device.services.preferences.updateFields({ isWidgetNoteHidden: true });
+    await runSync();
+    expect([imageFile, responseFile].map(readFile)).toEqual([expectedContent, expectedContent]);
+    expect(JSON.parse(snapshotFile.textSync()).isNoteHidden).toBe(true);
+  },
+);
 
 test("a sync makes the extension revalidate an image that the app never saw", async () => {
   const { runSync } = await createFixture();
   simulateExtensionDownload();
-  jest.clearAllMocks();
   await runSync();
-  expect(mockWidgets.NoteWidget.reload).toHaveBeenCalled();
+  expect(mockReload).toHaveBeenCalledWith("NoteWidget");
 });
 
-test("a sync restores a purged credential", async () => {
-  const { runSync } = await createFixture();
-  const expectedContent = credentialFile.textSync();
-  credentialFile.delete();
+test("the next start restores purged files", async () => {
+  const { device, runSync } = await createFixture();
+  const files = [credentialFile, snapshotFile, imageFile, entityTagFile];
+  const expectedContents = files.map(readFile);
+  credentialFile.parentDirectory.delete();
+  await device.restartApp();
   await runSync();
-  expect(credentialFile.textSync()).toBe(expectedContent);
+  expect(files.map(readFile)).toEqual(expectedContents);
 });
 
 test.each([
-  ["signOut", "Sign in"],
-  ["deleteAccount", "Sign in"],
-  ["dissolveCouple", "Pair up"],
-] as const)("%s deletes every shared file, the credential first", async (operation, expectedTitle) => {
-  const { device } = await createFixture();
-  simulateExtensionDownload();
-  const deletion = jest.spyOn(File.prototype, "delete");
-  const { account, couple } = device.services;
-  await (operation === "dissolveCouple" ? couple.dissolveCouple(device.getScope().coupleId) : account[operation]());
-  await device.services.sync.applyEffects();
+  ["signOut", "signedOut"],
+  ["deleteAccount", "signedOut"],
+  ["dissolveCouple", "unpaired"],
+] as const)(
+  "%s leaves nothing of the couple in any file, and deletes the credential first",
+  async (operation, accountState) => {
+    const { device, note } = await createFixture();
+    simulateExtensionDownload();
+    const deletion = jest.spyOn(File.prototype, "delete");
+    const { account, couple } = device.services;
+    await (operation === "dissolveCouple" ? couple.dissolveCouple(device.getScope().coupleId) : account[operation]());
+    await device.services.sync.applyEffects();
 
-  expect((deletion.mock.contexts[0] as File).uri).toBe(credentialFile.uri);
-  expect(new Directory(container, "ExpoWidgets").list()).toEqual([]);
-  const entries = [...getTimeline("NoteWidget"), ...getTimeline("DateWidget")];
-  expect(entries.map(({ props }) => props.content)).toMatchObject(Array(3).fill({ title: expectedTitle }));
-  deletion.mockRestore();
-});
+    expect((deletion.mock.contexts[0] as File).uri).toBe(credentialFile.uri);
+    for (const secret of ["downloaded", "Noah", "Wedding", "token", note.id])
+      expect(listFiles().map(readFile).join()).not.toContain(secret);
+    expect(JSON.parse(snapshotFile.textSync())).toMatchObject({ accountState });
+    deletion.mockRestore();
+  },
+);

@@ -1,52 +1,34 @@
 import { createWidget, widgetsDirectory } from "expo-widgets";
 
-import type { Widgets, WidgetSnapshot } from "@/services/platform";
+import type { Widgets } from "@/services/platform";
+import { widgetSnapshotSchema } from "@/services/storage/widget-snapshot";
 import { renderIosWidget } from "@/widgets/ios-layout";
-import { createDateTimeline, createNoteTimeline } from "@/widgets/ios-timelines";
-import { getWidgetDefinition } from "@/widgets/widget-definitions";
-import type { WidgetProps } from "@/widgets/widget-props";
+import { getWidgetDefinition, WIDGET_KINDS } from "@/widgets/widget-definitions";
 
-import { SharedNoteFiles } from "./SharedNoteFiles";
+import { SharedWidgetFiles } from "./SharedWidgetFiles";
 import type { WidgetDependencies } from "./widget-dependencies";
 
-export function createIosWidgets({ clock, documentFiles }: WidgetDependencies): Widgets {
-  const noteWidget = createWidget<WidgetProps>(getWidgetDefinition("note").name, renderIosWidget);
-  const dateWidget = createWidget<WidgetProps>(getWidgetDefinition("date").name, renderIosWidget);
-  const sharedFiles = new SharedNoteFiles(widgetsDirectory);
-  let publishedDateKey: string | null = null;
-
-  async function updateImage({ accountState, noteId, latestImagePath }: WidgetSnapshot): Promise<void> {
-    if (accountState !== "paired") return sharedFiles.deleteFiles();
-    // An app that starts offline repeats its old snapshot, which must not undo the extension's download or deletion.
-    if (sharedFiles.isPublished(noteId)) return;
-    sharedFiles.publishImage(noteId, latestImagePath === null ? null : await documentFiles.readBytes(latestImagePath));
-  }
+/** The app only shares files; the extension builds every timeline from them. */
+export function createIosWidgets({ documentFiles }: WidgetDependencies): Widgets {
+  const widgets = WIDGET_KINDS.map((kind) => createWidget(getWidgetDefinition(kind).name, renderIosWidget));
+  const reloadWidgets = (): void => widgets.forEach((widget) => widget.reload());
+  const sharedFiles = new SharedWidgetFiles(widgetsDirectory);
+  let publishedNoteId: string | null = null;
 
   return {
     async updateWidgets(snapshot) {
-      await updateImage(snapshot);
-      const start = { now: clock.getNow(), timeZone: clock.getTimeZone() };
-      noteWidget.updateTimeline(createNoteTimeline(snapshot, start, sharedFiles.getImageUri()));
-
-      // The date timeline has hundreds of entries, so a new note does not rebuild it.
-      const { accountState, style, nextMilestoneTitle, milestoneDate, daysCount } = snapshot;
-      const dateKey = JSON.stringify([
-        accountState,
-        style,
-        nextMilestoneTitle,
-        milestoneDate,
-        daysCount,
-        start.timeZone,
-      ]);
-      if (dateKey !== publishedDateKey) dateWidget.updateTimeline(createDateTimeline(snapshot, start));
-      publishedDateKey = dateKey;
+      sharedFiles.deleteLegacyFiles();
+      // Parsing orders the keys, so that a restored snapshot and a derived one have the same JSON.
+      await sharedFiles.publishSnapshot(widgetSnapshotSchema.parse(snapshot), (path) => documentFiles.readBytes(path));
+      publishedNoteId = snapshot.noteId;
+      reloadWidgets();
     },
 
     async setCredential(credential) {
-      if (!credential) return sharedFiles.deleteFiles();
-      // This runs after every sync. A note that was sent and deleted between two syncs never changes the snapshot,
+      if (!credential) return sharedFiles.revokeAccess();
+      // This runs after every sync. A note that was sent and deleted between two syncs never reaches the snapshot,
       // so the extension is asked to revalidate any image that the app did not store.
-      if (sharedFiles.storeCredential(credential) || sharedFiles.hasExtensionChangedImage()) noteWidget.reload();
+      if (sharedFiles.storeCredential(credential) || sharedFiles.hasOtherImage(publishedNoteId)) reloadWidgets();
     },
   };
 }

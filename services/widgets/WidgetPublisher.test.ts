@@ -1,8 +1,8 @@
 import { DAY_MS } from "@lovesprig/core";
 
-import { SIGNED_OUT_SNAPSHOT } from "@/services/storage/widget-snapshot";
+import { SIGNED_OUT_SNAPSHOT, widgetSnapshotSchema } from "@/services/storage/widget-snapshot";
 import { createPairedDevice } from "@/test/support/test-device";
-import { createWidgetProps } from "@/widgets/widget-props";
+import { createLayout, listTexts } from "@/test/support/widget-cases";
 
 beforeEach(() => void jest.useFakeTimers({ now: new Date("2027-04-11T23:55:00Z") }));
 afterEach(() => void jest.useRealTimers());
@@ -37,6 +37,17 @@ describe("the note", () => {
     expect(getSnapshot()).toMatchObject({ noteId: id, senderName: "Noah", receivedAt: createdAt });
     expect(await listImages()).toEqual([`${id}.webp`]);
     expect(await device.platform.documentFiles.readText(getSnapshot().latestImagePath!)).toBe(`render of ${id}`);
+  });
+
+  test("comes with the number of the partner's further unseen notes", async () => {
+    const { database, user, partner, device, note, runSync, getSnapshot } = await createFixture();
+    for (const sender of [partner, user, partner]) database.createNote(sender);
+    await runSync();
+    expect(getSnapshot()).toMatchObject({ furtherNoteCount: 2, isNoteSeen: false });
+
+    await device.services.api.notes.updateNote(note.id, { seen: true });
+    await runSync();
+    expect(getSnapshot().furtherNoteCount).toBe(1);
   });
 
   test("stays until the next image has been downloaded", async () => {
@@ -79,8 +90,7 @@ describe("the note", () => {
     server.addFault({ route: "GET /media/:id", errorCode: "UNAVAILABLE" });
     database.deleteNote(partner, newNote.id);
     await runSync();
-    const { content } = createWidgetProps(getSnapshot(), { today: "2027-01-01", imageUri: null }).note;
-    expect(content).toMatchObject({ title: "A note from Noah" });
+    expect(listTexts(createLayout("note", getSnapshot()))).toContain("A note from Noah");
     expect(await listImages()).toEqual([]);
   });
 
@@ -110,21 +120,36 @@ describe("the date", () => {
     expect(getSnapshot().daysCount).toBe(101);
   });
 
-  test("is the one chosen on this device, else the one added last", async () => {
-    const { database, partner, device, milestone, runSync, getSnapshot } = await createFixture();
+  test("is the chosen one, else the couple's first", async () => {
+    const { database, partner, device, runSync, getSnapshot } = await createFixture();
     await jest.advanceTimersByTimeAsync(1000);
-    database.saveMilestone(partner, { title: "Trip", date: "2027-04-23" });
+    const trip = database.saveMilestone(partner, { title: "Trip", date: "2027-04-23" });
     await runSync();
-    expect(getSnapshot()).toMatchObject({ nextMilestoneTitle: "Trip", daysCount: -12 });
-
-    await device.services.preferences.updateFields({ widgetMilestoneId: milestone.id });
-    await jest.advanceTimersByTimeAsync(0);
     expect(getSnapshot().nextMilestoneTitle).toBe("First date");
 
-    database.deleteMilestone(partner, milestone.id);
+    await device.services.milestones.showOnWidget(trip.id);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getSnapshot()).toMatchObject({ nextMilestoneTitle: "Trip", daysCount: -12 });
+
+    database.deleteMilestone(partner, trip.id);
     await runSync();
-    expect(getSnapshot().nextMilestoneTitle).toBe("Trip");
+    expect(getSnapshot().nextMilestoneTitle).toBe("First date");
   });
+});
+
+test("a snapshot of version 1.0.0 opens whole", () => {
+  const releasedSnapshot = {
+    accountState: "paired",
+    style: "pastel",
+    senderName: "Noah",
+    noteId: "note",
+    latestImagePath: "widget/note.webp",
+    receivedAt: "2027-04-11T08:00:00.000Z",
+    nextMilestoneTitle: "First date",
+    milestoneDate: "2027-01-01",
+    daysCount: 100,
+  };
+  expect(widgetSnapshotSchema.parse(releasedSnapshot)).toEqual({ ...SIGNED_OUT_SNAPSHOT, ...releasedSnapshot });
 });
 
 test("a premium style applies until the subscription lapses", async () => {

@@ -1,7 +1,7 @@
 import {
-  countDaysBetween,
-  FREE_WIDGET_STYLE,
   getCalendarDate,
+  getFreeHistoryStart,
+  isPremiumActive,
   type Note,
   selectWidgetMilestone,
 } from "@lovesprig/core";
@@ -9,11 +9,22 @@ import {
 import { SerialQueue } from "@/services/async/SerialQueue";
 import type { ServiceContext } from "@/services/context/service-context";
 import type { WidgetSnapshot } from "@/services/platform";
+import { SIGNED_OUT_SNAPSHOT } from "@/services/storage/widget-snapshot";
+
+import { createWidgetSnapshot } from "./create-snapshot";
 
 const IMAGE_DIRECTORY = "widget";
 
 function getImagePath(noteId: string): string {
   return `${IMAGE_DIRECTORY}/${noteId}.webp`;
+}
+
+function countFurtherNotes(notes: readonly Note[], shownNote: Note, now: Date): number {
+  const historyStart = getFreeHistoryStart(now).toISOString();
+  return notes.filter(
+    ({ id, senderId, seenAt, createdAt }) =>
+      senderId === shownNote.senderId && id !== shownNote.id && seenAt === null && createdAt >= historyStart,
+  ).length;
 }
 
 /** Derives the widget snapshot from the cache, stores it with its image, and passes it to the home screen. */
@@ -73,25 +84,26 @@ export class WidgetPublisher {
     }
   }
 
-  private createSnapshot(note: Note | undefined): WidgetSnapshot {
-    const {
-      platform: { clock },
-      cache,
-      preferences,
-    } = this.context;
-    const { profile, milestones, feed } = cache.getData();
-    const couple = profile?.couple;
-    const milestone = selectWidgetMilestone(milestones ?? [], preferences.getValue().widgetMilestoneId);
-    return {
-      accountState: couple ? "paired" : profile ? "unpaired" : "signedOut",
-      style: couple?.widgetStyle ?? FREE_WIDGET_STYLE,
-      senderName: couple?.partner.displayName ?? null,
-      noteId: (note ?? feed?.latestNote)?.id ?? null,
-      latestImagePath: note ? getImagePath(note.id) : null,
-      receivedAt: note?.createdAt ?? null,
-      nextMilestoneTitle: milestone?.title ?? null,
-      milestoneDate: milestone?.date ?? null,
-      daysCount: milestone && countDaysBetween(milestone.date, getCalendarDate(clock.getNow(), clock.getTimeZone())),
+  private createSnapshot(noteWithImage: Note | undefined): WidgetSnapshot {
+    const { platform, cache, preferences } = this.context;
+    const { profile, milestones, feed, plant } = cache.getData();
+    if (!profile) return SIGNED_OUT_SNAPSHOT;
+    const { widgetMilestoneId, isWidgetNoteHidden } = preferences.getValue();
+    const now = platform.clock.getNow();
+    const note = noteWithImage ?? feed?.latestNote ?? null;
+    const state = profile.couple && {
+      partnerName: profile.couple.partner.displayName,
+      hasPremium: isPremiumActive(profile.couple.premiumUntil, now),
+      widgetStyle: profile.couple.widgetStyle,
+      note,
+      furtherNoteCount: note ? countFurtherNotes(feed?.notes ?? [], note, now) : 0,
+      plant: plant ?? null,
+      milestone: selectWidgetMilestone(milestones ?? [], widgetMilestoneId, profile.user.id),
     };
+    return createWidgetSnapshot(state, {
+      latestImagePath: noteWithImage ? getImagePath(noteWithImage.id) : null,
+      isNoteHidden: isWidgetNoteHidden,
+      today: getCalendarDate(now, platform.clock.getTimeZone()),
+    });
   }
 }

@@ -6,11 +6,17 @@ export async function updateWidgetCredential({
   api,
   session,
   cache,
-}: Pick<ServiceContext, "platform" | "api" | "session" | "cache">): Promise<void> {
+  preferences,
+}: Pick<ServiceContext, "platform" | "api" | "session" | "cache" | "preferences">): Promise<void> {
   if (!widgets.setCredential) return;
   const activeSession = session.getValue();
   if (!activeSession || !cache.getData().profile?.couple) return widgets.setCredential(null);
   const widgetToken = activeSession.widgetToken ?? (await api.account.createWidgetToken()).widgetToken;
   await session.updateFields({ widgetToken });
-  await widgets.setCredential({ url: `${activeSession.serverUrl}/widget/note`, token: widgetToken });
+  const { widgetMilestoneId } = preferences.getValue();
+  await widgets.setCredential({
+    noteUrl: `${activeSession.serverUrl}/widget/note`,
+    stateUrl: `${activeSession.serverUrl}/widget/state${widgetMilestoneId ? `?milestoneId=${widgetMilestoneId}` : ""}`,
+    token: widgetToken,
+  });
 }

@@ -57,7 +57,7 @@ test("a photo note reaches a closed app as a push and on the widget, with its ov
   expect(JSON.stringify((await receiver.getDeviceState()).presentedNotifications)).not.toContain("Wish");
   await expect(receiver.noteWidget).toHaveAccessibleName("Latest note from Alex");
   await expect(async () => {
-    const screenshot = await receiver.noteWidget.locator("img").screenshot();
+    const screenshot = await receiver.noteWidget.screenshot();
     expect(await getColorShare(screenshot, photoColor)).toBeGreaterThan(0.6);
     expect(await getColorShare(screenshot, [255, 255, 255])).toBeGreaterThan(0.002);
   }).toPass();
@@ -175,4 +175,26 @@ test("the partner's unpairing clears a closed app's widgets, and so does signing
   await phone.page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
   await phone.closeApp();
   for (const widget of [phone.noteWidget, phone.dateWidget]) await expect(widget).toContainText("Sign in");
+});
+
+test("the plant widget decays offline and is watered by the partner, and Draw opens the canvas", async ({
+  server,
+  openPhone,
+}) => {
+  const [alex, sam] = await server.createCouple();
+  const phone = await openPhone({ account: sam, isAppOpen: false });
+  const plantWidget = phone.page.getByTestId("plant-widget");
+  await expect(plantWidget).toHaveAccessibleName(/Healthy, health 100/);
+  await phone.setAirplaneMode(true);
+  await server.advanceClock(70 * HOUR_MS);
+  await expect(plantWidget).toHaveAccessibleName(/Thirsty, health 30/);
+
+  await phone.setAirplaneMode(false);
+  await server.sendNote(alex);
+  await server.sendNote(alex);
+  await expect(plantWidget).toHaveAccessibleName(/Healthy, health 60, 1-day streak/);
+  await expect(phone.noteWidget).toHaveAccessibleName("Latest note from Alex, 1 more new");
+
+  await phone.page.getByRole("link", { name: "Draw a note" }).click();
+  await expect(getButton(phone.page, "Send")).toBeDisabled();
 });
