@@ -29,6 +29,15 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       bundleIdentifier: APPLICATION_ID,
       associatedDomains: PASSWORD_DOMAIN ? [`webcredentials:${PASSWORD_DOMAIN}`] : undefined,
       config: { usesNonExemptEncryption: false },
+      privacyManifests: {
+        // expo-widgets stores the layouts in the App Group's defaults, and has no manifest of its own.
+        NSPrivacyAccessedAPITypes: [
+          {
+            NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+            NSPrivacyAccessedAPITypeReasons: ["1C8F.1"],
+          },
+        ],
+      },
       infoPlist: {
         // The share sheet's "Save Image" action runs with the app's own permissions.
       },

@@ -13,6 +13,7 @@ module.exports = {
         "bench/**/{*-process.ts,usage-probe.mjs}",
         "test/e2e/{*,support/global-setup,support/stack}.ts",
         "test/fakes/android-launcher.ts",
+        "test/integration/support/print-core-results.ts",
       ],
       // The tests and the dev tools use the server's packages.
       ignoreDependencies: [
