@@ -96,6 +96,11 @@ export async function seedPremiumCouple(server: RunningServer, password: string)
   ]);
   await sendNotes(context, partners, startMs);
   await queryRows(context.pool, ADD_REACTIONS, [author.coupleId]);
+  // At this pace, health decays slightly faster than the notes restore it.
+  await queryRows(context.pool, "UPDATE couples SET plant = plant || $2 WHERE id = $1", [
+    author.coupleId,
+    { health: 90 },
+  ]);
   await grantPremium(context, inviter.username, PREMIUM_DAY_COUNT);
   await callApi(author, "PUT /plant", { name: "Olive", potDesign: "porcelain" });
   for (const fields of listMilestones(getCalendarDate(now, author.user.timeZone)))

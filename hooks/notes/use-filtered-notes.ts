@@ -43,5 +43,5 @@ export function useFilteredNotes(filter: NoteFilter, retainedNoteId?: string | n
     });
     return [...cachedMatches, ...pages.notes];
   }, [filter, cachedNotes, pendingReactions, retainedNoteId, pages.notes]);
-  return { notes, lockedNoteCount, pages: usesServerFilter ? pages : null };
+  return { notes, lockedNoteCount, pages: usesServerFilter || isWithinWindow ? pages : null };
 }

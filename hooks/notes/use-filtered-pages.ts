@@ -3,6 +3,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { hashKey, useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
+import { useCouple } from "@/hooks/couple/use-couple";
 import { useCoupleScope } from "@/hooks/couple/use-couple-scope";
 import { useServices } from "@/hooks/services/use-services";
 import { useReconnectEffect } from "@/hooks/sync/use-reconnect-effect";
@@ -33,6 +34,7 @@ export function useFilteredPages(
   retainedNoteId?: string | null,
 ): FilteredPages {
   const { api, queryClient } = useServices();
+  const { hasPremium } = useCouple();
   const isFocused = useIsFocused();
   const feed = useResource("feed");
   const pendingReactions = useStore(useCoupleScope().reactions.pendingReactions);
@@ -40,7 +42,7 @@ export function useFilteredPages(
   const createdBefore = getEarlierInstant(windowStart, filter.createdBefore);
   const { data, error, hasNextPage, isFetching, isPlaceholderData, isFetchNextPageError, fetchNextPage, refetch } =
     useInfiniteQuery({
-      queryKey: getFilteredPagesKey(filter, createdBefore),
+      queryKey: getFilteredPagesKey(filter, createdBefore, hasPremium),
       queryFn: ({ pageParam, signal }) => api.notes.listFilteredNotes({ ...filter, createdBefore }, pageParam, signal),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: ({ nextPageToken }) => nextPageToken,

@@ -1,14 +1,11 @@
 import type { Instant, Note, NoteFilter, NotePage } from "@lovesprig/core";
-import type { InfiniteData, QueryClient } from "@tanstack/react-query";
+import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query";
 
 const ROOT_QUERY_KEY = "filtered-notes";
 
 /** The key of the pages that match `filter` among the notes before `end`. */
-export function getFilteredPagesKey(
-  filter: NoteFilter,
-  end: Instant | undefined,
-): [string, NoteFilter, Instant | undefined] {
-  return [ROOT_QUERY_KEY, filter, end];
+export function getFilteredPagesKey(filter: NoteFilter, end: Instant | undefined, hasPremium: boolean): QueryKey {
+  return [ROOT_QUERY_KEY, filter, end, hasPremium];
 }
 
 /** Applies the user's own change to every loaded page, ahead of its next fetch. */
