@@ -57,6 +57,7 @@ const PRIVATE_ROUTES = [
   { route: "POST /unpair", outcome: "204" },
   { route: "GET /billing/status", outcome: "200" },
   { route: "GET /widget/note", outcome: "204", needsWidgetToken: true },
+  { route: "GET /widget/state", outcome: "200", needsWidgetToken: true },
   ...[
     { route: "PATCH /couple", outcome: "200", body: { widgetStyle: "classic" } },
     { route: "POST /media", outcome: "201", body: await createDrawingPng(), headers: { "content-type": "image/png" } },

@@ -117,6 +117,7 @@ export const REQUEST_FACTORY_BY_ROUTE: Record<string, RequestFactory> = {
     },
     isSingleUse: true,
   }),
+  "GET /widget/state": async (member) => ({ caller: await createWidgetToken(member) }),
   "GET /widget/note": (member, partner) =>
     sendNote(partner).then(async () => ({ caller: await createWidgetToken(member) })),
   "GET /export": (member) => sendNote(member).then(() => ({})),

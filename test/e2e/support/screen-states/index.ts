@@ -10,6 +10,7 @@ import { DELIVERY_STATES, FIRST_SYNC_STATES, NOTES_STATES } from "./note-states"
 import { PAYWALL_STATES, SETTINGS_STATES } from "./settings-states";
 import type { StateGroup } from "./state-group";
 import { TYPICAL_TEXTS, type SampleTexts } from "./texts";
+import { WIDGET_STATES } from "./widget-states";
 import type { Phone, PhoneOptions, Stack } from "../fixtures";
 
 export const STATE_GROUPS = [
@@ -25,6 +26,7 @@ export const STATE_GROUPS = [
   HISTORY_STATES,
   SETTINGS_STATES,
   PRIVACY_STATES,
+  WIDGET_STATES,
   PAYWALL_STATES,
 ];
 
