@@ -1,5 +1,8 @@
-import { getTextBackgroundColor, INK_COLORS, SELECTION_COLOR } from "./brush";
-import { NOTE_BACKGROUNDS } from "./note-backgrounds";
+import { BACKGROUND_STYLES } from "@lovesprig/core";
+
+import { getTextBackgroundColor, SELECTION_COLOR } from "./brush";
+import { INK_SHADES } from "./ink-shades";
+import { getDefaultInkColor, getPaperColor } from "./note-backgrounds";
 
 const parseHexColor = (color) => color.match(/\w\w/g).map((channel) => parseInt(channel, 16));
 
@@ -15,7 +18,7 @@ function getContrastRatio(...colors) {
   return Math.max(...luminances) / Math.min(...luminances);
 }
 
-it.each(Object.entries(INK_COLORS))("keeps %s text legible on a black and on a white photo", (_name, inkColor) => {
+it.each(Object.values(INK_SHADES).flat())("keeps %s text legible on a black and on a white photo", (inkColor) => {
   const [red, green, blue, alpha] = getTextBackgroundColor(inkColor)
     .match(/[\d.]+/g)
     .map(Number);
@@ -25,8 +28,9 @@ it.each(Object.entries(INK_COLORS))("keeps %s text legible on a black and on a w
   }
 });
 
-it.each(Object.values(NOTE_BACKGROUNDS))("keeps the default ink and the selection legible on $name", (background) => {
-  const paperColor = parseHexColor(background.paperColor);
-  expect(getContrastRatio(parseHexColor(background.defaultInkColor), paperColor)).toBeGreaterThanOrEqual(7);
+it.each(BACKGROUND_STYLES)("keeps the default ink and the selection legible on %s paper", (backgroundStyle) => {
+  const paper = { backgroundStyle, backgroundColor: null };
+  const paperColor = parseHexColor(getPaperColor(paper));
+  expect(getContrastRatio(parseHexColor(getDefaultInkColor(paper)), paperColor)).toBeGreaterThanOrEqual(7);
   expect(getContrastRatio(parseHexColor(SELECTION_COLOR), paperColor)).toBeGreaterThanOrEqual(3);
 });

@@ -1,10 +1,15 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Modal, PixelRatio, Platform, TextInput } from "react-native";
+import { API_LEVEL, getContentVersion } from "@lovesprig/core";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { Modal, PixelRatio, Platform } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { Path } from "react-native-svg";
 import { captureRef } from "react-native-view-shot";
 
 import { NoteSurface } from "@/components/drawing/note-surface";
+import { INK_COLORS } from "@/constants/brush";
+import { NOTE_FONTS } from "@/constants/note-fonts";
+import { createCardContent } from "@/services/cards/card-templates";
+import { NoteEditor } from "@/services/editor/NoteEditor";
 import { layOutCapture, layOutNote, mockCapture, NOTE_SIZE } from "@/test/support/editor-actions";
 import { renderApp } from "@/test/support/render-app";
 import { fillFields, pressButton } from "@/test/support/screen-actions";
@@ -34,12 +39,13 @@ async function sendNote(device) {
 }
 
 function emitInkEvent(callbackName, [x, y] = [0, 0]) {
-  act(() => getByGestureTestId("ink").handlers[callbackName]({ x: x * NOTE_SIZE.width, y: y * NOTE_SIZE.height }));
+  const changedTouches = [{ id: 0, x: x * NOTE_SIZE.width, y: y * NOTE_SIZE.height }];
+  act(() => getByGestureTestId("ink").handlers[callbackName]({ changedTouches }));
 }
 
 function traceGesture(start, ...samples) {
-  emitInkEvent("onBegin", start);
-  for (const sample of samples) emitInkEvent("onUpdate", sample);
+  emitInkEvent("onTouchesDown", start);
+  for (const sample of samples) emitInkEvent("onTouchesMove", sample);
   emitInkEvent("onFinalize");
 }
 
@@ -55,8 +61,8 @@ it("renders nothing during a 2,000-point stroke over 200 others, and only that s
   const initialProps = new Set(listProps());
   const countRenders = () => listProps().filter((props) => !initialProps.has(props)).length;
 
-  emitInkEvent("onBegin");
-  for (let index = 1; index < 2000; index++) emitInkEvent("onUpdate", [index / 2000, (index % 2) / 50]);
+  emitInkEvent("onTouchesDown");
+  for (let index = 1; index < 2000; index++) emitInkEvent("onTouchesMove", [index / 2000, (index % 2) / 50]);
   expect(countRenders()).toBe(0);
   emitInkEvent("onFinalize");
   // The surface, the new stroke and the next active path.
@@ -74,19 +80,23 @@ it("accepts 140 characters that end in a joined emoji, and refuses one more", as
   await fillFields({ "Your words": text });
   await pressButton("Done");
   await screen.findByRole("button", { name: `Text: ${text}` });
-  expect(screen.getByText(text, { includeHiddenElements: true })).toHaveProp("allowFontScaling", false);
+  expect(within(screen.UNSAFE_getByType(NoteSurface)).getByText(text, { includeHiddenElements: true })).toHaveProp(
+    "allowFontScaling",
+    false,
+  );
   await sendNote(device);
   expect(device.getData().feed.notes[0].texts).toMatchObject([{ text }]);
 });
 
-it("moves and resizes a text through accessibility actions", async () => {
+it("moves, resizes and rotates a text through accessibility actions", async () => {
   const { loadDraft } = await openCanvas(createDraft());
   const runAction = (label, actionName) =>
     fireEvent(screen.getByLabelText(label), "accessibilityAction", { nativeEvent: { actionName } });
   runAction("Text: hi", "moveUp");
   expect(screen.getByLabelText("Text size")).toHaveProp("accessibilityRole", "adjustable");
   runAction("Text size", "increment");
-  expect((await loadDraft()).texts).toMatchObject([{ x: 0.5, y: 0.4, scale: 1.25 }]);
+  runAction("Text rotation", "decrement");
+  expect((await loadDraft()).texts).toMatchObject([{ x: 0.5, y: 0.4, scale: 1.25, rotationDegrees: -15 }]);
 });
 
 it.each([2, 2.75, 3])("captures 768×960 pixels at a pixel ratio of %d, and deletes the file", async (pixelRatio) => {
@@ -123,25 +133,89 @@ it("stays open when a link arrives during the capture", async () => {
   expect(screen.queryByTestId("note-area")).toBeNull();
 });
 
-it("restores typed text after a link closed the screen, and adds it on the back button", async () => {
+it("restores typed text after a link closed the screen, and adds it on Done", async () => {
   const { device } = await openCanvas();
   await pressButton("Add text");
   await fillFields({ "Your words": "half a thought" });
   act(() => device.platform.emitLink("lovesprig://home"));
   await pressButton("Draw");
-  expect(await screen.findByLabelText("Your words")).toHaveDisplayValue("half a thought");
-  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
   await layOutNote();
+  expect(await screen.findByLabelText("Your words")).toHaveDisplayValue("half a thought");
+  await pressButton("Done");
   expect(screen.getByRole("button", { name: "Text: half a thought" })).toBeOnTheScreen();
 });
 
-it("focuses the text field, on Android only once the dialog is shown", async () => {
-  const { focus } = jest.mocked(TextInput.prototype);
-  await openCanvas();
-  focus.mockClear();
+it("types on the note in the chosen font and colour", async () => {
+  const { loadDraft } = await openCanvas();
   await pressButton("Add text");
-  expect(screen.getByLabelText("Your words")).toHaveProp("autoFocus", Platform.OS === "ios");
-  await waitFor(() => expect(focus).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1));
+  expect(screen.getByLabelText("Your words")).toHaveProp("autoFocus", true);
+  await fillFields({ "Your words": "hello" });
+  for (const name of ["Script", "Purple"]) fireEvent.press(screen.getByRole("radio", { name }));
+  expect(screen.getByLabelText("Your words")).toHaveStyle({ fontFamily: NOTE_FONTS.script.fontFamily });
+  await pressButton("Done");
+  expect((await loadDraft()).texts).toMatchObject([{ text: "hello", fontId: "script", color: INK_COLORS.Purple }]);
+});
+
+it("asks before sending white ink on white paper", async () => {
+  const { device } = await openCanvas();
+  fireEvent.press(screen.getByRole("radio", { name: "White" }));
+  traceGesture([0.1, 0.5], [0.9, 0.5]);
+  await pressButton("Send");
+  expect(screen.getByText("Send a blank note?")).toBeOnTheScreen();
+  expect(device.listNoteIds()).toEqual([]);
+  await sendNote(device);
+});
+
+it("adds a free sticker, and offers Premium for a locked one", async () => {
+  const { loadDraft } = await openCanvas();
+  await pressButton("Stickers");
+  fireEvent.press(screen.getByLabelText("Happy heart"));
+  expect(screen.getByLabelText("Sticker: Happy heart")).toBeExpanded();
+  await pressButton("Stickers");
+  fireEvent.press(screen.getByLabelText("Bunny, needs Premium"));
+  await screen.findByRole("button", { name: /^Subscribe/ });
+  expect((await loadDraft()).stickers).toMatchObject([{ stickerId: "heart" }]);
+});
+
+it("opens a linked card at once on an empty canvas, and after a question on a draft", async () => {
+  const { device, loadDraft } = await openCanvas();
+  const openCard = (cardId) => act(async () => device.platform.emitLink(`lovesprig://canvas/${cardId}`));
+  await openCard("unknown");
+  expect(await loadDraft()).toBeNull();
+  await openCard("birthday");
+  expect(await loadDraft()).toMatchObject(createCardContent("birthday"));
+
+  traceGesture([0.1, 0.9], [0.9, 0.9]);
+  const draft = await loadDraft();
+  await openCard("anniversary");
+  await pressButton("Keep my draft");
+  expect(await loadDraft()).toEqual(draft);
+  await openCard("anniversary");
+  await pressButton("Use the card");
+  expect(await loadDraft()).toMatchObject(createCardContent("anniversary"));
+  await pressButton("Undo");
+  expect(await loadDraft()).toMatchObject(draft);
+});
+
+it("hides what a level 1 server cannot store", async () => {
+  const openDraft = NoteEditor.openDraft.bind(NoteEditor);
+  jest.spyOn(NoteEditor, "openDraft").mockImplementationOnce((kind, dependencies) => {
+    expect(dependencies.apiLevel).toBe(API_LEVEL);
+    return openDraft(kind, { ...dependencies, apiLevel: 1 });
+  });
+  const { loadDraft } = await openCanvas();
+  expect(screen.queryAllByLabelText(/^(Brush|Marker|Fill|Stickers|Cards)$/)).toEqual([]);
+  await pressButton("Paper");
+  expect(screen.queryByLabelText("Paper colour")).toBeNull();
+  expect(screen.getAllByLabelText(/needs Premium/)).toHaveLength(4);
+  await pressButton("Close");
+  await pressButton("Add text");
+  expect(screen.queryByLabelText("Font")).toBeNull();
+  await fillFields({ "Your words": "hi" });
+  await pressButton("Done");
+  expect(screen.queryByLabelText("Text rotation")).toBeNull();
+  traceGesture([0.1, 0.1], [0.9, 0.1]);
+  expect(getContentVersion(await loadDraft())).toBe(1);
 });
 
 it("asks before Cancel discards typed text, and only then", async () => {

@@ -51,13 +51,19 @@ async function takePhoto() {
   await screen.findByRole("button", { name: "Use photo" });
 }
 
+/** Crop has a note area too, so this waits for the editor first. */
+async function layOutEditorNote() {
+  await screen.findByLabelText("Done");
+  await layOutNote();
+}
+
 /** Resolves to the photo of the surface that waits to be captured. */
 async function startSending() {
   await takePhoto();
   await pressButton("Use photo");
+  await layOutEditorNote();
   await fillFields({ "Your words": "hi" });
   await pressButton("Done");
-  await layOutNote();
   await pressButton("Send");
   return (await layOutCapture()).findByType(Image);
 }
@@ -127,6 +133,7 @@ it("resumes Crop after a link has closed it", async () => {
   expect(screen.queryByRole("button", { name: "Use photo" })).toBeNull();
   await pressButton("Photo");
   await pressButton("Use photo");
+  await layOutEditorNote();
   await screen.findByLabelText("Your words");
   expect(await device.getScope().drafts.loadPendingCrop()).toBeNull();
 });

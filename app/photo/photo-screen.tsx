@@ -1,7 +1,5 @@
 import { t } from "@lovesprig/locales";
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState, type ReactNode } from "react";
 
 import { DraftLoader } from "@/components/editor/draft-loader";
 import { EditorView } from "@/components/editor/editor-view";
@@ -12,6 +10,7 @@ import { ConfirmDialog } from "@/components/ui/dialog";
 import { Screen } from "@/components/ui/screen";
 import type { StackScreenProps } from "@/hooks/navigation/routes";
 import { usePhotoPicker, type PhotoPicker } from "@/hooks/photo/use-photo-picker";
+import { useAndroidBackButton } from "@/hooks/ui/use-android-back-button";
 import { useStore } from "@/hooks/ui/use-store";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import type { Bytes } from "@/services/platform";
@@ -81,18 +80,4 @@ function PhotoSteps({ editor, picker, onDiscard }: PhotoStepsProps): ReactNode {
     return <SourceView picker={picker} backButton={backButton} />;
   }
   return <EditorView editor={editor} onDiscard={onDiscard} onChangePhoto={() => setIsChangingPhoto(true)} />;
-}
-
-/** While `isEnabled`, the back button calls `onPress` instead of closing the screen. */
-function useAndroidBackButton(isEnabled: boolean, onPress: () => void): void {
-  const isActive = useIsFocused() && isEnabled && Platform.OS === "android";
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (!isActive) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
 }

@@ -1,24 +1,54 @@
-import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
+import { clamp, NOTE_ASPECT_RATIO } from "@lovesprig/core";
 import { type ReactNode, useState } from "react";
 import { type LayoutChangeEvent, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-type NoteAreaProps = { children: (noteWidth: number) => ReactNode; style?: StyleProp<ViewStyle> };
+import { RADII } from "@/constants/theme";
+
+/** A horizontal band of the note, as fractions of its height. */
+type Band = { center: number; height: number };
+
+/** Centres `band` in an area that is shorter than the note, or shows its end when it does not fit. */
+function getNoteTop(band: Band, noteHeight: number, areaHeight: number): number {
+  if (areaHeight >= noteHeight) return (areaHeight - noteHeight) / 2;
+  const overflow = Math.max(0, band.height * noteHeight - areaHeight);
+  return clamp((areaHeight - overflow) / 2 - band.center * noteHeight, areaHeight - noteHeight, 0);
+}
+
+type NoteAreaProps = {
+  children: (noteWidth: number) => ReactNode;
+  /** With it, the note takes the whole width and is cropped around this band instead of shrinking. */
+  focusedBand?: Band | null;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** Takes the free space of its parent, and centres in it the largest 4:5 box that fits. */
-export function NoteArea({ children, style }: NoteAreaProps): ReactNode {
-  const [width, setWidth] = useState(0);
+export function NoteArea({ children, focusedBand, style }: NoteAreaProps): ReactNode {
+  const [area, setArea] = useState({ width: 0, height: 0 });
+  const width = Math.floor(focusedBand ? area.width : Math.min(area.width, area.height * NOTE_ASPECT_RATIO));
+  const height = width / NOTE_ASPECT_RATIO;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const fittingWidth = Math.floor(Math.min(layout.width, layout.height * NOTE_ASPECT_RATIO));
     // A screen that another one covers can report a size of 0.
-    if (fittingWidth > 0) setWidth(fittingWidth);
+    if (layout.width > 0 && layout.height > 0) setArea(layout);
   }
 
   return (
-    <View testID="note-area" onLayout={handleLayout} style={[styles.area, style]}>
-      {width > 0 && <View style={{ width, height: width / NOTE_ASPECT_RATIO }}>{children(width)}</View>}
+    <View testID="note-area" onLayout={handleLayout} style={[styles.area, focusedBand && styles.croppedArea, style]}>
+      {width > 0 && (
+        <View
+          style={[
+            { width, height },
+            focusedBand && { position: "absolute", top: getNoteTop(focusedBand, height, area.height) },
+          ]}
+        >
+          {children(width)}
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ area: { flex: 1, alignItems: "center", justifyContent: "center" } });
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: "center", justifyContent: "center" },
+  croppedArea: { borderRadius: RADII.card, overflow: "hidden" },
+});

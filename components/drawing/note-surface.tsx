@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { getPaperColor, getPaperRuling } from "@/constants/note-backgrounds";
 
 import { PaperRuling } from "./paper-ruling";
+import { StickerLayer } from "./sticker-layer";
 import { StrokeLayer } from "./stroke-layer";
 import { TextLayer, type TextLayerProps } from "./text-layer";
 
@@ -13,8 +14,10 @@ type NoteSurfaceProps = {
   content: VisibleContent;
   width: number;
   photoUri?: string | null;
+  /** Also applies to the stickers. */
   textOpacity?: number;
-  /** Layers above the strokes and below the ruling and the texts. */
+  typedTextIndex?: number;
+  /** Layers above the strokes and below the ruling, the stickers and the texts. */
   children?: ReactNode;
   ref?: Ref<View>;
   /** The transparent view that holds everything above the paper and the photo. */
@@ -31,6 +34,7 @@ export function NoteSurface({
   width,
   photoUri,
   textOpacity,
+  typedTextIndex,
   children,
   overlayRef,
   onTextLayout,
@@ -61,11 +65,13 @@ export function NoteSurface({
         <StrokeLayer strokes={content.strokes} />
         {children}
         {ruling && <PaperRuling {...ruling} />}
+        <StickerLayer stickers={content.stickers} width={width} opacity={textOpacity} />
         <TextLayer
           texts={content.texts}
           width={width}
           hasTextBackgrounds={content.kind === "photo"}
           opacity={textOpacity}
+          typedTextIndex={typedTextIndex}
           onTextLayout={onTextLayout}
         />
       </View>

@@ -3,8 +3,9 @@ import { createContext, type ReactNode, useContext } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-/** The part of the note that is on screen, as fractions of the note's width and height. */
-export const VisibleRegionContext = createContext({ left: 0, top: 0, size: 1 });
+import { FULL_REGION } from "@/services/editor/Viewport";
+
+export const VisibleRegionContext = createContext(FULL_REGION);
 
 type SvgLayerProps = { children: ReactNode };
 

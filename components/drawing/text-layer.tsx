@@ -1,81 +1,76 @@
 import { NOTE_ASPECT_RATIO, type NoteText } from "@lovesprig/core";
-import type { ReactNode } from "react";
-import { StyleSheet, Text, View, type ViewStyle } from "react-native";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, Text, View } from "react-native";
 
 import { getTextBackgroundColor } from "@/constants/brush";
-import { FONTS } from "@/constants/theme";
+import type { Vector } from "@/services/editor/vector";
 
-// Text is laid out at this one size and then scaled, so that lines break alike on every surface.
-const LAYOUT_WIDTH = 384;
+import { getBoxStyle, getGlyphStyle, LAYOUT_WIDTH, padLines } from "./text-layout";
+
 const LAYOUT_HEIGHT = LAYOUT_WIDTH / NOTE_ASPECT_RATIO;
-const MAX_BOX_WIDTH = LAYOUT_WIDTH - 16;
 /** A frame centres one text. A phone truncates text to its frame, so an oversized text needs room to be measured. */
 const FRAME_HEIGHT = 4 * LAYOUT_HEIGHT;
-
-// At a text scale of 1.
-const FONT_SIZE = 36;
-const LINE_HEIGHT = 43;
-const WRAP_WIDTH = 330;
-const BOX_PADDING = 4;
+/** At a text scale of 1. */
 const BACKGROUND_RADIUS = 14;
-
-/** Handwritten glyphs overhang their advance width, and Android clips text to that width whatever its padding. */
-function padLines(text: string): string {
-  return text.replace(/^.+$/gm, "\u00A0$&\u00A0");
-}
-
-/** The font leans right, so equal padding would look uneven. */
-function getBackgroundStyle(inkColor: string, scale: number): ViewStyle {
-  return {
-    paddingRight: 2.5 * BOX_PADDING * scale,
-    borderRadius: BACKGROUND_RADIUS * scale,
-    backgroundColor: getTextBackgroundColor(inkColor),
-  };
-}
 
 export type TextLayerProps = {
   texts: readonly NoteText[];
   width: number;
   hasTextBackgrounds: boolean;
   opacity?: number;
-  /** `size` is a fraction of the note's width and height. */
-  onTextLayout?: (index: number, size: { width: number; height: number }) => void;
+  /** The text whose glyphs an input draws instead. It keeps its layout and its background. */
+  typedTextIndex?: number;
+  onTextLayout?: (index: number, size: Vector) => void;
 };
 
-export function TextLayer({ texts, width, hasTextBackgrounds, opacity, onTextLayout }: TextLayerProps): ReactNode {
+export const TextLayer = memo(function TextLayer({
+  texts,
+  width,
+  hasTextBackgrounds,
+  opacity,
+  typedTextIndex,
+  onTextLayout,
+}: TextLayerProps): ReactNode {
   const left = (width - LAYOUT_WIDTH) / 2;
   const transform = [{ scale: width / LAYOUT_WIDTH }];
   return (
     <View style={[styles.layer, { left, top: left / NOTE_ASPECT_RATIO, opacity, transform }]}>
-      {texts.map(({ text, x, y, scale, color }, index) => (
+      {texts.map((text, index) => (
         <View
           key={index}
-          style={[styles.frame, { left: (x - 0.5) * LAYOUT_WIDTH, top: y * LAYOUT_HEIGHT - FRAME_HEIGHT / 2 }]}
+          style={[
+            styles.frame,
+            { left: (text.x - 0.5) * LAYOUT_WIDTH, top: text.y * LAYOUT_HEIGHT - FRAME_HEIGHT / 2 },
+          ]}
         >
           <View
             onLayout={
               onTextLayout &&
               (({ nativeEvent: { layout } }) =>
-                onTextLayout(index, { width: layout.width / LAYOUT_WIDTH, height: layout.height / LAYOUT_HEIGHT }))
+                onTextLayout(index, { x: layout.width / LAYOUT_WIDTH, y: layout.height / LAYOUT_WIDTH }))
             }
             style={[
-              { maxWidth: Math.min(MAX_BOX_WIDTH, WRAP_WIDTH * scale), padding: BOX_PADDING * scale },
-              hasTextBackgrounds && getBackgroundStyle(color, scale),
+              getBoxStyle(text, hasTextBackgrounds),
+              { transform: [{ rotate: `${text.rotationDegrees ?? 0}deg` }] },
+              hasTextBackgrounds && {
+                borderRadius: BACKGROUND_RADIUS * text.scale,
+                backgroundColor: getTextBackgroundColor(text.color),
+              },
             ]}
           >
             <Text
               allowFontScaling={false}
               textBreakStrategy="simple"
-              style={[styles.text, { color, fontSize: FONT_SIZE * scale, lineHeight: LINE_HEIGHT * scale }]}
+              style={[styles.text, getGlyphStyle(text), index === typedTextIndex && styles.hiddenText]}
             >
-              {padLines(text)}
+              {padLines(text.text)}
             </Text>
           </View>
         </View>
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: "absolute", width: LAYOUT_WIDTH, height: LAYOUT_HEIGHT },
@@ -86,5 +81,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  text: { fontFamily: FONTS.handwriting, textAlign: "center", includeFontPadding: false, userSelect: "none" },
+  text: { userSelect: "none" },
+  hiddenText: { opacity: 0 },
 });

@@ -1,63 +1,78 @@
-import { NOTE_ASPECT_RATIO, type Point } from "@lovesprig/core";
+import type { NoteText } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
-import { useMemo, type ReactNode } from "react";
+import { useCallback, useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 
 import { NoteSurface } from "@/components/drawing/note-surface";
 import { RADII } from "@/constants/theme";
+import { usePendingText, type PendingText } from "@/hooks/editor/use-pending-text";
+import { useTouchGesture } from "@/hooks/editor/use-touch-gesture";
 import { useStore } from "@/hooks/ui/use-store";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
+import type { Vector } from "@/services/editor/vector";
 
 import { ActiveInk, EraserCursor } from "./active-ink";
-import { TextControls } from "./text-controls";
+import { ElementFrames } from "./element-frames";
+import { ElementHandles } from "./element-handles";
+import { NoteTextInput } from "./note-text-input";
+import { WordMeasurer } from "./word-measurer";
+import { ResetZoomButton, ZoomedView } from "./zoomed-view";
+
+/** The text is upright while it is typed. A trailing line break would otherwise add no line. */
+function includePendingText(texts: NoteText[], { index, text }: PendingText): NoteText[] {
+  const value = text.text.replace(/\n$/, "\n ") || t("editor.writeSomething");
+  return Object.assign([...texts], { [index]: { ...text, text: value, rotationDegrees: 0 } });
+}
 
 type DrawingSurfaceProps = { editor: NoteEditor; width: number };
 
 /** The editable note. */
 export function DrawingSurface({ editor, width }: DrawingSurfaceProps): ReactNode {
+  const { ink, elements, viewport } = editor;
   const styles = useStyles();
   const { draft } = useStore(editor.document.state);
-  const { isEraser } = useStore(editor.ink.tool);
+  const previewStrokes = useStore(ink.previewStrokes);
+  // The eraser can create hundreds of strokes at once, which React then renders over several frames.
+  const deferredStrokes = useDeferredValue(previewStrokes ?? draft.strokes);
+  const strokes = previewStrokes ?? deferredStrokes;
+  const { isEraser } = useStore(ink.tool);
   const photoUri = useStore(editor.photoUri);
-
-  // A tap may never activate the pan, so ink runs from `onBegin` to `onFinalize`.
-  const inkGesture = useMemo(() => {
-    const toPoint = ({ x, y }: { x: number; y: number }): Point => [x / width, (y * NOTE_ASPECT_RATIO) / width];
-    return Gesture.Pan()
-      .withTestId("ink")
-      .runOnJS(true)
-      .minDistance(0)
-      .maxPointers(1)
-      .onBegin((event) => editor.beginInkGesture(toPoint(event)))
-      .onStart((event) => editor.ink.extendGesture(toPoint(event)))
-      .onUpdate((event) => editor.ink.extendGesture(toPoint(event)))
-      .onFinalize(() => editor.ink.finishGesture());
-  }, [editor, width]);
+  const pendingText = usePendingText(editor);
+  const texts = pendingText ? includePendingText(draft.texts, pendingText) : draft.texts;
+  const gesture = useTouchGesture(editor.touches, width);
+  const reportTextSize = useCallback((index: number, size: Vector) => elements.reportTextSize(index, size), [elements]);
 
   return (
     <>
-      <GestureDetector gesture={inkGesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={t("editor.drawingArea", { count: draft.strokes.length })}
-          style={styles.paper}
-        >
-          <NoteSurface
-            content={draft}
-            width={width}
-            photoUri={photoUri}
-            onTextLayout={(index, size) => editor.texts.reportSize(index, size)}
-          >
-            <ActiveInk ink={editor.ink} />
-            {isEraser && <EraserCursor ink={editor.ink} noteWidth={width} />}
-          </NoteSurface>
+      <WordMeasurer texts={texts} elements={elements} />
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.paper}>
+          <View accessible role="img" aria-label={t("editor.drawingArea", { count: draft.strokes.length })}>
+            <ZoomedView viewport={viewport} noteWidth={width}>
+              <NoteSurface
+                content={{ ...draft, strokes, texts }}
+                width={width}
+                photoUri={photoUri}
+                typedTextIndex={pendingText?.index}
+                onTextLayout={reportTextSize}
+              >
+                <ActiveInk ink={ink} />
+                {isEraser && <EraserCursor ink={ink} noteWidth={width} />}
+              </NoteSurface>
+            </ZoomedView>
+          </View>
+          {!pendingText && <ElementFrames editor={editor} noteWidth={width} />}
         </View>
       </GestureDetector>
       <View style={styles.border} />
-      {!isEraser && <TextControls editor={editor} texts={draft.texts} noteWidth={width} />}
+      <ResetZoomButton viewport={viewport} />
+      {pendingText ? (
+        <NoteTextInput editor={editor} pendingText={pendingText} noteWidth={width} />
+      ) : (
+        <ElementHandles editor={editor} noteWidth={width} />
+      )}
     </>
   );
 }

@@ -1,85 +1,70 @@
-import { hasRequiredContent } from "@lovesprig/core";
-import { t } from "@lovesprig/locales";
+import { hasRequiredContent, NOTE_ASPECT_RATIO } from "@lovesprig/core";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { NoteArea } from "@/components/drawing/note-area";
 import { DiscardGuard } from "@/components/forms/discard-guard";
-import { Button, IconButton } from "@/components/ui/button";
-import { CloseButton } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { SIZES, SPACING } from "@/constants/theme";
+import { usePendingText } from "@/hooks/editor/use-pending-text";
 import { useSendNote } from "@/hooks/editor/use-send-note";
 import { useStore } from "@/hooks/ui/use-store";
 
 import { DrawingSurface } from "./drawing-surface";
-import { EditorDialog, type EditorDialogProps } from "./editor-dialog";
+import { EditorHeader } from "./editor-header";
 import { EditorNotice } from "./editor-notice";
+import { type EditorProps, EditorSheet, type SheetName } from "./editor-sheet";
 import { EmptyCanvasHint } from "./empty-canvas-hint";
 import { Toolbar } from "./toolbar";
+import { TypingHeader, TypingToolbar } from "./typing-controls";
 
 /** The editing screen of a drawing or a cropped photo. */
-export function EditorView(props: EditorDialogProps): ReactNode {
+export function EditorView(props: EditorProps): ReactNode {
   const { editor } = props;
-  const { draft, undoStack, redoStack, isLocked, hasSaveFailed } = useStore(editor.document.state);
+  const { draft, isLocked, hasSaveFailed } = useStore(editor.document.state);
+  const pendingText = usePendingText(editor);
   const { status, sendNote } = useSendNote(editor);
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
-  // A dialog would stay above a screen that a link opens.
-  const isDialogVisible = useIsFocused() && (areOptionsOpen || draft.pendingInput !== undefined);
-  const canSend = hasRequiredContent(draft);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  // A sheet would stay above a screen that a link opens.
+  const isSheetVisible = useIsFocused() && (sheetName !== null || draft.pendingInput?.target === "description");
+  const isEmptyCanvas = draft.kind === "drawing" && !hasRequiredContent(draft) && !pendingText;
 
   useEffect(() => () => editor.finishInteraction(), [editor]);
 
   return (
     <Screen style={isLocked && styles.lockedScreen}>
       <View style={styles.header}>
-        <View style={styles.headerSide}>
-          <CloseButton />
-          <IconButton
-            icon="options"
-            label={t("editor.noteOptions")}
-            disabled={isLocked}
-            onPress={() => setAreOptionsOpen(true)}
+        {pendingText ? (
+          <TypingHeader editor={editor} text={pendingText.text} />
+        ) : (
+          <EditorHeader
+            editor={editor}
+            isSending={status === "sending"}
+            onSend={sendNote}
+            onOpenOptions={() => setSheetName("options")}
           />
-        </View>
-        <IconButton
-          icon="arrow-undo"
-          label={t("editor.undo")}
-          disabled={undoStack.length === 0}
-          onPress={() => editor.undoEdit()}
-        />
-        <IconButton
-          icon="arrow-redo"
-          label={t("editor.redo")}
-          disabled={redoStack.length === 0}
-          onPress={() => editor.redoEdit()}
-        />
-        <View style={[styles.headerSide, styles.headerEnd]}>
-          <Button
-            isCompact
-            label={t("editor.send")}
-            icon="paper-plane"
-            disabled={!canSend}
-            isLoading={status === "sending"}
-            onPress={sendNote}
-            style={styles.sendButton}
-          />
-        </View>
+        )}
       </View>
       <View style={styles.content}>
-        <NoteArea>
+        <NoteArea
+          focusedBand={pendingText && { center: pendingText.text.y, height: pendingText.size.y * NOTE_ASPECT_RATIO }}
+        >
           {(width) => (
             <>
               <DrawingSurface editor={editor} width={width} />
-              {draft.kind === "drawing" && !canSend && <EmptyCanvasHint editor={editor} />}
+              {isEmptyCanvas && <EmptyCanvasHint editor={editor} noteWidth={width} onOpenSheet={setSheetName} />}
               <EditorNotice editor={editor} hasSendFailed={status === "failed"} />
             </>
           )}
         </NoteArea>
-        <Toolbar editor={editor} />
+        {pendingText ? (
+          <TypingToolbar editor={editor} text={pendingText.text} />
+        ) : (
+          <Toolbar editor={editor} onOpenSheet={setSheetName} />
+        )}
       </View>
-      {isDialogVisible && <EditorDialog {...props} onCloseOptions={() => setAreOptionsOpen(false)} />}
+      {isSheetVisible && <EditorSheet {...props} sheetName={sheetName} onChangeSheet={setSheetName} />}
       <DiscardGuard hasUnsavedChanges={hasSaveFailed && !isLocked} />
     </Screen>
   );
@@ -87,10 +72,14 @@ export function EditorView(props: EditorDialogProps): ReactNode {
 
 const styles = StyleSheet.create({
   lockedScreen: { pointerEvents: "none" },
-  header: { height: SIZES.header, flexDirection: "row", alignItems: "center", paddingHorizontal: SPACING.sm },
-  headerSide: { flex: 1, flexDirection: "row" },
-  headerEnd: { justifyContent: "flex-end" },
-  sendButton: { marginRight: SPACING.xs },
+  header: {
+    height: SIZES.header,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+  },
   content: {
     flex: 1,
     width: "100%",
@@ -98,6 +87,6 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.xs,
   },
 });

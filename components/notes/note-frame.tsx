@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { NoteReplay } from "@/components/drawing/note-replay";
 import { Touchable } from "@/components/ui/touchable";
-import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
+import { getPaperColor } from "@/constants/note-backgrounds";
 import { RADII } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
 import { useFirstReplay } from "@/hooks/notes/use-first-replay";
@@ -81,7 +81,7 @@ export function NoteFrame({
       <View
         testID="note-frame"
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        style={[styles.paper, !isPhoto && { backgroundColor: NOTE_BACKGROUNDS[note.backgroundStyle].paperColor }]}
+        style={[styles.paper, !isPhoto && { backgroundColor: getPaperColor(note) }]}
       >
         {onPress ? <Touchable {...imageProps} onPress={onPress} /> : <View {...imageProps} accessible role="img" />}
         {isImageHidden && (

@@ -2,6 +2,7 @@ import type { NoteKind } from "@lovesprig/core";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { useCouple } from "@/hooks/couple/use-couple";
 import { useCoupleScope } from "@/hooks/couple/use-couple-scope";
 import { NoteEditor } from "@/services/editor/NoteEditor";
 import { reportUnexpectedError } from "@/services/errors/errors";
@@ -18,10 +19,11 @@ type DraftEditor = {
 /** Opens the saved draft of `kind` on mount. */
 export function useDraftEditor(kind: NoteKind): DraftEditor {
   const { drafts, outbox } = useCoupleScope();
+  const { apiLevel } = useCouple();
   const { data, submittedAt, isError, mutate } = useMutation({
     mutationFn: async (mode: "saved" | "empty") => {
       if (mode === "empty") await drafts.deleteDraft(kind);
-      return NoteEditor.openDraft(kind, { drafts, outbox });
+      return NoteEditor.openDraft(kind, { drafts, outbox, apiLevel });
     },
     onError: reportUnexpectedError,
   });

@@ -15,3 +15,8 @@ export function createFormResolver<Input extends FieldValues, Output>(
 ): Resolver<Input, unknown, Output> {
   return zodResolver(schema, { error: describeIssue });
 }
+
+/** Returns the message for the first rule of `schema` that `value` violates. */
+export function getValidationMessage(schema: z.ZodType, value: unknown): string | undefined {
+  return schema.safeParse(value, { error: describeIssue }).error?.issues[0]?.message;
+}

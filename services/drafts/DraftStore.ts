@@ -1,4 +1,12 @@
-import { noteContentSchema, stringifyStrokes, type NoteKind } from "@lovesprig/core";
+import {
+  colorSchema,
+  FONT_IDS,
+  MAX_STROKE_WIDTH_PX,
+  STROKE_TOOLS,
+  noteContentSchema,
+  stringifyStrokes,
+  type NoteKind,
+} from "@lovesprig/core";
 import { z } from "zod";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
@@ -6,12 +14,26 @@ import type { Bytes, FileStorage } from "@/services/platform";
 import { readJsonFile } from "@/services/storage/json-storage";
 
 /** Text that is typed but not confirmed. A numeric `target` is an index into `texts`, one past the end for a new text. */
-const pendingInputSchema = z.object({ target: z.union([z.int(), z.literal("description")]), value: z.string() });
+const pendingInputSchema = z.object({
+  target: z.union([z.int(), z.literal("description")]),
+  value: z.string(),
+  color: colorSchema.optional(),
+  fontId: z.enum(FONT_IDS).optional(),
+});
+
+const toolSchema = z.object({
+  strokeTool: z.enum(STROKE_TOOLS),
+  color: colorSchema,
+  widthPx: z.int().positive().max(MAX_STROKE_WIDTH_PX),
+  isEraser: z.boolean(),
+});
 
 const draftSchema = noteContentSchema.extend({
   /** Returned by `savePhoto`; null for a drawing. */
   photoPath: z.string().nullable(),
   pendingInput: pendingInputSchema.optional(),
+  /** The last tool that was chosen; absent until one is. */
+  tool: toolSchema.optional().catch(undefined),
 });
 
 /** A picked photo that is not cropped yet. */

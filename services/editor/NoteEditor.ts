@@ -1,14 +1,7 @@
-import {
-  createEmptyContent,
-  hasRequiredContent,
-  isBlank,
-  type BackgroundStyle,
-  type NoteKind,
-  type Point,
-} from "@lovesprig/core";
+import { API_LEVEL, createEmptyContent, hasRequiredContent, type NoteContent, type NoteKind } from "@lovesprig/core";
 
 import { INK_COLORS } from "@/constants/brush";
-import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
+import { getDefaultInkColor, type Paper } from "@/constants/note-backgrounds";
 import { Store } from "@/services/async/Store";
 import type { Draft, DraftStore, PendingInput } from "@/services/drafts/DraftStore";
 import type { Outbox } from "@/services/outbox/Outbox";
@@ -16,30 +9,40 @@ import type { NoteCapture } from "@/services/outbox/outbox-entry";
 import type { Bytes } from "@/services/platform";
 
 import { DraftDocument } from "./DraftDocument";
+import type { EditorDocument } from "./editor-document";
+import { ElementController } from "./ElementController";
 import { InkController, type InkTool } from "./InkController";
-import { getInputSchema } from "./input-schemas";
-import { TextController } from "./TextController";
+import { InputController } from "./InputController";
+import { createTouchHandlers, isLineTool } from "./touch-handlers";
+import { TouchRecognizer } from "./TouchRecognizer";
+import { Viewport } from "./Viewport";
 
-type EditorDependencies = { drafts: DraftStore; outbox: Pick<Outbox, "enqueueNote"> };
+type EditorDependencies = {
+  drafts: DraftStore;
+  outbox: Pick<Outbox, "enqueueNote">;
+  /** The server's. */
+  apiLevel?: number;
+};
 
-function getDefaultInkColor({ kind, backgroundStyle }: Draft): string {
-  return kind === "photo" ? INK_COLORS.White : NOTE_BACKGROUNDS[backgroundStyle].defaultInkColor;
-}
-
-/** Exchanges the default inks of two backgrounds in `item`, so that black ink turns white on dark paper, and back. */
-function swapDefaultInk<T extends { color: string }>(item: T, ...styles: [BackgroundStyle, BackgroundStyle]): T {
-  const colors = styles.map((style) => NOTE_BACKGROUNDS[style].defaultInkColor);
+/** Exchanges the default inks of two papers in `item`, so that black ink turns white on dark paper, and back. */
+function swapDefaultInk<T extends { color: string }>(item: T, colors: string[]): T {
   const otherColor = colors.includes(item.color) && colors.find((color) => color !== item.color);
   return otherColor ? { ...item, color: otherColor } : item;
 }
 
 /** The commands of the Canvas and Photo screens, on one draft. */
 export class NoteEditor {
-  readonly document: DraftDocument;
   readonly ink: InkController;
-  readonly texts: TextController;
+  readonly elements: ElementController;
+  readonly input: InputController;
+  readonly viewport = new Viewport();
+  readonly touches: TouchRecognizer;
+  /** Whether the server stores stroke tools, stickers, fonts, rotation and paper colours. */
+  readonly supportsRichContent: boolean;
   /** Null for a drawing, and until a photo is chosen. */
   readonly photoUri: Store<string | null>;
+  /** The undo stack right after `replaceContent`. Any later edit replaces it. */
+  private templateUndoStack: unknown;
 
   /** Opens the saved draft of `kind`, or an empty one. */
   static async openDraft(kind: NoteKind, dependencies: EditorDependencies): Promise<NoteEditor> {
@@ -48,37 +51,46 @@ export class NoteEditor {
       photoPath: null,
     };
     const photoUri = draft.photoPath && (await dependencies.drafts.getPhotoUri(draft.photoPath));
-    return new NoteEditor(draft, photoUri, dependencies);
+    return new NoteEditor(new DraftDocument(draft, dependencies.drafts), photoUri, dependencies);
   }
 
-  private constructor(
-    draft: Draft,
+  constructor(
+    readonly document: EditorDocument,
     photoUri: string | null,
     private readonly dependencies: EditorDependencies,
   ) {
-    this.document = new DraftDocument(draft, dependencies.drafts);
-    this.ink = new InkController(this.document, getDefaultInkColor(draft));
-    this.texts = new TextController(this.document);
+    const draft = document.getDraft();
+    this.supportsRichContent = (dependencies.apiLevel ?? API_LEVEL) >= 2;
     this.photoUri = new Store(photoUri);
+    this.ink = new InkController(document, draft.kind === "photo" ? INK_COLORS.White : getDefaultInkColor(draft));
+    this.ink.updateTool({ ...draft.tool, ...(!this.supportsRichContent && { strokeTool: "pen" }) });
+    this.elements = new ElementController(document, this.supportsRichContent);
+    this.input = new InputController(document, this.elements, () => this.ink.tool.getValue().color);
+
+    const { ink, elements, viewport } = this;
+    const getPressure = (): number | undefined => this.touches.pressure.getValue();
+    this.touches = new TouchRecognizer(
+      createTouchHandlers({ ink, elements, viewport, getPressure, editText: (index) => this.openInput(index) }),
+    );
+    viewport.renderedRegion.subscribe(() => ink.zoomFactor.setValue(1 / viewport.renderedRegion.getValue().size));
   }
 
-  /** Also recolours the selected text. */
+  /** Also recolours a text that the user tapped, but not one that is selected only because it was just written. */
   selectColor(color: string): void {
-    this.ink.updateTool({ color, isEraser: false });
-    const index = this.texts.selectedIndex.getValue();
-    if (index !== null) this.texts.updateText(index, { color });
+    const selection = this.elements.selection.getValue();
+    if (selection?.field === "texts" && selection.isExplicit) this.elements.updateElement(selection, { color });
+    else this.elements.clearSelection();
+    this.updateTool({ color, isEraser: false });
   }
 
   selectTool(tool: Partial<InkTool>): void {
-    this.texts.clearSelection();
-    this.ink.updateTool(tool);
+    this.elements.clearSelection();
+    this.updateTool(tool);
   }
 
-  /** While a text is selected, a tap only deselects it. */
-  beginInkGesture(sample: Point): void {
-    const hasSelection = this.texts.selectedIndex.getValue() !== null;
-    this.texts.clearSelection();
-    this.ink.beginGesture(sample, hasSelection);
+  selectWidth(widthPx: number): void {
+    this.selectTool({ widthPx });
+    this.restoreLineTool();
   }
 
   undoEdit(): void {
@@ -89,16 +101,36 @@ export class NoteEditor {
     this.runCommand(() => this.document.redoEdit());
   }
 
-  selectBackground(backgroundStyle: BackgroundStyle): void {
+  selectPaper(paper: Paper): void {
     this.runCommand(() => {
-      const { strokes, texts, backgroundStyle: previousStyle } = this.document.getDraft();
-      if (backgroundStyle === previousStyle) return;
+      const draft = this.document.getDraft();
+      if (paper.backgroundStyle === draft.backgroundStyle && paper.backgroundColor === draft.backgroundColor) return;
+      const inkColors = [draft, paper].map(getDefaultInkColor);
       this.document.applyEdit({
-        backgroundStyle,
-        strokes: strokes.map((stroke) => swapDefaultInk(stroke, previousStyle, backgroundStyle)),
-        texts: texts.map((text) => swapDefaultInk(text, previousStyle, backgroundStyle)),
+        ...paper,
+        strokes: draft.strokes.map((stroke) => swapDefaultInk(stroke, inkColors)),
+        texts: draft.texts.map((text) => swapDefaultInk(text, inkColors)),
       });
     });
+  }
+
+  addSticker(stickerId: string): void {
+    this.prepareElementEdit();
+    this.elements.addSticker(stickerId);
+  }
+
+  /** Whether `replaceContent` would remove anything that the user made. */
+  hasOwnContent(): boolean {
+    const { draft, undoStack } = this.document.state.getValue();
+    return this.input.isDirty() || (hasRequiredContent(draft) && undoStack !== this.templateUndoStack);
+  }
+
+  /** Replaces the whole note with a template, as one undo step. */
+  replaceContent({ description, ...content }: NoteContent): void {
+    this.prepareElementEdit();
+    this.runCommand(() => this.document.applyEdit(content));
+    this.document.amendDraft({ description, pendingInput: undefined });
+    this.templateUndoStack = this.document.state.getValue().undoStack;
   }
 
   /** Keeps the strokes and texts. A photo needs a text, so the input opens when there is none. */
@@ -112,47 +144,8 @@ export class NoteEditor {
   }
 
   openInput(target: PendingInput["target"]): void {
-    this.ink.updateTool({ isEraser: false });
-    this.document.amendDraft({ pendingInput: { target, value: this.getConfirmedText(target) } });
-  }
-
-  /** Whether `closeInput` would discard typed text. */
-  isInputDirty(): boolean {
-    const input = this.document.getDraft().pendingInput;
-    return input !== undefined && !isBlank(input.value) && input.value !== this.getConfirmedText(input.target);
-  }
-
-  updateInput(value: string): void {
-    const { pendingInput } = this.document.getDraft();
-    if (pendingInput && pendingInput.value !== value)
-      this.document.amendDraft({ pendingInput: { ...pendingInput, value } });
-  }
-
-  /** Has no effect while the input is invalid. */
-  submitInput(): void {
-    const { pendingInput, texts } = this.document.getDraft();
-    if (!pendingInput) return;
-    const { target, value } = pendingInput;
-    const { success, data: text } = getInputSchema(target).safeParse(value);
-    if (!success) return;
-    if (target === "description") this.document.amendDraft({ description: text || null });
-    else {
-      if (target < texts.length) this.texts.updateText(target, { text });
-      else this.texts.addText(text, this.ink.tool.getValue().color);
-      this.texts.selectedIndex.setValue(target);
-    }
-    this.closeInput();
-  }
-
-  /** For the back button, which must not discard typed text. */
-  dismissInput(): void {
-    this.submitInput();
-    const { pendingInput } = this.document.getDraft();
-    if (pendingInput && isBlank(pendingInput.value)) this.closeInput();
-  }
-
-  closeInput(): void {
-    this.document.amendDraft({ pendingInput: undefined });
+    this.prepareElementEdit();
+    this.input.openInput(target);
   }
 
   /** Resolves to whether this call queued the note. If it rejects, the draft is intact and editable. */
@@ -170,21 +163,35 @@ export class NoteEditor {
   /** A second finger can press a button during a gesture. */
   finishInteraction(): void {
     this.ink.finishGesture();
-    this.texts.clearSelection();
+    this.elements.clearSelection();
   }
 
-  private getConfirmedText(target: PendingInput["target"]): string {
-    const { texts, description } = this.document.getDraft();
-    return (target === "description" ? description : texts[target]?.text) ?? "";
+  /** Saves the tool with the draft. */
+  private updateTool(changes: Partial<InkTool>): void {
+    const previousTool = this.ink.tool.getValue();
+    this.ink.updateTool(changes);
+    const tool = this.ink.tool.getValue();
+    if (JSON.stringify(tool) !== JSON.stringify(previousTool)) this.document.amendDraft({ tool });
+  }
+
+  private restoreLineTool(): void {
+    this.updateTool({ isEraser: false });
+    if (!isLineTool(this.ink.tool.getValue())) this.updateTool({ strokeTool: "pen" });
+  }
+
+  /** Shows the whole note, with a tool that can select. */
+  private prepareElementEdit(): void {
+    this.finishInteraction();
+    this.restoreLineTool();
+    this.viewport.resetZoom();
   }
 
   /** Runs a `command` that may replace all content, and keeps the brush legible on the resulting background. */
   private runCommand(command: () => void): void {
     this.finishInteraction();
-    const previousStyle = this.document.getDraft().backgroundStyle;
+    const previousDraft = this.document.getDraft();
     command();
-    this.ink.updateTool(
-      swapDefaultInk(this.ink.tool.getValue(), previousStyle, this.document.getDraft().backgroundStyle),
-    );
+    const inkColors = [previousDraft, this.document.getDraft()].map(getDefaultInkColor);
+    this.updateTool(swapDefaultInk(this.ink.tool.getValue(), inkColors));
   }
 }

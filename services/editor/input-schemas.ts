@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import type { PendingInput } from "@/services/drafts/DraftStore";
 
-import { MAX_TEXT_LINE_COUNT } from "./text-placement";
+import { MAX_TEXT_LINE_COUNT } from "./element-placement";
 
 const textInputSchema = z
   .string()

@@ -8,6 +8,19 @@ describe("formatNoteLabel", () => {
     expect(formatNoteLabel(buildNote(), "Noah", "Just now")).toBe("Drawing from Noah, Just now");
   });
 
+  it("names each kind of sticker once", () => {
+    const stickers = ["cake", "heart", "cake"].map((stickerId) => ({
+      stickerId,
+      x: 0,
+      y: 0,
+      scale: 1,
+      rotationDegrees: 0,
+    }));
+    expect(formatNoteLabel(buildNote({ stickers }), "Noah", "Just now")).toBe(
+      "Drawing from Noah, Just now. Sticker: Birthday cake. Sticker: Happy heart",
+    );
+  });
+
   it("reads the texts from top to bottom, then the description", () => {
     const style = { x: 0.5, scale: 1, color: "#222222" };
     const texts = [

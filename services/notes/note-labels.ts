@@ -1,5 +1,6 @@
 import { t } from "@lovesprig/locales";
 
+import { getStickerName } from "@/services/cards/sticker-names";
 import type { DeliveryState } from "@/services/outbox/outbox-entry";
 
 import type { ListedNote } from "./note-list";
@@ -15,14 +16,17 @@ export function getNoteStatus(note: ListedNote): NoteStatus {
   return note.outboxEntry?.deliveryState ?? (note.seenAt === null ? "sent" : "seen");
 }
 
-/** The accessible name of a note. Texts are read from top to bottom. `senderName` is null for the user's own. */
+/** The accessible name of a note. Texts are read from top to bottom, then each kind of sticker. `senderName` is null for the user's own. */
 export function formatNoteLabel(
-  { kind, texts, description }: ListedNote,
+  { kind, texts, stickers, description }: ListedNote,
   senderName: string | null,
   time: string,
 ): string {
   const quotedTexts = [...texts].sort((upper, lower) => upper.y - lower.y).map(({ text }) => `“${text}”`);
+  const stickerLabels = new Set(
+    stickers.map(({ stickerId }) => t("editor.stickerLabel", { name: getStickerName(stickerId) })),
+  );
   const summary =
     senderName === null ? t(`notes.ownLabel.${kind}`, { time }) : t(`notes.partnerLabel.${kind}`, { senderName, time });
-  return [summary, ...quotedTexts, description].filter(Boolean).join(". ");
+  return [summary, ...quotedTexts, ...stickerLabels, description].filter(Boolean).join(". ");
 }

@@ -8,6 +8,7 @@ it.each([
   [1200, 1800, 1200, 1500],
   [8000, 6000, 1280, 1600],
   [400, 300, 240, 300],
+  [1170, 2532, 1168, 1460],
   [1, 1, 1, 1],
 ])("turns a photo of %d×%d into %d×%d", (width, height, expectedWidth, expectedHeight) => {
   const size = getOutputSize(getCropRectangle(CENTERED_TRANSFORM, { width, height }));

@@ -49,9 +49,11 @@ export function getCropRectangle({ zoom, x, y }: CropTransform, photo: Size): Cr
   return { originX: getOrigin(photo.width - width, x), originY: getOrigin(photo.height - height, y), width, height };
 }
 
-/** Downscales to `PHOTO_MAX_SIDE_PX`, and never upscales. */
-export function getOutputSize({ width, height }: Size): Size {
-  return height > PHOTO_MAX_SIDE_PX
-    ? { width: PHOTO_MAX_SIDE_PX * NOTE_ASPECT_RATIO, height: PHOTO_MAX_SIDE_PX }
-    : { width, height };
+/**
+ * Downscales to `PHOTO_MAX_SIDE_PX`, and never upscales. The size is exactly 4:5, because flattening would blend a
+ * partly covered row with white.
+ */
+export function getOutputSize(size: Size): Size {
+  const unitPx = Math.floor(Math.min(size.width / 4, size.height / 5, PHOTO_MAX_SIDE_PX / 5));
+  return unitPx > 0 ? { width: 4 * unitPx, height: 5 * unitPx } : { width: size.width, height: size.height };
 }

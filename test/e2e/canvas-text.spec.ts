@@ -49,10 +49,11 @@ test("a text can be edited, dragged, resized, recoloured and deleted", async ({ 
   await getTextBox(page, "helo").click();
   await getButton(page, "Edit text").click();
   await expect(page.getByRole("textbox")).toHaveValue("helo");
+  await getOption(page, "Purple").click();
   await submitText(page, "hello");
   await dragElement(getTextBox(page, "hello"), -50, -120);
   await dragElement(page.getByRole("slider", { name: "Text size" }), 40, 30);
-  await getOption(page, "Purple").click();
+  await dragElement(page.getByRole("slider", { name: "Text rotation" }), -10, -50);
   await dragElement(getTextBox(page, "hello"), 100, 250);
   await getButton(page, "Undo").click();
   await expectStrokeCount(page, 0);
@@ -63,6 +64,7 @@ test("a text can be edited, dragged, resized, recoloured and deleted", async ({ 
     { text: "hello", color: INK_COLORS.Purple, x: expect.closeTo(0.37, 1), y: expect.closeTo(0.25, 1) },
   ]);
   expect(texts[0]!.scale).toBeGreaterThan(1.8);
+  expect(texts[0]!.rotationDegrees).toBeGreaterThan(15);
 });
 
 test("a text stays inside the note, and wraps alike at every size", async ({ server, openPhone }) => {
@@ -73,6 +75,13 @@ test("a text stays inside the note, and wraps alike at every size", async ({ ser
   await dragElement(page.getByRole("slider", { name: "Text size" }), 140, 200);
   await dragElement(getTextBox(page, "hi"), 190, -330);
   await expectInsideNote(page, "hi");
+
+  await getButton(page, "Edit text").click();
+  await submitText(page, "Happy anniversary");
+  await page.getByRole("slider", { name: "Text size" }).click({ clickCount: 3 });
+  const countLines = (element: HTMLElement) =>
+    Math.round(element.offsetHeight / parseFloat(getComputedStyle(element).lineHeight));
+  await expect.poll(() => getDrawingArea(page).getByText("Happy anniversary").evaluate(countLines)).toBe(2);
 
   await getButton(page, "Edit text").click();
   await submitText(page, LONG_TEXT);

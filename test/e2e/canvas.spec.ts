@@ -16,6 +16,7 @@ import { expect, test, VIEWPORTS } from "./support/fixtures";
 import { expectImageLoaded, getNoteImage, getPartnerNote } from "./support/notes";
 import { downloadReceivedNote, expectPixel } from "./support/received-note";
 import { INK_COLORS } from "../../constants/brush";
+import { INK_SHADES } from "../../constants/ink-shades";
 import { NOTE_BACKGROUNDS } from "../../constants/note-backgrounds";
 
 const createLine = (...points: Point[]) => points;
@@ -143,29 +144,36 @@ test("a double tap on Send sends one note", async ({ server, openPhone }) => {
     .toMatchObject([{ texts: [{ text: "next" }] }, { texts: [{ text: "once" }] }]);
 });
 
-test("a background needs premium, and arrives with legible default ink", async ({ server, openPhone }) => {
+test("a patterned paper needs premium, and a dark one arrives with legible default ink", async ({
+  server,
+  openPhone,
+}) => {
   const [alex, sam] = await server.createCouple();
   const { page } = await openPhone({ account: alex });
   const recipient = await openPhone({ account: sam });
   await openCanvas(page);
   await drawStroke(page);
   await getButton(page, "Note options").click();
-  await expect(page.getByRole("radio", { name: "needs Premium" })).toHaveCount(4);
-  await getOption(page, "Dark, needs Premium").click();
+  await getButton(page, "Change paper").click();
+  await expect(page.getByRole("radio", { name: "needs Premium" })).toHaveCount(2);
+  await getOption(page, "Lined, needs Premium").click();
   await getButton(page, "Subscribe").click();
   await expect(getButton(page, "Subscribe")).toBeHidden();
   await getButton(page, "Close").click();
 
-  await getButton(page, "Note options").click();
-  await getOption(page, "Dark").click();
+  for (const name of ["Lined", "Purple, shade 6 of 6"]) {
+    await getButton(page, "Note options").click();
+    await getButton(page, "Change paper").click();
+    await getOption(page, name).click();
+  }
   await expect(getOption(page, "White")).toBeChecked();
   await pressSend(page);
 
   await expectImageLoaded(getPartnerNote(recipient.page));
   const { note, render } = await downloadReceivedNote(sam);
-  expect(note.backgroundStyle).toBe("dark");
+  expect(note).toMatchObject({ backgroundStyle: "lined", backgroundColor: INK_SHADES.Purple[5] });
   await expectPixel(render, [0.5, 0.25], INK_COLORS.White);
-  await expectPixel(render, [0, 0], NOTE_BACKGROUNDS.dark.paperColor);
+  await expectPixel(render, [0, 0], INK_SHADES.Purple[5]);
 });
 
 test("every control fits a 320×568 screen with a 44-point target", async ({ server, openPhone }) => {

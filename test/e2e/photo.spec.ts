@@ -102,6 +102,21 @@ test("a transparent PNG arrives on white", async ({ server, openPhone }) => {
   for (const offset of [0, 1]) await expectPixel(photo, [offset, offset], "#FFFFFF");
 });
 
+test("a black screenshot arrives without a pale edge", async ({ server, openPhone }) => {
+  const [alex, sam] = await server.createCouple();
+  const { page } = await openPhone({ account: alex, deviceScaleFactor: 3 });
+  const buffer = await sharp({ create: { width: 1170, height: 2532, channels: 3, background: "black" } })
+    .png()
+    .toBuffer();
+  await sendPhoto(page, { file: { buffer, name: "screenshot.png", mimeType: "image/png" }, text: "شكرا!" });
+
+  const { photo, render } = await downloadReceivedNote(sam);
+  for (const image of [photo, render]) {
+    const values = await sharp(image).removeAlpha().greyscale().raw().toBuffer();
+    expect(Math.max(...values.subarray(-4000))).toBeLessThan(12);
+  }
+});
+
 test("a drawing on a photo arrives, and the eraser removes only strokes", async ({ server, openPhone }) => {
   const [alex, sam] = await server.createCouple();
   const { page } = await openPhone({ account: alex });

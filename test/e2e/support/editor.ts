@@ -9,6 +9,8 @@ export const DEFAULT_STROKE: Point[] = [
   [0.8, 0.25],
 ];
 
+const PINCH_STEP_COUNT = 10;
+
 export type PhotoFile = { buffer: Buffer; name?: string; mimeType?: string };
 
 export function getButton(page: Page, name: string): Locator {
@@ -48,14 +50,14 @@ export async function drawStroke(page: Page, points: Point[] = DEFAULT_STROKE, s
   await page.mouse.up();
 }
 
-/** Fills the open text or description dialog and confirms it. */
+/** Fills the open text or description field and confirms it. */
 export async function submitText(page: Page, text: string): Promise<void> {
   await page.getByRole("textbox").fill(text);
   await getButton(page, "Done").click();
   await expect(page.getByRole("textbox")).toBeHidden();
 }
 
-/** The new text stays selected, so a colour chosen next applies to it. */
+/** The new text stays selected, so a drag that starts on it moves it. */
 export async function addText(page: Page, text: string): Promise<void> {
   await getButton(page, "Add text").click();
   await submitText(page, text);
@@ -115,4 +117,27 @@ export async function dragElement(element: Locator, deltaX: number, deltaY: numb
   await mouse.down();
   await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 20 });
   await mouse.up();
+}
+
+/** Chooses from the open sheet of shades. `position` runs from 1, the lightest, to 6. */
+export async function pickShade(page: Page, family: string, position: number): Promise<void> {
+  await getOption(page, `${family}, shade ${position} of 6`).click();
+  await expect(page.getByTestId("input-blocker")).toHaveCount(0);
+}
+
+/** Moves two fingers from `starts` to `ends`, which are normalised. The phone needs `hasTouch`. */
+export async function pinchNote(page: Page, starts: [Point, Point], ends: [Point, Point]): Promise<void> {
+  const box = (await getDrawingArea(page).boundingBox())!;
+  const toTouchPoints = (points: Point[]) =>
+    points.map(([x, y], id) => ({ id, x: box.x + x * box.width, y: box.y + y * box.height }));
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: toTouchPoints(starts) });
+  for (let step = 1; step <= PINCH_STEP_COUNT; step++) {
+    const points = starts.map(
+      (start, id) =>
+        start.map((value, axis) => value + ((ends[id]![axis]! - value) * step) / PINCH_STEP_COUNT) as Point,
+    );
+    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: toTouchPoints(points) });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }

@@ -1,0 +1,192 @@
+import { t } from "@lovesprig/locales";
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { DialogActions } from "@/components/ui/dialog";
+import { ErrorMessage } from "@/components/ui/error-message";
+import { ListRow, RowGroup } from "@/components/ui/list-row";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useStore } from "@/hooks/ui/use-store";
+import { type CardId, createCardContent } from "@/services/cards/card-templates";
+import type { NoteEditor } from "@/services/editor/NoteEditor";
+import { getErrorMessage } from "@/services/errors/error-messages";
+
+import { CardPicker } from "./card-picker";
+import { ShadePalette } from "./color-palette";
+import { DescriptionForm } from "./description-form";
+import { PaperPicker } from "./paper-picker";
+import { StickerPicker } from "./sticker-picker";
+
+export type SheetName = "options" | "paper" | "cards" | "stickers" | "shades" | "startOver";
+
+export type EditorProps = {
+  editor: NoteEditor;
+  /** Called after the draft is deleted. */
+  onDiscard: () => void;
+  onChangePhoto?: () => void;
+};
+
+type EditorSheetProps = EditorProps & {
+  sheetName: SheetName | null;
+  onChangeSheet: (sheetName: SheetName | null) => void;
+};
+
+/**
+ * Shows the description while it is typed, and `sheetName` otherwise. Every step returns the same `Sheet`, because iOS
+ * cannot present one while it dismisses another.
+ */
+export function EditorSheet({
+  editor,
+  sheetName,
+  onChangeSheet,
+  onDiscard,
+  onChangePhoto,
+}: EditorSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const { draft } = useStore(editor.document.state);
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const [pendingCardId, setPendingCardId] = useState<CardId | null>(null);
+  const discard = useMutation({ mutationFn: () => editor.discardDraft(), onSuccess: onDiscard });
+  const closeSheet = (): void => onChangeSheet(null);
+  const openPaywall = (): void => closeAndRun(() => navigation.navigate("Paywall"));
+  const applyCard = (cardId: CardId): void => closeAndRun(() => editor.replaceContent(createCardContent(cardId)));
+
+  function closeAndRun(action: () => void): void {
+    closeSheet();
+    action();
+  }
+
+  function renderContent(name: SheetName): ReactNode {
+    switch (name) {
+      case "shades":
+        return (
+          <ShadePalette
+            label={t("editor.colour")}
+            value={editor.ink.tool.getValue().color}
+            onChange={(color) => closeAndRun(() => editor.selectColor(color))}
+          />
+        );
+      case "stickers":
+        return (
+          <StickerPicker onSelect={(id) => closeAndRun(() => editor.addSticker(id))} onPremiumRequired={openPaywall} />
+        );
+      case "paper":
+        return (
+          <PaperPicker
+            value={draft}
+            hasColors={editor.supportsRichContent}
+            onChange={(paper) => closeAndRun(() => editor.selectPaper(paper))}
+            onPremiumRequired={openPaywall}
+          />
+        );
+      case "cards":
+        return (
+          <CardPicker
+            onSelect={editor.hasOwnContent() ? setPendingCardId : applyCard}
+            onPremiumRequired={openPaywall}
+          />
+        );
+      case "startOver":
+        return (
+          <Confirmation
+            message={t("editor.startOverMessage")}
+            label={t("editor.startOver")}
+            isPending={discard.isPending}
+            error={discard.error}
+            onConfirm={discard.mutate}
+            onCancel={closeSheet}
+          />
+        );
+      case "options":
+        return (
+          <RowGroup>
+            {draft.kind === "drawing" && (
+              <ListRow icon="color-palette" title={t("editor.changePaper")} onPress={() => onChangeSheet("paper")} />
+            )}
+            {draft.kind === "drawing" && editor.supportsRichContent && (
+              <ListRow icon="gift" title={t("editor.startFromCard")} onPress={() => onChangeSheet("cards")} />
+            )}
+            {onChangePhoto && (
+              <ListRow icon="image" title={t("editor.changePhoto")} onPress={() => closeAndRun(onChangePhoto)} />
+            )}
+            <ListRow
+              icon="chatbox-ellipses"
+              title={t("editor.description")}
+              detail={draft.description ?? t("editor.forScreenReaders")}
+              onPress={() => closeAndRun(() => editor.input.openInput("description"))}
+            />
+            <ListRow
+              isDestructive
+              icon="trash"
+              title={t("editor.startOver")}
+              onPress={() => onChangeSheet("startOver")}
+            />
+          </RowGroup>
+        );
+    }
+  }
+
+  if (isConfirmingCancel)
+    return (
+      <Sheet title={t("editor.discardWhatYouTypedQuestion")} onClose={() => setIsConfirmingCancel(false)}>
+        <Confirmation
+          label={t("common.discard")}
+          onConfirm={() => editor.input.closeInput()}
+          onCancel={() => setIsConfirmingCancel(false)}
+        />
+      </Sheet>
+    );
+  if (draft.pendingInput?.target === "description")
+    return (
+      <Sheet title={t("editor.describeYourNote")} onClose={() => editor.input.submitInput()}>
+        <DescriptionForm
+          input={editor.input}
+          initialValue={draft.pendingInput.value}
+          onCancel={() => (editor.input.isDirty() ? setIsConfirmingCancel(true) : editor.input.closeInput())}
+        />
+      </Sheet>
+    );
+  if (pendingCardId)
+    return (
+      <Sheet title={t("editor.replaceDraftQuestion")} onClose={closeSheet}>
+        <Confirmation
+          message={t("editor.replaceDraftMessage")}
+          label={t("editor.useCard")}
+          onConfirm={() => applyCard(pendingCardId)}
+          onCancel={closeSheet}
+        />
+      </Sheet>
+    );
+  return (
+    sheetName && (
+      <Sheet title={t(`editor.sheet.${sheetName}`)} onClose={closeSheet}>
+        {renderContent(sheetName)}
+      </Sheet>
+    )
+  );
+}
+
+type ConfirmationProps = {
+  message?: string;
+  label: string;
+  isPending?: boolean;
+  error?: Error | null;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+function Confirmation({ message, label, isPending, error, onConfirm, onCancel }: ConfirmationProps): ReactNode {
+  return (
+    <>
+      {message !== undefined && <Text color="textMuted">{message}</Text>}
+      {error && <ErrorMessage message={getErrorMessage(error)} />}
+      <DialogActions>
+        <Button label={label} variant="danger" disabled={isPending} onPress={onConfirm} />
+        <Button label={t("common.keepEditing")} variant="text" onPress={onCancel} />
+      </DialogActions>
+    </>
+  );
+}
