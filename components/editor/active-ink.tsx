@@ -1,5 +1,5 @@
-import { getStrokePaint, NOTE_ASPECT_RATIO, type Point, RENDER_WIDTH_PX } from "@lovesprig/core";
-import { type ReactNode, useEffect } from "react";
+import { getStrokePaint, NOTE_ASPECT_RATIO, type Point, RENDER_WIDTH_PX, type StrokeStyle } from "@lovesprig/core";
+import { memo, type ReactNode, useDeferredValue, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedProps, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { Path } from "react-native-svg";
@@ -18,7 +18,10 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 type ActiveInkProps = { ink: InkController };
 
-/** The key replaces the active path in the same React commit that shows its result, so that no frame lacks both. */
+/**
+ * The editor draws the strokes as a deferred value. The path of a finished gesture stays until that same deferred
+ * commit shows its result, so that no frame lacks both.
+ */
 export function ActiveInk({ ink }: ActiveInkProps): ReactNode {
   useEffect(
     () =>
@@ -27,27 +30,43 @@ export function ActiveInk({ ink }: ActiveInkProps): ReactNode {
       }),
     [ink],
   );
+  useStore(ink.tool);
+  useStore(ink.zoomFactor);
+  const finishedCount = useStore(ink.finishedGestureCount);
+  const drawnCount = useDeferredValue(finishedCount);
+  const gestureIndexes = Array.from({ length: finishedCount - drawnCount + 1 }, (_, offset) => drawnCount + offset);
   return (
     <SvgLayer>
-      <ActivePath key={useStore(ink.finishedGestureCount)} ink={ink} />
+      {gestureIndexes.map((index) => (
+        <ActivePath
+          key={index}
+          ink={ink}
+          gestureIndex={index}
+          style={ink.getActivePathStyle()}
+          isFinished={index < finishedCount}
+        />
+      ))}
     </SvgLayer>
   );
 }
 
-function ActivePath({ ink }: ActiveInkProps): ReactNode {
-  useStore(ink.tool);
-  useStore(ink.zoomFactor);
+type ActivePathProps = ActiveInkProps & { gestureIndex: number; style: StrokeStyle; isFinished: boolean };
+
+/** A finished path is not rendered again, so it keeps its style when the tool changes. */
+const ActivePath = memo(GesturePath, (_previous, { isFinished }) => isFinished);
+
+function GesturePath({ ink, gestureIndex, style }: ActivePathProps): ReactNode {
   const path = useSharedValue(ink.activePath.getValue() ?? EMPTY_PATH);
   const animatedProps = useAnimatedProps(() => ({ d: path.get() }));
   useEffect(
     () =>
       ink.activePath.subscribe(() => {
         const activePath = ink.activePath.getValue();
-        if (activePath) path.set(activePath);
+        if (activePath && ink.finishedGestureCount.getValue() === gestureIndex) path.set(activePath);
       }),
-    [ink, path],
+    [ink, gestureIndex, path],
   );
-  return <AnimatedPath {...getStrokePaint(ink.getActivePathStyle())} animatedProps={animatedProps} />;
+  return <AnimatedPath {...getStrokePaint(style)} animatedProps={animatedProps} />;
 }
 
 type EraserCursorProps = ActiveInkProps & { noteWidth: number };

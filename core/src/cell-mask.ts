@@ -74,6 +74,21 @@ export function dilateMask(mask: CellMask, { hasDiagonals, isOutsideSet }: Dilat
   return result;
 }
 
+/** Moves the 4 neighbours of each cell of `mask` from `available` into `mask`. Changes both in place. */
+export function claimNeighbors(mask: CellMask, available: CellMask): void {
+  const source = mask.slice();
+  for (let index = 0; index < WORD_COUNT; index++) {
+    if (available[index] === 0) continue;
+    let bits = (source[index]! << 1) | (source[index]! >>> 1);
+    if (index >= WORDS_PER_ROW) bits |= source[index - WORDS_PER_ROW]!;
+    if (index < WORD_COUNT - WORDS_PER_ROW) bits |= source[index + WORDS_PER_ROW]!;
+    if (index % WORDS_PER_ROW > 0) bits |= source[index - 1]! >>> 31;
+    if ((index + 1) % WORDS_PER_ROW > 0) bits |= source[index + 1]! << 31;
+    mask[index]! |= bits & available[index]!;
+    available[index]! &= ~bits;
+  }
+}
+
 /** Returns `seeds` and the cells that they reach by horizontal and vertical steps outside `barrier`. */
 export function floodMask(seeds: CellMask, barrier: CellMask): CellMask {
   const region = seeds.slice();

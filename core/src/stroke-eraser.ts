@@ -1,5 +1,6 @@
 import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "./limits";
 import type { Point, Stroke } from "./note-content";
+import { clamp } from "./scalars";
 import {
   extractSection,
   getDistancePx,
@@ -108,6 +109,15 @@ function intersectCapsule(segment: Segment, axis: Segment, radius: number): Inte
   return intersectIntervals(joinIntervals(circles, intersectRectangle(segment, axis, radius)), [0, 1]);
 }
 
+function getAxisDistance(point: Point, { start, end }: Segment): number {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const offsetX = point[0] * RENDER_WIDTH_PX - start.x;
+  const offsetY = point[1] * RENDER_HEIGHT_PX - start.y;
+  const fraction = clamp((offsetX * deltaX + offsetY * deltaY) / (deltaX * deltaX + deltaY * deltaY) || 0, 0, 1);
+  return Math.sqrt((offsetX - fraction * deltaX) ** 2 + (offsetY - fraction * deltaY) ** 2);
+}
+
 /** Returns the covered interval by segment index. A single point counts as one segment of zero length. */
 function findCuts(points: Point[], axis: Segment, sweepBounds: Bounds, radius: number): Map<number, Interval> | null {
   const segmentCount = Math.max(1, points.length - 1);
@@ -117,6 +127,14 @@ function findCuts(points: Point[], axis: Segment, sweepBounds: Bounds, radius: n
     const start = points[index]!;
     const end = points[index + 1] ?? start;
     if (!overlapsBounds(start, end, sweepBounds)) continue;
+    // The distance of its farther end decides most segments, without an intersection.
+    const distance = Math.max(getAxisDistance(start, axis), getAxisDistance(end, axis));
+    if (distance <= radius) {
+      (cuts ??= new Map()).set(index, [0, 1]);
+      isTouched = true;
+      continue;
+    }
+    if (distance - getDistancePx(start, end) > radius + CUT_MARGIN_PX) continue;
     const segment = { start: toRenderPoint(start), end: toRenderPoint(end) };
     const interval = intersectCapsule(segment, axis, radius + CUT_MARGIN_PX);
     if (!interval) continue;

@@ -2,6 +2,7 @@ import {
   addCell,
   type Cell,
   type CellMask,
+  claimNeighbors,
   COLUMN_COUNT,
   createMask,
   dilateMask,
@@ -51,13 +52,14 @@ function fitDisc(seed: Cell, barrier: CellMask): Disc {
  */
 function findEnclosedArea(seed: Cell, barrier: CellMask): CellMask {
   const { center, radius, blocked, narrow } = fitDisc(seed, barrier);
-  let area = createMask();
-  addCell(area, center.column, center.row);
-  area = floodMask(area, blocked);
-  let otherAreas = floodMask(invertMask(uniteMasks(narrow, area)), blocked);
+  const centerMask = createMask();
+  addCell(centerMask, center.column, center.row);
+  const area = floodMask(centerMask, blocked);
+  const otherAreas = floodMask(invertMask(uniteMasks(narrow, area)), blocked);
+  const available = invertMask(uniteMasks(barrier, uniteMasks(area, otherAreas)));
   for (let step = 0; step < 2 * radius; step++) {
-    otherAreas = subtractMask(dilateMask(otherAreas), uniteMasks(barrier, area));
-    area = subtractMask(dilateMask(area), uniteMasks(barrier, otherAreas));
+    claimNeighbors(otherAreas, available);
+    claimNeighbors(area, available);
   }
   return floodMask(area, uniteMasks(barrier, otherAreas));
 }

@@ -13,7 +13,9 @@ export function toRenderPoint(point: Point): RenderPoint {
 }
 
 export function getDistancePx(start: Point, end: Point): number {
-  return Math.hypot((end[0] - start[0]) * RENDER_WIDTH_PX, (end[1] - start[1]) * RENDER_HEIGHT_PX);
+  const deltaX = (end[0] - start[0]) * RENDER_WIDTH_PX;
+  const deltaY = (end[1] - start[1]) * RENDER_HEIGHT_PX;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 function quantizeCoordinate(coordinate: number): number {

@@ -1,14 +1,12 @@
 import {
   countPoints,
-  type EraserSweep,
   eraseStrokes,
-  getStrokePath,
-  getStrokesByteLength,
   MIN_POINT_SPACING_PX,
+  StrokeBuilder,
+  type EraserSweep,
   type NoteKind,
   type Point,
   type Stroke,
-  StrokeBuilder,
 } from "@lovesprig/core";
 
 import { GestureTrace } from "./GestureTrace";
@@ -41,15 +39,11 @@ export class EraserGesture implements InkGesture {
     const createBuilder = (): StrokeBuilder => new StrokeBuilder(MIN_POINT_SPACING_PX / zoomFactor);
     this.trace = new GestureTrace(createBuilder, Infinity, (start, end) => {
       const sweep = { start, end, radiusPx };
-      const previousStrokes = this.remainingStrokes;
       this.sweeps.push(sweep);
-      this.remainingStrokes = eraseStrokes(previousStrokes, sweep);
+      this.remainingStrokes = eraseStrokes(this.remainingStrokes, sweep);
       options.onMove(end);
       if (isLive) options.onStrokesChange(this.remainingStrokes);
-      else {
-        options.onPathChange(this.trace.getPath());
-        this.formatFinalFragments(previousStrokes);
-      }
+      else options.onPathChange(this.trace.getPath());
     });
   }
 
@@ -60,13 +54,5 @@ export class EraserGesture implements InkGesture {
   /** Repeats the sweeps when `strokes` changed during the gesture. */
   editStrokes(strokes: Stroke[]): Stroke[] {
     return strokes === this.options.strokes ? this.remainingStrokes : this.sweeps.reduce(eraseStrokes, strokes);
-  }
-
-  /** Caches the path and JSON of each fragment that the eraser has left, so that the last frame need not format them all. */
-  private formatFinalFragments(previousStrokes: Stroke[]): void {
-    const previousSet = new Set(previousStrokes);
-    const untouchedStrokes = this.remainingStrokes.filter((stroke) => previousSet.has(stroke));
-    for (const stroke of untouchedStrokes) getStrokePath(stroke);
-    getStrokesByteLength(untouchedStrokes);
   }
 }
