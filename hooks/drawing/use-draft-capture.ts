@@ -57,14 +57,15 @@ export function useDraftCapture(editor: NoteEditor): (content: NoteContent) => P
   const photoUri = useStore(editor.photoUri);
   const { draft } = useStore(editor.document.state);
   const summaryJson = stringifySummary(draft);
+  const isTyping = draft.pendingInput !== undefined;
   const earlyCaptureRef = useRef<EarlyCapture | null>(null);
 
   useEffect(() => {
-    if (!isVisible) return;
+    if (!isVisible || isTyping) return;
     const controller = new AbortController();
     const timer = setTimeout(() => {
       const { draft: content, isLocked } = editor.document.state.getValue();
-      if (isLocked || editor.ink.activePath.getValue() !== null || !canCaptureEarly(content)) return;
+      if (isLocked || editor.touches.isActive.getValue() || !canCaptureEarly(content)) return;
       const result = captureImages(captureNote, content, photoUri, controller.signal).catch(() => null);
       earlyCaptureRef.current = { content, result };
     }, EARLY_CAPTURE_DELAY_MS);
@@ -73,7 +74,7 @@ export function useDraftCapture(editor: NoteEditor): (content: NoteContent) => P
       controller.abort();
       earlyCaptureRef.current = null;
     };
-  }, [captureNote, editor, isVisible, photoUri, draft.strokes, summaryJson]);
+  }, [captureNote, editor, isVisible, isTyping, photoUri, draft.strokes, summaryJson]);
 
   return async (content) => {
     const earlyCapture = earlyCaptureRef.current;
