@@ -6,7 +6,6 @@ import { ScrollView, View } from "react-native";
 import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-
 import { FONT_ASSETS } from "@/constants/font-assets";
 import { COLORS_BY_SCHEME, RADII, SPACING } from "@/constants/theme";
 import { WALLPAPER_COLORS } from "@/constants/widget-styles";
