@@ -70,7 +70,7 @@ export async function checkAndroidProject(androidDirectory: string): Promise<voi
       action?.some(({ $ }) => $["android:name"].endsWith(".APPWIDGET_UPDATE")),
     ),
   );
-  assert.equal(widgetReceivers?.length, 2, "Expected 2 Android widgets");
+  assert.equal(widgetReceivers?.length, 3, "Expected 3 Android widgets");
   assert.match(
     readFileSync(path.join(sourceDirectory, "java/app/lovesprig/MainActivity.kt"), "utf8"),
     /intent\.data = null/,

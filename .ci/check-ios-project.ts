@@ -5,6 +5,13 @@ import path from "node:path";
 import { findFiles } from "./check-support";
 
 const APP_GROUP = "group.app.lovesprig";
+const LOCK_SCREEN_FAMILIES = ".accessoryCircular, .accessoryRectangular, .accessoryInline";
+const EXPECTED_FAMILIES_BY_WIDGET = {
+  DateWidget: `.systemSmall, .systemMedium, ${LOCK_SCREEN_FAMILIES}`,
+  // A note must never show on the lock screen.
+  NoteWidget: ".systemSmall, .systemMedium, .systemLarge",
+  PlantWidget: `.systemSmall, .systemMedium, ${LOCK_SCREEN_FAMILIES}`,
+};
 const EXPECTED_PURPOSE_KEYS = [
   "NSCameraUsageDescription",
   "NSFaceIDUsageDescription",
@@ -35,6 +42,30 @@ function checkLaunch(appDirectory: string): void {
   assert.match(launchSource, /isExcludedFromBackup = true/);
 }
 
+function checkWidgets(extensionDirectory: string): void {
+  const swiftPaths = findFiles(extensionDirectory, ".swift");
+  const providerNames = ["SnapshotTimelineProvider"];
+  assert.deepEqual(findMatches(swiftPaths, /struct (\w+): Widget \{/g), Object.keys(EXPECTED_FAMILIES_BY_WIDGET));
+  assert.deepEqual(findMatches(swiftPaths, /struct (\w+): TimelineProvider/g), providerNames);
+  for (const [widgetName, expectedFamilies] of Object.entries(EXPECTED_FAMILIES_BY_WIDGET)) {
+    const widgetPaths = [path.join(extensionDirectory, `${widgetName}.swift`)];
+    assert.deepEqual(findMatches(widgetPaths, /supportedFamilies\(\[(.*?)\]/g), [expectedFamilies]);
+    assert.deepEqual(findMatches(widgetPaths, /provider: (\w+)\(/g), providerNames);
+  }
+}
+
+/** Both targets use the App Group's defaults, which needs the reason 1C8F.1. */
+function checkPrivacyManifests(iosDirectory: string): void {
+  for (const directoryName of ["Lovesprig", "ExpoWidgetsTarget/Resources"])
+    assert.match(
+      readFileSync(path.join(iosDirectory, directoryName, "PrivacyInfo.xcprivacy"), "utf8"),
+      /NSPrivacyAccessedAPICategoryUserDefaults(?:(?!<\/dict>).)*<string>1C8F\.1</s,
+    );
+  const projectSource = readFileSync(path.join(iosDirectory, "Lovesprig.xcodeproj/project.pbxproj"), "utf8");
+  assert(projectSource.includes("PrivacyInfo.xcprivacy in Resources"), "The app does not bundle its privacy manifest");
+  assert(projectSource.includes("ExpoWidgetsTarget/Resources"), "No build phase copies the extension's resources");
+}
+
 export function checkIosProject(iosDirectory: string): void {
   const appDirectory = path.join(iosDirectory, "Lovesprig");
   const extensionDirectory = path.join(iosDirectory, "ExpoWidgetsTarget");
@@ -60,9 +91,6 @@ export function checkIosProject(iosDirectory: string): void {
   );
   assert.deepEqual(buildNumbers, [buildNumbers[0], buildNumbers[0]]);
 
-  const swiftPaths = findFiles(extensionDirectory, ".swift");
-  assert.equal(findMatches(swiftPaths, /struct (\w+): Widget \{/g).length, 2, "Expected 2 iOS widgets");
-  const providerNames = ["DateTimelineProvider", "NoteTimelineProvider"];
-  assert.deepEqual(findMatches(swiftPaths, /provider: (\w+)\(/g), providerNames);
-  assert.deepEqual(findMatches(swiftPaths, /struct (\w+): TimelineProvider/g), providerNames);
+  checkWidgets(extensionDirectory);
+  checkPrivacyManifests(iosDirectory);
 }

@@ -8,7 +8,16 @@ import { checkNativeSyntax } from "./check-native-syntax";
 import { checkPatches, listPatchedFiles } from "./check-patches";
 import { createScratchDirectory, findFiles, REPOSITORY_DIRECTORY, runCommand } from "./check-support";
 
-const CONFIG_INPUTS = ["app.config.ts", "package.json", "tsconfig.json", "assets", "constants", "plugins", "widgets"];
+const CONFIG_INPUTS = [
+  "app.config.ts",
+  "package.json",
+  "tsconfig.json",
+  "assets",
+  "constants",
+  "plugins",
+  "services",
+  "widgets",
+];
 
 async function checkNativeProjects(): Promise<void> {
   checkPatches();

@@ -1,5 +1,5 @@
-import { withBuildProperties } from "expo-build-properties";
 import { type ConfigPlugin, withPlugins } from "expo/config-plugins";
+import { withBuildProperties } from "expo-build-properties";
 
 import { LAUNCH_ANCHOR, withAppDelegateSource } from "./app-delegate-source";
 

@@ -49,7 +49,14 @@ export function CropFrame({ photo, transform, width }: CropFrameProps): ReactNod
   return (
     <>
       <Animated.View aria-hidden style={[styles.image, imageSize, imagePosition, animatedStyle]}>
-        <Image source={photo.uri} contentFit="cover" cachePolicy="none" style={StyleSheet.absoluteFill} />
+        {/* Without early resizing, iOS decodes the file at its full size. */}
+        <Image
+          source={photo.uri}
+          contentFit="cover"
+          cachePolicy="none"
+          enforceEarlyResizing
+          style={StyleSheet.absoluteFill}
+        />
       </Animated.View>
       <View style={[styles.mask, { bottom: "100%", height: maskSize, left: -maskSize, right: -maskSize }]} />
       <View style={[styles.mask, { top: "100%", height: maskSize, left: -maskSize, right: -maskSize }]} />
