@@ -1,0 +1,25 @@
+import { z } from "zod";
+
+import { getRequiredVersion, introduceField } from "./field-versions";
+import { idSchema } from "./scalars";
+
+/**
+ * What the sender chooses for a note apart from its content. The draft, the outbox entry and the request all extend
+ * this schema, so a new field is one line here. Each field is optional, and undo does not change it.
+ */
+export const noteOptionsSchema = z.object({
+  /** The note of this couple that the new note answers. It may be deleted or locked. */
+  replyToId: introduceField(2, idSchema.nullish(), null),
+});
+
+export type NoteOptions = z.infer<typeof noteOptionsSchema>;
+
+/** Returns the fields of `source` that belong to `NoteOptions`. */
+export function pickNoteOptions(source: NoteOptions): NoteOptions {
+  return noteOptionsSchema.parse(source);
+}
+
+/** Returns the lowest API level at which a server honours `options`. */
+export function getOptionsApiLevel(options: NoteOptions): number {
+  return getRequiredVersion(noteOptionsSchema, options);
+}
