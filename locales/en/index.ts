@@ -19,6 +19,7 @@ import { PHOTO_MESSAGES } from "./photo";
 import { PLANT_MESSAGES } from "./plant";
 import { PREMIUM_MESSAGES } from "./premium";
 import { PRIVACY_MESSAGES } from "./privacy";
+import { REPLIES_MESSAGES } from "./replies";
 import { SETTINGS_MESSAGES } from "./settings";
 import { STICKERS_MESSAGES } from "./stickers";
 import { SYNC_MESSAGES } from "./sync";
@@ -47,6 +48,7 @@ export const ENGLISH_CATALOGUE = {
   plant: PLANT_MESSAGES,
   premium: PREMIUM_MESSAGES,
   privacy: PRIVACY_MESSAGES,
+  replies: REPLIES_MESSAGES,
   settings: SETTINGS_MESSAGES,
   stickers: STICKERS_MESSAGES,
   sync: SYNC_MESSAGES,

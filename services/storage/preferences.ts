@@ -21,6 +21,8 @@ export const preferencesSchema = z.object({
   reportedTimeZone: z.string().nullable().catch(null),
   /** `createdAt` of the newest note considered for a notification; null until the first sync. */
   notifiedThrough: instantSchema.nullable().catch(null),
+  /** The same for the partner's hearts and comments. */
+  reactionsNotifiedThrough: instantSchema.nullable().catch(null),
   /** When the user left for a checkout whose payment is not confirmed yet. */
   checkoutStartedAt: instantSchema.nullable().catch(null),
   /** Null until Garden has celebrated a streak. */
