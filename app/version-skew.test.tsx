@@ -72,7 +72,7 @@ describe("a server of API level 1", () => {
     const error = await device.services.api
       .sendRequest("POST", "/notes", { apiLevel: 2 })
       .catch((rejection) => rejection);
-    expect([error.code, getFailureChanges(error).deliveryState]).toEqual(["UNAVAILABLE", "queued"]);
+    expect([error.code, getFailureChanges({}, error).deliveryState]).toEqual(["UNAVAILABLE", "queued"]);
   });
 });
 

@@ -30,7 +30,7 @@ export type NoteFilter = z.infer<typeof noteFilterSchema>;
 
 const FILTER_FIELD_NAMES = noteFilterSchema.keyof().options;
 
-export type SearchableNote = Pick<ContentSummary, "texts" | "description">;
+export type SearchableNote = Pick<ContentSummary, "texts" | "description"> & { comment: string | null };
 type FilterableNote = SearchableNote &
   Pick<ContentSummary, "kind"> & { senderId: string; liked: boolean; createdAt: Instant };
 
@@ -53,8 +53,8 @@ export function foldSearchText(text: string): string {
 }
 
 /** One folded line for each field, so that no match spans two. The server stores the result. */
-export function getSearchableText({ texts, description }: SearchableNote): string {
-  return [...texts.map(({ text }) => text), description ?? ""].map(foldSearchText).join("\n");
+export function getSearchableText({ texts, description, comment }: SearchableNote): string {
+  return [...texts.map(({ text }) => text), description ?? "", comment ?? ""].map(foldSearchText).join("\n");
 }
 
 const searchableTextByNote = new WeakMap<SearchableNote, string>();

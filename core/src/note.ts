@@ -11,6 +11,8 @@ import {
   type ContentSummary,
   type NoteContent,
 } from "./note-content";
+import { commentSchema } from "./note-comment";
+import { noteOptionsSchema } from "./note-options";
 import { isFilterEmpty, noteFilterSchema } from "./note-filter";
 import { plantSchema } from "./plant";
 import { idSchema, instantSchema } from "./scalars";
@@ -29,6 +31,7 @@ export const OVERLAY_API_LEVEL = 2;
 
 export const createNoteSchema = noteContentSchema
   .extend({
+    ...noteOptionsSchema.shape,
     id: idSchema,
     coupleId: idSchema,
 
@@ -56,7 +59,9 @@ export const createNoteSchema = noteContentSchema
     message: "Expected no overlay for a drawing",
   });
 
-export const noteReactionSchema = z.object({ seen: z.literal(true), liked: z.boolean() }).partial();
+export const noteReactionSchema = z
+  .object({ seen: z.literal(true), liked: z.boolean(), comment: commentSchema.nullable() })
+  .partial();
 
 export const deleteNoteQuerySchema = z.object({ cancel: z.stringbool().default(false) });
 
@@ -81,6 +86,9 @@ export const mediaQuerySchema = z.object({ width: z.coerce.number().pipe(z.liter
 export type CreateNoteRequest = z.infer<typeof createNoteSchema>;
 export type NoteReaction = z.infer<typeof noteReactionSchema>;
 
+/** The recipient's fields of a new note. */
+export const INITIAL_REACTION_STATE = { seenAt: null, liked: false, likedAt: null, comment: null, commentedAt: null };
+
 const noteMetadataSchema = z.object({
   id: z.string(),
   coupleId: z.string(),
@@ -90,6 +98,13 @@ const noteMetadataSchema = z.object({
   contentVersion: z.int().default(1),
   seenAt: instantSchema.nullable(),
   liked: z.boolean(),
+  /** The time of the first heart. It outlasts the heart, so toggling one notifies once. */
+  likedAt: instantSchema.nullable().default(null),
+  /** The recipient's. */
+  comment: z.string().nullable().default(null),
+  /** The time of the latest change to `comment`, including its removal. */
+  commentedAt: instantSchema.nullable().default(null),
+  replyToId: z.string().nullable().default(null),
   /** The server's time of receipt; strictly increasing within a couple. */
   createdAt: instantSchema,
   deletedAt: z.null(),
@@ -159,4 +174,21 @@ export function canReplayNote({ kind, contentVersion }: Pick<Note, "kind" | "con
 
 export function isTombstone(note: Note | Tombstone): note is Tombstone {
   return note.deletedAt !== null;
+}
+
+/** Returns `note` itself when `reaction` changes nothing, so a repeated request has no effect. */
+export function applyReaction(note: Note, reaction: NoteReaction, now: Date): Note {
+  const { seen, liked = note.liked, comment = note.comment } = reaction;
+  const instant = now.toISOString();
+  const seenAt = note.seenAt ?? (seen ? instant : null);
+  if (seenAt === note.seenAt && liked === note.liked && comment === note.comment) return note;
+  const likedAt = note.likedAt ?? (liked && !note.liked ? instant : null);
+  return {
+    ...note,
+    seenAt,
+    liked,
+    likedAt,
+    comment,
+    commentedAt: comment === note.comment ? note.commentedAt : instant,
+  };
 }

@@ -6,6 +6,8 @@ export const EXPORT_MESSAGES = {
     missingPhoto: "The original photo is missing",
     originalPhoto: "Original photo",
     hearted: "Hearted",
+    reply: "In reply to this note",
+    replyToDeleted: "In reply to a deleted note",
     empty: "No notes yet",
     footer: "Saved from Lovesprig on {{date}}",
     drawing: "Drawing from {{senderName}}",

@@ -1,6 +1,7 @@
 import {
   createNoteResponseSchema,
   getContentVersion,
+  getOptionsApiLevel,
   latestNotesSchema,
   MAX_PAGE_SIZE,
   noteChangesSchema,
@@ -8,6 +9,7 @@ import {
   noteSchema,
   noteWithStrokesSchema,
   OVERLAY_API_LEVEL,
+  REPLIES_API_LEVEL,
   type CreateNoteRequest,
   type CreateNoteResponse,
   type LatestNotes,
@@ -32,7 +34,7 @@ export class NotesApi {
     return this.http.fetchJson(createNoteResponseSchema, "POST", "/notes", {
       json,
       signal,
-      apiLevel: Math.max(getContentVersion(json), json.overlayKey ? OVERLAY_API_LEVEL : 1),
+      apiLevel: Math.max(getContentVersion(json), getOptionsApiLevel(json), json.overlayKey ? OVERLAY_API_LEVEL : 1),
     });
   }
 
@@ -64,7 +66,8 @@ export class NotesApi {
   }
 
   updateNote(noteId: string, json: NoteReaction): Promise<{ note: Note }> {
-    return this.http.fetchJson(noteResponseSchema, "PATCH", `/notes/${noteId}`, { json });
+    const apiLevel = json.comment === undefined ? 1 : REPLIES_API_LEVEL;
+    return this.http.fetchJson(noteResponseSchema, "PATCH", `/notes/${noteId}`, { json, apiLevel });
   }
 
   deleteNote(noteId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { API_LEVEL, getFreeHistoryStart, pickContentSummary, type Note } from "@lovesprig/core";
+import { API_LEVEL, getFreeHistoryStart, INITIAL_REACTION_STATE, pickContentSummary, type Note } from "@lovesprig/core";
 
 import type { OutboxEntry } from "@/services/outbox/outbox-entry";
 
@@ -13,8 +13,8 @@ function convertOutboxEntry(outboxEntry: OutboxEntry, senderId: string): ListedN
     senderId,
     contentVersion: API_LEVEL,
     createdAt: outboxEntry.queuedAt,
-    seenAt: null,
-    liked: false,
+    ...INITIAL_REACTION_STATE,
+    replyToId: outboxEntry.replyToId ?? null,
     outboxEntry,
   };
 }

@@ -198,7 +198,7 @@ export class Outbox {
     } catch (error) {
       if (isObsolete()) return "completed";
       reportUnexpectedError(error);
-      const changes = getFailureChanges(error);
+      const changes = getFailureChanges(entry, error);
       const result = changes.deliveryState === "queued" && this.startBackoff(entry.id, error);
       await store.updateEntry(entry.id, this.canSend() || !result ? changes : { ...changes, failureReason: null });
       if (result) return result;

@@ -1,4 +1,11 @@
-import { noteContentSchema, pickContentSummary, stringifyStrokes, type Instant, type Stroke } from "@lovesprig/core";
+import {
+  noteContentSchema,
+  pickContentSummary,
+  pickNoteOptions,
+  stringifyStrokes,
+  type Instant,
+  type Stroke,
+} from "@lovesprig/core";
 import { z } from "zod";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
@@ -10,7 +17,7 @@ import { readJsonFile, readJsonItem, writeJsonItem } from "@/services/storage/js
 import { PersistedStore } from "@/services/storage/PersistedStore";
 import type { ScopedStorage } from "@/services/storage/ScopedStorage";
 
-import { type NoteCapture, outboxEntrySchema, type OutboxEntry } from "./outbox-entry";
+import { outboxEntrySchema, type NoteCapture, type OutboxEntry } from "./outbox-entry";
 
 const KEY_PREFIX = "outbox.";
 const DIRECTORY = "outbox";
@@ -89,6 +96,7 @@ export class OutboxStore {
       ]);
       const entry: OutboxEntry = {
         ...pickContentSummary(draft),
+        ...pickNoteOptions(draft),
         id,
         queuedAt,
         sequenceNumber: (this.entries.getValue().at(-1)?.sequenceNumber ?? 0) + 1,

@@ -1,4 +1,4 @@
-import { contentSummarySchema, DAY_MS, instantSchema } from "@lovesprig/core";
+import { contentSummarySchema, DAY_MS, instantSchema, noteOptionsSchema, type NoteOptions } from "@lovesprig/core";
 import { z } from "zod";
 
 import { getErrorMessage } from "@/services/errors/error-messages";
@@ -10,6 +10,7 @@ const RETRY_WINDOW_MS = DAY_MS;
 const OUTAGE_STATUSES = [401, 403, 404, 429, 502, 503];
 
 export const outboxEntrySchema = contentSummarySchema.extend({
+  ...noteOptionsSchema.shape,
   /** The note's id, which makes posting it idempotent. */
   id: z.string(),
   /** The sending order; independent of the device clock. */
@@ -47,10 +48,12 @@ export function isOutageError(error: unknown): boolean {
   return error instanceof ApiError && OUTAGE_STATUSES.includes(error.status);
 }
 
-/** Returns the changes to an entry after an attempt failed with `error`. */
-export function getFailureChanges(error: unknown): Partial<OutboxEntry> {
+/** Returns the changes to `entry` after an attempt failed with `error`. */
+export function getFailureChanges(entry: NoteOptions, error: unknown): Partial<OutboxEntry> {
   if (hasErrorCode(error, "MEDIA_NOT_FOUND"))
     return { deliveryState: "queued", renderKey: null, imageKey: null, overlayKey: null };
+  // A restored database can lack the original of a reply, which must not keep the reply from arriving.
+  if (entry.replyToId && hasErrorCode(error, "NOT_FOUND")) return { deliveryState: "queued", replyToId: null };
   const isPermanent = isPermanentError(error) || error instanceof UnreadableRecordError;
   return { deliveryState: isPermanent ? "failed" : "queued", failureReason: getErrorMessage(error) };
 }

@@ -1,4 +1,4 @@
-import { OVERLAY_API_LEVEL, pickContentSummary, type CreateNoteResponse } from "@lovesprig/core";
+import { OVERLAY_API_LEVEL, pickContentSummary, pickNoteOptions, type CreateNoteResponse } from "@lovesprig/core";
 
 import type { ApiClient } from "@/services/api/ApiClient";
 
@@ -83,8 +83,15 @@ export async function postEntry(
   await reportTimeZone();
   const keys = await uploadImages(dependencies, entry, options);
   const strokes = await store.readStrokes(id);
-  return api.notes.createNote(
-    { ...pickContentSummary(entry), imageKey: null, ...keys, strokes, id, coupleId, sentAt },
-    options.signal,
-  );
+  const request = {
+    ...pickContentSummary(entry),
+    ...pickNoteOptions(entry),
+    imageKey: null,
+    ...keys,
+    strokes,
+    id,
+    coupleId,
+    sentAt,
+  };
+  return api.notes.createNote(request, options.signal);
 }

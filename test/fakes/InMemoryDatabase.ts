@@ -9,6 +9,7 @@ import {
   getContentVersion,
   getFreeHistoryStart,
   getUtcOffsetMinutes,
+  INITIAL_REACTION_STATE,
   isPremiumActive,
   isTombstone,
   pickContentSummary,
@@ -198,6 +199,7 @@ export class InMemoryDatabase {
       id = randomUUID(),
       strokes = [{ color: "#E5322D", width: 12, points: [[0.5, 0.5]] }],
       sentAt,
+      replyToId = null,
       ...overrides
     } = fields;
     const content = { ...createEmptyContent("drawing"), ...overrides, strokes };
@@ -211,8 +213,8 @@ export class InMemoryDatabase {
       imageKey: null,
       renderKey: fields.renderKey ?? this.storeMedia(sender, new Uint8Array(Buffer.from(`render of ${id}`))),
 
-      seenAt: null,
-      liked: false,
+      ...INITIAL_REACTION_STATE,
+      replyToId,
       createdAt: new Date(Math.max(Date.now(), new Date(couple.plant.lastNoteAt ?? 0).getTime() + 1)).toISOString(),
       deletedAt: null,
       ...overrides,

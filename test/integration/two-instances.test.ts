@@ -79,7 +79,7 @@ it.for([0, 1])("delivers every event and push of instance %i on both instances",
       { type: "plant.updated", plant: { lastNoteAt: note.createdAt } },
       { type: "note.created", note: largeNote },
       { type: "plant.updated", plant: { lastNoteAt: largeNote.createdAt } },
-      { type: "note.updated", note: { ...note, liked: true } },
+      { type: "note.updated", note: { ...note, liked: true, likedAt: expect.any(String) } },
       { type: "note.deleted", noteId: note.id },
       { type: "plant.updated", plant: { name: "Fern" } },
       ...Array(3).fill({ type: "milestones.updated" }),
@@ -90,9 +90,8 @@ it.for([0, 1])("delivers every event and push of instance %i on both instances",
   // A socket's close follows all of its frames.
   for (const account of accounts) await callApi(account, "DELETE /auth/session");
   await Promise.all(pushSockets.map(({ closed }) => closed));
-  // Every change is pushed to both, except the heart to the note's sender.
   expect(pushSockets.map(({ frames }) => frames.slice(1))).toEqual(
-    [12, 13].map((count) => Array(count).fill({ type: "push" })),
+    [13, 13].map((count) => Array(count).fill({ type: "push" })),
   );
 });
 

@@ -1,4 +1,5 @@
 import {
+  applyReaction,
   createNoteMatcher,
   createNoteSchema,
   deleteNoteQuerySchema,
@@ -75,6 +76,7 @@ function createNote({ database, user, body }: SessionRequest): RouteResult {
   if (existingRecord) return [200, { note: existingRecord.note, plant: database.getPlant(user) }];
   if (database.cancelledNoteIds.has(fields.id))
     return [200, { note: { id: fields.id, deletedAt: new Date().toISOString() }, plant: database.getPlant(user) }];
+  if (fields.replyToId && !couple.notes.has(fields.replyToId)) throwApiError("NOT_FOUND");
   const uploads = [fields.imageKey, fields.renderKey, overlayKey]
     .filter((key) => typeof key === "string")
     .map((key) => {
@@ -99,8 +101,7 @@ export const NOTES_ROUTES: SessionRoutes = {
   "PATCH /notes/:id": (request) => {
     const { note: storedNote } = getReadableNote(request);
     if (storedNote.senderId === request.user.id) throwApiError("NOT_RECIPIENT");
-    const { seen, liked = storedNote.liked } = noteReactionSchema.parse(request.body);
-    const note = { ...storedNote, liked, seenAt: storedNote.seenAt ?? (seen ? new Date().toISOString() : null) };
+    const note = applyReaction(storedNote, noteReactionSchema.parse(request.body), new Date());
     request.database.replaceNote(request.user, note);
     return [200, { note }];
   },

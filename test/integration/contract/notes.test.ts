@@ -34,6 +34,10 @@ describeContract(() => {
       description: null,
       seenAt: null,
       liked: false,
+      likedAt: null,
+      comment: null,
+      commentedAt: null,
+      replyToId: null,
       createdAt: INSTANT,
       deletedAt: null,
     });
@@ -77,7 +81,7 @@ describeContract(() => {
 
     const changes = await recipient.api.notes.listNoteChanges(syncCursor);
     expect(changes.notes).toEqual([
-      { ...secondNote, seenAt: INSTANT, liked: true },
+      { ...secondNote, seenAt: INSTANT, liked: true, likedAt: INSTANT },
       { id: firstNote.id, deletedAt: INSTANT },
     ]);
     expect(await recipient.api.notes.listNoteChanges(changes.syncCursor)).toEqual({
@@ -93,6 +97,24 @@ describeContract(() => {
       400,
       "VALIDATION_FAILED",
     );
+  });
+
+  it("links a reply to a note of the couple, also to a deleted one", async () => {
+    const { sender, createRequest, sendNote } = await createCouple();
+    const { id: replyToId } = await sendNote();
+    await sender.api.notes.deleteNote(replyToId);
+    const request = await createRequest();
+    await expectError(sender.api.notes.createNote({ ...request, replyToId: randomUUID() }), 404, "NOT_FOUND");
+    expect((await sender.api.notes.createNote({ ...request, replyToId })).note).toMatchObject({ replyToId });
+  });
+
+  it("sets and removes a comment", async () => {
+    const { recipient, sendNote } = await createCouple();
+    const note = await sendNote();
+    for (const comment of ["So sweet", null])
+      expect(await recipient.api.notes.updateNote(note.id, { comment })).toEqual({
+        note: { ...note, comment, commentedAt: INSTANT },
+      });
   });
 
   it("answers the post of a cancelled note with a tombstone", async () => {

@@ -18,6 +18,10 @@ figcaption a { display: inline-block; margin-top: 6px; font-size: 13px; font-wei
 small { display: block; margin-top: 6px; font-size: 12px; color: var(--muted); }
 .missing { display: grid; align-content: center; aspect-ratio: 4 / 5; padding: 16px; text-align: center; background: var(--tint); }
 .heart { float: right; }
+figcaption .reply { display: block; }
+blockquote { margin: 10px 0 0; padding: 8px 12px; border-radius: 4px 14px 14px; background: var(--tint); font-size: 15px; }
+cite { display: block; font-size: 13px; font-style: normal; font-weight: 700; }
+li:target { border-color: var(--primary); }
 .empty { padding: 48px 0; text-align: center; color: var(--muted); }
 @media print { li { break-inside: avoid; } h2 { break-after: avoid; } }
 `;

@@ -60,18 +60,32 @@ function renderPhotoLink(imageFile: string, missingFiles: ReadonlySet<string>): 
     : `<a href="${imageFile}">${t("export.album.originalPhoto")}</a>`;
 }
 
+function renderComment(comment: string, authorName: string): string {
+  return `<blockquote><cite dir="auto">${escapeHtml(authorName)}</cite><div dir="auto">${escapeHtml(comment)}</div></blockquote>`;
+}
+
+function renderOriginalLink(replyToId: string, renderedNoteIds: ReadonlySet<string>): string {
+  return renderedNoteIds.has(replyToId)
+    ? `<a class="reply" href="#note-${replyToId}">${t("export.album.reply")}</a>`
+    : `<small>${t("export.album.replyToDeleted")}</small>`;
+}
+
+type NoteLabels = { senderName: string; recipientName: string; timeLabel: string };
+
 function renderNote(
   note: ExportedNote,
-  senderName: string,
-  timeLabel: string,
+  { senderName, recipientName, timeLabel }: NoteLabels,
   missingFiles: ReadonlySet<string>,
+  renderedNoteIds: ReadonlySet<string>,
 ): string {
-  return `<li><figure>
+  return `<li id="note-${note.id}"><figure>
 ${renderPicture(note, senderName, missingFiles)}
-<figcaption>${note.liked ? '<span class="heart" role="img" aria-label="${t("export.album.hearted")}">♥</span>' : ""}
+<figcaption>${note.liked ? `<span class="heart" role="img" aria-label="${t("export.album.hearted")}">♥</span>` : ""}
 <strong dir="auto">${escapeHtml(senderName)}</strong><time datetime="${note.createdAt}">${timeLabel}</time>
 ${note.texts.map(({ text }) => `<p dir="auto">${escapeHtml(text)}</p>`).join("")}
-${note.imageFile ? renderPhotoLink(note.imageFile, missingFiles) : ""}</figcaption>
+${note.imageFile ? renderPhotoLink(note.imageFile, missingFiles) : ""}
+${note.replyToId ? renderOriginalLink(note.replyToId, renderedNoteIds) : ""}
+${note.comment ? renderComment(note.comment, recipientName) : ""}</figcaption>
 </figure></li>
 `;
 }
@@ -86,13 +100,20 @@ export async function* renderAlbum(source: ExportSource, missingFiles: ReadonlyS
   yield renderHeader(source);
   if (source.milestones.length > 0) yield renderMilestones(source.milestones);
   let currentMonth: string | null = null;
+  const renderedNoteIds = new Set<string>();
   for await (const note of source.readNotes()) {
     const createdAt = new Date(note.createdAt);
     const month = monthFormat.format(createdAt);
     if (month !== currentMonth) yield `${currentMonth ? "</ul>\n" : ""}<h2>${month}</h2>\n<ul>\n`;
     currentMonth = month;
-    const sender = note.senderId === user.id ? user : couple.partner;
-    yield renderNote(note, sender.displayName, timeFormat.format(createdAt), missingFiles);
+    const [sender, recipient] = note.senderId === user.id ? [user, couple.partner] : [couple.partner, user];
+    const labels = {
+      senderName: sender.displayName,
+      recipientName: recipient.displayName,
+      timeLabel: timeFormat.format(createdAt),
+    };
+    yield renderNote(note, labels, missingFiles, renderedNoteIds);
+    renderedNoteIds.add(note.id);
   }
   yield currentMonth ? "</ul>\n" : `<p class="empty">${t("export.album.empty")}</p>\n`;
   yield `</main>\n<footer>${t("export.album.footer", { date: formatDate(source.exportedAt, timeZone) })}</footer>\n</body>\n</html>\n`;

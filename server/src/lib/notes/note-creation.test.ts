@@ -36,6 +36,10 @@ it.each(["drawing", "photo"])("gives one form of a %s note in the response, the 
     senderId: sender.user.id,
     seenAt: null,
     liked: false,
+    likedAt: null,
+    comment: null,
+    commentedAt: null,
+    replyToId: null,
     createdAt: "2027-03-01T10:00:00.000Z",
     deletedAt: null,
   };

@@ -2,6 +2,7 @@ import {
   applyNote,
   evaluatePlant,
   getContentVersion,
+  INITIAL_REACTION_STATE,
   type CreateNoteRequest,
   type CreateNoteResponse,
   type Note,
@@ -13,7 +14,7 @@ import pg from "pg";
 import { serializeNote, stringifyAdditionalContent } from "./note-rows";
 import { findNoteRow } from "./notes";
 import { queryRow, type Queryable } from "../../db";
-import { ApiError, createNotPairedError, OverloadError } from "../../errors";
+import { ApiError, createNotFoundError, createNotPairedError, OverloadError } from "../../errors";
 import type { Context } from "../context";
 import { createQuotaError, USED_BYTES_SQL } from "../couple/quota";
 import { formatPlantAssignments, PLANT_COLUMN } from "../couple/stored-plants";
@@ -31,7 +32,8 @@ const SELECT_STATE = `
   SELECT xmin AS "rowVersion", ${PLANT_COLUMN}, $1 = ANY(cancelled_note_ids) AS "isCancelled",
     EXISTS (SELECT FROM notes WHERE id = $1) AS "isIdUsed", ${USED_BYTES_SQL}::float8 AS "usedBytes",
     (SELECT content_type FROM media WHERE key = $4 AND ${IS_UNCLAIMED_UPLOAD}) AS "pngType",
-    (SELECT content_type FROM media WHERE key = $5 AND ${IS_UNCLAIMED_UPLOAD}) AS "imageType"
+    (SELECT content_type FROM media WHERE key = $5 AND ${IS_UNCLAIMED_UPLOAD}) AS "imageType",
+    EXISTS (SELECT FROM notes WHERE id = $6 AND (couple_id = $2) IS TRUE) AS "hasOriginal"
   FROM couples WHERE id = $2 AND dissolved_at IS NULL`;
 
 /**
@@ -45,8 +47,8 @@ const INSERT_NOTE = `
     WHERE id = $2 AND xmin = $13::xid RETURNING revision, last_note_ordinal
   ), inserted AS (
     INSERT INTO notes (id, couple_id, sender_id, render_key, image_key, kind, strokes, texts, background_style,
-                       description, created_at, byte_size, additional_content, revision, ordinal)
-    SELECT $1, $2, $3, $17, $5, $6, $7, $8, $9, $10, $11, $15, $16, revision, last_note_ordinal FROM couple
+                       description, created_at, byte_size, additional_content, reply_to_id, revision, ordinal)
+    SELECT $1, $2, $3, $17, $5, $6, $7, $8, $9, $10, $11, $15, $16, $18, revision, last_note_ordinal FROM couple
   ), claimed AS (
     UPDATE media SET note_id = $1 WHERE key IN ($4, $5) AND EXISTS (SELECT FROM couple)
   ), composed AS (
@@ -67,6 +69,7 @@ type CreationState = {
   usedBytes: number;
   pngType: string | null;
   imageType: string | null;
+  hasOriginal: boolean;
 };
 type CreationResult = CreateNoteResponse & { isCreated: boolean };
 
@@ -101,12 +104,12 @@ async function attemptCreation(
   database: Queryable,
   { clock, config }: Context,
   member: Member,
-  { strokes, sentAt, overlayKey, ...fields }: CreateNoteRequest,
+  { strokes, sentAt, overlayKey, replyToId = null, ...fields }: CreateNoteRequest,
 ): Promise<CreationResult | null> {
   const { user, couple } = member;
   const pngKey = overlayKey ?? fields.renderKey;
   const identifiers = [fields.id, couple.id, user.id, pngKey, fields.imageKey];
-  const state = await queryRow<CreationState>(database, SELECT_STATE, identifiers);
+  const state = await queryRow<CreationState>(database, SELECT_STATE, [...identifiers, replyToId]);
   if (!state) throw createNotPairedError();
   const now = getCreationTime(state.plant, clock.getNow());
   if (state.isIdUsed) {
@@ -118,6 +121,7 @@ async function attemptCreation(
     const tombstone = { id: fields.id, deletedAt: now.toISOString() };
     return { note: tombstone, plant: evaluatePlant(state.plant, now), isCreated: false };
   }
+  if (replyToId && !state.hasOriginal) throw createNotFoundError("note", "replyToId");
   assertUploadType(overlayKey ? "overlayKey" : "renderKey", pngKey, state.pngType, "image/png");
   if (fields.imageKey) assertUploadType("imageKey", fields.imageKey, state.imageType, "image/jpeg");
   const createdAt = now.toISOString();
@@ -127,8 +131,8 @@ async function attemptCreation(
     renderKey: fields.renderKey ?? randomUUID(),
     contentVersion,
     senderId: user.id,
-    seenAt: null,
-    liked: false,
+    ...INITIAL_REACTION_STATE,
+    replyToId,
     createdAt,
     deletedAt: null,
   };
@@ -159,6 +163,7 @@ async function attemptCreation(
     byteSize,
     additionalJson,
     note.renderKey,
+    replyToId,
   ]).catch((error: unknown) => rethrowInsertError(error, note.id));
   return row && { note, plant, isCreated: true };
 }

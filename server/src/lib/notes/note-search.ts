@@ -13,7 +13,7 @@ const MAX_INDEXED_LENGTH = 16_384;
 const SELECT_IF_OUTDATED = "SELECT FROM couples WHERE id = $1 AND search_revision < revision";
 
 const SELECT_CHANGES = `
-  SELECT revision, texts, description FROM notes
+  SELECT revision, texts, description, comment FROM notes
   WHERE couple_id = $1 AND revision > (SELECT search_revision FROM couples WHERE id = $1) AND deleted_at IS NULL
   ORDER BY revision LIMIT ${INDEX_BATCH_SIZE}`;
 

@@ -32,14 +32,16 @@ it("lets only the recipient mark a note as seen or liked, and reports each chang
     syncCursor = changes.syncCursor;
     server.clock.advanceTime(HOUR_MS);
   }
+  const likedAt = "2027-03-01T12:00:00.000Z";
   const seenNote = { ...note, seenAt: "2027-03-01T10:00:00.000Z" };
 
   await expectReaction({ seen: true }, [seenNote]);
   await expectReaction({ seen: true }, []);
-  await expectReaction({ liked: true }, [{ ...seenNote, liked: true }]);
-  await expectReaction({ liked: false }, [seenNote]);
+  await expectReaction({ liked: true }, [{ ...seenNote, liked: true, likedAt }]);
+  await expectReaction({ liked: false }, [{ ...seenNote, likedAt }]);
+  await expectReaction({ liked: true }, [{ ...seenNote, liked: true, likedAt }]);
 
-  expect((await socket.waitForFrame("note.updated", 2)).note).toEqual({ ...seenNote, liked: true });
+  expect((await socket.waitForFrame("note.updated", 2)).note).toEqual({ ...seenNote, liked: true, likedAt });
   expect(await getOutcome(sender, route, { liked: true })).toBe("403 NOT_RECIPIENT");
   expect(await getOutcome(recipient, route, { seen: false })).toBe("400 VALIDATION_FAILED");
   expect((await callApi(sender, "GET /plant")).plant.growthPoints).toBe(20);

@@ -1,9 +1,9 @@
-import type { Note, NoteReaction } from "@lovesprig/core";
+import { applyReaction, type Note, type NoteReaction } from "@lovesprig/core";
 
+import { assertNoteUnlocked, findNoteRow } from "./notes";
 import { queryRows } from "../../db";
 import { ApiError, createNotFoundError } from "../../errors";
 import type { Context } from "../context";
-import { assertNoteUnlocked, findNoteRow } from "./notes";
 import { runCoupleTransaction } from "../couple/couples";
 import { publishEvents } from "../events/notifications";
 import { attemptFileRemoval, queueFileRemoval } from "../media/removals";
@@ -13,7 +13,9 @@ const INCREMENT_REVISION = "UPDATE couples SET revision = revision + 1 WHERE id 
 
 const UPDATE_REACTION = `
   WITH couple AS (${INCREMENT_REVISION})
-  UPDATE notes SET seen_at = $3, liked = $4, revision = (SELECT revision FROM couple) WHERE id = $2`;
+  UPDATE notes SET seen_at = $3, liked = $4, liked_at = $5, comment = $6, commented_at = $7,
+    revision = (SELECT revision FROM couple)
+  WHERE id = $2`;
 
 const REPLACE_WITH_TOMBSTONE = `
   WITH couple AS (
@@ -22,7 +24,8 @@ const REPLACE_WITH_TOMBSTONE = `
   )
   UPDATE notes SET deleted_at = $3, revision = (SELECT revision FROM couple), additional_content = NULL,
     kind = NULL, strokes = NULL, texts = NULL, image_key = NULL, render_key = NULL,
-    background_style = NULL, description = NULL, seen_at = NULL, liked = false, byte_size = 0
+    background_style = NULL, description = NULL, seen_at = NULL, liked = false, byte_size = 0,
+    liked_at = NULL, comment = NULL, commented_at = NULL, reply_to_id = NULL
   WHERE id = $2`;
 
 /** Only a post that is still in flight needs the record, so a few ids suffice. */
@@ -39,12 +42,10 @@ export function reactToNote(context: Context, member: Member, noteId: string, re
       throw new ApiError("NOT_RECIPIENT", `id: The caller is not the recipient of note ${noteId}`);
     await assertNoteUnlocked(transaction, member, previous, now);
 
-    const seenAt = previous.seenAt ?? (reaction.seen ? now.toISOString() : null);
-    const liked = reaction.liked ?? previous.liked;
-    if (seenAt === previous.seenAt && liked === previous.liked) return previous;
-
-    const note = { ...previous, seenAt, liked };
-    await queryRows(transaction, UPDATE_REACTION, [couple.id, noteId, seenAt, liked]);
+    const note = applyReaction(previous, reaction, now);
+    if (note === previous) return previous;
+    const { seenAt, liked, likedAt, comment, commentedAt } = note;
+    await queryRows(transaction, UPDATE_REACTION, [couple.id, noteId, seenAt, liked, likedAt, comment, commentedAt]);
     await publishEvents(transaction, couple, [{ type: "note.updated", note }]);
     return note;
   });

@@ -81,7 +81,11 @@ it("delivers a note beyond the NOTIFY limit across instances, in order and witho
   ]);
   expect(nonMemberSocket.frames).toEqual([{ type: "ready" }, { type: "couple.dissolved" }]);
   await callApi(recipient, `PATCH /notes/${largeNote.id}`, { liked: true });
-  expect((await socket.waitForFrame("note.updated")).note).toEqual({ ...largeNote, liked: true });
+  expect((await socket.waitForFrame("note.updated")).note).toEqual({
+    ...largeNote,
+    liked: true,
+    likedAt: expect.any(String),
+  });
 });
 
 it("closes a socket whose event cannot be loaded, so that the client catches up", async () => {
