@@ -8,7 +8,7 @@ import { STICKER_SIZE_PX } from "@/constants/stickers";
 type StickerLayerProps = { stickers: readonly NoteSticker[]; width: number; opacity?: number };
 
 export const StickerLayer = memo(function StickerLayer({ stickers, width, opacity }: StickerLayerProps): ReactNode {
-  return stickers.map(({ stickerId, x, y, scale, rotationDegrees }, index) => {
+  return stickers.map(({ stickerId, x, y, scale, rotationDegrees, isInherited }, index) => {
     const size = (scale * width * STICKER_SIZE_PX) / RENDER_WIDTH_PX;
     const position = { left: x * width - size / 2, top: (y * width) / NOTE_ASPECT_RATIO - size / 2 };
     return (
@@ -17,7 +17,12 @@ export const StickerLayer = memo(function StickerLayer({ stickers, width, opacit
         style={[
           styles.sticker,
           position,
-          { width: size, height: size, opacity, transform: [{ rotate: `${rotationDegrees}deg` }] },
+          {
+            width: size,
+            height: size,
+            opacity: isInherited ? 1 : opacity,
+            transform: [{ rotate: `${rotationDegrees}deg` }],
+          },
         ]}
       >
         <StickerArtwork stickerId={stickerId} size={size} />

@@ -34,7 +34,7 @@ export const TextLayer = memo(function TextLayer({
   const left = (width - LAYOUT_WIDTH) / 2;
   const transform = [{ scale: width / LAYOUT_WIDTH }];
   return (
-    <View style={[styles.layer, { left, top: left / NOTE_ASPECT_RATIO, opacity, transform }]}>
+    <View style={[styles.layer, { left, top: left / NOTE_ASPECT_RATIO, transform }]}>
       {texts.map((text, index) => (
         <View
           key={index}
@@ -51,7 +51,7 @@ export const TextLayer = memo(function TextLayer({
             }
             style={[
               getBoxStyle(text, hasTextBackgrounds),
-              { transform: [{ rotate: `${text.rotationDegrees ?? 0}deg` }] },
+              { opacity: text.isInherited ? 1 : opacity, transform: [{ rotate: `${text.rotationDegrees ?? 0}deg` }] },
               hasTextBackgrounds && {
                 borderRadius: BACKGROUND_RADIUS * text.scale,
                 backgroundColor: getTextBackgroundColor(text.color),

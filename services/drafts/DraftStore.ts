@@ -2,9 +2,10 @@ import {
   colorSchema,
   FONT_IDS,
   MAX_STROKE_WIDTH_PX,
-  STROKE_TOOLS,
   noteContentSchema,
+  noteOptionsSchema,
   stringifyStrokes,
+  STROKE_TOOLS,
   type NoteKind,
 } from "@lovesprig/core";
 import { z } from "zod";
@@ -29,6 +30,7 @@ const toolSchema = z.object({
 });
 
 const draftSchema = noteContentSchema.extend({
+  ...noteOptionsSchema.shape,
   /** Returned by `savePhoto`; null for a drawing. */
   photoPath: z.string().nullable(),
   pendingInput: pendingInputSchema.optional(),
