@@ -26,5 +26,6 @@ export const SOCKET_CLOSE_CODES = { shutdown: 1001, unavailable: 1013, revoked: 
 
 /** Whether `event` can change a widget, notification or reminder on a closed phone of the user with `userId`. */
 export function requiresPush(event: RealtimeEvent, userId: string): boolean {
-  return event.type !== "note.updated" || event.note.senderId !== userId;
+  if (event.type !== "note.updated" || event.note.senderId !== userId) return true;
+  return event.note.likedAt !== null || event.note.commentedAt !== null;
 }
