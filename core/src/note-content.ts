@@ -34,6 +34,8 @@ const coordinateSchema = z.number().min(0).max(1);
 const scaleSchema = z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE);
 /** Clockwise. */
 const rotationDegreesSchema = z.number().min(-360).max(360);
+/** True for an element that a reply copied from its original. Replay shows it from the start. */
+const isInheritedSchema = introduceField(2, z.boolean().optional(), false);
 
 /** `z.tuple` would copy every point, which takes 24 MB for a drawing of 2 MB. */
 const pointSchema = z.custom<Point>(
@@ -56,6 +58,7 @@ export const strokeSchema = z
     pointWidths: introduceField(2, z.array(z.number().positive().max(MAX_STROKE_WIDTH_PX)).optional()),
     /** The holes and detached parts of a fill, which the even-odd rule combines with `points`. */
     extraRings: introduceField(2, z.array(z.array(pointSchema).min(3)).optional()),
+    isInherited: isInheritedSchema,
   })
   .refine(
     ({ tool, width, points, pointWidths }) =>
@@ -80,6 +83,7 @@ export const noteTextSchema = z.object({
   color: colorSchema,
   rotationDegrees: introduceField(2, rotationDegreesSchema.optional(), 0),
   fontId: introduceField(2, z.enum(FONT_IDS).optional(), DEFAULT_FONT_ID),
+  isInherited: isInheritedSchema,
 });
 
 export const noteStickerSchema = z.object({
@@ -89,6 +93,7 @@ export const noteStickerSchema = z.object({
   y: coordinateSchema,
   scale: scaleSchema,
   rotationDegrees: rotationDegreesSchema.default(0),
+  isInherited: isInheritedSchema,
 });
 
 export const descriptionSchema = createTextSchema(MAX_DESCRIPTION_LENGTH, z.string().trim());

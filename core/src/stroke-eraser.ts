@@ -173,7 +173,8 @@ function cutStroke(stroke: Stroke, sweep: EraserSweep, sweepBounds: Bounds): Str
   const touchesRing = (ring: Point[]): boolean => findCuts([...ring, ring[0]!], axis, sweepBounds, radiusPx) !== null;
   if (!isInsideFill(stroke, end) && !listRings(stroke).some(touchesRing)) return null;
   const remainder = clipFill(stroke, createCapsuleRing(start, end, radiusPx + CUT_MARGIN_PX), "outside");
-  return remainder ? [remainder] : [];
+  if (!remainder) return [];
+  return [stroke.isInherited ? { ...remainder, isInherited: true } : remainder];
 }
 
 /** Cuts all ink that `sweep` touches. Untouched strokes keep their identity, and so does `strokes` without a hit. */

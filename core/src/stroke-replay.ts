@@ -5,10 +5,11 @@ import { clipFill, createCapsuleRing } from "./stroke-rings";
 const FILL_STEP_COUNT = 40;
 
 function getStepCount(stroke: Stroke): number {
+  if (stroke.isInherited) return 0;
   return isFill(stroke) ? FILL_STEP_COUNT : stroke.points.length;
 }
 
-/** A line takes one step per point, and a fill a fixed number. */
+/** A line takes one step per point, a fill a fixed number, and an inherited stroke none. */
 export function countReplaySteps(strokes: readonly Stroke[]): number {
   return strokes.reduce((stepCount, stroke) => stepCount + getStepCount(stroke), 0);
 }
@@ -32,8 +33,8 @@ export function sliceStrokes(strokes: readonly Stroke[], fraction: number): Stro
   const slice: Stroke[] = [];
   let remainingCount = countReplaySteps(strokes) * fraction;
   for (const stroke of strokes) {
-    if (remainingCount < 1) break;
-    const visiblePart = sliceStroke(stroke, remainingCount);
+    if (remainingCount < 1 && !stroke.isInherited) continue;
+    const visiblePart = sliceStroke(stroke, Math.max(0, remainingCount));
     if (visiblePart) slice.push(visiblePart);
     remainingCount -= getStepCount(stroke);
   }
