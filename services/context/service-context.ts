@@ -9,7 +9,12 @@ import { DeviceCache } from "@/services/cache/DeviceCache";
 import { ApiError } from "@/services/errors/errors";
 import type { Platform, WidgetSnapshot } from "@/services/platform";
 import { PersistedStore } from "@/services/storage/PersistedStore";
-import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from "@/services/storage/preferences";
+import {
+  DEFAULT_PREFERENCES,
+  getSignedOutPreferences,
+  preferencesSchema,
+  type Preferences,
+} from "@/services/storage/preferences";
 import { receivedInvitationSchema, type ReceivedInvitation } from "@/services/storage/received-invitation";
 import {
   EMPTY_REMINDER_LOG,
@@ -85,7 +90,8 @@ async function restoreStoredState({
   const { profile } = cache.getData();
   if (profile) await coupleScopes.switchScope(profile);
   // Completes a sign-out that a crash interrupted.
-  if (!session.getValue()) await Promise.all([coupleScopes.suspendScope(), preferences.resetValue()]);
+  if (!session.getValue())
+    await Promise.all([coupleScopes.suspendScope(), preferences.updateValue(getSignedOutPreferences)]);
 }
 
 export function createServiceContext(platform: Platform): ServiceContext {

@@ -1,7 +1,7 @@
 import { celebratedStreakSchema, instantSchema } from "@lovesprig/core";
 import { z } from "zod";
 
-/** Per-device state of the signed-in user. Sign-out resets it. A missing or unreadable field takes its default. */
+/** Per-device state of the signed-in user. A missing or unreadable field takes its default. */
 export const preferencesSchema = z.object({
   /** A choice for the date widget that the server does not have yet. */
   widgetMilestoneId: z.string().nullable().catch(null),
@@ -33,3 +33,8 @@ export const preferencesSchema = z.object({
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});
+
+/** The privacy settings stay, so that a revoked session cannot silently turn them off. */
+export function getSignedOutPreferences({ isAppLockEnabled, isWidgetNoteHidden }: Preferences): Preferences {
+  return { ...DEFAULT_PREFERENCES, isAppLockEnabled, isWidgetNoteHidden };
+}
