@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 
 import { ConfirmDialog } from "@/components/ui/dialog";
 import { useCouple } from "@/hooks/couple/use-couple";
-import { CARD_TEMPLATES, createCardContent } from "@/services/cards/card-templates";
+import { useApplyCard } from "@/hooks/editor/use-apply-card";
+import { CARD_TEMPLATES } from "@/services/cards/card-templates";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 
 type CardRequestProps = { editor: NoteEditor; cardId: string; onFinish: () => void };
@@ -11,16 +12,17 @@ type CardRequestProps = { editor: NoteEditor; cardId: string; onFinish: () => vo
 /** Opens the card that a link names, and asks first if that would replace a draft. An unknown or locked card is ignored. */
 export function CardRequest({ editor, cardId, onFinish }: CardRequestProps): ReactNode {
   const { hasPremium } = useCouple();
+  const applyCard = useApplyCard(editor);
   const card = CARD_TEMPLATES.find(({ id, isPremium }) => id === cardId && (hasPremium || !isPremium));
   const isAvailable = card !== undefined && editor.supportsRichContent;
   const [needsConfirmation] = useState(() => isAvailable && editor.hasOwnContent());
 
-  function applyCard(): void {
-    if (isAvailable) editor.replaceContent(createCardContent(card.id));
+  function acceptRequest(): void {
+    if (isAvailable) applyCard(card.id);
     onFinish();
   }
 
-  const applyWithoutConfirmation = useEffectEvent(applyCard);
+  const applyWithoutConfirmation = useEffectEvent(acceptRequest);
   useEffect(() => {
     if (!needsConfirmation) applyWithoutConfirmation();
   }, [needsConfirmation]);
@@ -34,7 +36,7 @@ export function CardRequest({ editor, cardId, onFinish }: CardRequestProps): Rea
         message={t("editor.replaceDraftMessage")}
         confirmLabel={t("editor.useCard")}
         cancelLabel={t("editor.keepDraft")}
-        onConfirm={applyCard}
+        onConfirm={acceptRequest}
         onClose={onFinish}
       />
     )

@@ -15,6 +15,7 @@ const INK_ROWS = [INK_NAMES.slice(0, INK_NAMES.length / 2), INK_NAMES.slice(INK_
 const SHADE_FAMILIES = Object.keys(INK_SHADES) as ShadeFamily[];
 /** A swatch with less contrast on the card has an outline. */
 const MIN_CONTRAST_RATIO = 1.25;
+const OUTLINE_ALPHA_HEX = "99";
 
 type PaletteProps = { value: string; onChange: (color: string) => void };
 
@@ -70,5 +71,5 @@ const useStyles = createStylesHook((colors) => ({
   ring: { width: 40, height: 40, alignItems: "center", justifyContent: "center", borderRadius: RADII.pill },
   checkedRing: { borderWidth: 2.5, borderColor: colors.text },
   swatch: { width: 30, height: 30, borderRadius: RADII.pill },
-  outlinedSwatch: { borderWidth: 1, borderColor: colors.outline },
+  outlinedSwatch: { borderWidth: 1, borderColor: colors.outline + OUTLINE_ALPHA_HEX },
 }));

@@ -1,7 +1,7 @@
 import { t } from "@lovesprig/locales";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
 import { DialogActions } from "@/components/ui/dialog";
@@ -9,8 +9,9 @@ import { ErrorMessage } from "@/components/ui/error-message";
 import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { useApplyCard } from "@/hooks/editor/use-apply-card";
 import { useStore } from "@/hooks/ui/use-store";
-import { type CardId, createCardContent } from "@/services/cards/card-templates";
+import type { CardId } from "@/services/cards/card-templates";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import { getErrorMessage } from "@/services/errors/error-messages";
 
@@ -46,13 +47,14 @@ export function EditorSheet({
   onChangePhoto,
 }: EditorSheetProps): ReactNode {
   const navigation = useNavigation();
+  const applyCard = useApplyCard(editor);
   const { draft } = useStore(editor.document.state);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const [pendingCardId, setPendingCardId] = useState<CardId | null>(null);
   const discard = useMutation({ mutationFn: () => editor.discardDraft(), onSuccess: onDiscard });
   const closeSheet = (): void => onChangeSheet(null);
   const openPaywall = (): void => closeAndRun(() => navigation.navigate("Paywall"));
-  const applyCard = (cardId: CardId): void => closeAndRun(() => editor.replaceContent(createCardContent(cardId)));
+  const selectCard = (cardId: CardId): void => closeAndRun(() => applyCard(cardId));
 
   function closeAndRun(action: () => void): void {
     closeSheet();
@@ -85,7 +87,7 @@ export function EditorSheet({
       case "cards":
         return (
           <CardPicker
-            onSelect={editor.hasOwnContent() ? setPendingCardId : applyCard}
+            onSelect={editor.hasOwnContent() ? setPendingCardId : selectCard}
             onPremiumRequired={openPaywall}
           />
         );
@@ -155,7 +157,7 @@ export function EditorSheet({
         <Confirmation
           message={t("editor.replaceDraftMessage")}
           label={t("editor.useCard")}
-          onConfirm={() => applyCard(pendingCardId)}
+          onConfirm={() => selectCard(pendingCardId)}
           onCancel={closeSheet}
         />
       </Sheet>

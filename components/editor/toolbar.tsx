@@ -29,7 +29,8 @@ export const Toolbar = memo(function Toolbar({ editor, onOpenSheet }: ToolbarPro
   const styles = useStyles();
   const showToast = useShowToast();
   const tool = useStore(editor.ink.tool);
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
   const toolNames: ToolName[] = editor.supportsRichContent ? [...STROKE_TOOLS, "eraser"] : ["pen", "eraser"];
   const selectedToolName = tool.isEraser ? "eraser" : tool.strokeTool;
 
@@ -96,7 +97,7 @@ export const Toolbar = memo(function Toolbar({ editor, onOpenSheet }: ToolbarPro
         </Touchable>
         <Touchable aria-label={t("editor.addText")} onPress={addText} style={styles.textButton}>
           <View style={styles.textTile}>
-            <Icon name="text" size={17} />
+            {fontScale <= 1 && <Icon name="text" size={17} />}
             <Text
               variant="label"
               color="primary"

@@ -15,7 +15,6 @@ export function useTouchGesture(touches: TouchRecognizer, width: number): PanGes
     return Gesture.Pan()
       .withTestId("ink")
       .runOnJS(true)
-      .minDistance(0)
       .onBegin(({ stylusData }) => touches.pressure.setValue(stylusData?.pressure))
       .onUpdate(({ stylusData }) => touches.pressure.setValue(stylusData?.pressure))
       .onTouchesDown(createListener((id, position) => touches.addPointer(id, position)))

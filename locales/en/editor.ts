@@ -101,6 +101,7 @@ export const EDITOR_MESSAGES = {
   resetZoom: "Reset zoom",
   replaceDraftQuestion: "Replace your draft?",
   replaceDraftMessage: "The card takes the place of everything on this note.",
+  cardTip: "Tap any words or sticker to change them",
   useCard: "Use the card",
   keepDraft: "Keep my draft",
   blankNoteQuestion: "Send a blank note?",
