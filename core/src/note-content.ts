@@ -51,7 +51,7 @@ export const strokeSchema = z
   .object({
     color: colorSchema,
     width: z.int().min(MIN_STROKE_WIDTH_PX).max(MAX_STROKE_WIDTH_PX),
-    /** The centre line, or the largest ring of a fill. */
+    /** The centre line, or the first ring of a fill. */
     points: z.array(pointSchema).min(1),
     tool: introduceField(2, z.enum(STROKE_TOOLS).optional(), "pen"),
     /** A brush's width at each point, in render pixels. Without it, the width is constant. */

@@ -1,6 +1,7 @@
 import { RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "./limits";
 import type { Point, Stroke } from "./note-content";
 import { clamp } from "./scalars";
+import { type Bounds, getBounds, intersectsBounds, overlapsBounds } from "./stroke-bounds";
 import {
   extractSection,
   getDistancePx,
@@ -20,39 +21,11 @@ const MIN_FRAGMENT_EXTENT_PX = 2;
 /** The area that a round eraser covers on its way from `start` to `end`. */
 export type EraserSweep = { start: Point; end: Point; radiusPx: number };
 
-/** In normalised coordinates, so that only the points near a sweep are converted to render pixels. */
-type Bounds = { left: number; top: number; right: number; bottom: number };
 type Segment = { start: RenderPoint; end: RenderPoint };
 /** A range of the parameter that runs from 0 to 1 along a segment. */
 type Interval = [start: number, end: number];
 
-function getBounds(points: readonly Point[], marginPx = 0): Bounds {
-  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  const marginX = marginPx / RENDER_WIDTH_PX;
-  const marginY = marginPx / RENDER_HEIGHT_PX;
-  for (const point of points) {
-    bounds.left = Math.min(bounds.left, point[0] - marginX);
-    bounds.top = Math.min(bounds.top, point[1] - marginY);
-    bounds.right = Math.max(bounds.right, point[0] + marginX);
-    bounds.bottom = Math.max(bounds.bottom, point[1] + marginY);
-  }
-  return bounds;
-}
-
-const getStrokeCorners = memoizeByStroke((stroke): { topLeft: Point; bottomRight: Point } => {
-  const { left, top, right, bottom } = getBounds(stroke.extraRings ? listRings(stroke).flat() : stroke.points);
-  return { topLeft: [left, top], bottomRight: [right, bottom] };
-});
-
-/** Tests the box that has `first` and `second` as opposite corners. */
-function overlapsBounds(first: Point, second: Point, { left, top, right, bottom }: Bounds): boolean {
-  return (
-    (first[0] >= left || second[0] >= left) &&
-    (first[0] <= right || second[0] <= right) &&
-    (first[1] >= top || second[1] >= top) &&
-    (first[1] <= bottom || second[1] <= bottom)
-  );
-}
+const getStrokeBounds = memoizeByStroke((stroke) => getBounds(stroke.points));
 
 function intersectIntervals(first: Interval | null, second: Interval | null): Interval | null {
   if (!first || !second) return null;
@@ -162,8 +135,7 @@ function splitLine(line: Stroke, cuts: Map<number, Interval>): Stroke[] {
 
 /** Returns what remains of `stroke`, or null when `sweep` does not touch it. */
 function cutStroke(stroke: Stroke, sweep: EraserSweep, sweepBounds: Bounds): Stroke[] | null {
-  const { topLeft, bottomRight } = getStrokeCorners(stroke);
-  if (!overlapsBounds(topLeft, bottomRight, sweepBounds)) return null;
+  if (!stroke.extraRings && !intersectsBounds(getStrokeBounds(stroke), sweepBounds)) return null;
   const { start, end, radiusPx } = sweep;
   const axis = { start: toRenderPoint(start), end: toRenderPoint(end) };
   if (!isFill(stroke)) {
@@ -173,17 +145,17 @@ function cutStroke(stroke: Stroke, sweep: EraserSweep, sweepBounds: Bounds): Str
   const touchesRing = (ring: Point[]): boolean => findCuts([...ring, ring[0]!], axis, sweepBounds, radiusPx) !== null;
   if (!isInsideFill(stroke, end) && !listRings(stroke).some(touchesRing)) return null;
   const remainder = clipFill(stroke, createCapsuleRing(start, end, radiusPx + CUT_MARGIN_PX), "outside");
-  if (!remainder) return [];
-  return [stroke.isInherited ? { ...remainder, isInherited: true } : remainder];
+  return remainder ? [remainder] : [];
 }
 
 /** Cuts all ink that `sweep` touches. Untouched strokes keep their identity, and so does `strokes` without a hit. */
 export function eraseStrokes(strokes: Stroke[], sweep: EraserSweep): Stroke[] {
-  const maxWidthPx = strokes.reduce((maximum, { width }) => Math.max(maximum, width), 0);
-  const sweepBounds = getBounds([sweep.start, sweep.end], sweep.radiusPx + maxWidthPx / 2 + CUT_MARGIN_PX);
+  const sweepBoundsByWidth: Bounds[] = [];
   const remainingStrokes: Stroke[] = [];
   let hasHit = false;
   for (const stroke of strokes) {
+    const marginPx = sweep.radiusPx + stroke.width / 2 + CUT_MARGIN_PX;
+    const sweepBounds = (sweepBoundsByWidth[stroke.width] ??= getBounds([sweep.start, sweep.end], marginPx));
     const fragments = cutStroke(stroke, sweep, sweepBounds);
     if (fragments) remainingStrokes.push(...fragments);
     else remainingStrokes.push(stroke);

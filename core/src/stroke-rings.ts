@@ -3,6 +3,7 @@ import { area, difference, FillRule, intersect, type Path64, ramerDouglasPeucker
 
 import { MIN_STROKE_WIDTH_PX, RENDER_HEIGHT_PX, RENDER_WIDTH_PX } from "./limits";
 import type { Point, Stroke } from "./note-content";
+import { getBounds, intersectsBounds } from "./stroke-bounds";
 import { COORDINATE_STEP_COUNT, listRings, quantizePoint } from "./stroke-points";
 
 const NOTE_RECTANGLE = { left: 0, top: 0, right: COORDINATE_STEP_COUNT, bottom: COORDINATE_STEP_COUNT };
@@ -19,20 +20,26 @@ function toPath(ring: readonly Point[]): Path64 {
   }));
 }
 
-function createFillFromPaths(paths: Path64[], color: string): Stroke | null {
-  const [points, ...extraRings] = paths
+/** Drops specks, and puts the largest ring first. */
+function toRings(paths: Path64[]): Point[][] {
+  return paths
     .map((path) => ({ path, ringArea: Math.abs(area(path)) }))
     .filter(({ ringArea }) => ringArea >= MIN_RING_AREA)
     .sort((left, right) => right.ringArea - left.ringArea)
     .map(({ path }) => path.map(({ x, y }) => quantizePoint([x / COORDINATE_STEP_COUNT, y / COORDINATE_STEP_COUNT])));
-  if (!points) return null;
-  return { color, width: MIN_STROKE_WIDTH_PX, points, tool: "fill", ...(extraRings.length > 0 && { extraRings }) };
+}
+
+function replaceRings(
+  { extraRings: _extraRings, ...fields }: Omit<Stroke, "points">,
+  [points, ...extraRings]: Point[][],
+): Stroke | null {
+  return points ? { ...fields, points, ...(extraRings.length > 0 && { extraRings }) } : null;
 }
 
 /** Simplifies `rings` and clips them to the note. Returns null when no area remains. */
 export function createFillFromRings(rings: readonly Point[][], color: string): Stroke | null {
   const paths = rings.map((ring) => ramerDouglasPeucker(toPath(ring), SIMPLIFICATION_TOLERANCE_STEPS));
-  return createFillFromPaths(rectClip(NOTE_RECTANGLE, paths), color);
+  return replaceRings({ color, width: MIN_STROKE_WIDTH_PX, tool: "fill" }, toRings(rectClip(NOTE_RECTANGLE, paths)));
 }
 
 /** Returns a polygon that encloses every position within `radiusPx` of the segment from `start` to `end`. */
@@ -50,10 +57,18 @@ export function createCapsuleRing(start: Point, end: Point, radiusPx: number): P
   });
 }
 
-/** Returns the part of `fill` on one `side` of `ring`, or null when there is none. */
-export function clipFill(fill: Stroke, ring: readonly Point[], side: "inside" | "outside"): Stroke | null {
+/** Returns the part of `fill` on one `side` of `clipRing`, or null when there is none. */
+export function clipFill(fill: Stroke, clipRing: readonly Point[], side: "inside" | "outside"): Stroke | null {
+  const clipBounds = getBounds(clipRing);
+  const nearPaths: Path64[] = [];
+  const distantRings: Point[][] = [];
+  // Under the even-odd rule, a ring has no effect outside its own bounds.
+  for (const ring of listRings(fill)) {
+    if (intersectsBounds(getBounds(ring), clipBounds)) nearPaths.push(toPath(ring));
+    else if (side === "outside") distantRings.push(ring);
+  }
   const clipPaths = side === "inside" ? intersect : difference;
-  return createFillFromPaths(clipPaths(listRings(fill).map(toPath), [toPath(ring)], FillRule.EvenOdd), fill.color);
+  return replaceRings(fill, [...toRings(clipPaths(nearPaths, [toPath(clipRing)], FillRule.EvenOdd)), ...distantRings]);
 }
 
 export function isInsideFill(fill: Stroke, [x, y]: Point): boolean {

@@ -148,3 +148,23 @@ describe("holding still", () => {
     expect(getStrokes()[0].points).toEqual([...HORIZONTAL_LINE, [0.9, 0.9]]);
   });
 });
+
+it("erases the same ink when every sample exceeds its time budget", () => {
+  const strokes = Array.from({ length: 60 }, (_, index) => ({
+    color: "#000000",
+    width: 6,
+    points: createArc(() => 20 + 4 * index),
+  }));
+  const eraseAcross = () => {
+    const { drawStroke, getStrokes } = createController({ isEraser: true }, strokes);
+    drawStroke(HORIZONTAL_LINE);
+    return getStrokes();
+  };
+  const expectedStrokes = eraseAcross();
+  let timeMs = 0;
+  const clock = jest.spyOn(performance, "now").mockImplementation(() => (timeMs += 3));
+  const remainingStrokes = eraseAcross();
+  clock.mockRestore();
+  expect(expectedStrokes.length).toBeGreaterThan(100);
+  expect(remainingStrokes).toEqual(expectedStrokes);
+});
