@@ -18,6 +18,11 @@ async function tapReminder() {
   tapNotification("1");
 }
 
+it("opens a web page through the system", async () => {
+  await links.openWebPage("https://notes.example/terms");
+  expect(Linking.openURL).toHaveBeenCalledWith("https://notes.example/terms");
+});
+
 /** Returns the URLs that one mounted app receives while `runWhileMounted` runs. */
 async function collectUrls(runWhileMounted?: () => unknown) {
   const urls: string[] = [];

@@ -14,10 +14,10 @@ import type { StackScreenProps } from "@/hooks/navigation/routes";
 export function CreateAccountScreen({ navigation }: StackScreenProps<"CreateAccount">): ReactNode {
   const form = useAccountForm();
   const isInvited = useReceivedInvitation()?.isAccepted === true;
+  // Without an icon, all three fields fit above the keyboard.
   return (
     <FormLayout
       form={form}
-      icon="heart"
       title={t("account.createAnAccount")}
       message={isInvited ? t("onboarding.invitation.accountMessage") : t("account.createAccountMessage")}
       submitLabel={t("account.createAccount")}

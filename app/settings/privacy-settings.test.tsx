@@ -1,5 +1,6 @@
 import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { InMemoryServer } from "@/test/fakes/InMemoryServer";
 import { reportImageEvent } from "@/test/support/note-screens";
 import { renderApp } from "@/test/support/render-app";
 import { expectText, fillFields, pressButton, queryButton } from "@/test/support/screen-actions";
@@ -111,4 +112,21 @@ it("shows the version and the licences, and opens the server's pages", async () 
   await expectText("1.2.3 (45)");
   for (const name of ["Open-source licences", "Nunito"]) await pressButton(name);
   await expectText(/SIL OPEN FONT LICENSE/);
+});
+
+it("offers no page, invitation link or list of phones on a server of API level 1", async () => {
+  const server = new InMemoryServer();
+  server.jsonReplacer = (key, value) => (key === "apiLevel" ? undefined : value);
+  const device = new TestDevice(server);
+  await renderApp(device);
+  await pressButton("Get started");
+  await waitFor(() => expect(queryButton("Terms of use")).not.toBeOnTheScreen());
+  await fillFields({ "Your name": "Mia", Password: "any-password" });
+  for (const name of ["Create account", "Share"]) await pressButton(name);
+  expect(device.platform.state.sharedItems).toEqual([
+    { text: expect.stringMatching(/\nOur server is https:\/\/lovesprig.example$/) },
+  ]);
+  server.database.createCouple(server.database.findOrCreateUser("mia"), server.database.findOrCreateUser("noah"));
+  await pressButton("Settings");
+  expect(["Signed-in phones", "Report", "Privacy policy", "Open-source"].filter(queryButton)).toEqual(["Open-source"]);
 });

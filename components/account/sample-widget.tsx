@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { NoteReplay } from "@/components/drawing/note-replay";
 import { Icon, type IconName } from "@/components/ui/icon";
+import { NOTE_BACKGROUNDS } from "@/constants/note-backgrounds";
 import { createSampleNote } from "@/constants/sample-note";
 import { OPACITY, RADII, SPACING } from "@/constants/theme";
 import { createStylesHook } from "@/hooks/ui/use-theme";
@@ -12,6 +13,7 @@ const ICON_COLUMNS: IconName[][] = [
   ["camera", "musical-notes"],
   ["sunny", "chatbubble"],
 ];
+const NOTE_WIDTH_RATIO = 0.9;
 const ICON_SIZE_RATIO = 0.22;
 
 type SampleWidgetProps = { size: number };
@@ -35,7 +37,7 @@ export function SampleWidget({ size }: SampleWidgetProps): ReactNode {
       {leftColumn}
       <View style={styles.widget}>
         <View style={[styles.frame, { width: size, height: size }]}>
-          <NoteReplay note={note} width={size} onFinish={() => {}} />
+          <NoteReplay note={note} width={size * NOTE_WIDTH_RATIO} onFinish={() => {}} />
         </View>
       </View>
       {rightColumn}
@@ -48,5 +50,11 @@ const useStyles = createStylesHook((colors) => ({
   column: { justifyContent: "space-around", opacity: OPACITY.disabled },
   appIcon: { alignItems: "center", justifyContent: "center", backgroundColor: colors.border },
   widget: { borderRadius: RADII.dialog, boxShadow: `0 12px 28px -16px ${colors.scrim}` },
-  frame: { justifyContent: "center", borderRadius: RADII.dialog, overflow: "hidden" },
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: NOTE_BACKGROUNDS.plain.paperColor,
+    borderRadius: RADII.dialog,
+    overflow: "hidden",
+  },
 }));

@@ -1,43 +1,36 @@
 import { t } from "@lovesprig/locales";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { UnsavedKeyWarning } from "@/components/account/unsaved-key-warning";
+import { NoticeCard } from "@/components/forms/notice-card";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ErrorMessage } from "@/components/ui/error-message";
+import { Icon } from "@/components/ui/icon";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
-import { RADII, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useAccountState } from "@/hooks/account/use-account";
 import { useInvitationCommands } from "@/hooks/invitations/use-received-invitation";
 import { playHaptic } from "@/hooks/ui/haptics";
 import { useShowError } from "@/hooks/ui/use-show-error";
-import { createStylesHook } from "@/hooks/ui/use-theme";
 import { formatServerAddress, isCodeRefusal } from "@/services/account/invitation-links";
 import { getErrorMessage } from "@/services/errors/error-messages";
 import type { ReceivedInvitation } from "@/services/storage/received-invitation";
 
-type DiscardButtonProps = { label: string; disabled?: boolean };
-
-function DiscardButton(props: DiscardButtonProps): ReactNode {
+function useDiscardInvitation(): () => Promise<void> {
   const invitations = useInvitationCommands();
   const showError = useShowError();
-  return (
-    <Button
-      {...props}
-      variant="text"
-      style={useStyles().discardButton}
-      onPress={() => invitations.discardInvitation().catch(showError)}
-    />
-  );
+  return () => invitations.discardInvitation().catch(showError);
 }
 
 type InvitationCardProps = { invitation: ReceivedInvitation; onAccept?: () => void };
 
 /** The confirmation that names the server. A link changes nothing until it is accepted here. */
 export function InvitationCard({ invitation, onAccept }: InvitationCardProps): ReactNode {
-  const styles = useStyles();
+  const discardInvitation = useDiscardInvitation();
   const invitations = useInvitationCommands();
   const { isSignedIn, serverUrl } = useAccountState();
   const needsSignOut = isSignedIn && serverUrl !== null && serverUrl !== invitation.serverUrl;
@@ -56,9 +49,12 @@ export function InvitationCard({ invitation, onAccept }: InvitationCardProps): R
       <Text color="textMuted" align="center">
         {t("onboarding.invitation.message")}
       </Text>
-      <Text variant="heading" color="primary" align="center" style={styles.address}>
-        {formatServerAddress(invitation.serverUrl)}
-      </Text>
+      <View style={styles.address}>
+        <Icon name="server" size={18} color="textMuted" />
+        <Text variant="heading" style={styles.addressText}>
+          {formatServerAddress(invitation.serverUrl)}
+        </Text>
+      </View>
       {needsSignOut && (
         <>
           <Text align="center">
@@ -76,47 +72,57 @@ export function InvitationCard({ invitation, onAccept }: InvitationCardProps): R
         isLoading={isPending}
         onPress={mutate}
       />
-      <DiscardButton label={t("onboarding.notNow")} disabled={isPending} />
+      <Button
+        label={t("onboarding.notNow")}
+        variant="text"
+        disabled={isPending}
+        style={styles.discardButton}
+        onPress={discardInvitation}
+      />
     </Card>
   );
 }
 
 /** Redeems the accepted invitation on mount. */
 export function RedemptionCard(): ReactNode {
-  const styles = useStyles();
+  const discardInvitation = useDiscardInvitation();
   const invitations = useInvitationCommands();
   const { mutate, error } = useMutation({
     mutationFn: () => invitations.redeemInvitation(),
     onSuccess: () => playHaptic("success"),
   });
   useEffect(() => mutate(), [mutate]);
+  if (!error)
+    return (
+      <Card style={[styles.card, styles.redemptionCard]}>
+        <Spinner size="large" />
+        <Text variant="heading" align="center">
+          {t("onboarding.invitation.joining")}
+        </Text>
+      </Card>
+    );
   return (
-    <Card style={[styles.card, styles.redemptionCard]}>
-      {!error && <Spinner size="large" />}
-      <Text variant="heading" align="center">
-        {error ? t("onboarding.invitation.failureTitle") : t("onboarding.invitation.joining")}
-      </Text>
-      {error && (
-        <>
-          <Text role="alert" color="textMuted" align="center">
-            {getErrorMessage(error)}
-          </Text>
-          {!isCodeRefusal(error) && <Button label={t("common.tryAgain")} onPress={mutate} />}
-          <DiscardButton label={t("onboarding.invitation.useAnotherCode")} />
-        </>
+    <NoticeCard icon="mail-open" title={t("onboarding.invitation.failureTitle")} message={getErrorMessage(error)}>
+      {isCodeRefusal(error) ? (
+        <Text color="textMuted">{t("onboarding.invitation.refusalAdvice")}</Text>
+      ) : (
+        <Button label={t("common.tryAgain")} onPress={mutate} />
       )}
-    </Card>
+      <Button label={t("onboarding.invitation.useAnotherCode")} variant="secondary" onPress={discardInvitation} />
+    </NoticeCard>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   redemptionCard: { paddingVertical: SPACING.xl },
   address: {
-    padding: SPACING.md,
-    borderRadius: RADII.control,
-    overflow: "hidden",
-    backgroundColor: colors.surfaceTint,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    marginBottom: SPACING.xs,
   },
+  addressText: { flexShrink: 1 },
   discardButton: { marginVertical: -SPACING.sm },
-}));
+});

@@ -15,7 +15,7 @@ import { SubmitButton } from "./submit-button";
 
 type FormLayoutProps = {
   form: FormSubmission;
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
   submitLabel: string;
@@ -50,7 +50,7 @@ export function FormLayout({
   // An effect runs after the render that disables the guard.
   useEffect(() => void (form.isSuccess && handleSuccess()), [form.isSuccess]);
   return (
-    <AccountLayout {...props} artwork={<IconCard icon={icon} />} navigationButton={<BackButton />}>
+    <AccountLayout {...props} artwork={icon && <IconCard icon={icon} />} navigationButton={<BackButton />}>
       <AccountCard>
         {children}
         <SubmitButton form={form} label={submitLabel} />

@@ -21,9 +21,10 @@ type LockedPackage = { license?: string; dependencies?: Record<string, string>; 
 type LicenseNotice = { name: string; license: string; text: string };
 type LicenseList = { entries: { name: string; license: string; textIndex: number }[]; texts: string[] };
 
-/** Joins the lines of each paragraph, so that the text wraps at the screen's width. */
+/** Removes horizontal rules and joins the lines of each paragraph, so that the text wraps at the screen's width. */
 function readLicenseText(filePath: string): string {
   const paragraphs = readFileSync(filePath, "utf8")
+    .replace(/^[-=]{3,}\s*?$/gm, "")
     .trim()
     .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, " ").trim()).join("\n\n");

@@ -22,6 +22,7 @@ export const ONBOARDING_MESSAGES = {
     accountMessage: "One last step, and you two are paired. No email needed.",
     joining: "Pairing you two",
     failureTitle: "That invitation didn’t work",
+    refusalAdvice: "Ask your partner for a new one, or send them yours.",
     useAnotherCode: "Use another code",
     alreadyPaired: "You’re already paired with {{partnerName}}",
   },

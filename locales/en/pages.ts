@@ -29,7 +29,7 @@ export const PAGES_MESSAGES = {
   support: {
     title: "Help and reports",
     link: "Help",
-    summary: "Reports go to the people who run this server. Your partner isn’t told.",
+    summary: "Reports go to whoever runs this server.",
     noContact: "This server lists no contact. Ask the person who gave you its address.",
     problem: { action: "Report a problem", subject: "Lovesprig problem report" },
     abuse: { action: "Report abuse", subject: "Lovesprig abuse report" },
@@ -109,7 +109,7 @@ export const PAGES_MESSAGES = {
     },
     abuse: {
       title: "If someone is hurting you",
-      text: "Send your username, and say what happened and when. Unpairing in Settings stops their notes at once, but also takes away the old ones, so export any that you may need first. If you’re in danger, call your local emergency number.",
+      text: "Send your username, and say what happened and when. Unpairing in Settings stops their notes at once, but also takes away the old ones, so export any that you may need first. If that person runs this server, they would see your report, so ask someone you trust for help instead. If you’re in danger, call your local emergency number.",
     },
     deletedData: {
       title: "What is deleted",

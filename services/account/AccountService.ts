@@ -1,10 +1,10 @@
 import {
+  deviceFieldsSchema,
+  healthSchema,
   type ChangePasswordRequest,
   type CreateAccountRequest,
   type DeviceFields,
-  deviceFieldsSchema,
   type DeviceSession,
-  healthSchema,
   type RecoverAccountRequest,
   type SessionEndReason,
   type SessionResponse,
@@ -17,6 +17,7 @@ import { parseServerUrl } from "@/services/api/server-url";
 import { RetryingTask } from "@/services/async/RetryingTask";
 import type { ServiceContext } from "@/services/context/service-context";
 import { ApiError, hasErrorCode, reportUnexpectedError } from "@/services/errors/errors";
+import { getSignedOutPreferences } from "@/services/storage/preferences";
 import type { SyncService } from "@/services/sync/SyncService";
 
 /** A keychain item holds about 2 KB. */
@@ -203,7 +204,7 @@ export class AccountService {
       await session.resetValue();
       api.cancelRequests();
       await cache.resetData(null);
-      await preferences.resetValue();
+      await preferences.updateValue(getSignedOutPreferences);
     });
     await this.sync.applyEffects();
   }

@@ -29,6 +29,18 @@ it("locks on leaving the app and after a restart, until sign-out", async () => {
   expect(device.services.appLock.isLocked.getValue()).toBe(false);
 });
 
+it("keeps the privacy settings for the next sign-in when a session is revoked", async () => {
+  const { device, database, user } = await createLockableDevice();
+  await device.services.preferences.updateFields({ isWidgetNoteHidden: true, hasSeenWidgetOffer: true });
+  database.revokeSessions(user);
+  await device.services.sync.runBackgroundSync();
+  await device.restartApp();
+  expect(device.services.session.getValue()).toBeNull();
+  await device.signIn("mia");
+  expect(device.services.appLock.isLocked.getValue()).toBe(true);
+  expect(device.services.preferences.getValue()).toMatchObject({ isWidgetNoteHidden: true, hasSeenWidgetOffer: false });
+});
+
 it("sends, receives and notifies while locked", async () => {
   const { device, database, partner, state, appLock } = await createLockableDevice();
   state.isForeground.setValue(false);

@@ -21,10 +21,12 @@ export class AppLock {
   private gracePeriod: { startMs: number; endMs: number } | null = null;
   private readonly subscriptions: Unsubscribe[];
 
-  constructor(private readonly context: Pick<ServiceContext, "platform" | "preferences">) {
+  constructor(private readonly context: Pick<ServiceContext, "platform" | "preferences" | "session">) {
     const { lifecycle } = context.platform;
     this.subscriptions = [
-      context.preferences.subscribe(() => this.setOwnerPresent(this.isOwnerPresent)),
+      ...[context.preferences, context.session].map((store) =>
+        store.subscribe(() => this.setOwnerPresent(this.isOwnerPresent)),
+      ),
       lifecycle.subscribe(() => (lifecycle.isForeground() ? this.handleForeground() : this.handleBackground())),
     ];
   }
@@ -98,6 +100,7 @@ export class AppLock {
 
   private setOwnerPresent(isOwnerPresent: boolean): void {
     this.isOwnerPresent = isOwnerPresent;
-    this.isLocked.setValue(!isOwnerPresent && this.context.preferences.getValue().isAppLockEnabled);
+    const { preferences, session } = this.context;
+    this.isLocked.setValue(!isOwnerPresent && preferences.getValue().isAppLockEnabled && session.getValue() !== null);
   }
 }

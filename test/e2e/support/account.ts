@@ -23,7 +23,7 @@ export async function openSignIn(page: Page): Promise<void> {
   await expect(async () => {
     if (await getButton(page, "Get started").isVisible()) await getButton(page, "Sign in").click();
     await expect(getHeading(page, "Welcome back")).toBeVisible({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
 }
 
 export async function submitSignIn(page: Page, username: string, password: string): Promise<void> {

@@ -67,6 +67,8 @@ export const SIGNED_OUT_STATES: StateGroup = {
     await getDialogButton(page, "Cancel").click();
     await openLink("AAAAAA", "https://notes.example.com");
     await inspectState("invitation, other server", "Sign out and accept");
+    await getButton(page, "Not now").click();
+    await inspectState("first pairing", "Share");
 
     const inviter = await server.createAccount({ displayName: texts.partnerName });
     await openLink((await server.callApi(inviter, "POST", "/invites")).invite.code);
