@@ -55,13 +55,19 @@ async function requestPermission(): Promise<NotificationPermission> {
 }
 
 async function submitNotification(
-  { identifier, title, body, ...payload }: LocalNotification,
+  { identifier, title, body, isSilent, ...payload }: LocalNotification,
   trigger: ExpoNotifications.NotificationTriggerInput,
 ): Promise<void> {
   await createChannel(payload.channel);
   await ExpoNotifications.scheduleNotificationAsync({
     identifier,
-    content: { title, body, data: payload, sound: payload.channel !== SILENT_CHANNEL },
+    content: {
+      title,
+      body,
+      data: payload,
+      sound: !isSilent && payload.channel !== SILENT_CHANNEL,
+      ...(isSilent && { interruptionLevel: "passive" }),
+    },
     trigger,
   });
 }

@@ -5,11 +5,13 @@ import { useState, type ReactNode } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
 import { EmptyNote } from "@/components/home/empty-note";
+import { HomeNote, NOTE_FOOTER_HEIGHT } from "@/components/home/home-note";
 import { HomePrompts } from "@/components/home/home-prompts";
+import { NextNoteButton } from "@/components/home/next-note-button";
 import { OwnNoteStatus, UnsentNotes } from "@/components/home/own-note-status";
-import { NOTE_FOOTER_HEIGHT, PartnerNote } from "@/components/home/partner-note";
 import { NextDateCard } from "@/components/milestones/next-date-card";
 import { PlantCard } from "@/components/plant/plant-card";
+import { ReplySheet } from "@/components/replies/reply-sheet";
 import { ConnectionBanner } from "@/components/sync/connection-banner";
 import { SyncPlaceholder } from "@/components/sync/sync-placeholder";
 import { Button, IconButton } from "@/components/ui/button";
@@ -19,12 +21,14 @@ import { SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/couple/use-couple";
 import { useClock } from "@/hooks/device/use-clock";
 import { useIsScreenVisible } from "@/hooks/device/use-is-screen-visible";
+import { useHomeNote } from "@/hooks/notes/use-home-note";
 import { useManualRefresh } from "@/hooks/sync/use-manual-refresh";
 import { useResource } from "@/hooks/sync/use-resource";
 import { useContentWidth } from "@/hooks/ui/use-content-width";
+import { findNote } from "@/services/cache/note-feed";
 import { formatPartnerTime } from "@/services/formatting/format-partner-time";
 
-/** The note takes the height that the other content leaves. Below this, the screen scrolls instead. */
+/** The note yields height to keep its footer and the notices in view. Below this, the screen scrolls instead. */
 const MIN_NOTE_HEIGHT = 270;
 const SCROLL_THROTTLE_MS = 100;
 
@@ -36,6 +40,15 @@ export function HomeScreen(): ReactNode {
   const width = useContentWidth();
   const isScreenVisible = useIsScreenVisible();
   const [isNoteInViewport, setIsNoteInViewport] = useState(true);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const [repliedNoteId, setRepliedNoteId] = useState<string | null>(null);
+  const { note, remainingCount, showNextNote } = useHomeNote();
+  const repliedNote = feed && repliedNoteId !== null && findNote(feed, repliedNoteId);
+  const noteHeight = Math.min(
+    width / NOTE_ASPECT_RATIO + NOTE_FOOTER_HEIGHT,
+    Math.max(MIN_NOTE_HEIGHT, viewportHeight - noticesHeight),
+  );
 
   function renderContent(): ReactNode {
     if (!feed)
@@ -47,19 +60,26 @@ export function HomeScreen(): ReactNode {
       );
     return (
       <>
-        {feed.latestNote ? (
-          <View style={[styles.note, { maxHeight: width / NOTE_ASPECT_RATIO + NOTE_FOOTER_HEIGHT }]}>
-            <PartnerNote note={feed.latestNote} isVisible={isScreenVisible && isNoteInViewport} />
+        <View style={!note && styles.emptyNote}>
+          {note ? (
+            <View style={{ height: noteHeight }}>
+              <HomeNote note={note} isVisible={isScreenVisible && isNoteInViewport} onReply={setRepliedNoteId} />
+              {showNextNote && <NextNoteButton remainingCount={remainingCount} onPress={showNextNote} />}
+            </View>
+          ) : (
+            <EmptyNote />
+          )}
+          <View onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)} style={styles.notices}>
+            {/* Gives the first notice, if there is one, its gap from the note. */}
+            <View />
+            <UnsentNotes />
+            <HomePrompts />
           </View>
-        ) : (
-          <EmptyNote />
-        )}
-        <UnsentNotes />
+        </View>
         <View style={[styles.row, styles.summaries]}>
           <PlantCard />
           <NextDateCard />
         </View>
-        <HomePrompts />
       </>
     );
   }
@@ -69,7 +89,7 @@ export function HomeScreen(): ReactNode {
       <Header
         title={t("common.appName")}
         subtitle={partnerTime ?? undefined}
-        left={<OwnNoteStatus />}
+        left={(!feed || feed.latestNote) && <OwnNoteStatus />}
         right={
           <IconButton
             icon="settings"
@@ -82,6 +102,7 @@ export function HomeScreen(): ReactNode {
       <ConnectionBanner />
       <ScrollView
         refreshControl={<RefreshControl {...refreshProps} />}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         scrollEventThrottle={SCROLL_THROTTLE_MS}
         onScroll={({ nativeEvent }) => setIsNoteInViewport(nativeEvent.contentOffset.y < MIN_NOTE_HEIGHT / 2)}
         contentContainerStyle={styles.scrollContent}
@@ -103,6 +124,7 @@ export function HomeScreen(): ReactNode {
           style={styles.action}
         />
       </View>
+      {repliedNote && <ReplySheet note={repliedNote} onClose={() => setRepliedNoteId(null)} />}
     </Screen>
   );
 }
@@ -110,7 +132,8 @@ export function HomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, alignItems: "center" },
   column: { flexGrow: 1, gap: SPACING.md },
-  note: { flexGrow: 1, height: MIN_NOTE_HEIGHT },
+  emptyNote: { flexGrow: 1 },
+  notices: { gap: SPACING.md },
   row: { flexDirection: "row", gap: SPACING.md },
   summaries: { flexWrap: "wrap" },
   action: { flex: 1, paddingHorizontal: SPACING.xs },

@@ -1,5 +1,5 @@
 import { t } from "@lovesprig/locales";
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,20 +9,33 @@ import { DatesScreen } from "@/app/milestones/dates-screen";
 import { GardenScreen } from "@/app/plant/garden-screen";
 import { ErrorScreenBoundary } from "@/components/ui/error-screen";
 import { Icon } from "@/components/ui/icon";
-import { FONTS, SIZES } from "@/constants/theme";
+import { FONTS, SIZES, type ThemeColors } from "@/constants/theme";
 import type { TabRoutes } from "@/hooks/navigation/routes";
 import { useAppLinks } from "@/hooks/navigation/use-app-links";
 import { usePhotoRecovery } from "@/hooks/navigation/use-photo-recovery";
+import { useUnseenNotes } from "@/hooks/notes/use-unseen-notes";
 import { playHaptic } from "@/hooks/ui/haptics";
 import { useColors } from "@/hooks/ui/use-theme";
 
 const TAB_ICONS = { Home: "heart", History: "albums", Garden: "leaf", Dates: "calendar" } as const;
 
+const MAX_BADGE_COUNT = 99;
+
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function getBadgeOptions(count: number, colors: ThemeColors): BottomTabNavigationOptions {
+  if (count === 0) return {};
+  return {
+    tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
+    tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.surface, fontFamily: FONTS.bold, fontSize: 12 },
+    tabBarAccessibilityLabel: t("home.historyWithNewNotes", { count }),
+  };
+}
 
 export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const unseenCount = useUnseenNotes().length;
   useAppLinks();
   usePhotoRecovery();
   return (
@@ -49,7 +62,7 @@ export function TabNavigator(): ReactNode {
       })}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} options={getBadgeOptions(unseenCount, colors)} />
       <Tabs.Screen name="Garden" component={GardenScreen} />
       <Tabs.Screen name="Dates" component={DatesScreen} />
     </Tabs.Navigator>

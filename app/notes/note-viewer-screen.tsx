@@ -7,6 +7,7 @@ import { MissingNote } from "@/components/notes/missing-note";
 import { NotePage } from "@/components/notes/note-page";
 import { NotePager, type PageStep } from "@/components/notes/note-pager";
 import { NoteToolbar } from "@/components/notes/note-toolbar";
+import { ReplySheet } from "@/components/replies/reply-sheet";
 import { IconButton } from "@/components/ui/button";
 import { BackButton, Header } from "@/components/ui/header";
 import { Screen, ScrollContent } from "@/components/ui/screen";
@@ -48,6 +49,8 @@ function NoteViewer({ notes, pages, note, onSelect, onRemove }: NoteViewerProps)
   const [pageNumber, setPageNumber] = useState(0);
   const [requestedReplay, setRequestedReplay] = useState<{ id: string; strokes: Stroke[] } | null>(null);
   if (requestedReplay && requestedReplay.id !== note.id) setRequestedReplay(null);
+  const [repliedNoteId, setRepliedNoteId] = useState<string | null>(null);
+  const repliedNote = notes.find(({ id }) => id === repliedNoteId);
   const index = notes.indexOf(note);
   const remainingCount = notes.length - 1 - index;
   useOlderNotes(remainingCount <= PAGING_THRESHOLD, pages);
@@ -72,6 +75,7 @@ function NoteViewer({ notes, pages, note, onSelect, onRemove }: NoteViewerProps)
             note={pageNote}
             pageHeight={pageHeight}
             onRemove={onRemove}
+            onReply={() => setRepliedNoteId(pageNote.id)}
             isVisible={isCurrent && isScreenVisible}
             requestedReplay={isCurrent ? requestedReplay?.strokes : null}
             onReplayEnd={() => setRequestedReplay(null)}
@@ -100,6 +104,7 @@ function NoteViewer({ notes, pages, note, onSelect, onRemove }: NoteViewerProps)
           style={styles.stepButton}
         />
       </View>
+      {repliedNote && <ReplySheet note={repliedNote} onClose={() => setRepliedNoteId(null)} />}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { NoteImage } from "@/components/notes/note-image";
 import { STATUS_APPEARANCES, StatusLabel } from "@/components/notes/status-label";
+import { CommentMark } from "@/components/replies/comment-bubble";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -17,7 +18,7 @@ import { getNoteStatus, getStatusLabel } from "@/services/notes/note-labels";
 import type { ListedNote } from "@/services/notes/note-list";
 
 const FOOTER_HEIGHT = 28;
-const HEART_BADGE_SIZE = 24;
+const BADGE_SIZE = 24;
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
 
@@ -30,7 +31,7 @@ type NoteTileProps = { note: ListedNote; width: number; clock: ClockReading; onP
 export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: NoteTileProps): ReactNode {
   const styles = useStyles();
   const { isOwn, senderName, accessibleName } = useNoteCaption(note, clock);
-  const { isSeen, isLiked } = useNoteReaction(note);
+  const { isSeen, isLiked, comment } = useNoteReaction(note);
   const status = getNoteStatus(note);
   const isNew = !isOwn && !isSeen;
   const labelParts = [
@@ -38,6 +39,7 @@ export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: 
     isOwn && getStatusLabel(status),
     isNew && t("history.new"),
     isLiked && t("common.hearted"),
+    comment && t("replies.commented"),
   ];
   return (
     <Card
@@ -55,8 +57,13 @@ export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: 
           </View>
         )}
         {isLiked && (
-          <View style={styles.heartBadge}>
+          <View style={[styles.badge, styles.heartBadge]}>
             <Icon name="heart" size={14} />
+          </View>
+        )}
+        {comment !== null && (
+          <View aria-hidden style={[styles.badge, styles.commentBadge]}>
+            <CommentMark comment={comment} size={14} />
           </View>
         )}
       </View>
@@ -104,12 +111,13 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.primary,
   },
-  heartBadge: {
+  heartBadge: { top: SPACING.xs },
+  commentBadge: { bottom: SPACING.xs },
+  badge: {
     position: "absolute",
-    top: SPACING.xs,
     right: SPACING.xs,
-    width: HEART_BADGE_SIZE,
-    height: HEART_BADGE_SIZE,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,

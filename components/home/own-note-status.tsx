@@ -37,8 +37,13 @@ export function UnsentNotes(): ReactNode {
   );
 }
 
-/** A chip for the header that follows the user's latest note from "Queued" to "Seen", unless `UnsentNotes` lists it. */
-export function OwnNoteStatus(): ReactNode {
+type OwnNoteStatusProps = {
+  /** For the footer of the note itself: without a thumbnail or an outline. */
+  isPlain?: boolean;
+};
+
+/** A chip that follows the user's latest note from "Queued" to "Seen", unless `UnsentNotes` lists it. */
+export function OwnNoteStatus({ isPlain }: OwnNoteStatusProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
@@ -50,18 +55,27 @@ export function OwnNoteStatus(): ReactNode {
     <Touchable
       key={note.id}
       testID="own-note-status"
-      aria-label={[t("home.yourLatestNote"), getStatusLabel(getNoteStatus(note)), note.liked && t("common.hearted")]
+      aria-label={[
+        t("home.yourLatestNote"),
+        getStatusLabel(getNoteStatus(note)),
+        note.liked && t("common.hearted"),
+        note.comment && t("replies.commented"),
+      ]
         .filter(Boolean)
         .join(". ")}
       onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })}
-      style={styles.target}
+      style={[styles.target, isPlain && styles.plainTarget]}
     >
-      <FadeInView style={styles.chip}>
-        <View style={styles.thumbnail}>
-          <NoteImage note={note} variant="thumbnail" />
-        </View>
-        <StatusLabel note={note} hasIcon={width > SIZES.narrowWindowWidth} />
-      </FadeInView>
+      {isPlain ? (
+        <StatusLabel note={note} />
+      ) : (
+        <FadeInView style={styles.chip}>
+          <View style={styles.thumbnail}>
+            <NoteImage note={note} variant="thumbnail" />
+          </View>
+          <StatusLabel note={note} hasIcon={width > SIZES.narrowWindowWidth && !note.comment} hasCommentMark />
+        </FadeInView>
+      )}
     </Touchable>
   );
 }
@@ -70,6 +84,7 @@ const useStyles = createStylesHook((colors) => {
   const outline = { borderRadius: RADII.pill, borderWidth: 1, borderColor: colors.border };
   return {
     target: { height: SIZES.touchTarget, justifyContent: "center", paddingLeft: SPACING.sm },
+    plainTarget: { paddingRight: SPACING.sm },
     chip: {
       ...outline,
       flexDirection: "row",

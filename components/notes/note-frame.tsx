@@ -72,7 +72,7 @@ export function NoteFrame({
     style: StyleSheet.absoluteFill,
     children: (
       <View collapsable={false} style={[StyleSheet.absoluteFill, isImageHidden && styles.hidden]}>
-        <NoteImage note={note} variant="full" hasBackdrop={isPhoto} onLoad={() => setIsImageLoaded(true)} />
+        <NoteImage note={note} variant="full" onLoad={() => setIsImageLoaded(true)} />
       </View>
     ),
   };

@@ -1,6 +1,7 @@
+import { clamp } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
-import { Image } from "expo-image";
-import { Fragment, type ReactNode } from "react";
+import { Image, type ImageProps } from "expo-image";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
@@ -11,8 +12,6 @@ import { useIsOnline } from "@/hooks/device/use-device-state";
 import { useNoteImage, type DisplayVariant } from "@/hooks/notes/use-note-image";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import type { ListedNote } from "@/services/notes/note-list";
-
-const BACKDROP_BLUR_RADIUS = 24;
 
 /** expo-image's own caches are disabled, because they would outlive sign-out and deletion. */
 const IMAGE_PROPS = { cachePolicy: "none", loading: "eager", draggable: false, accessibilityLabel: "" } as const;
@@ -36,32 +35,38 @@ function Placeholder({ variant, hasFailed }: PlaceholderProps): ReactNode {
   );
 }
 
+/** In a parent that is wider than the note, a drawing stays whole, and a photo is cropped towards its caption. */
+function getFraming(
+  { kind, texts }: ListedNote,
+  variant: DisplayVariant,
+): Pick<ImageProps, "contentFit" | "contentPosition"> {
+  if (variant === "thumbnail") return { contentFit: "cover" };
+  if (kind === "drawing") return { contentFit: "contain" };
+  const offsetPercent = clamp(50 + ((texts[0]?.y ?? 0.5) - 0.5) * 150, 0, 100);
+  return { contentFit: "cover", contentPosition: { left: "50%", top: `${offsetPercent}%` } };
+}
+
 type NoteImageProps = {
   note: ListedNote;
   variant: DisplayVariant;
-  /** Fills a parent that is wider than the note with a blurred copy. */
-  hasBackdrop?: boolean;
   onLoad?: () => void;
 };
 
 /** Fills its parent, which carries the accessible name and must be keyed by the note's id. */
-export function NoteImage({ note, variant, hasBackdrop, onLoad }: NoteImageProps): ReactNode {
-  const styles = useStyles();
+export function NoteImage({ note, variant, onLoad }: NoteImageProps): ReactNode {
   const { uri, hasFailed, reloadCount, reloadImage } = useNoteImage(note, variant);
   if (uri === null) return <Placeholder variant={variant} hasFailed={hasFailed} />;
   return (
-    <Fragment key={reloadCount}>
-      {hasBackdrop && <Image {...IMAGE_PROPS} source={uri} blurRadius={BACKDROP_BLUR_RADIUS} style={styles.backdrop} />}
-      <Image
-        {...IMAGE_PROPS}
-        testID="note-image"
-        source={uri}
-        contentFit={variant === "full" ? "contain" : "cover"}
-        style={StyleSheet.absoluteFill}
-        onLoad={onLoad}
-        onError={() => void reloadImage()}
-      />
-    </Fragment>
+    <Image
+      key={reloadCount}
+      {...IMAGE_PROPS}
+      testID="note-image"
+      source={uri}
+      {...getFraming(note, variant)}
+      style={StyleSheet.absoluteFill}
+      onLoad={onLoad}
+      onError={() => void reloadImage()}
+    />
   );
 }
 
@@ -74,6 +79,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceTint,
   },
   message: { paddingHorizontal: SPACING.xxl },
-  // A blur fades out at the image's edges, so they lie outside the parent.
-  backdrop: { position: "absolute", inset: -2 * BACKDROP_BLUR_RADIUS, opacity: 0.85 },
 }));

@@ -2,6 +2,7 @@ import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CommentMark } from "@/components/replies/comment-bubble";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, SPACING, type ColorName } from "@/constants/theme";
@@ -21,10 +22,10 @@ export const STATUS_APPEARANCES: Record<NoteStatus, { icon: IconName; color: Col
   failed: { icon: "alert-circle", color: "danger" },
 };
 
-type StatusLabelProps = { note: ListedNote; hasIcon?: boolean };
+type StatusLabelProps = { note: ListedNote; hasIcon?: boolean; hasCommentMark?: boolean };
 
 /** The delivery state of the user's own note, and the partner's heart. */
-export function StatusLabel({ note, hasIcon = true }: StatusLabelProps): ReactNode {
+export function StatusLabel({ note, hasIcon = true, hasCommentMark }: StatusLabelProps): ReactNode {
   const status = getNoteStatus(note);
   const { icon, color } = STATUS_APPEARANCES[status];
   return (
@@ -44,6 +45,7 @@ export function StatusLabel({ note, hasIcon = true }: StatusLabelProps): ReactNo
         <View accessible role="img" aria-label={t("common.hearted")} style={!note.liked && styles.hidden}>
           <AnimatedHeart isFilled={note.liked} size={ICON_SIZE} />
         </View>
+        {hasCommentMark && note.comment !== null && <CommentMark comment={note.comment} size={ICON_SIZE} />}
       </View>
       {/* Outside the live region, so that a screen reader does not announce every step. */}
       {status === "uploading" && <UploadProgressBar noteId={note.id} />}

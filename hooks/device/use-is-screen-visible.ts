@@ -22,8 +22,14 @@ export function useIsScreenActive(): boolean {
   return useIsForeground() && isFocused;
 }
 
+/** Whether the app is in the foreground and no overlay covers its screens. */
+export function useIsAppUncovered(): boolean {
+  const isCovered = useStore(overlayCount) > 0;
+  return useIsForeground() && !isCovered;
+}
+
 /** Whether the screen is active and no overlay covers it. */
 export function useIsScreenVisible(): boolean {
-  const isCovered = useStore(overlayCount) > 0;
-  return useIsScreenActive() && !isCovered;
+  const isFocused = useIsFocused();
+  return useIsAppUncovered() && isFocused;
 }

@@ -7,9 +7,13 @@ import { useStore } from "@/hooks/ui/use-store";
 import type { ListedNote } from "@/services/notes/note-list";
 
 /** Includes the changes that the server does not have yet. */
-export function useNoteReaction(note: ListedNote): { isSeen: boolean; isLiked: boolean } {
-  const pendingReaction = useStore(useCoupleScope().reactions.pendingReactions)[note.id];
-  return { isSeen: pendingReaction?.seen ?? note.seenAt !== null, isLiked: pendingReaction?.liked ?? note.liked };
+export function useNoteReaction(note: ListedNote): { isSeen: boolean; isLiked: boolean; comment: string | null } {
+  const {
+    seen = note.seenAt !== null,
+    liked = note.liked,
+    comment = note.comment,
+  } = useStore(useCoupleScope().reactions.pendingReactions)[note.id] ?? {};
+  return { isSeen: seen, isLiked: liked, comment };
 }
 
 /** The returned function resolves once `reaction` is stored on the device. */

@@ -18,7 +18,11 @@ export const HOME_MESSAGES = {
   photo: "Photo",
   emptyTitle: "No notes yet — send the first one",
   emptyMessage: "A doodle or a photo goes straight to {{partnerName}}.",
-  noPartnerNoteMessage: "Their next note will appear right here.",
+  moreNew_one: "{{count}} more new",
+  moreNew_other: "{{count}} more new",
+  backToLatest: "Back to latest",
+  historyWithNewNotes_one: "History, {{count}} new note",
+  historyWithNewNotes_other: "History, {{count}} new notes",
   widgetOffer: "Put notes on your home screen",
   dismissWidgetTip: "Dismiss widget tip",
   instantDeliveryMessage:

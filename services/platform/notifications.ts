@@ -5,6 +5,8 @@ export type LocalNotification = {
   identifier: string;
   /** The `plant` channel is silent. */
   channel: "notes" | "dates" | "plant";
+  /** For a correction of an earlier notification: no sound, and no banner. */
+  isSilent?: boolean;
   title: string;
   body: string;
   /** Delivered through `Links` when the notification is tapped. */

@@ -18,7 +18,7 @@ test("a note sent in airplane mode is queued, then sent and received once", asyn
   await sendDrawing(sender.page, { text: "hi" });
   await expect(sender.page.getByText(OFFLINE_MESSAGE)).toBeVisible();
   await expect(getOwnNoteStatus(sender.page)).toContainText("Queued");
-  await expect(sender.page.getByText("Nothing from Sam yet")).toBeVisible();
+  await expectImageLoaded(sender.page.getByTestId("own-note"));
   await expect(receiver.page.getByText("No notes yet — send the first one")).toBeVisible();
   await openTab(sender.page, "History");
   await expect(getHistoryTiles(sender.page)).toHaveText([/Queued/]);

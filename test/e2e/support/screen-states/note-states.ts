@@ -14,7 +14,7 @@ const TAB_NAMES = ["Home", "History", "Garden", "Dates"] as const;
 export const FIRST_SYNC_STATES: StateGroup = {
   name: "first sync",
   routeNames: ["Tabs", ...TAB_NAMES, "NoteViewer"],
-  async visitStates({ server, partner, texts, openPhone, inspectState }) {
+  async visitStates({ server, user, partner, texts, openPhone, inspectState }) {
     const phone = await openPhone();
     const { page } = phone;
     const requests = await suspendRequests(page, /\/(notes|plant|milestones)\b/);
@@ -41,7 +41,8 @@ export const FIRST_SYNC_STATES: StateGroup = {
 
     await phone.closeApp();
     const { id } = await server.sendNote(partner);
-    await server.sendNote(partner);
+    const latestNote = await server.sendNote(partner);
+    await server.callApi(user, "PATCH", `/notes/${latestNote.id}`, { seen: true });
     await phone.emitPush();
     await phone.setAirplaneMode(true);
     await server.advanceClock(31 * DAY_MS);

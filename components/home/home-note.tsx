@@ -1,18 +1,23 @@
-import type { Note } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { HeartButton } from "@/components/notes/heart-button";
 import { NoteFrame } from "@/components/notes/note-frame";
+import { CommentBubble } from "@/components/replies/comment-bubble";
+import { Button, IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
 import { useNoteCaption } from "@/hooks/notes/use-note-caption";
+import { useCanReply } from "@/hooks/replies/use-replies";
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
 import { useTimeout } from "@/hooks/ui/use-timeout";
+import type { ListedNote } from "@/services/notes/note-list";
+
+import { OwnNoteStatus } from "./own-note-status";
 
 export const NOTE_FOOTER_HEIGHT = SIZES.touchTarget;
 
@@ -22,16 +27,33 @@ const LOAD_TIMEOUT_MS = 2000;
 
 const FOOTER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
 
+/** Below this window width per unit of font scale, the sender's name needs the room of the Reply button's label. */
+const MIN_WIDE_SCALED_WIDTH = 360;
+
+type ReplyButtonProps = { onPress: () => void };
+
+function ReplyButton({ onPress }: ReplyButtonProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const props = { icon: "chatbubble", label: t("replies.reply"), onPress } as const;
+  return width / fontScale < MIN_WIDE_SCALED_WIDTH ? (
+    <IconButton {...props} color="primary" />
+  ) : (
+    <Button {...props} isCompact variant="text" style={styles.replyButton} />
+  );
+}
+
 type NoteLayerProps = {
-  note: Note;
+  note: ListedNote;
   phase: "entering" | "current" | "exiting";
   isVisible: boolean;
-  onEntered: (note: Note) => void;
+  onEntered: (note: ListedNote) => void;
+  onReply: (noteId: string) => void;
 };
 
-function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): ReactNode {
+function NoteLayer({ note, phase, isVisible, onEntered, onReply }: NoteLayerProps): ReactNode {
   const navigation = useNavigation();
-  const { senderName, time } = useNoteCaption(note, useClock());
+  const canReply = useCanReply(note);
+  const { isOwn, senderName, time } = useNoteCaption(note, useClock());
   const [isLoaded, setIsLoaded] = useState(false);
   const isReady = isLoaded || phase !== "entering";
   const opacity = useSharedValue(isReady ? 1 : 0);
@@ -44,11 +66,11 @@ function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): React
   useEffect(() => {
     if (isReady) opacity.set(isFading ? withTiming(1, { duration: FADE_DURATION_MS }) : 1);
   }, [isReady, isFading, opacity]);
-  useAnnouncement(isFading && note.seenAt === null ? t("home.newNoteFromSender", { senderName }) : null);
+  useAnnouncement(isFading && !isOwn && note.seenAt === null ? t("home.newNoteFromSender", { senderName }) : null);
 
   return (
     <Animated.View
-      testID={isExiting ? undefined : "partner-note"}
+      testID={isExiting ? undefined : `${isOwn ? "own" : "partner"}-note`}
       aria-hidden={isExiting}
       style={[StyleSheet.absoluteFill, fadeStyle]}
     >
@@ -67,22 +89,27 @@ function NoteLayer({ note, phase, isVisible, onEntered }: NoteLayerProps): React
                 {time}
               </Text>
             </View>
-            {isReady && <HeartButton note={note} isCompact />}
+            {isReady && canReply && <ReplyButton onPress={() => onReply(note.id)} />}
+            {isReady && !isOwn && <HeartButton note={note} isCompact />}
+            {isOwn && !isExiting && <OwnNoteStatus isPlain />}
           </View>
         }
       />
+      <View style={styles.comment}>
+        <CommentBubble note={note} isCompact />
+      </View>
     </Animated.View>
   );
 }
 
-type PartnerNoteProps = { note: Note; isVisible: boolean };
+type HomeNoteProps = Pick<NoteLayerProps, "note" | "isVisible" | "onReply">;
 
 /** Fills its parent. While visible, the previous note stays until a new one has loaded and faded in above it. */
-export function PartnerNote({ note, isVisible }: PartnerNoteProps): ReactNode {
+export function HomeNote({ note, isVisible, onReply }: HomeNoteProps): ReactNode {
   const [enteredNote, setEnteredNote] = useState(note);
   const isEntering = enteredNote.id !== note.id;
   if (enteredNote !== note && !(isEntering && isVisible)) setEnteredNote(note);
-  const layerProps = { isVisible, onEntered: setEnteredNote };
+  const layerProps = { isVisible, onReply, onEntered: setEnteredNote };
   return (
     <>
       {isEntering && <NoteLayer key={enteredNote.id} note={enteredNote} phase="exiting" {...layerProps} />}
@@ -100,6 +127,14 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   labels: { flex: 1, flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
-  senderName: { flexShrink: 1 },
-  time: { flexShrink: 0 },
+  senderName: { maxWidth: "60%" },
+  time: { flexShrink: 1 },
+  replyButton: { paddingHorizontal: SPACING.sm },
+  comment: {
+    position: "absolute",
+    right: SPACING.sm,
+    bottom: NOTE_FOOTER_HEIGHT + SPACING.sm,
+    maxWidth: "70%",
+    pointerEvents: "none",
+  },
 });

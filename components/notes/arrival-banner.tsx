@@ -1,0 +1,105 @@
+import { getFocusedRouteNameFromRoute, useNavigation, type NavigationState } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { FadeInView } from "@/components/ui/fade-in-view";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
+import { useIsAppUncovered } from "@/hooks/device/use-is-screen-visible";
+import type { StackRoutes } from "@/hooks/navigation/routes";
+import { useArrival, type Arrival } from "@/hooks/notes/use-arrival";
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
+import { createStylesHook } from "@/hooks/ui/use-theme";
+import { useTimeout } from "@/hooks/ui/use-timeout";
+
+import { NoteImage } from "./note-image";
+
+const DURATION_MS = 5000;
+const THUMBNAIL_SIZE = 34;
+/** On these screens every touch passes through the banner. */
+const DRAWING_ROUTE_NAMES: readonly string[] = ["Canvas", "Photo"] satisfies (keyof StackRoutes)[];
+
+type BannerPillProps = { arrival: Arrival; isInteractive: boolean };
+
+function BannerPill({ arrival: { note, message, dismissArrival }, isInteractive }: BannerPillProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const top = useSafeAreaInsets().top + SIZES.header;
+  useAnnouncement(message);
+  useTimeout(dismissArrival, DURATION_MS);
+
+  const content = (
+    <>
+      <View aria-hidden style={styles.thumbnail}>
+        <NoteImage note={note} variant="thumbnail" />
+      </View>
+      <Text
+        variant="label"
+        color="toastText"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+    </>
+  );
+  return (
+    <FadeInView
+      testID="arrival-banner"
+      role="status"
+      style={[styles.banner, { top }, !isInteractive && styles.passive]}
+    >
+      {isInteractive ? (
+        <Touchable onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })} style={styles.pill}>
+          {content}
+          <Icon name="chevron-forward" size={16} color="toastText" />
+        </Touchable>
+      ) : (
+        <View style={styles.pill}>{content}</View>
+      )}
+    </FadeInView>
+  );
+}
+
+type ArrivalBannerProps = { state: Pick<NavigationState, "routes" | "index"> };
+
+/** Announces a note, a heart or a comment above the stack's screens. It waits while the user could not see it. */
+export function ArrivalBanner({ state }: ArrivalBannerProps): ReactNode {
+  const route = state.routes[state.index]!;
+  const isVisible = useIsAppUncovered();
+  const arrival = useArrival({
+    isHomeFocused: route.name === "Tabs" && (getFocusedRouteNameFromRoute(route) ?? "Home") === "Home",
+    viewedNoteId: route.name === "NoteViewer" ? (route.params as StackRoutes["NoteViewer"]).noteId : undefined,
+  });
+  return (
+    arrival &&
+    isVisible && (
+      <BannerPill
+        key={arrival.occurredAt}
+        arrival={arrival}
+        isInteractive={!DRAWING_ROUTE_NAMES.includes(route.name)}
+      />
+    )
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  banner: { position: "absolute", alignSelf: "center", maxWidth: "90%" },
+  passive: { pointerEvents: "none" },
+  pill: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingLeft: (SIZES.touchTarget - THUMBNAIL_SIZE) / 2,
+    paddingRight: SPACING.md,
+    borderRadius: RADII.dialog,
+    backgroundColor: colors.toast,
+  },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.pill, overflow: "hidden" },
+  message: { flexShrink: 1 },
+}));
