@@ -5,6 +5,7 @@ import { DraftLoader } from "@/components/editor/draft-loader";
 import { EditorView } from "@/components/editor/editor-view";
 import { CropView } from "@/components/photo/crop-view";
 import { SourceView } from "@/components/photo/source-view";
+import { ReplyDraft } from "@/components/replies/reply-draft";
 import { IconButton } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/dialog";
 import { Screen } from "@/components/ui/screen";
@@ -19,7 +20,12 @@ export function PhotoScreen({ route }: StackScreenProps<"Photo">): ReactNode {
   const picker = usePhotoPicker(route.params?.recoveredPhoto);
   return (
     <DraftLoader kind="photo">
-      {(editor, reloadDraft) => <PhotoSteps editor={editor} picker={picker} onDiscard={reloadDraft} />}
+      {(editor, reloadDraft) => (
+        <>
+          <PhotoSteps editor={editor} picker={picker} onDiscard={reloadDraft} />
+          <ReplyDraft editor={editor} request={route.params?.reply} />
+        </>
+      )}
     </DraftLoader>
   );
 }

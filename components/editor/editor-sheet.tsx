@@ -111,6 +111,13 @@ export function EditorSheet({
             {draft.kind === "drawing" && editor.supportsRichContent && (
               <ListRow icon="gift" title={t("editor.startFromCard")} onPress={() => onChangeSheet("cards")} />
             )}
+            {draft.replyToId ? (
+              <ListRow
+                icon="unlink"
+                title={t("replies.removeLink")}
+                onPress={() => closeAndRun(() => editor.document.amendDraft({ replyToId: null }))}
+              />
+            ) : null}
             {onChangePhoto && (
               <ListRow icon="image" title={t("editor.changePhoto")} onPress={() => closeAndRun(onChangePhoto)} />
             )}
