@@ -38,8 +38,8 @@ export function useFilteredNotes(filter: NoteFilter, retainedNoteId?: string | n
     if (isFilterEmpty(filter)) return cachedNotes;
     const isMatch = createNoteMatcher(filter);
     const cachedMatches = cachedNotes.filter((note) => {
-      const liked = pendingReactions[note.id]?.liked;
-      return note.id === retainedNoteId || isMatch(liked === undefined ? note : { ...note, liked });
+      const reaction = pendingReactions[note.id];
+      return note.id === retainedNoteId || isMatch(reaction ? { ...note, ...reaction } : note);
     });
     return [...cachedMatches, ...pages.notes];
   }, [filter, cachedNotes, pendingReactions, retainedNoteId, pages.notes]);

@@ -63,9 +63,16 @@ export function useFilteredPages(
   );
 
   useEffect(() => {
-    if (!isEnabled || !Object.values(pendingReactions).some(({ liked }) => liked !== undefined)) return;
+    if (
+      !isEnabled ||
+      !Object.values(pendingReactions).some(({ liked, comment }) => liked !== undefined || comment !== undefined)
+    )
+      return;
     updateFilteredPages(queryClient, (pageNotes) =>
-      pageNotes.map((note) => ({ ...note, liked: pendingReactions[note.id]?.liked ?? note.liked })),
+      pageNotes.map((note) => {
+        const { liked = note.liked, comment = note.comment } = pendingReactions[note.id] ?? {};
+        return { ...note, liked, comment };
+      }),
     );
   }, [isEnabled, pendingReactions, queryClient]);
 
