@@ -5,7 +5,7 @@ import { InvitationService } from "./invitations/InvitationService";
 import { LinkRouter } from "./links/LinkRouter";
 import { MilestoneService } from "./milestones/MilestoneService";
 import { NoteService } from "./notes/NoteService";
-import { dismissStaleNotifications, notifyOfNewNotes } from "./notifications/note-notifications";
+import { updateNoteNotifications } from "./notifications/note-notifications";
 import { applyBackgroundSettings, registerPushToken } from "./notifications/push-registration";
 import { reconcileReminders } from "./notifications/reconcile-reminders";
 import { PlantService } from "./plant/PlantService";
@@ -44,7 +44,7 @@ export function createServices(platform: Platform): Services {
     () => widgetPublisher.updateWidgets(),
     () => widgetPublisher.showLatestNote(),
     () => updateWidgetCredential(context),
-    () => notifyOfNewNotes(context).then(() => dismissStaleNotifications(context)),
+    () => updateNoteNotifications(context),
     () => reconcileReminders(context),
     () => milestones.uploadWidgetChoice(context.cache.getData().profile?.apiLevel),
     () => registerPushToken(context).finally(() => applyBackgroundSettings(context)),

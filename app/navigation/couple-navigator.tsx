@@ -15,6 +15,7 @@ import { SettingsScreen } from "@/app/settings/settings-screen";
 import { WidgetGuideScreen } from "@/app/widgets/widget-guide-screen";
 import { WidgetStyleScreen } from "@/app/widgets/widget-style-screen";
 import { CaptureHost } from "@/components/drawing/capture-host";
+import { ArrivalBanner } from "@/components/notes/arrival-banner";
 import { ErrorScreenBoundary } from "@/components/ui/error-screen";
 
 import { SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from "./stack";
@@ -25,7 +26,12 @@ export function CoupleNavigator(): ReactNode {
     <Stack.Navigator
       screenOptions={STACK_OPTIONS}
       screenLayout={ErrorScreenBoundary}
-      layout={({ children }) => <CaptureHost>{children}</CaptureHost>}
+      layout={({ children, state }) => (
+        <CaptureHost>
+          {children}
+          <ArrivalBanner state={state} />
+        </CaptureHost>
+      )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Canvas" component={CanvasScreen} options={SLIDE_UP_OPTIONS} />

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { PickedPhoto } from "@/services/photo/pick-photo";
+import type { ReplyRequest } from "@/services/replies/reply-drafts";
 
 export type TabRoutes = {
   Home: undefined;
@@ -36,8 +37,8 @@ export type StackRoutes = {
   Licenses: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `cardId` names a card template to start from. */
-  Canvas: { cardId?: string } | undefined;
-  Photo: { recoveredPhoto: PickedPhoto } | undefined;
+  Canvas: { cardId?: string; reply?: ReplyRequest } | undefined;
+  Photo: { recoveredPhoto?: PickedPhoto; reply?: ReplyRequest } | undefined;
   /** A null `noteId` opens the partner's latest note. `filter` selects the notes to page through. */
   NoteViewer: { noteId: string | null; filter?: NoteFilter };
   /** Without `milestoneId`, the form adds a milestone. */
