@@ -38,7 +38,7 @@ describeContract(() => {
         .map(({ id }) => id);
     for (const id of ids) {
       await milestones.createMilestone({ id, ...fields });
-      await milestones.chooseWidgetMilestone(id);
+      await sender.api.milestones.chooseWidgetMilestone(id);
     }
     await expectError(milestones.chooseWidgetMilestone(randomUUID()), 404, "NOT_FOUND");
     expect(await listChosenIds(sender)).toEqual([ids[1]]);
