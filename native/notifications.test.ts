@@ -35,6 +35,16 @@ it("lists a scheduled notification exactly as it was given, until it is cancelle
   expect(await notifications.listScheduledNotifications()).toEqual([]);
 });
 
+it("shows a correction without a sound", async () => {
+  await notifications.showNotification({ ...REMINDER, channel: "notes", isSilent: true });
+  await waitFor(() =>
+    expect(presentedRequests.get(REMINDER.identifier)?.content).toMatchObject({
+      sound: false,
+      interruptionLevel: "passive",
+    }),
+  );
+});
+
 it("keeps the plant reminder silent", async () => {
   await notifications.scheduleNotification(REMINDER);
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@lovesprig/core";
+import { applyReaction, MINUTE_MS } from "@lovesprig/core";
 
 import { parseAppLink } from "@/services/navigation/app-links";
 import { openPushSocket } from "@/services/realtime/push-socket";
@@ -24,26 +24,32 @@ describe("note notifications", () => {
     expect(device.platform.notifications.history[0].title).toBe("\u200e\u2068ليلى\u2069 sent you a note");
   });
 
-  it("raises one per note, however many paths report it, naming the sender and not the content", async () => {
+  it("alerts once per note, however many paths report it, and groups them without their content", async () => {
     setForeground(false);
     const socket = openPushSocket(
       device.platform,
       device.platform.state.backgroundSettings.pushAddress,
       device.platform.emitPush,
     );
-    const notes = [database.createNote(partner, { description: "secret" }), database.createNote(partner)];
+    const { id } = database.createNote(partner, { description: "secret" });
     await advanceTime();
-    expect(device.platform.notifications.history).toHaveLength(2);
+    for (const fields of [{ kind: "photo" }, { replyToId: id }]) {
+      database.createNote(partner, fields);
+      await advanceTime();
+    }
+
     await Promise.all([device.platform.emitPush(), device.services.sync.runBackgroundSync()]);
     await device.restartApp();
     await device.services.sync.runBackgroundSync();
     socket.close();
 
-    const { history } = device.platform.notifications;
-    expect(history.map(({ url }) => parseAppLink(url))).toEqual(
-      notes.map(({ id }) => ({ target: "note", noteId: id })),
-    );
-    expect(history[0].title).toBe("Noah sent you a note");
+    const { history, presentedIdentifiers } = device.platform.notifications;
+    expect(history.map(({ title, body, url, isSilent }) => [title, body, parseAppLink(url), isSilent])).toEqual([
+      ["Noah sent you a note", "It’s a drawing. Tap to open it.", { target: "note", noteId: id }, undefined],
+      ["Noah sent you 2 notes", "The latest is a photo. Tap to see them.", { target: "home" }, undefined],
+      ["Noah sent you 3 notes", "The latest is a reply. Tap to see them.", { target: "home" }, undefined],
+    ]);
+    expect([...presentedIdentifiers]).toEqual([history[2].identifier]);
     expect(JSON.stringify(history)).not.toContain("secret");
   });
 
@@ -95,6 +101,49 @@ describe("note notifications", () => {
     database.deleteNote(partner, deletedNote.id);
     await device.platform.emitPush();
     expect([...device.platform.notifications.presentedIdentifiers]).toEqual([`note:${keptNote.id}`]);
+    expect(device.platform.notifications.history.at(-1).isSilent).toBe(true);
+  });
+});
+
+describe("reaction notifications", () => {
+  async function reactToNote({ id }, reaction) {
+    await advanceTime(MINUTE_MS);
+    database.replaceNote(partner, applyReaction(database.getNoteRecord(partner, id).note, reaction, new Date()));
+    await device.platform.emitPush();
+  }
+
+  it("announces a first heart and each comment once, grouped and without the text", async () => {
+    const [drawing, photo] = [database.createNote(user), database.createNote(user, { kind: "photo" })];
+    setForeground(false);
+    for (const reaction of [{ seen: true }, { liked: true }, { liked: false }, { liked: true }, { comment: "secret" }])
+      await reactToNote(drawing, reaction);
+    await reactToNote(photo, { liked: true });
+    await device.restartApp();
+    await device.services.sync.runBackgroundSync();
+
+    const { history, presentedIdentifiers } = device.platform.notifications;
+    expect(history.map(({ title, body, url }) => [title, body, parseAppLink(url).noteId])).toEqual([
+      ["Noah hearted your drawing", "Tap to open it", drawing.id],
+      ["Noah commented on your drawing", "Tap to open it", drawing.id],
+      ["Noah hearted your photo", "And reacted to 1 more note", photo.id],
+    ]);
+    expect(presentedIdentifiers.size).toBe(1);
+    setForeground(true);
+    await advanceTime();
+    expect(presentedIdentifiers.size).toBe(0);
+  });
+
+  it("raises none in the foreground, with notifyNotes off, or on a new sign-in", async () => {
+    const note = database.createNote(user);
+    await reactToNote(note, { comment: "one" });
+    setForeground(false);
+    user.notifyNotes = false;
+    await reactToNote(note, { comment: "two" });
+    user.notifyNotes = true;
+    await device.platform.emitPush();
+    await device.services.account.signOut();
+    await device.signIn(user.username);
+    expect(device.platform.notifications.history).toEqual([]);
   });
 });
 
