@@ -7,6 +7,7 @@ import { CANVAS_STATES, PHOTO_STATES } from "./editor-states";
 import { GARDEN_STATES } from "./garden-states";
 import { HISTORY_STATES } from "./history-states";
 import { DELIVERY_STATES, FIRST_SYNC_STATES, NOTES_STATES } from "./note-states";
+import { REPLY_STATES } from "./reply-states";
 import { PAYWALL_STATES, SETTINGS_STATES } from "./settings-states";
 import type { StateGroup } from "./state-group";
 import { TYPICAL_TEXTS, type SampleTexts } from "./texts";
@@ -19,6 +20,7 @@ export const STATE_GROUPS = [
   FIRST_SYNC_STATES,
   NOTES_STATES,
   DELIVERY_STATES,
+  REPLY_STATES,
   CANVAS_STATES,
   PHOTO_STATES,
   GARDEN_STATES,
