@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { getRequiredVersion, introduceField } from "./field-versions";
-import { idSchema } from "./scalars";
+import { idSchema, instantSchema } from "./scalars";
 
 /**
  * What the sender chooses for a note apart from its content. The draft, the outbox entry and the request all extend
@@ -10,6 +10,8 @@ import { idSchema } from "./scalars";
 export const noteOptionsSchema = z.object({
   /** The note of this couple that the new note answers. It may be deleted or locked. */
   replyToId: introduceField(2, idSchema.nullish(), null),
+  /** The time until which the server holds the note. */
+  deliverAt: introduceField(2, instantSchema.optional()),
 });
 
 export type NoteOptions = z.infer<typeof noteOptionsSchema>;
