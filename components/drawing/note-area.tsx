@@ -14,8 +14,11 @@ function getNoteTop(band: Band, noteHeight: number, areaHeight: number): number 
   return clamp((areaHeight - overflow) / 2 - band.center * noteHeight, areaHeight - noteHeight, 0);
 }
 
+/** The part of the note that is not cropped, in points from its top. */
+export type VisibleRange = { top: number; bottom: number };
+
 type NoteAreaProps = {
-  children: (noteWidth: number) => ReactNode;
+  children: (noteWidth: number, visibleRange: VisibleRange) => ReactNode;
   /** With it, the note takes the whole width and is cropped around this band instead of shrinking. */
   focusedBand?: Band | null;
   style?: StyleProp<ViewStyle>;
@@ -26,6 +29,7 @@ export function NoteArea({ children, focusedBand, style }: NoteAreaProps): React
   const [area, setArea] = useState({ width: 0, height: 0 });
   const width = Math.floor(focusedBand ? area.width : Math.min(area.width, area.height * NOTE_ASPECT_RATIO));
   const height = width / NOTE_ASPECT_RATIO;
+  const top = focusedBand ? getNoteTop(focusedBand, height, area.height) : 0;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report a size of 0.
@@ -35,13 +39,8 @@ export function NoteArea({ children, focusedBand, style }: NoteAreaProps): React
   return (
     <View testID="note-area" onLayout={handleLayout} style={[styles.area, focusedBand && styles.croppedArea, style]}>
       {width > 0 && (
-        <View
-          style={[
-            { width, height },
-            focusedBand && { position: "absolute", top: getNoteTop(focusedBand, height, area.height) },
-          ]}
-        >
-          {children(width)}
+        <View style={[{ width, height }, focusedBand && { position: "absolute", top }]}>
+          {children(width, { top: Math.max(0, -top), bottom: Math.min(height, area.height - top) })}
         </View>
       )}
     </View>

@@ -4,6 +4,7 @@ import { useCallback, useDeferredValue, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
+import type { VisibleRange } from "@/components/drawing/note-area";
 import { NoteSurface } from "@/components/drawing/note-surface";
 import { RADII } from "@/constants/theme";
 import { usePendingText, type PendingText } from "@/hooks/editor/use-pending-text";
@@ -26,10 +27,10 @@ function includePendingText(texts: NoteText[], { index, text }: PendingText): No
   return Object.assign([...texts], { [index]: { ...text, text: value, rotationDegrees: 0 } });
 }
 
-type DrawingSurfaceProps = { editor: NoteEditor; width: number };
+type DrawingSurfaceProps = { editor: NoteEditor; width: number; visibleRange: VisibleRange };
 
 /** The editable note. */
-export function DrawingSurface({ editor, width }: DrawingSurfaceProps): ReactNode {
+export function DrawingSurface({ editor, width, visibleRange }: DrawingSurfaceProps): ReactNode {
   const { ink, elements, viewport } = editor;
   const styles = useStyles();
   const { draft } = useStore(editor.document.state);
@@ -69,7 +70,7 @@ export function DrawingSurface({ editor, width }: DrawingSurfaceProps): ReactNod
       <View style={styles.border} />
       <ResetZoomButton viewport={viewport} />
       {pendingText ? (
-        <NoteTextInput editor={editor} pendingText={pendingText} noteWidth={width} />
+        <NoteTextInput editor={editor} pendingText={pendingText} visibleRange={visibleRange} noteWidth={width} />
       ) : (
         <ElementHandles editor={editor} noteWidth={width} />
       )}

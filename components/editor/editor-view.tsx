@@ -50,9 +50,9 @@ export function EditorView(props: EditorProps): ReactNode {
         <NoteArea
           focusedBand={pendingText && { center: pendingText.text.y, height: pendingText.size.y * NOTE_ASPECT_RATIO }}
         >
-          {(width) => (
+          {(width, visibleRange) => (
             <>
-              <DrawingSurface editor={editor} width={width} />
+              <DrawingSurface editor={editor} width={width} visibleRange={visibleRange} />
               {isEmptyCanvas && <EmptyCanvasHint editor={editor} noteWidth={width} onOpenSheet={setSheetName} />}
               <EditorNotice editor={editor} hasSendFailed={status === "failed"} />
             </>

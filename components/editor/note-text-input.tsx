@@ -1,8 +1,9 @@
-import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
+import { clamp, NOTE_ASPECT_RATIO } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, TextInput, View } from "react-native";
 
+import type { VisibleRange } from "@/components/drawing/note-area";
 import { getBoxStyle, getGlyphStyle, LAYOUT_WIDTH } from "@/components/drawing/text-layout";
 import { getTextBackgroundColor, SELECTION_COLOR } from "@/constants/brush";
 import { getContrastRatio } from "@/constants/color-contrast";
@@ -16,13 +17,19 @@ const PLACEHOLDER_ALPHA_HEX = "99";
 /** Below this contrast with the paper, the text has a background while it is typed. */
 const MIN_CONTRAST_RATIO = 1.5;
 
-type NoteTextInputProps = { editor: NoteEditor; pendingText: PendingText; noteWidth: number };
+type NoteTextInputProps = {
+  editor: NoteEditor;
+  pendingText: PendingText;
+  noteWidth: number;
+  visibleRange: VisibleRange;
+};
 
-/** A field that covers its text on the note. A tap beside it, or Android's back button, confirms it. */
+/** A field that covers the visible part of its text. A tap beside it, or Android's back button, confirms it. */
 export function NoteTextInput({
   editor: { document, input },
   pendingText: { text, size },
   noteWidth,
+  visibleRange,
 }: NoteTextInputProps): ReactNode {
   useAndroidBackButton(true, () => input.submitInput());
   const draft = document.getDraft();
@@ -33,6 +40,8 @@ export function NoteTextInput({
   const top = (text.y * noteWidth) / NOTE_ASPECT_RATIO - height / 2;
   // The field is as wide as its text can become, so that a keystroke does not wrap before it is measured.
   const fieldWidth = Math.min(maxWidth * layoutScale, 2 * centerX, 2 * (noteWidth - centerX));
+  const fieldTop = clamp(top, visibleRange.top, visibleRange.bottom - SIZES.touchTarget);
+  const maxHeight = visibleRange.bottom - fieldTop;
   return (
     <>
       <Pressable
@@ -52,7 +61,7 @@ export function NoteTextInput({
       <TextInput
         autoFocus
         multiline
-        scrollEnabled={false}
+        scrollEnabled={height > maxHeight}
         allowFontScaling={false}
         textBreakStrategy="simple"
         aria-label={t("editor.yourWords")}
@@ -64,7 +73,8 @@ export function NoteTextInput({
         style={[
           styles.field,
           getGlyphStyle(text, text.scale * layoutScale),
-          { left: centerX - fieldWidth / 2, top, width: fieldWidth, minHeight: Math.max(height, SIZES.touchTarget) },
+          { left: centerX - fieldWidth / 2, top: fieldTop, width: fieldWidth },
+          { minHeight: clamp(height, SIZES.touchTarget, maxHeight), maxHeight },
           { padding: padding * layoutScale, paddingRight: paddingRight * layoutScale, paddingBottom: 0 },
         ]}
       />

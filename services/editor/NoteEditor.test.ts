@@ -279,6 +279,16 @@ describe("touches", () => {
     expect(getDraft().strokes.map(({ points }) => points.join(" "))).toEqual(["0.1,0.2 0.3,0.2 0.5,0.4 0.7,0.2"]);
   });
 
+  it("draws with a finger that had not moved yet when the palm landed", async () => {
+    const { editor, getDraft } = await openEditor();
+    editor.touches.addPointer(0, toVector([0.1, 0.2]));
+    timeMs += 300;
+    editor.touches.addPointer(1, PALM);
+    editor.touches.movePointer(0, toVector([0.5, 0.2]));
+    editor.touches.removeAllPointers();
+    expect(getDraft().strokes.map(({ points }) => points.join(" "))).toEqual(["0.1,0.2 0.5,0.2"]);
+  });
+
   it("draws beside a resting palm, which leaves no mark", async () => {
     const { editor, getDraft } = await openEditor();
     for (const rows of [[], [0.2, 0.4]]) {

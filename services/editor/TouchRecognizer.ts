@@ -32,7 +32,8 @@ export type TouchHandlers = {
 /** `distance` is the farthest that the pointer has been from `origin`. */
 type Pointer = { origin: Vector; position: Vector; distance: number; downTimeMs: number };
 type Span = { focus: Vector; direction: Vector };
-type Drag = { pointer: Pointer; handler: DragHandler };
+/** `rival` landed shortly before `pointer`, so either can still turn out to be the resting one. */
+type Drag = { pointer: Pointer; handler: DragHandler; rival?: Pointer };
 type Pinch = { pointers: [Pointer, Pointer]; initialSpan: Span; handler: PinchHandler };
 
 function getSpan([first, second]: [Pointer, Pointer]): Span {
@@ -61,7 +62,8 @@ export class TouchRecognizer {
   addPointer(id: number, position: Vector): void {
     const previousPointer = [...this.pointers.values()].at(-1);
     const pointer = { origin: position, position, distance: 0, downTimeMs: performance.now() };
-    const isSimultaneous = previousPointer && pointer.downTimeMs - previousPointer.downTimeMs <= PINCH_INTERVAL_MS;
+    const intervalMs = previousPointer ? pointer.downTimeMs - previousPointer.downTimeMs : Infinity;
+    const isSimultaneous = previousPointer && intervalMs <= PINCH_INTERVAL_MS;
     this.pointers.set(id, pointer);
     this.isActive.setValue(true);
     if (this.drag && this.drag.pointer.distance > (isSimultaneous ? COMMIT_DISTANCE : TAP_SLOP)) return;
@@ -70,7 +72,7 @@ export class TouchRecognizer {
     this.cancelGesture();
     for (const other of this.pointers.values()) Object.assign(other, { origin: other.position, distance: 0 });
     if (isSimultaneous) this.beginPinch([previousPointer, pointer]);
-    else this.drag = { pointer, handler: this.handlers.beginDrag(position) };
+    else this.beginDrag(pointer, intervalMs <= MAX_TAP_DURATION_MS ? previousPointer : undefined);
   }
 
   movePointer(id: number, position: Vector): void {
@@ -78,6 +80,10 @@ export class TouchRecognizer {
     if (!pointer || (position.x === pointer.position.x && position.y === pointer.position.y)) return;
     pointer.position = position;
     pointer.distance = Math.max(pointer.distance, getLength(subtractVectors(position, pointer.origin)));
+    if (this.drag?.rival === pointer && pointer.distance >= LATE_PINCH_DISTANCE && !hasMoved(this.drag.pointer)) {
+      this.cancelGesture();
+      this.beginDrag(pointer);
+    }
     if (this.drag?.pointer === pointer) this.drag.handler.move(position, !hasMoved(pointer));
     if (this.pinch?.pointers.includes(pointer)) this.updatePinch(this.pinch);
     this.detectLatePinch();
@@ -108,6 +114,10 @@ export class TouchRecognizer {
     this.pinch = null;
     drag?.handler.cancel();
     pinch?.handler.finish();
+  }
+
+  private beginDrag(pointer: Pointer, rival?: Pointer): void {
+    this.drag = { pointer, rival, handler: this.handlers.beginDrag(pointer.origin) };
   }
 
   private beginPinch(pointers: [Pointer, Pointer]): void {

@@ -11,6 +11,9 @@ const FULL_SIZE_TEXT_LENGTH = 40;
 const MIN_LENGTH_FACTOR = 0.62;
 /** About how many characters, and how many lines, fill the note at a scale of 1. */
 const NOTE_CAPACITY = { length: 100, lineCount: 10 };
+/** Ideographs, kana and hangul. */
+const WIDE_CHARACTER_PATTERN = /[\u3040-\uD7AF]/g;
+const WIDE_CHARACTER_LENGTH = 2.5;
 /** In note widths. */
 const MAX_TEXT_HEIGHT = 1.2;
 const MAX_SHRINK_FACTOR = 0.95;
@@ -37,15 +40,20 @@ export type Placement = Pick<NoteText, "x" | "y" | "scale" | "rotationDegrees">;
 /** `size` is the width and height before rotation. */
 export type ElementBox = Pick<Placement, "x" | "y" | "rotationDegrees"> & { size: Vector };
 
+/** In Latin letters. */
+function estimateLength(text: string): number {
+  return countGraphemes(text) + (WIDE_CHARACTER_LENGTH - 1) * (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
+}
+
 export function getInitialTextScale(kind: NoteKind, text: string): number {
-  const lengthFactor = Math.sqrt(FULL_SIZE_TEXT_LENGTH / countGraphemes(text));
+  const lengthFactor = Math.sqrt(FULL_SIZE_TEXT_LENGTH / estimateLength(text));
   return INITIAL_SCALE_BY_KIND[kind] * clamp(lengthFactor, MIN_LENGTH_FACTOR, 1);
 }
 
 /** Estimates the scale at which `text` fills the note, without measuring it. */
 export function estimateMaxTextScale(text: string): number {
   const { length, lineCount } = NOTE_CAPACITY;
-  return Math.min(Math.sqrt(length / countGraphemes(text)), lineCount / text.split("\n").length);
+  return Math.min(Math.sqrt(length / estimateLength(text)), lineCount / text.split("\n").length);
 }
 
 /** Returns the width and height of the upright box around `box`, as fractions of the note's. */
