@@ -13,6 +13,7 @@ export const realtimeEventSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("note.updated"), note: noteSchema }),
   z.object({ type: z.literal("note.deleted"), noteId: z.string() }),
   z.object({ type: z.literal("plant.updated"), plant: plantSchema }),
+  z.object({ type: z.literal("schedule.updated") }),
   z.object({ type: z.literal("milestones.updated") }),
   z.object({ type: z.literal("couple.created") }),
   z.object({ type: z.literal("couple.updated") }),
@@ -26,6 +27,7 @@ export const SOCKET_CLOSE_CODES = { shutdown: 1001, unavailable: 1013, revoked: 
 
 /** Whether `event` can change a widget, notification or reminder on a closed phone of the user with `userId`. */
 export function requiresPush(event: RealtimeEvent, userId: string): boolean {
+  if (event.type === "schedule.updated") return false;
   if (event.type !== "note.updated" || event.note.senderId !== userId) return true;
   return event.note.likedAt !== null || event.note.commentedAt !== null;
 }
