@@ -1,17 +1,24 @@
-import { type CalendarDate, MAX_MILESTONE_YEAR, MIN_MILESTONE_YEAR } from "@lovesprig/core";
+import { MAX_MILESTONE_YEAR, MIN_MILESTONE_YEAR } from "@lovesprig/core";
 
-export function convertToPickerDate(date: CalendarDate): Date {
+function parseDate(date: string): Date {
   return new Date(`${date}T12:00:00Z`);
 }
 
-export function convertToCalendarDate(pickerDate: Date): CalendarDate {
-  return pickerDate.toISOString().slice(0, 10);
-}
-
-/** The picker exchanges instants. With UTC on both sides, neither the device's zone nor Hermes's offset can shift the day. */
-export const DATE_PICKER_OPTIONS = {
-  mode: "date",
-  timeZoneName: "UTC",
-  minimumDate: convertToPickerDate(`${MIN_MILESTONE_YEAR}-01-01`),
-  maximumDate: convertToPickerDate(`${MAX_MILESTONE_YEAR}-12-31`),
+/** The picker exchanges instants. With UTC on both sides, neither the device's zone nor Hermes's offset can shift a value. */
+export const PICKER_MODES = {
+  date: {
+    options: {
+      mode: "date",
+      timeZoneName: "UTC",
+      minimumDate: parseDate(`${MIN_MILESTONE_YEAR}-01-01`),
+      maximumDate: parseDate(`${MAX_MILESTONE_YEAR}-12-31`),
+    },
+    parseValue: parseDate,
+    formatValue: (pickerDate: Date) => pickerDate.toISOString().slice(0, 10),
+  },
+  time: {
+    options: { mode: "time", timeZoneName: "UTC" },
+    parseValue: (time: string) => new Date(`2000-01-01T${time}:00Z`),
+    formatValue: (pickerDate: Date) => pickerDate.toISOString().slice(11, 16),
+  },
 } as const;

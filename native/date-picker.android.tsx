@@ -4,19 +4,20 @@ import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { reportUnexpectedError } from "@/services/errors/errors";
 import type { DatePickerProps } from "@/services/platform";
 
-import { convertToCalendarDate, convertToPickerDate, DATE_PICKER_OPTIONS } from "./date-picker-options";
+import { PICKER_MODES } from "./date-picker-options";
 
 /** Opens the dialog once. The library's component reopens it, and resets the selection, whenever a callback prop changes. */
-export function DatePicker({ value, onChange, onClose }: DatePickerProps): ReactNode {
+export function DatePicker({ mode = "date", value, onChange, onClose }: DatePickerProps): ReactNode {
+  const { options, parseValue, formatValue } = PICKER_MODES[mode];
   const handleClose = useEffectEvent((pickerDate?: Date) => {
-    if (pickerDate) onChange(convertToCalendarDate(pickerDate));
+    if (pickerDate) onChange(formatValue(pickerDate));
     onClose();
   });
-  const getInitialDate = useEffectEvent(() => convertToPickerDate(value));
+  const getInitialDate = useEffectEvent(() => parseValue(value));
 
   useEffect(() => {
     DateTimePickerAndroid.open({
-      ...DATE_PICKER_OPTIONS,
+      ...options,
       value: getInitialDate(),
       onValueChange: (_event, pickerDate) => handleClose(pickerDate),
       onDismiss: () => handleClose(),
@@ -25,7 +26,7 @@ export function DatePicker({ value, onChange, onClose }: DatePickerProps): React
         handleClose();
       },
     });
-    return () => void DateTimePickerAndroid.dismiss(DATE_PICKER_OPTIONS.mode).catch(reportUnexpectedError);
-  }, []);
+    return () => void DateTimePickerAndroid.dismiss(options.mode).catch(reportUnexpectedError);
+  }, [options]);
   return null;
 }

@@ -19,7 +19,10 @@ function formatNativeDate(timestamp: number) {
 
 /** Both native pickers keep the time of day of their initial value. */
 function selectDate(date: string) {
-  const timestamp = Date.parse(date + new Date(getNativeOptions().value).toISOString().slice(10));
+  return selectTimestamp(Date.parse(date + new Date(getNativeOptions().value).toISOString().slice(10)));
+}
+
+function selectTimestamp(timestamp: number) {
   return act(async () =>
     Platform.OS === "android"
       ? closeDialog({ action: "dateSetAction", timestamp })
@@ -46,6 +49,16 @@ it.each(["1900-01-01", "1970-01-01", "2024-02-29", "2100-12-31"])("reports the s
   await selectDate(date);
 
   expect(calls).toEqual(Platform.select({ ios: [date], android: [date, "close"] }));
+});
+
+it("shows and reports a time of day, independently of the device's zone", async () => {
+  const onChange = jest.fn();
+  render(<DatePicker mode="time" value="08:05" onChange={onChange} onClose={jest.fn()} />);
+  const { value, timeZoneName } = getNativeOptions();
+  expect(new Date(value).toLocaleTimeString("sv", { timeZone: timeZoneName })).toBe("08:05:00");
+
+  await selectTimestamp(Date.parse("2000-01-01T23:59:00Z"));
+  expect(onChange.mock.calls).toEqual([["23:59"]]);
 });
 
 if (Platform.OS === "android") {

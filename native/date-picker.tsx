@@ -5,18 +5,19 @@ import { useWindowDimensions } from "react-native";
 import { SPACING } from "@/constants/theme";
 import type { DatePickerProps } from "@/services/platform";
 
-import { convertToCalendarDate, convertToPickerDate, DATE_PICKER_OPTIONS } from "./date-picker-options";
+import { PICKER_MODES } from "./date-picker-options";
 
 /** The iOS picker. It uses wheels, because the calendar style would mark the current UTC day as today. */
-export function DatePicker({ value, onChange }: DatePickerProps): ReactNode {
+export function DatePicker({ mode = "date", value, onChange }: DatePickerProps): ReactNode {
+  const { options, parseValue, formatValue } = PICKER_MODES[mode];
   // The wheels need 280 points, so on the narrowest screens they extend into their card's padding.
   const maxWidth = useWindowDimensions().width - 2 * SPACING.lg;
   return (
     <DateTimePicker
-      {...DATE_PICKER_OPTIONS}
+      {...options}
       display="spinner"
-      value={convertToPickerDate(value)}
-      onValueChange={(_event, pickerDate) => onChange(convertToCalendarDate(pickerDate))}
+      value={parseValue(value)}
+      onValueChange={(_event, pickerDate) => onChange(formatValue(pickerDate))}
       style={{ alignSelf: "center", maxWidth }}
     />
   );

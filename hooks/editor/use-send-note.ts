@@ -1,3 +1,4 @@
+import type { NoteOptions } from "@lovesprig/core";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 
@@ -9,7 +10,10 @@ import { reportUnexpectedError } from "@/services/errors/errors";
 export type SendStatus = "idle" | "sending" | "failed";
 
 /** `sendNote` captures the draft, queues it and returns to Home. */
-export function useSendNote(editor: NoteEditor): { status: SendStatus; sendNote: () => Promise<void> } {
+export function useSendNote(editor: NoteEditor): {
+  status: SendStatus;
+  sendNote: (options?: NoteOptions) => Promise<void>;
+} {
   const navigation = useNavigation();
   const captureDraft = useDraftCapture(editor);
   const [status, setStatus] = useState<SendStatus>("idle");
@@ -21,13 +25,13 @@ export function useSendNote(editor: NoteEditor): { status: SendStatus; sendNote:
     [navigation],
   );
 
-  async function sendNote(): Promise<void> {
+  async function sendNote(options?: NoteOptions): Promise<void> {
     if (isSendingRef.current) return;
     isSendingRef.current = true;
     setStatus("sending");
 
     try {
-      const isQueued = await editor.sendNote(captureDraft).finally(() => (isSendingRef.current = false));
+      const isQueued = await editor.sendNote(captureDraft, options).finally(() => (isSendingRef.current = false));
       if (!isQueued) return setStatus("idle");
       playHaptic("success");
       navigation.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));

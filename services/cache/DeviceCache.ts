@@ -1,4 +1,11 @@
-import { getUtf8ByteLength, milestoneSchema, plantSchema, profileSchema, type Profile } from "@lovesprig/core";
+import {
+  getUtf8ByteLength,
+  milestoneSchema,
+  plantSchema,
+  profileSchema,
+  scheduleSchema,
+  type Profile,
+} from "@lovesprig/core";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
 
@@ -19,11 +26,12 @@ const deviceDataSchema = z.object({
   feed: noteFeedSchema.nullable().catch(null),
   plant: plantSchema.nullable().catch(null),
   milestones: z.array(milestoneSchema).nullable().catch(null),
+  schedule: scheduleSchema.nullable().catch(null),
 });
 export type DeviceData = z.infer<typeof deviceDataSchema>;
 export type Resource = keyof DeviceData;
 
-const EMPTY_DEVICE_DATA: DeviceData = { profile: null, feed: null, plant: null, milestones: null };
+const EMPTY_DEVICE_DATA: DeviceData = { profile: null, feed: null, plant: null, milestones: null, schedule: null };
 export const RESOURCES = Object.keys(EMPTY_DEVICE_DATA) as readonly Resource[];
 
 export function getResourceQueryKey(resource: Resource): QueryKey {

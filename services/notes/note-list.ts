@@ -6,7 +6,7 @@ import type { OutboxEntry } from "@/services/outbox/outbox-entry";
 export type ListedNote = Omit<Note, "coupleId" | "imageKey" | "renderKey" | "deletedAt"> &
   ({ renderKey: string; outboxEntry?: undefined } | { outboxEntry: OutboxEntry });
 
-function convertOutboxEntry(outboxEntry: OutboxEntry, senderId: string): ListedNote {
+export function convertOutboxEntry(outboxEntry: OutboxEntry, senderId: string): ListedNote {
   return {
     ...pickContentSummary(outboxEntry),
     id: outboxEntry.id,
@@ -23,7 +23,7 @@ export function isUnsent({ outboxEntry }: ListedNote): boolean {
   return outboxEntry !== undefined && outboxEntry.deliveryState !== "sent";
 }
 
-/** Newest first. An entry stays in the outbox briefly after its note reaches the feed, and is then omitted. */
+/** Newest first, without scheduled notes. An entry stays in the outbox briefly after its note reaches the feed, and is then omitted. */
 export function listOutboxNotes(
   entries: readonly OutboxEntry[],
   feedNotes: readonly Note[],
@@ -32,7 +32,7 @@ export function listOutboxNotes(
   if (entries.length === 0) return [];
   const feedNoteIds = new Set(feedNotes.map(({ id }) => id));
   return entries
-    .filter(({ id }) => !feedNoteIds.has(id))
+    .filter(({ id, deliverAt }) => deliverAt === undefined && !feedNoteIds.has(id))
     .map((entry) => convertOutboxEntry(entry, userId))
     .reverse();
 }

@@ -1,8 +1,8 @@
-import { type CreateNoteResponse, DAY_MS } from "@lovesprig/core";
+import { DAY_MS, type CreateNoteResponse, type Instant } from "@lovesprig/core";
 
 import { getRetryDelayMs } from "@/services/async/backoff";
 import { RetryingTask } from "@/services/async/RetryingTask";
-import { type ReadableStore, Store } from "@/services/async/Store";
+import { Store, type ReadableStore } from "@/services/async/Store";
 import type { Draft } from "@/services/drafts/DraftStore";
 import { isPermanentError, reportUnexpectedError } from "@/services/errors/errors";
 import type { Bytes, Platform } from "@/services/platform";
@@ -15,7 +15,7 @@ import {
   type NoteCapture,
   type OutboxEntry,
 } from "./outbox-entry";
-import { type PostDependencies, postEntry } from "./post-entry";
+import { postEntry, type PostDependencies } from "./post-entry";
 import { UploadProgress } from "./UploadProgress";
 
 /** An entry can be overtaken once it has failed this often for a reason that may be its own. */
@@ -83,6 +83,16 @@ export class Outbox {
     this.retryNow();
   }
 
+  /** Resolves to false if the server already has the note, and so must be given the time. */
+  async rescheduleEntry(entryId: string, deliverAt: Instant): Promise<boolean> {
+    const isUnsent = (): boolean => (this.findEntry(entryId)?.deliveryState ?? "sent") !== "sent";
+    if (!isUnsent()) return false;
+    await this.dependencies.store.updateEntry(entryId, { deliverAt });
+    if (!isUnsent()) return false;
+    await this.retryEntry(entryId);
+    return true;
+  }
+
   /** Resolves once the cancellation is durable. If the note has reached the server, it is deleted there. */
   async cancelEntry(entryId: string): Promise<void> {
     await this.dependencies.store.cancelEntry(entryId);
@@ -91,7 +101,7 @@ export class Outbox {
     this.retryNow();
   }
 
-  /** Removes an entry whose note is in the feed. */
+  /** Removes an entry whose note is in the feed or the schedule. */
   async completeEntry(entryId: string): Promise<void> {
     await this.dependencies.store.removeEntry(entryId);
     // An entry in backoff is completed when only its response was lost.
@@ -113,6 +123,10 @@ export class Outbox {
     this.activeAttempt?.controller.abort();
     this.cancelBackoff();
     clearTimeout(this.deadlineTimer);
+  }
+
+  private findEntry(entryId: string): OutboxEntry | undefined {
+    return this.entries.getValue().find(({ id }) => id === entryId);
   }
 
   private retryNow(): void {
@@ -185,7 +199,7 @@ export class Outbox {
     const { store } = this.dependencies;
     const controller = new AbortController();
     // A cancellation removes the entry, and so does the sync when an earlier attempt turns out to have succeeded.
-    const isObsolete = (): boolean => this.isStopped || !this.entries.getValue().some(({ id }) => id === entry.id);
+    const isObsolete = (): boolean => this.isStopped || !this.findEntry(entry.id);
     this.activeAttempt = { entryId: entry.id, controller };
     let response: CreateNoteResponse | null = null;
     try {
@@ -194,7 +208,11 @@ export class Outbox {
       response = await this.uploadProgress.trackAttempt(entry.id, (onProgress) =>
         postEntry(this.dependencies, entry, { signal: controller.signal, onProgress }),
       );
-      await store.updateEntry(entry.id, { deliveryState: "sent", failureReason: null });
+      // An entry that was rescheduled during the attempt is posted again.
+      await store.updateEntry(entry.id, ({ deliverAt }) => ({
+        deliveryState: deliverAt === entry.deliverAt ? "sent" : "queued",
+        failureReason: null,
+      }));
     } catch (error) {
       if (isObsolete()) return "completed";
       reportUnexpectedError(error);

@@ -115,9 +115,16 @@ export class OutboxStore {
   }
 
   /** Has no effect on a removed entry. A failed write is tolerated: delivery is idempotent, and must work on a full disk. */
-  updateEntry(entryId: string, changes: Partial<OutboxEntry>): Promise<void> {
+  updateEntry(
+    entryId: string,
+    changes: Partial<OutboxEntry> | ((entry: OutboxEntry) => Partial<OutboxEntry>),
+  ): Promise<void> {
     return this.queue.runTask(async () => {
-      const entries = this.entries.getValue().map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry));
+      const entries = this.entries
+        .getValue()
+        .map((entry) =>
+          entry.id === entryId ? { ...entry, ...(typeof changes === "function" ? changes(entry) : changes) } : entry,
+        );
       const updatedEntry = entries.find(({ id }) => id === entryId);
       if (!updatedEntry) return;
       await this.writeEntry(updatedEntry).catch(reportUnexpectedError);

@@ -1,4 +1,5 @@
 import { contentSummarySchema, DAY_MS, instantSchema, noteOptionsSchema, type NoteOptions } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { z } from "zod";
 
 import { getErrorMessage } from "@/services/errors/error-messages";
@@ -55,5 +56,6 @@ export function getFailureChanges(entry: NoteOptions, error: unknown): Partial<O
   // A restored database can lack the original of a reply, which must not keep the reply from arriving.
   if (entry.replyToId && hasErrorCode(error, "NOT_FOUND")) return { deliveryState: "queued", replyToId: null };
   const isPermanent = isPermanentError(error) || error instanceof UnreadableRecordError;
-  return { deliveryState: isPermanent ? "failed" : "queued", failureReason: getErrorMessage(error) };
+  const messages = entry.deliverAt ? { QUOTA_EXCEEDED: t("schedule.quotaExceeded") } : {};
+  return { deliveryState: isPermanent ? "failed" : "queued", failureReason: getErrorMessage(error, messages) };
 }

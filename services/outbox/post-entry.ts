@@ -1,4 +1,11 @@
-import { OVERLAY_API_LEVEL, pickContentSummary, pickNoteOptions, type CreateNoteResponse } from "@lovesprig/core";
+import {
+  isScheduledNote,
+  OVERLAY_API_LEVEL,
+  pickContentSummary,
+  pickNoteOptions,
+  type CreateNoteResponse,
+  type ScheduleNoteRequest,
+} from "@lovesprig/core";
 
 import type { ApiClient } from "@/services/api/ApiClient";
 
@@ -72,6 +79,18 @@ async function uploadImages(
   return Object.fromEntries(await Promise.all(uploads));
 }
 
+/** After a lost response, a repeated post returns the first attempt's time, so a later change needs an update. */
+async function postScheduledNote(
+  api: ApiClient,
+  request: ScheduleNoteRequest,
+  signal: AbortSignal,
+): Promise<CreateNoteResponse> {
+  const response = await api.schedule.scheduleNote(request, signal);
+  return isScheduledNote(response.note) && response.note.deliverAt !== request.deliverAt
+    ? { ...response, ...(await api.schedule.rescheduleNote(request.id, request.deliverAt)) }
+    : response;
+}
+
 /** Uploads the images that the server lacks, then posts the note. */
 export async function postEntry(
   dependencies: PostDependencies,
@@ -79,7 +98,7 @@ export async function postEntry(
   options: PostOptions,
 ): Promise<CreateNoteResponse> {
   const { api, store, coupleId, reportTimeZone } = dependencies;
-  const { id, retryWindowStart: sentAt } = entry;
+  const { id, deliverAt, retryWindowStart: sentAt } = entry;
   await reportTimeZone();
   const keys = await uploadImages(dependencies, entry, options);
   const strokes = await store.readStrokes(id);
@@ -93,5 +112,7 @@ export async function postEntry(
     coupleId,
     sentAt,
   };
-  return api.notes.createNote(request, options.signal);
+  return deliverAt
+    ? postScheduledNote(api, { ...request, deliverAt }, options.signal)
+    : api.notes.createNote(request, options.signal);
 }

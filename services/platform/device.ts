@@ -1,4 +1,3 @@
-import type { CalendarDate } from "@lovesprig/core";
 import type { ComponentType } from "react";
 
 import type { Unsubscribe } from "@/services/async/Store";
@@ -43,8 +42,11 @@ export interface Sharing {
 }
 
 export type DatePickerProps = {
-  value: CalendarDate;
-  onChange: (value: CalendarDate) => void;
+  /** The default is `date`. */
+  mode?: "date" | "time";
+  /** `YYYY-MM-DD` for a date, and `HH:mm` for a time. */
+  value: string;
+  onChange: (value: string) => void;
   /** Called when a picker that is a dialog closes, after `onChange` if a date was chosen. An inline picker never calls it. */
   onClose: () => void;
 };

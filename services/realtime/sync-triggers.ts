@@ -1,3 +1,5 @@
+import { isScheduledNote } from "@lovesprig/core";
+
 import type { Unsubscribe } from "@/services/async/Store";
 import type { ServiceContext } from "@/services/context/service-context";
 import type { SyncService } from "@/services/sync/SyncService";
@@ -23,7 +25,8 @@ export function startSyncTriggers(
       outbox?.lastCompletion.subscribe(() => {
         const { response } = outbox.lastCompletion.getValue();
         // The profile is included because a rejected note can mean that the couple has ended.
-        if (!response) return void sync.syncDevice(["profile", "feed", "plant"]);
+        if (!response) return void sync.syncDevice(["profile", "feed", "plant", "schedule"]);
+        if (isScheduledNote(response.note)) return void sync.syncDevice(["schedule"]);
         void sync.receiveNote(response.note);
         void sync.receivePlant(response.plant);
       });

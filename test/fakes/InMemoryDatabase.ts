@@ -10,6 +10,7 @@ import {
   getFreeHistoryStart,
   getUtcOffsetMinutes,
   INITIAL_REACTION_STATE,
+  isDeliveryDue,
   isPremiumActive,
   isTombstone,
   pickContentSummary,
@@ -21,6 +22,7 @@ import {
   type Note,
   type Offer,
   type RealtimeEvent,
+  type ScheduledNote,
   type SessionEndReason,
   type StoredPlant,
   type Stroke,
@@ -36,6 +38,7 @@ import type { Bytes } from "@/services/platform";
 
 export type NoteRecord = { note: Note | Tombstone; senderId: string; strokes: Stroke[]; revision: number };
 
+type NoteFields = Partial<CreateNoteRequest & Pick<Note, "createdAt">>;
 export type CoupleRecord = {
   id: string;
   members: [User, User];
@@ -45,6 +48,7 @@ export type CoupleRecord = {
   plant: StoredPlant;
   /** In creation order. */
   notes: Map<string, NoteRecord>;
+  scheduledNotes: Map<string, { note: ScheduledNote; sender: User; fields: NoteFields }>;
   milestones: Map<string, Milestone>;
 };
 
@@ -116,6 +120,7 @@ export class InMemoryDatabase {
       revision: 0,
       plant: createStoredPlant(now),
       notes: new Map(),
+      scheduledNotes: new Map(),
       milestones: new Map(),
     });
     for (const member of members) {
@@ -192,8 +197,8 @@ export class InMemoryDatabase {
     return key;
   }
 
-  /** Stores a note without validation. Missing fields describe a small drawing. */
-  createNote(sender: User, fields: Partial<CreateNoteRequest & Pick<Note, "createdAt">> = {}): Note {
+  /** Missing fields describe a small drawing. */
+  private buildNote(sender: User, fields: NoteFields) {
     const couple = this.getCoupleRecord(sender);
     const {
       id = randomUUID(),
@@ -219,7 +224,14 @@ export class InMemoryDatabase {
       deletedAt: null,
       ...overrides,
     };
-    couple.notes.set(id, { note, senderId: sender.id, strokes, revision: ++couple.revision });
+    return { note, strokes, sentAt };
+  }
+
+  /** Stores a note without validation. */
+  createNote(sender: User, fields: NoteFields = {}): Note {
+    const couple = this.getCoupleRecord(sender);
+    const { note, strokes, sentAt } = this.buildNote(sender, fields);
+    couple.notes.set(note.id, { note, senderId: sender.id, strokes, revision: ++couple.revision });
     couple.plant = applyNote(
       couple.plant,
       sender,
@@ -232,6 +244,42 @@ export class InMemoryDatabase {
       { type: "note.created", note },
       { type: "plant.updated", plant: this.getPlant(sender) },
     );
+    return note;
+  }
+
+  /** Stores a waiting note, or changes its time. A `deliverAt` that has passed delivers it. No timer delivers it later. */
+  scheduleNote(sender: User, deliverAt: string, fields: NoteFields = {}): Note {
+    const note = { ...this.buildNote(sender, fields).note, deliverAt };
+    const { id, renderKey } = note;
+    this.getCoupleRecord(sender).scheduledNotes.set(id, { note, sender, fields: { ...fields, id, renderKey } });
+    if (isDeliveryDue(deliverAt, new Date())) return this.deliverScheduledNote(sender, id);
+    this.publishEvents([sender], { type: "schedule.updated" });
+    return note;
+  }
+
+  findScheduledRecord(sender: User, noteId: string) {
+    const record = this.getCoupleRecord(sender).scheduledNotes.get(noteId);
+    return record?.sender === sender ? record : undefined;
+  }
+
+  /** Soonest first. */
+  listScheduledNotes(sender: User): ScheduledNote[] {
+    return [...this.getCoupleRecord(sender).scheduledNotes.values()]
+      .flatMap((record) => (record.sender === sender ? record.note : []))
+      .sort((left, right) => left.deliverAt.localeCompare(right.deliverAt));
+  }
+
+  deleteScheduledNote(sender: User, noteId: string) {
+    this.getCoupleRecord(sender).scheduledNotes.delete(noteId);
+    this.publishEvents([sender], { type: "schedule.updated" });
+  }
+
+  deliverScheduledNote(sender: User, noteId: string): Note {
+    const note = this.createNote(
+      sender,
+      (this.findScheduledRecord(sender, noteId) ?? throwApiError("NOT_FOUND")).fields,
+    );
+    this.deleteScheduledNote(sender, noteId);
     return note;
   }
 

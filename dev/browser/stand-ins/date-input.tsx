@@ -5,16 +5,19 @@ import { FONTS, RADII, SIZES, SPACING } from "@/constants/theme";
 import { useColors, useScheme } from "@/hooks/ui/use-theme";
 import type { DatePickerProps } from "@/services/platform";
 
+const ATTRIBUTES_BY_MODE = {
+  date: { "aria-label": "Date picker", min: `${MIN_MILESTONE_YEAR}-01-01`, max: `${MAX_MILESTONE_YEAR}-12-31` },
+  time: { "aria-label": "Time picker" },
+};
+
 /** An inline picker, as on iOS. It is uncontrolled, because a partly typed year is out of range. */
-export function DateInput({ value, onChange }: DatePickerProps): ReactNode {
+export function DateInput({ mode = "date", value, onChange }: DatePickerProps): ReactNode {
   const colors = useColors();
   return (
     <input
-      type="date"
-      aria-label="Date picker"
+      type={mode}
+      {...ATTRIBUTES_BY_MODE[mode]}
       required
-      min={`${MIN_MILESTONE_YEAR}-01-01`}
-      max={`${MAX_MILESTONE_YEAR}-12-31`}
       defaultValue={value}
       onChange={({ target }) => target.validity.valid && onChange(target.value)}
       style={{

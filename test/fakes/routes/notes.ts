@@ -3,12 +3,18 @@ import {
   createNoteMatcher,
   createNoteSchema,
   deleteNoteQuerySchema,
+  isDeliveryDue,
   isTombstone,
   listNotesQuerySchema,
-  noteReactionSchema,
+  NEXT_DELIVERY_WINDOW_MS,
+  scheduleNoteSchema,
+  updateNoteSchema,
+  type CreateNoteRequest,
   type LatestNotes,
+  type Note,
   type NoteChanges,
   type NotePage,
+  type Schedule,
 } from "@lovesprig/core";
 
 import { throwApiError } from "@/test/fakes/InMemoryDatabase";
@@ -67,8 +73,10 @@ function listNotes({ database, user, query }: SessionRequest): NotePage | NoteCh
   };
 }
 
-function createNote({ database, user, body }: SessionRequest): RouteResult {
-  const { overlayKey, ...fields } = createNoteSchema.parse(body);
+function createNote(
+  { database, user }: SessionRequest,
+  { overlayKey, deliverAt, ...fields }: CreateNoteRequest,
+): RouteResult {
   const couple = database.getCoupleRecord(user);
   if (fields.coupleId !== couple.id) throwApiError("COUPLE_MISMATCH");
   const existingRecord = couple.notes.get(fields.id);
@@ -76,6 +84,8 @@ function createNote({ database, user, body }: SessionRequest): RouteResult {
   if (existingRecord) return [200, { note: existingRecord.note, plant: database.getPlant(user) }];
   if (database.cancelledNoteIds.has(fields.id))
     return [200, { note: { id: fields.id, deletedAt: new Date().toISOString() }, plant: database.getPlant(user) }];
+  const scheduledRecord = database.findScheduledRecord(user, fields.id);
+  if (scheduledRecord) return [200, { note: scheduledRecord.note, plant: database.getPlant(user) }];
   if (fields.replyToId && !couple.notes.has(fields.replyToId)) throwApiError("NOT_FOUND");
   const uploads = [fields.imageKey, fields.renderKey, overlayKey]
     .filter((key) => typeof key === "string")
@@ -87,11 +97,33 @@ function createNote({ database, user, body }: SessionRequest): RouteResult {
   // Concatenation stands in for composition.
   const renderKey =
     fields.renderKey ?? database.storeMedia(user, new Uint8Array(Buffer.concat(uploads.map(({ bytes }) => bytes))));
-  return [201, { note: database.createNote(user, { ...fields, renderKey }), plant: database.getPlant(user) }];
+  const note = deliverAt
+    ? database.scheduleNote(user, deliverAt, { ...fields, renderKey })
+    : database.createNote(user, { ...fields, renderKey });
+  return [201, { note, plant: database.getPlant(user) }];
+}
+
+function getSchedule({ database, user }: SessionRequest): Schedule {
+  const windowEnd = new Date(Date.now() + NEXT_DELIVERY_WINDOW_MS);
+  const nextNote = database
+    .listScheduledNotes(database.getPartner(user))
+    .find(({ deliverAt }) => isDeliveryDue(deliverAt, windowEnd));
+  return { notes: database.listScheduledNotes(user), nextDeliveryAt: nextNote?.deliverAt };
+}
+
+function rescheduleNote(request: SessionRequest, deliverAt: string): Note {
+  const { database, user, id } = request;
+  const record = database.findScheduledRecord(user, id);
+  if (record) return database.scheduleNote(user, deliverAt, record.fields);
+  const { note } = getReadableNote(request);
+  if (note.senderId !== user.id) throwApiError("NOT_SENDER");
+  return isDeliveryDue(deliverAt, new Date()) ? note : throwApiError("NOT_FOUND");
 }
 
 export const NOTES_ROUTES: SessionRoutes = {
-  "POST /notes": createNote,
+  "POST /notes": (request) => createNote(request, createNoteSchema.parse(request.body)),
+  "POST /notes/scheduled": (request) => createNote(request, scheduleNoteSchema.parse(request.body)),
+  "GET /notes/scheduled": (request) => [200, getSchedule(request)],
   "GET /notes": (request) => [200, listNotes(request)],
   "GET /notes/latest": (request) => [200, findLatestNotes(request)],
   "GET /notes/:id": (request) => {
@@ -99,14 +131,18 @@ export const NOTES_ROUTES: SessionRoutes = {
     return [200, { note: { ...note, strokes } }];
   },
   "PATCH /notes/:id": (request) => {
+    const { deliverAt, ...reaction } = updateNoteSchema.parse(request.body);
+    if (deliverAt) return [200, { note: rescheduleNote(request, deliverAt) }];
     const { note: storedNote } = getReadableNote(request);
     if (storedNote.senderId === request.user.id) throwApiError("NOT_RECIPIENT");
-    const note = applyReaction(storedNote, noteReactionSchema.parse(request.body), new Date());
+    const note = applyReaction(storedNote, reaction, new Date());
     request.database.replaceNote(request.user, note);
     return [200, { note }];
   },
   "DELETE /notes/:id": ({ database, user, id, query }) => {
-    if (deleteNoteQuerySchema.parse(query).cancel && !database.getCoupleRecord(user).notes.has(id))
+    const isScheduled = database.findScheduledRecord(user, id) !== undefined;
+    if (isScheduled) database.deleteScheduledNote(user, id);
+    if (isScheduled || (deleteNoteQuerySchema.parse(query).cancel && !database.getCoupleRecord(user).notes.has(id)))
       return void database.cancelledNoteIds.add(id);
     if (database.getNoteRecord(user, id).senderId !== user.id) throwApiError("NOT_SENDER");
     database.deleteNote(user, id);

@@ -7,7 +7,7 @@ import { deleteExpiredInvites } from "../couple/invites";
 import { updateRetainedBytes } from "../couple/quota";
 import { processFileRemovals, queueFileRemoval } from "../media/removals";
 import { deleteExpiredRateLimits } from "../security/rate-limits";
-import { waitForDelay } from "../timers";
+import { startLoop } from "../timers";
 import { deleteExpiredSessions } from "../users/sessions";
 
 const MAINTENANCE_INTERVAL_MS = 10 * MINUTE_MS;
@@ -95,19 +95,9 @@ export async function runMaintenance(context: Context, signal?: AbortSignal): Pr
 
 /** Runs maintenance now and periodically. The returned function stops the loop and waits for the current run. */
 export function startMaintenanceLoop(context: Context): () => Promise<void> {
-  const controller = new AbortController();
-
-  async function runLoop(): Promise<void> {
-    do {
-      await runMaintenance(context, controller.signal).catch((error: unknown) => {
-        context.logger.error({ error: describeError(error) }, "Maintenance failed");
-      });
-    } while (await waitForDelay(MAINTENANCE_INTERVAL_MS, controller.signal));
-  }
-
-  const loop = runLoop();
-  return () => {
-    controller.abort();
-    return loop;
-  };
+  return startLoop(MAINTENANCE_INTERVAL_MS, (signal) =>
+    runMaintenance(context, signal).catch((error: unknown) => {
+      context.logger.error({ error: describeError(error) }, "Maintenance failed");
+    }),
+  );
 }

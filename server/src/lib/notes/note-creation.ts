@@ -21,16 +21,21 @@ import { formatPlantAssignments, PLANT_COLUMN } from "../couple/stored-plants";
 import { NOTIFICATION_CHANNEL, serializeDelivery } from "../events/notifications";
 import type { Member } from "../users/users";
 
-/** IS TRUE keeps these conditions out of index selection: only the primary key is selective at every size. */
-const IS_UNCLAIMED_UPLOAD = "(couple_id = $2 AND uploader_id = $3 AND note_id IS NULL) IS TRUE";
+/**
+ * IS TRUE keeps these conditions out of index selection: only the primary key is selective at every size.
+ * An infinite `created_at` marks the upload of a scheduled note.
+ */
+const IS_UNCLAIMED_UPLOAD =
+  "(couple_id = $2 AND uploader_id = $3 AND note_id IS NULL AND isfinite(created_at)) IS TRUE";
 
 /**
  * `xmin` changes with every update of the couple's row. Each write that could invalidate this result updates that
- * row: a new note, the removal of an upload, a plant rename and a dissolution.
+ * row: a new or scheduled note, the removal of an upload, a plant rename and a dissolution.
  */
 const SELECT_STATE = `
   SELECT xmin AS "rowVersion", ${PLANT_COLUMN}, $1 = ANY(cancelled_note_ids) AS "isCancelled",
     EXISTS (SELECT FROM notes WHERE id = $1) AS "isIdUsed", ${USED_BYTES_SQL}::float8 AS "usedBytes",
+    EXISTS (SELECT FROM scheduled_notes WHERE id = $1) AS "isIdScheduled",
     (SELECT content_type FROM media WHERE key = $4 AND ${IS_UNCLAIMED_UPLOAD}) AS "pngType",
     (SELECT content_type FROM media WHERE key = $5 AND ${IS_UNCLAIMED_UPLOAD}) AS "imageType",
     EXISTS (SELECT FROM notes WHERE id = $6 AND (couple_id = $2) IS TRUE) AS "hasOriginal"
@@ -61,29 +66,27 @@ const INSERT_NOTE = `
 /** An attempt fails only when another write to the couple succeeded, so this bounds a burst of concurrent writes. */
 const MAX_ATTEMPT_COUNT = 100;
 
-type CreationState = {
-  rowVersion: string;
-  plant: StoredPlant;
+export type CoupleVersion = { rowVersion: string; plant: StoredPlant };
+type CreationState = CoupleVersion & {
   isCancelled: boolean;
   isIdUsed: boolean;
+  isIdScheduled: boolean;
   usedBytes: number;
   pngType: string | null;
   imageType: string | null;
   hasOriginal: boolean;
 };
-type CreationResult = CreateNoteResponse & { isCreated: boolean };
+export type CreationResult = CreateNoteResponse & { isCreated: boolean };
+/** A note that has passed every check. `pngKey` is the key of its render or overlay. */
+export type ValidatedNote = { note: Note; strokesJson: string; byteSize: number; pngKey: string };
+type Validation = { previousResult: CreationResult } | { validatedNote: ValidatedNote; version: CoupleVersion };
 
 /** Strictly increases within a couple, also within one millisecond and across instances with skewed clocks. */
 function getCreationTime({ lastNoteAt }: StoredPlant, now: Date): Date {
   return lastNoteAt ? new Date(Math.max(now.getTime(), Date.parse(lastNoteAt) + 1)) : now;
 }
 
-function assertUploadType(
-  field: string,
-  key: string | undefined,
-  uploadType: string | null,
-  expectedType: string,
-): void {
+function assertUploadType(field: string, key: string, uploadType: string | null, expectedType: string): void {
   if (!uploadType)
     throw new ApiError("MEDIA_NOT_FOUND", `${field}: The caller has no unclaimed upload with key ${key}`);
   if (uploadType !== expectedType)
@@ -95,75 +98,87 @@ function createIdConflictError(noteId: string): ApiError {
 }
 
 /** Another couple can take the id without changing this couple's row version. */
-function rethrowInsertError(error: unknown, noteId: string): never {
-  throw error instanceof pg.DatabaseError && error.constraint === "notes_pkey" ? createIdConflictError(noteId) : error;
+export function rethrowInsertError(error: unknown, noteId: string): never {
+  const isIdConflict = error instanceof pg.DatabaseError && error.constraint?.endsWith("notes_pkey");
+  throw isIdConflict ? createIdConflictError(noteId) : error;
 }
 
-/** Returns null, without any effect, if the couple's row changed between the read and the write. */
-async function attemptCreation(
+/** Writes nothing. For a repeated or cancelled request, it returns the result to respond with. */
+export async function validateNote(
   database: Queryable,
   { clock, config }: Context,
-  member: Member,
-  { strokes, sentAt, overlayKey, replyToId = null, ...fields }: CreateNoteRequest,
-): Promise<CreationResult | null> {
-  const { user, couple } = member;
-  const pngKey = overlayKey ?? fields.renderKey;
-  const identifiers = [fields.id, couple.id, user.id, pngKey, fields.imageKey];
-  const state = await queryRow<CreationState>(database, SELECT_STATE, [...identifiers, replyToId]);
+  { user, couple }: Member,
+  { strokes, sentAt: _sentAt, deliverAt: _deliverAt, overlayKey, replyToId = null, ...fields }: CreateNoteRequest,
+): Promise<Validation> {
+  if (fields.coupleId !== couple.id) throw new ApiError("COUPLE_MISMATCH", `coupleId: Expected ${couple.id}`);
+  const renderKey = fields.renderKey ?? randomUUID();
+  const pngKey = overlayKey ?? renderKey;
+  const values = [fields.id, couple.id, user.id, pngKey, fields.imageKey, replyToId];
+  const state = await queryRow<CreationState>(database, SELECT_STATE, values);
   if (!state) throw createNotPairedError();
   const now = getCreationTime(state.plant, clock.getNow());
-  if (state.isIdUsed) {
-    const existing = await findNoteRow(database, couple.id, fields.id);
-    if (existing?.senderId !== user.id) throw createIdConflictError(fields.id);
-    return { note: serializeNote(existing), plant: evaluatePlant(state.plant, now), isCreated: false };
+  if (state.isIdUsed || state.isCancelled) {
+    const existing = state.isIdUsed ? await findNoteRow(database, couple.id, fields.id) : null;
+    if (state.isIdUsed && existing?.senderId !== user.id) throw createIdConflictError(fields.id);
+    const note = existing ? serializeNote(existing) : { id: fields.id, deletedAt: now.toISOString() };
+    return { previousResult: { note, plant: evaluatePlant(state.plant, now), isCreated: false } };
   }
-  if (state.isCancelled) {
-    const tombstone = { id: fields.id, deletedAt: now.toISOString() };
-    return { note: tombstone, plant: evaluatePlant(state.plant, now), isCreated: false };
-  }
+  if (state.isIdScheduled) throw createIdConflictError(fields.id);
   if (replyToId && !state.hasOriginal) throw createNotFoundError("note", "replyToId");
   assertUploadType(overlayKey ? "overlayKey" : "renderKey", pngKey, state.pngType, "image/png");
   if (fields.imageKey) assertUploadType("imageKey", fields.imageKey, state.imageType, "image/jpeg");
-  const createdAt = now.toISOString();
-  const contentVersion = getContentVersion({ ...fields, strokes });
   const note: Note = {
     ...fields,
-    renderKey: fields.renderKey ?? randomUUID(),
-    contentVersion,
+    renderKey,
+    contentVersion: getContentVersion({ ...fields, strokes }),
     senderId: user.id,
     ...INITIAL_REACTION_STATE,
     replyToId,
-    createdAt,
+    createdAt: now.toISOString(),
     deletedAt: null,
   };
-  const additionalJson = stringifyAdditionalContent(note);
   const strokesJson = JSON.stringify(strokes);
-  const textsJson = JSON.stringify(fields.texts);
-  const byteSize =
-    Buffer.byteLength(strokesJson) + Buffer.byteLength([textsJson, fields.description, additionalJson].join(""));
+  const otherContent = [JSON.stringify(note.texts), note.description, stringifyAdditionalContent(note)].join("");
+  const byteSize = Buffer.byteLength(strokesJson) + Buffer.byteLength(otherContent);
   if (state.usedBytes + byteSize > config.coupleQuotaBytes) throw createQuotaError(byteSize, config.coupleQuotaBytes);
+  return { validatedNote: { note, strokesJson, byteSize, pngKey }, version: state };
+}
 
-  const storedPlant = applyNote(state.plant, user, couple.partner, now, new Date(sentAt ?? now));
+/** Gives the note its `createdAt`. Returns null, without any effect, if the couple's row has changed since `version`. */
+export async function insertNote(
+  database: Queryable,
+  { clock }: Context,
+  { user, couple }: Member,
+  version: CoupleVersion,
+  { strokesJson, byteSize, pngKey, sentAt, ...validated }: ValidatedNote & Pick<CreateNoteRequest, "sentAt">,
+): Promise<(CreationResult & { note: Note }) | null> {
+  const now = getCreationTime(version.plant, clock.getNow());
+  const note = { ...validated.note, createdAt: now.toISOString() };
+  const storedPlant = applyNote(version.plant, user, couple.partner, now, new Date(sentAt ?? now));
   const plant = evaluatePlant(storedPlant, now);
   const payload = serializeDelivery(couple, [
     { type: "note.created", note },
     { type: "plant.updated", plant },
   ]);
   const row = await queryRow(database, INSERT_NOTE, [
-    ...identifiers,
+    note.id,
+    couple.id,
+    user.id,
+    pngKey,
+    note.imageKey,
     note.kind,
     strokesJson,
-    textsJson,
+    JSON.stringify(note.texts),
     note.backgroundStyle,
     note.description,
-    createdAt,
+    note.createdAt,
     storedPlant,
-    state.rowVersion,
+    version.rowVersion,
     payload,
     byteSize,
-    additionalJson,
+    stringifyAdditionalContent(note),
     note.renderKey,
-    replyToId,
+    note.replyToId,
   ]).catch((error: unknown) => rethrowInsertError(error, note.id));
   return row && { note, plant, isCreated: true };
 }
@@ -177,10 +192,13 @@ export async function createNote(
   member: Member,
   request: CreateNoteRequest,
 ): Promise<CreationResult> {
-  if (request.coupleId !== member.couple.id)
-    throw new ApiError("COUPLE_MISMATCH", `coupleId: Expected ${member.couple.id}`);
+  const { sentAt, deliverAt } = request;
+  if (deliverAt) throw new ApiError("VALIDATION_FAILED", "deliverAt: Expected only in POST /notes/scheduled");
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
-    const result = await attemptCreation(context.pool, context, member, request);
+    const validation = await validateNote(context.pool, context, member, request);
+    if ("previousResult" in validation) return validation.previousResult;
+    const { version, validatedNote } = validation;
+    const result = await insertNote(context.pool, context, member, version, { ...validatedNote, sentAt });
     if (result) return result;
   }
   throw new OverloadError(`The row of couple ${member.couple.id} changed during each of ${MAX_ATTEMPT_COUNT} attempts`);

@@ -1,6 +1,7 @@
 import { applyReaction, type Note, type NoteReaction } from "@lovesprig/core";
 
 import { assertNoteUnlocked, findNoteRow } from "./notes";
+import { deleteScheduledNote } from "./scheduled-rows";
 import { queryRows } from "../../db";
 import { ApiError, createNotFoundError } from "../../errors";
 import type { Context } from "../context";
@@ -52,7 +53,7 @@ export function reactToNote(context: Context, member: Member, noteId: string, re
 }
 
 /**
- * The sender can delete a note of any age. The plant keeps what the note gave it.
+ * The sender can delete a note of any age, and one that is scheduled. The plant keeps what the note gave it.
  * With `cancel`, a note that has not arrived is deleted in advance.
  */
 export async function deleteNote(
@@ -64,7 +65,11 @@ export async function deleteNote(
   const { user, couple } = member;
   const mediaKeys = await runCoupleTransaction(context, member, async (transaction) => {
     const note = await findNoteRow(transaction, couple.id, noteId);
-    if (!note && cancel) return queryRows<never>(transaction, RECORD_CANCELLATION, [couple.id, noteId]);
+    const scheduledKeys = note ? null : await deleteScheduledNote(transaction, user.id, noteId);
+    if (!note && (cancel || scheduledKeys)) {
+      await queryRows(transaction, RECORD_CANCELLATION, [couple.id, noteId]);
+      return scheduledKeys ? queueFileRemoval(transaction, "key = ANY($1)", [scheduledKeys]) : [];
+    }
     const isSender = note?.senderId === user.id;
     if (!note || (note.deletedAt && !isSender)) throw createNotFoundError("note", "id");
     if (!isSender) throw new ApiError("NOT_SENDER", `id: The caller is not the sender of note ${noteId}`);

@@ -1,6 +1,7 @@
 import {
   FREE_HISTORY_DAYS,
   getFreeHistoryStart,
+  isScheduledNote,
   type Instant,
   type LatestNotes,
   type Note,
@@ -8,6 +9,7 @@ import {
 } from "@lovesprig/core";
 
 import { NOTE_COLUMNS, queryNote, type NoteRow } from "./note-rows";
+import { findScheduledNoteWithStrokes } from "./scheduled-rows";
 import type { Queryable } from "../../db";
 import { ApiError, createNotFoundError } from "../../errors";
 import type { Context } from "../context";
@@ -75,8 +77,10 @@ export async function getNoteWithStrokes(
   member: Member,
   noteId: string,
 ): Promise<NoteWithStrokes> {
-  const note = await findNoteWithStrokes(pool, member.couple.id, noteId);
+  const note =
+    (await findNoteWithStrokes(pool, member.couple.id, noteId)) ??
+    (await findScheduledNoteWithStrokes(pool, member.user.id, noteId));
   if (!note) throw createNotFoundError("note", "id");
-  await assertNoteUnlocked(pool, member, note, clock.getNow());
+  if (!isScheduledNote(note)) await assertNoteUnlocked(pool, member, note, clock.getNow());
   return note;
 }
