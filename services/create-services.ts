@@ -13,6 +13,7 @@ import type { Platform } from "./platform";
 import { PremiumService } from "./premium/PremiumService";
 import { AppLock } from "./privacy/AppLock";
 import { startSyncTriggers } from "./realtime/sync-triggers";
+import { ScheduleService } from "./schedule/ScheduleService";
 import { createNotePrefetcher } from "./sync/prefetch-notes";
 import { SyncService } from "./sync/SyncService";
 import { updateWidgetCredential } from "./widgets/widget-credential";
@@ -27,6 +28,7 @@ export type Services = ServiceContext & {
   milestones: MilestoneService;
   notes: NoteService;
   plant: PlantService;
+  schedule: ScheduleService;
   sync: SyncService;
   premium: PremiumService;
   /** Stops timers, sockets and requests. Stored data stays. */
@@ -50,9 +52,11 @@ export function createServices(platform: Platform): Services {
     () => registerPushToken(context).finally(() => applyBackgroundSettings(context)),
     createNotePrefetcher(context, () => sync.loadOlderNotes()),
     async () => void account.revocationTask.requestRun(),
+    async () => schedule.updateRefreshTimer(),
   ]);
   const account: AccountService = new AccountService(context, sync);
   const milestones: MilestoneService = new MilestoneService(context.api, context.preferences, sync);
+  const schedule: ScheduleService = new ScheduleService(context, sync);
   const couple = new CoupleService(context, sync);
   const invitations = new InvitationService(context, account, couple);
   const appLock = new AppLock(context);
@@ -67,11 +71,13 @@ export function createServices(platform: Platform): Services {
     linkRouter: new LinkRouter(platform.links, invitations, appLock.isLocked),
     milestones,
     notes: new NoteService(context, sync),
+    schedule,
     plant: new PlantService(context.api, sync),
     premium: new PremiumService(platform.createBilling(context.api), context, sync),
     stop: async () => {
       stopSyncTriggers();
       sync.stop();
+      schedule.stop();
       appLock.stop();
       account.revocationTask.stop();
       context.api.cancelRequests();

@@ -10,6 +10,7 @@ import { MilestoneFormScreen } from "@/app/milestones/milestone-form-screen";
 import { NoteViewerScreen } from "@/app/notes/note-viewer-screen";
 import { PhotoScreen } from "@/app/photo/photo-screen";
 import { PaywallScreen } from "@/app/premium/paywall-screen";
+import { ScheduledScreen } from "@/app/schedule/scheduled-screen";
 import { LicensesScreen } from "@/app/settings/licenses-screen";
 import { SettingsScreen } from "@/app/settings/settings-screen";
 import { WidgetGuideScreen } from "@/app/widgets/widget-guide-screen";
@@ -39,6 +40,7 @@ export function CoupleNavigator(): ReactNode {
       {/* From iOS 26 a swipe anywhere goes back, which would compete with the pager. */}
       <Stack.Screen name="NoteViewer" component={NoteViewerScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="MilestoneForm" component={MilestoneFormScreen} options={SLIDE_UP_OPTIONS} />
+      <Stack.Screen name="Scheduled" component={ScheduledScreen} />
       <Stack.Screen name="WidgetGuide" component={WidgetGuideScreen} />
       <Stack.Screen name="WidgetStyle" component={WidgetStyleScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

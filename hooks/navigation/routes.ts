@@ -43,6 +43,7 @@ export type StackRoutes = {
   NoteViewer: { noteId: string | null; filter?: NoteFilter };
   /** Without `milestoneId`, the form adds a milestone. */
   MilestoneForm: { milestoneId?: string; suggestion?: { kind: MilestoneKind; title: string } } | undefined;
+  Scheduled: undefined;
   WidgetGuide: undefined;
   WidgetStyle: undefined;
 };

@@ -20,6 +20,7 @@ import { PLANT_MESSAGES } from "./plant";
 import { PREMIUM_MESSAGES } from "./premium";
 import { PRIVACY_MESSAGES } from "./privacy";
 import { REPLIES_MESSAGES } from "./replies";
+import { SCHEDULE_MESSAGES } from "./schedule";
 import { SETTINGS_MESSAGES } from "./settings";
 import { STICKERS_MESSAGES } from "./stickers";
 import { SYNC_MESSAGES } from "./sync";
@@ -49,6 +50,7 @@ export const ENGLISH_CATALOGUE = {
   premium: PREMIUM_MESSAGES,
   privacy: PRIVACY_MESSAGES,
   replies: REPLIES_MESSAGES,
+  schedule: SCHEDULE_MESSAGES,
   settings: SETTINGS_MESSAGES,
   stickers: STICKERS_MESSAGES,
   sync: SYNC_MESSAGES,

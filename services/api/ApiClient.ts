@@ -8,6 +8,7 @@ import { MilestonesApi } from "./MilestonesApi";
 import { NotesApi } from "./NotesApi";
 import { PlantApi } from "./PlantApi";
 import { PremiumApi } from "./PremiumApi";
+import { ScheduleApi } from "./ScheduleApi";
 
 /** One method per route, grouped by feature. Each resolves to the parsed response body. */
 export class ApiClient extends HttpClient {
@@ -15,6 +16,7 @@ export class ApiClient extends HttpClient {
   readonly couple = new CoupleApi(this);
   readonly media = new MediaApi(this);
   readonly notes = new NotesApi(this);
+  readonly schedule = new ScheduleApi(this);
   readonly plant = new PlantApi(this);
   readonly milestones = new MilestonesApi(this);
   readonly premium = new PremiumApi(this);

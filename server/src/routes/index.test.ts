@@ -64,6 +64,12 @@ const PRIVATE_ROUTES = [
     { route: "GET /media/:key", outcome: "404 NOT_FOUND" },
     { route: "POST /notes", outcome: "409 COUPLE_MISMATCH", body: noteBody },
     { route: "GET /notes", outcome: "200" },
+    {
+      route: "POST /notes/scheduled",
+      outcome: "409 COUPLE_MISMATCH",
+      body: { ...noteBody, deliverAt: new Date().toISOString() },
+    },
+    { route: "GET /notes/scheduled", outcome: "200" },
     { route: "GET /notes/latest", outcome: "200" },
     { route: "GET /notes/:id", outcome: "404 NOT_FOUND" },
     { route: "PATCH /notes/:id", outcome: "404 NOT_FOUND", body: { liked: true } },

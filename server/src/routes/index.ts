@@ -28,6 +28,7 @@ export type Mount = { path: string; guards: RequestHandler[]; router: Router };
 const ADMISSION_RULES: Record<string, AdmissionRule[]> = {
   "/notes": [
     ["post", "/", "note"],
+    ["post", "/scheduled", "note"],
     ["get", "/:id", "download"],
   ],
   "/media": [

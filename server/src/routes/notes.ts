@@ -3,15 +3,18 @@ import {
   deleteNoteQuerySchema,
   idParametersSchema,
   listNotesQuerySchema,
-  noteReactionSchema,
+  scheduleNoteSchema,
+  updateNoteSchema,
 } from "@lovesprig/core";
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
 import { createNote } from "../lib/notes/note-creation";
 import { listNoteChanges, listNotePage } from "../lib/notes/note-lists";
+import { rescheduleNote, scheduleNote } from "../lib/notes/note-scheduling";
 import { deleteNote, reactToNote } from "../lib/notes/note-updates";
 import { findLatestNotes, getNoteWithStrokes } from "../lib/notes/notes";
+import { getSchedule } from "../lib/notes/scheduled-rows";
 import { parseInput } from "../lib/validation";
 import { getMember } from "../middleware/authentication";
 import { parseJsonBody } from "../middleware/body-parsers";
@@ -31,6 +34,14 @@ export function createNotesRouter(context: Context): Router {
           : await listNoteChanges(context, getMember(response), since, limit),
       );
     })
+    .post("/scheduled", parseJsonBody, async (request, response) => {
+      const fields = parseInput(scheduleNoteSchema, request.body);
+      const { isCreated, ...body } = await scheduleNote(context, getMember(response), fields);
+      response.status(isCreated ? 201 : 200).json(body);
+    })
+    .get("/scheduled", async (_request, response) => {
+      response.json(await getSchedule(context, getMember(response)));
+    })
     .get("/latest", async (_request, response) => {
       response.json(await findLatestNotes(context.pool, getMember(response)));
     })
@@ -40,8 +51,12 @@ export function createNotesRouter(context: Context): Router {
     })
     .patch("/:id", parseJsonBody, async (request, response) => {
       const { id } = parseInput(idParametersSchema, request.params);
-      const reaction = parseInput(noteReactionSchema, request.body);
-      response.json({ note: await reactToNote(context, getMember(response), id, reaction) });
+      const { deliverAt, ...reaction } = parseInput(updateNoteSchema, request.body);
+      const member = getMember(response);
+      const update = deliverAt
+        ? rescheduleNote(context, member, id, deliverAt)
+        : reactToNote(context, member, id, reaction);
+      response.json({ note: await update });
     })
     .delete("/:id", async (request, response) => {
       const { id } = parseInput(idParametersSchema, request.params);

@@ -89,6 +89,11 @@ export const REQUEST_FACTORY_BY_ROUTE: Record<string, RequestFactory> = {
     isSingleUse: true,
   }),
   "GET /notes": (member) => sendNote(member).then(() => ({ queryNames: ["since", "pageToken", "limit"] })),
+  "POST /notes/scheduled": async (member) => ({
+    body: await prepareNote(member, { deliverAt: new Date().toISOString() }),
+    isSingleUse: true,
+  }),
+  "GET /notes/scheduled": () => ({}),
   "GET /notes/latest": () => ({}),
   "GET /notes/:id": async (member) => ({ parameter: (await sendNote(member)).id }),
   "PATCH /notes/:id": async (_, partner) => ({
