@@ -9,8 +9,18 @@ const MAX_CORNER_LENGTH_PX = 48;
 
 export type LineGeometry = Pick<Stroke, "points" | "pointWidths">;
 
+/** Converting numbers to text is most of a path's cost, and a note has only about 10,000 tenths of a pixel. */
+const textByTenths = new Map<number, string>();
+
+function formatLength(lengthPx: number): string {
+  const tenths = Math.round(lengthPx * 10);
+  let text = textByTenths.get(tenths);
+  if (text === undefined) textByTenths.set(tenths, (text = String(tenths / 10)));
+  return text;
+}
+
 export function formatPosition(xPx: number, yPx: number): string {
-  return `${Math.round(xPx * 10) / 10} ${Math.round(yPx * 10) / 10}`;
+  return `${formatLength(xPx)} ${formatLength(yPx)}`;
 }
 
 function formatPoint(point: Point): string {

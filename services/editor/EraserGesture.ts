@@ -16,7 +16,7 @@ import type { InkGesture } from "./ink-gesture";
 const MAX_LIVE_POINT_COUNT_BY_KIND: Record<NoteKind, number> = { drawing: 1500, photo: 5000 };
 
 /** The time that one sample may spend cutting masked ink. Later samples, or the end of the gesture, do the rest. */
-const CUT_BUDGET_MS = 5;
+const CUT_BUDGET_MS = 4;
 const BATCH_STROKE_COUNT = 25;
 
 /** Consecutive strokes, after the first `sweepCount` sweeps. */
