@@ -1,6 +1,6 @@
 import { t } from "@lovesprig/locales";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { KeyframeAnimation } from "@/components/plant/keyframe-animation";
@@ -17,7 +17,7 @@ const PLANTING_DURATION_MS = 1600;
 
 /** The seed falls into the soil and settles. */
 function createPlantingAnimation(size: number): KeyframeAnimation {
-  const createFrame = (offsetRatio: number, scaleY: number, opacity = 1) => ({
+  const createFrame = (offsetRatio: number, scaleY: number, opacity = 1): Pick<ViewStyle, "opacity" | "transform"> => ({
     opacity,
     transform: [{ translateY: offsetRatio * size }, { scaleY }],
   });

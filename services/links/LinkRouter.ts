@@ -1,6 +1,6 @@
+import { findInvitation } from "@/services/account/invitation-links";
 import { type ReadableStore, Store, type Unsubscribe } from "@/services/async/Store";
 import { reportUnexpectedError } from "@/services/errors/errors";
-import { findInvitation } from "@/services/account/invitation-links";
 import type { InvitationService } from "@/services/invitations/InvitationService";
 import type { Links } from "@/services/platform";
 
