@@ -57,6 +57,7 @@ export const imagePicker = defineExpoModule("ExponentImagePicker", {
   requestMediaLibraryPermissionsAsync: jest.fn(),
 });
 export const dateDialog = defineReactNativeModule("RNCDatePicker", { open: jest.fn(), dismiss: jest.fn() });
+defineReactNativeModule("RNCTimePicker", dateDialog);
 for (const name of ["RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"])
   defineReactNativeModule(name, {});
 
