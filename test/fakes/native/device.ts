@@ -58,8 +58,7 @@ export const imagePicker = defineExpoModule("ExponentImagePicker", {
 });
 export const dateDialog = defineReactNativeModule("RNCDatePicker", { open: jest.fn(), dismiss: jest.fn() });
 defineReactNativeModule("RNCTimePicker", dateDialog);
-for (const name of ["RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"])
-  defineReactNativeModule(name, {});
+for (const name of ["RNCMaterialDatePicker", "RNCMaterialTimePicker"]) defineReactNativeModule(name, {});
 
 beforeEach(async () => {
   DeviceEventEmitter.removeAllListeners("appState");
