@@ -1,6 +1,7 @@
 import {
-  type Couple,
   isTombstone,
+  SCHEDULE_API_LEVEL,
+  type Couple,
   type Note,
   type NoteReaction,
   type Plant,
@@ -12,8 +13,8 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import { RetryingTask } from "@/services/async/RetryingTask";
 import { SerialQueue } from "@/services/async/SerialQueue";
 import { Store } from "@/services/async/Store";
-import { type DeviceData, type Resource, RESOURCES } from "@/services/cache/DeviceCache";
-import { findNote, listLatestNotes, type NoteFeed, putNote, removeNote } from "@/services/cache/note-feed";
+import { RESOURCES, type DeviceData, type Resource } from "@/services/cache/DeviceCache";
+import { findNote, listLatestNotes, putNote, removeNote, type NoteFeed } from "@/services/cache/note-feed";
 import type { CoupleScope } from "@/services/context/CoupleScopeManager";
 import type { ServiceContext } from "@/services/context/service-context";
 import { reportUnexpectedError } from "@/services/errors/errors";
@@ -230,6 +231,7 @@ export class SyncService {
       isStale("plant") && api.plant.getPlant().then(({ plant }) => cache.publishData({ plant })),
       isStale("milestones") &&
         api.milestones.listMilestones().then(({ milestones }) => cache.publishData({ milestones })),
+      profile.apiLevel >= SCHEDULE_API_LEVEL && this.refreshSchedule(scope, isStale("schedule")),
     ];
     // No refresh may outlive this run, even when another has failed.
     await Promise.allSettled(refreshes);
@@ -262,7 +264,9 @@ export class SyncService {
     const { api, cache } = this.context;
     const shouldReload = this.shouldReloadFeed;
     this.shouldReloadFeed = false;
-    const sentEntries = outbox.entries.getValue().filter(({ deliveryState }) => deliveryState === "sent");
+    const sentEntries = outbox.entries
+      .getValue()
+      .filter(({ deliveryState, deliverAt }) => deliveryState === "sent" && !deliverAt);
     const cachedFeed = cache.getData().feed;
     const { feed, deletedNoteIds } = await fetchFeedUpdate(api, cachedFeed, couple, shouldReload);
     if (cachedFeed && !deletedNoteIds) await this.discardDeviceTokens();
@@ -273,6 +277,18 @@ export class SyncService {
       ...[...sentEntries, ...feed.notes].map(({ id }) => id),
       ...(deletedNoteIds ?? []),
     ]);
+  }
+
+  /** Also runs for a scheduled note that the outbox has posted, which completes its entry. */
+  private async refreshSchedule(scope: CoupleScope, isStale: boolean): Promise<void> {
+    const { api, cache } = this.context;
+    const sentEntries = scope.outbox.entries
+      .getValue()
+      .filter(({ deliveryState, deliverAt }) => deliveryState === "sent" && deliverAt);
+    if (!isStale && sentEntries.length === 0) return;
+    const schedule = await api.schedule.getSchedule();
+    if (sentEntries.length === 0) return cache.publishData({ schedule });
+    await this.completeEntries(scope, sentEntries, () => ({ schedule }));
   }
 
   /** `notes` must be newer than the latest catch-up. */
@@ -288,15 +304,28 @@ export class SyncService {
   }
 
   /** Stores `feed`, and removes the outbox entries of `deliveredNoteIds`. */
-  private async commitFeed({ outbox, images }: CoupleScope, feed: NoteFeed, deliveredNoteIds: string[]): Promise<void> {
-    const entries = outbox.entries.getValue().filter(({ id }) => deliveredNoteIds.includes(id));
+  private commitFeed(scope: CoupleScope, feed: NoteFeed, deliveredNoteIds: string[]): Promise<void> {
+    const { entries, cancelledNoteIds } = scope.outbox;
+    return this.completeEntries(
+      scope,
+      entries.getValue().filter(({ id }) => deliveredNoteIds.includes(id)),
+      () => ({ feed: cancelledNoteIds.getValue().reduce(removeNote, feed) }),
+    );
+  }
+
+  /** Stores the changes that hold the notes of `entries`, and then removes those from the outbox. */
+  private async completeEntries(
+    { outbox, images }: CoupleScope,
+    entries: readonly { id: string }[],
+    getChanges: () => Partial<DeviceData>,
+  ): Promise<void> {
     // A render is cached before its note is in the feed, or a screen would download it.
     for (const { id } of entries)
       await outbox
         .readRender(id)
         .then((bytes) => images.storeOriginal(id, bytes))
         .catch(reportUnexpectedError);
-    await this.context.cache.updateData({ feed: outbox.cancelledNoteIds.getValue().reduce(removeNote, feed) });
+    await this.context.cache.updateData(getChanges());
     for (const { id } of entries) await outbox.completeEntry(id);
   }
 }
