@@ -8,12 +8,13 @@ import {
   getThirstyAt,
   HOUR_MS,
   idSchema,
+  MAX_DELIVERY_DELAY_MS,
   MINUTE_MS,
   NOTE_ASPECT_RATIO,
-  type Plant,
   RENDER_WIDTH_PX,
   WIDGET_IMAGE_WIDTH_PX,
   widgetStateResponseSchema,
+  type Plant,
 } from "@lovesprig/core";
 import type { z } from "zod";
 
@@ -27,6 +28,8 @@ import { findWidgetKind, type WidgetFamily } from "./widget-definitions";
 import type { Size, WidgetLayout } from "./widget-layout";
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
+/** WidgetKit defers a refresh that follows another this closely. */
+const MIN_REFRESH_GAP_MS = 5 * MINUTE_MS;
 /** WidgetKit renders all entries in advance, under a memory limit. They only bridge the time to the next refresh. */
 const DECAY_STEP_COUNT = 6;
 const MIDNIGHT_COUNT = 2;
@@ -111,6 +114,16 @@ function getImageCopy({ family, noteDirectoryUri }: TimelineRequest): NonNullabl
   return { uri: `${noteDirectoryUri}${width}.png`, width, height: Math.round(width / NOTE_ASPECT_RATIO) };
 }
 
+/** A scheduled note that is due soon replaces the regular refresh. An overdue one is asked for again. */
+function getRefreshTimeMs({ responseJson, nowMs }: TimelineRequest): number {
+  const regularTimeMs = nowMs + REFRESH_INTERVAL_MS;
+  const nextDeliveryAt = parseJson(widgetStateResponseSchema, responseJson)?.nextDeliveryAt;
+  const deliveredAtMs = nextDeliveryAt ? Date.parse(nextDeliveryAt) + MAX_DELIVERY_DELAY_MS : Infinity;
+  if (deliveredAtMs > regularTimeMs + MIN_REFRESH_GAP_MS || deliveredAtMs < nowMs - MIN_REFRESH_GAP_MS)
+    return regularTimeMs;
+  return deliveredAtMs > nowMs ? deliveredAtMs : nowMs + MINUTE_MS;
+}
+
 export function createTimeline(request: TimelineRequest): Timeline {
   const { name, family, width, height, timeZone, resourceDirectoryUri } = request;
   const kind = findWidgetKind(name);
@@ -134,7 +147,7 @@ export function createTimeline(request: TimelineRequest): Timeline {
   });
   return {
     entries: entries.filter(({ props }, index) => JSON.stringify(props) !== JSON.stringify(entries[index - 1]?.props)),
-    refreshAtMs: request.nowMs + REFRESH_INTERVAL_MS,
+    refreshAtMs: getRefreshTimeMs(request),
     ...(image && { image }),
   };
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { widgetStyleSchema } from "./couple";
 import { milestoneSchema } from "./milestone";
 import { noteSchema } from "./note";
+import { scheduleSchema } from "./note-schedule";
 import { plantSchema } from "./plant";
 import { idSchema } from "./scalars";
 
@@ -23,4 +24,7 @@ const widgetStateSchema = z.object({
 export type WidgetState = z.infer<typeof widgetStateSchema>;
 
 /** `state` is null for an unpaired user. */
-export const widgetStateResponseSchema = z.object({ state: widgetStateSchema.nullable() });
+export const widgetStateResponseSchema = z.object({
+  state: widgetStateSchema.nullable(),
+  nextDeliveryAt: scheduleSchema.shape.nextDeliveryAt,
+});

@@ -4,6 +4,7 @@ import { Router } from "express";
 import type { Context } from "../lib/context";
 import { readVariant, VARIANT_CONTENT_TYPE } from "../lib/media/variants";
 import { findLatestPartnerNote } from "../lib/notes/notes";
+import { findNextDeliveryTime } from "../lib/notes/scheduled-rows";
 import { parseInput } from "../lib/validation";
 import { getWidgetState } from "../lib/widgets/widget-state";
 import { getSession } from "../middleware/authentication";
@@ -12,7 +13,10 @@ export function createWidgetRouter(context: Context): Router {
   return Router()
     .get("/state", async (request, response) => {
       const { milestoneId = null } = parseInput(widgetStateQuerySchema, request.query);
-      response.json({ state: await getWidgetState(context, getSession(response), milestoneId) });
+      const session = getSession(response);
+      // Read first, so that a note delivered in between is in one of the two.
+      const nextDeliveryAt = await findNextDeliveryTime(context, session);
+      response.json({ state: await getWidgetState(context, session, milestoneId), nextDeliveryAt });
     })
     .get("/note", async (request, response) => {
       const { width = RENDER_WIDTH_PX } = parseInput(mediaQuerySchema, request.query);
