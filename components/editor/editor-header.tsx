@@ -1,21 +1,29 @@
-import { hasRequiredContent } from "@lovesprig/core";
+import { hasRequiredContent, type NoteOptions } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
-import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { SendLaterButton } from "@/components/schedule/send-later-button";
 import { Button, IconButton } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/dialog";
 import { CloseButton } from "@/components/ui/header";
+import { SIZES } from "@/constants/theme";
 import { useStore } from "@/hooks/ui/use-store";
 import { isVisuallyBlank } from "@/services/editor/note-visibility";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 
-type EditorHeaderProps = { editor: NoteEditor; isSending: boolean; onSend: () => unknown; onOpenOptions: () => void };
+type EditorHeaderProps = {
+  editor: NoteEditor;
+  isSending: boolean;
+  onSend: (options?: NoteOptions) => unknown;
+  onOpenOptions: () => void;
+};
 
 /** The contents of the header while no text is typed. */
 export function EditorHeader({ editor, isSending, onSend, onOpenOptions }: EditorHeaderProps): ReactNode {
   const { draft, undoStack, redoStack, isLocked } = useStore(editor.document.state);
   const [isConfirmingSend, setIsConfirmingSend] = useState(false);
+  const isNarrow = useWindowDimensions().width < SIZES.narrowWindowWidth;
   return (
     <>
       <View style={styles.group}>
@@ -36,14 +44,21 @@ export function EditorHeader({ editor, isSending, onSend, onOpenOptions }: Edito
           onPress={() => editor.redoEdit()}
         />
       </View>
-      <Button
-        isCompact
-        label={t("editor.send")}
-        icon="paper-plane"
-        disabled={!hasRequiredContent(draft)}
-        isLoading={isSending}
-        onPress={() => (isVisuallyBlank(draft) ? setIsConfirmingSend(true) : onSend())}
-      />
+      <View style={styles.group}>
+        <SendLaterButton
+          draft={draft}
+          disabled={!hasRequiredContent(draft) || isSending}
+          onSelect={(deliverAt) => onSend({ deliverAt })}
+        />
+        <Button
+          isCompact
+          label={t("editor.send")}
+          icon={isNarrow ? undefined : "paper-plane"}
+          disabled={!hasRequiredContent(draft)}
+          isLoading={isSending}
+          onPress={() => (isVisuallyBlank(draft) ? setIsConfirmingSend(true) : onSend())}
+        />
+      </View>
       {isConfirmingSend && (
         <ConfirmDialog
           icon="eye-off"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { NoteArea } from "@/components/drawing/note-area";
 import { DiscardGuard } from "@/components/forms/discard-guard";
+import { NightHint } from "@/components/schedule/night-hint";
 import { Screen } from "@/components/ui/screen";
 import { SIZES, SPACING } from "@/constants/theme";
 import { usePendingText } from "@/hooks/editor/use-pending-text";
@@ -14,7 +15,7 @@ import { useStore } from "@/hooks/ui/use-store";
 import { DrawingSurface } from "./drawing-surface";
 import { EditorHeader } from "./editor-header";
 import { EditorNotice } from "./editor-notice";
-import { type EditorProps, EditorSheet, type SheetName } from "./editor-sheet";
+import { EditorSheet, type EditorProps, type SheetName } from "./editor-sheet";
 import { EmptyCanvasHint } from "./empty-canvas-hint";
 import { Toolbar } from "./toolbar";
 import { TypingHeader, TypingToolbar } from "./typing-controls";
@@ -63,6 +64,7 @@ export function EditorView(props: EditorProps): ReactNode {
         ) : (
           <Toolbar editor={editor} onOpenSheet={setSheetName} />
         )}
+        <NightHint canSend={hasRequiredContent(draft) && !pendingText && !hasSaveFailed && status === "idle"} />
       </View>
       {isSheetVisible && <EditorSheet {...props} sheetName={sheetName} onChangeSheet={setSheetName} />}
       <DiscardGuard hasUnsavedChanges={hasSaveFailed && !isLocked} />

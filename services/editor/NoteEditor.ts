@@ -1,4 +1,11 @@
-import { API_LEVEL, createEmptyContent, hasRequiredContent, type NoteContent, type NoteKind } from "@lovesprig/core";
+import {
+  API_LEVEL,
+  createEmptyContent,
+  hasRequiredContent,
+  type NoteContent,
+  type NoteKind,
+  type NoteOptions,
+} from "@lovesprig/core";
 
 import { INK_COLORS } from "@/constants/brush";
 import { getDefaultInkColor, type Paper } from "@/constants/note-backgrounds";
@@ -149,11 +156,13 @@ export class NoteEditor {
   }
 
   /** Resolves to whether this call queued the note. If it rejects, the draft is intact and editable. */
-  async sendNote(captureDraft: (draft: Draft) => Promise<NoteCapture>): Promise<boolean> {
+  async sendNote(captureDraft: (draft: Draft) => Promise<NoteCapture>, options?: NoteOptions): Promise<boolean> {
     this.finishInteraction();
     if (!hasRequiredContent(this.document.getDraft())) return false;
     const { outbox } = this.dependencies;
-    return this.document.closeDraft(async (draft) => outbox.enqueueNote(draft, await captureDraft(draft)));
+    return this.document.closeDraft(async (draft) =>
+      outbox.enqueueNote({ ...draft, ...options }, await captureDraft(draft)),
+    );
   }
 
   async discardDraft(): Promise<void> {
