@@ -150,6 +150,24 @@ describe("the extension's own refresh", () => {
     expect(areas).toMatchObject([{ accessibilityLabel, url: `lovesprig://${linkPath}` }]);
   });
 
+  test.each([
+    [3, 185],
+    [18, 1085],
+    [60, 900],
+    [-1, 60],
+    [-60, 900],
+  ])(
+    "with a scheduled note due in %i minutes, is requested after %i s and looks the same",
+    (minuteCount, expectedSeconds) => {
+      const nextDeliveryAt = new Date(NOW.getTime() + minuteCount * MINUTE_MS);
+      const responseJson = JSON.stringify({ state: STATE, nextDeliveryAt });
+      expect(createTimeline("NoteWidget", { ...REFRESHED_FILES, responseJson })).toEqual({
+        ...createTimeline("NoteWidget", REFRESHED_FILES),
+        refreshAtMs: NOW.getTime() + expectedSeconds * 1000,
+      });
+    },
+  );
+
   test("is requested again after 15 minutes", () => {
     expect(createTimeline("DateWidget").refreshAtMs).toBe(NOW.getTime() + 15 * MINUTE_MS);
   });
