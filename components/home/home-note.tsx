@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   comment: {
     position: "absolute",
     right: SPACING.sm,
-    bottom: NOTE_FOOTER_HEIGHT + SPACING.sm,
+    bottom: NOTE_FOOTER_HEIGHT + SPACING.xs,
     maxWidth: "70%",
     pointerEvents: "none",
   },

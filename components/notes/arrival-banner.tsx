@@ -19,15 +19,21 @@ import { NoteImage } from "./note-image";
 
 const DURATION_MS = 5000;
 const THUMBNAIL_SIZE = 34;
+const HEADER_BUTTON_WIDTH = SIZES.touchTarget + SPACING.sm;
 /** On these screens every touch passes through the banner. */
 const DRAWING_ROUTE_NAMES: readonly string[] = ["Canvas", "Photo"] satisfies (keyof StackRoutes)[];
 
-type BannerPillProps = { arrival: Arrival; isInteractive: boolean };
+type BannerPillProps = { arrival: Arrival; isInteractive: boolean; isOnHome: boolean };
 
-function BannerPill({ arrival: { note, message, dismissArrival }, isInteractive }: BannerPillProps): ReactNode {
+function BannerPill({
+  arrival: { note, message, dismissArrival },
+  isInteractive,
+  isOnHome,
+}: BannerPillProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const top = useSafeAreaInsets().top + SIZES.header;
+  // An editor's header is full of buttons, so there the banner is below it. Elsewhere it covers only the title.
+  const top = useSafeAreaInsets().top + (isInteractive ? 0 : SIZES.header);
   useAnnouncement(message);
   useTimeout(dismissArrival, DURATION_MS);
 
@@ -51,7 +57,12 @@ function BannerPill({ arrival: { note, message, dismissArrival }, isInteractive 
     <FadeInView
       testID="arrival-banner"
       role="status"
-      style={[styles.banner, { top }, !isInteractive && styles.passive]}
+      style={[
+        styles.banner,
+        { top },
+        isInteractive ? styles.headerBanner : styles.passiveBanner,
+        isOnHome && styles.homeBanner,
+      ]}
     >
       {isInteractive ? (
         <Touchable onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })} style={styles.pill}>
@@ -71,8 +82,9 @@ type ArrivalBannerProps = { state: Pick<NavigationState, "routes" | "index"> };
 export function ArrivalBanner({ state }: ArrivalBannerProps): ReactNode {
   const route = state.routes[state.index]!;
   const isVisible = useIsAppUncovered();
+  const isHomeFocused = route.name === "Tabs" && (getFocusedRouteNameFromRoute(route) ?? "Home") === "Home";
   const arrival = useArrival({
-    isHomeFocused: route.name === "Tabs" && (getFocusedRouteNameFromRoute(route) ?? "Home") === "Home",
+    isHomeFocused,
     viewedNoteId: route.name === "NoteViewer" ? (route.params as StackRoutes["NoteViewer"]).noteId : undefined,
   });
   return (
@@ -81,6 +93,7 @@ export function ArrivalBanner({ state }: ArrivalBannerProps): ReactNode {
       <BannerPill
         key={arrival.occurredAt}
         arrival={arrival}
+        isOnHome={isHomeFocused}
         isInteractive={!DRAWING_ROUTE_NAMES.includes(route.name)}
       />
     )
@@ -88,8 +101,10 @@ export function ArrivalBanner({ state }: ArrivalBannerProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  banner: { position: "absolute", alignSelf: "center", maxWidth: "90%" },
-  passive: { pointerEvents: "none" },
+  banner: { position: "absolute", height: SIZES.header, justifyContent: "center" },
+  headerBanner: { left: HEADER_BUTTON_WIDTH, right: HEADER_BUTTON_WIDTH },
+  homeBanner: { left: SPACING.md },
+  passiveBanner: { alignSelf: "center", maxWidth: "80%", pointerEvents: "none" },
   pill: {
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
@@ -101,5 +116,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.toast,
   },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.pill, overflow: "hidden" },
-  message: { flexShrink: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
 }));

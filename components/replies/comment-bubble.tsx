@@ -24,6 +24,7 @@ export function CommentBubble({ note, isCompact }: CommentBubbleProps): ReactNod
   const { comment } = useNoteReaction(note);
   if (comment === null) return null;
   const isOwn = note.senderId !== user.id;
+  const textVariant = isCompact ? "caption" : "body";
   const partnerName = couple.partner.displayName;
   return (
     <View
@@ -32,7 +33,7 @@ export function CommentBubble({ note, isCompact }: CommentBubbleProps): ReactNod
       aria-label={
         isOwn ? t("replies.ownCommentLabel", { comment }) : t("replies.partnerCommentLabel", { partnerName, comment })
       }
-      style={[styles.bubble, isOwn ? styles.ownBubble : styles.partnerBubble]}
+      style={[styles.bubble, isOwn ? styles.ownBubble : styles.partnerBubble, isCompact && styles.compactBubble]}
     >
       {!isOwn && !isCompact && (
         <Text variant="label" color="primary" numberOfLines={1}>
@@ -40,7 +41,7 @@ export function CommentBubble({ note, isCompact }: CommentBubbleProps): ReactNod
         </Text>
       )}
       <Text
-        variant={isQuickEmoji(comment) ? "title" : "body"}
+        variant={isQuickEmoji(comment) ? "title" : textVariant}
         {...(isCompact && { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact })}
       >
         {comment}
@@ -76,6 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  compactBubble: { paddingHorizontal: 10, paddingVertical: 2 },
   ownBubble: { borderBottomRightRadius: SPACING.xs, backgroundColor: colors.surfaceTint },
   partnerBubble: { borderBottomLeftRadius: SPACING.xs, backgroundColor: colors.surface },
 }));

@@ -45,6 +45,6 @@ export function ReplyBar({ note, onReply }: ReplyBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { alignSelf: "stretch", gap: SPACING.xs },
-  row: { flexDirection: "row", alignItems: "flex-start", justifyContent: "center", gap: SPACING.sm },
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.sm },
   commentRow: { justifyContent: "space-between" },
 });

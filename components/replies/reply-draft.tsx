@@ -1,13 +1,32 @@
 import { t } from "@lovesprig/locales";
 import { CommonActions, useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Banner } from "@/components/ui/banner";
 import { ConfirmDialog } from "@/components/ui/dialog";
+import { SIZES, SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/couple/use-couple";
-import { useShowToast } from "@/hooks/ui/use-show-toast";
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
+import { useStore } from "@/hooks/ui/use-store";
+import { useTimeout } from "@/hooks/ui/use-timeout";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
 import { reportUnexpectedError } from "@/services/errors/errors";
 import { discardUnusedReply, startReply, wouldReplaceDraft, type ReplyRequest } from "@/services/replies/reply-drafts";
+
+const NOTICE_DURATION_MS = 3000;
+
+type ReplyNoticeProps = { message: string };
+
+/** Floats below the header for a moment. Touches pass through it. */
+function ReplyNotice({ message }: ReplyNoticeProps): ReactNode {
+  const top = useSafeAreaInsets().top + SIZES.header + SPACING.sm;
+  const [isVisible, setIsVisible] = useState(true);
+  useAnnouncement(message);
+  useTimeout(() => setIsVisible(false), NOTICE_DURATION_MS);
+  return isVisible && <Banner icon="chatbubble" color="primary" message={message} style={[styles.notice, { top }]} />;
+}
 
 type RequestState = { request: ReplyRequest | undefined; isConfirming: boolean };
 
@@ -17,7 +36,6 @@ type ReplyDraftProps = { editor: NoteEditor; request: ReplyRequest | undefined }
 export function ReplyDraft({ editor, request }: ReplyDraftProps): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const showToast = useShowToast();
   const partnerName = useCouple().couple.partner.displayName;
   const getInitialState = (): RequestState => ({
     request,
@@ -26,20 +44,19 @@ export function ReplyDraft({ editor, request }: ReplyDraftProps): ReactNode {
   const [state, setState] = useState(getInitialState);
   if (state.request !== request) setState(getInitialState());
 
-  const applyRequest = useEffectEvent(() => {
-    if (request) startReply(editor, request);
-    if (editor.document.getDraft().replyToId) showToast(t("replies.replyingToPartner", { partnerName }));
-  });
+  const { replyToId } = useStore(editor.document.state).draft;
+
   useEffect(() => {
-    if (!state.isConfirming) applyRequest();
-  }, [state]);
+    if (state.request && !state.isConfirming) startReply(editor, state.request);
+  }, [editor, state]);
   useEffect(
     () => navigation.addListener("beforeRemove", () => void discardUnusedReply(editor).catch(reportUnexpectedError)),
     [navigation, editor],
   );
 
+  if (!state.isConfirming)
+    return replyToId ? <ReplyNotice key={replyToId} message={t("replies.replyingToPartner", { partnerName })} /> : null;
   return (
-    state.isConfirming &&
     isFocused && (
       <ConfirmDialog
         isDestructive
@@ -54,3 +71,7 @@ export function ReplyDraft({ editor, request }: ReplyDraftProps): ReactNode {
     )
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { position: "absolute", alignSelf: "center", maxWidth: "80%", pointerEvents: "none" },
+});

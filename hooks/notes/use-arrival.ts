@@ -28,14 +28,18 @@ function useAcknowledgement(occurredAt: Instant | undefined, isSuppressed: boole
 export function useArrival({ isHomeFocused, viewedNoteId }: ArrivalOptions): Arrival | null {
   const { user, couple } = useCouple();
   const name = couple.partner.displayName;
-  const notes = useResource("feed")?.notes;
+  const feed = useResource("feed");
+  const notes = feed?.notes;
   const [note] = useUnseenNotes();
   const [reaction] = useMemo(() => listPartnerReactions(notes ?? [], user.id), [notes, user.id]);
   const dismissNote = useAcknowledgement(
     notes && (note?.createdAt ?? ""),
     isHomeFocused || viewedNoteId === null || note?.id === viewedNoteId,
   );
-  const dismissReaction = useAcknowledgement(notes && (reaction?.occurredAt ?? ""), reaction?.note.id === viewedNoteId);
+  const dismissReaction = useAcknowledgement(
+    notes && (reaction?.occurredAt ?? ""),
+    reaction?.note.id === (isHomeFocused && reaction?.type === "heart" ? feed?.ownLatestNote?.id : viewedNoteId),
+  );
 
   if (note && dismissNote) {
     const message = t(`notifications.arrival.${getNoteCategory(note)}`, { name });
