@@ -105,7 +105,7 @@ describe("the headless task", () => {
     await jest.advanceTimersByTimeAsync(5000);
     await tasks;
     expectNoteShown(newNote);
-    expect(device.platform.notifications.history).toMatchObject([{ title: "Noah sent you a note" }]);
+    expect(device.platform.notifications.history).toMatchObject([{ title: "Noah sent you 2 notes" }]);
   });
 
   test("advances the count after midnight while offline", async () => {
