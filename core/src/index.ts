@@ -1,6 +1,7 @@
 export * from "./account";
 export * from "./api-level";
 export * from "./calendar";
+export * from "./canvas-frames";
 export * from "./codes";
 export * from "./couple";
 export * from "./errors";
@@ -18,6 +19,7 @@ export * from "./plant";
 export * from "./plant-rewards";
 export * from "./premium";
 export * from "./scalars";
+export * from "./shared-canvas";
 export * from "./streak";
 export * from "./stroke-brush";
 export * from "./stroke-eraser";

@@ -24,6 +24,7 @@ import { SCHEDULE_MESSAGES } from "./schedule";
 import { SETTINGS_MESSAGES } from "./settings";
 import { STICKERS_MESSAGES } from "./stickers";
 import { SYNC_MESSAGES } from "./sync";
+import { TOGETHER_MESSAGES } from "./together";
 import { VALIDATION_MESSAGES } from "./validation";
 import { WIDGETS_MESSAGES } from "./widgets";
 
@@ -54,6 +55,7 @@ export const ENGLISH_CATALOGUE = {
   settings: SETTINGS_MESSAGES,
   stickers: STICKERS_MESSAGES,
   sync: SYNC_MESSAGES,
+  together: TOGETHER_MESSAGES,
   validation: VALIDATION_MESSAGES,
   widgets: WIDGETS_MESSAGES,
 };
