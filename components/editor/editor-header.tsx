@@ -47,7 +47,7 @@ export function EditorHeader({ editor, isSending, onSend, onOpenOptions }: Edito
       <View style={styles.group}>
         <SendLaterButton
           draft={draft}
-          disabled={!hasRequiredContent(draft) || isSending}
+          disabled={!hasRequiredContent(draft) || isVisuallyBlank(draft) || isSending}
           onSelect={(deliverAt) => onSend({ deliverAt })}
         />
         <Button

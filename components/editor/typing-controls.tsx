@@ -93,7 +93,7 @@ export function TypingToolbar({ editor: { input }, text: { text, color } }: Typi
   // An animated inset would lay the note out again on every frame.
   const marginBottom = Math.max(0, useKeyboardState(({ height }) => height) - useSafeAreaInsets().bottom);
   const error = isBlank(text) ? undefined : getValidationMessage(getInputSchema(0), text);
-  const length = countGraphemes(text);
+  const length = countGraphemes(text.trim());
   const textProps = {
     variant: "label",
     color: error ? "danger" : "textMuted",

@@ -16,6 +16,8 @@ const WIDE_CHARACTER_PATTERN = /[\u3040-\uD7AF]/g;
 const WIDE_CHARACTER_LENGTH = 2.5;
 /** In note widths. */
 const MAX_TEXT_HEIGHT = 1.2;
+/** In note widths. A new element starts at least this far from the top and the bottom. */
+const EDGE_MARGIN = 0.04;
 const MAX_SHRINK_FACTOR = 0.95;
 const ROTATION_SNAP_DEGREES = 4;
 
@@ -86,7 +88,7 @@ function getOverlapArea(first: ElementBox, second: ElementBox): number {
 
 /** Returns the first of `centers` at which a box of `size` covers the least of `boxes`. */
 export function findFreePosition(centers: Point[], size: Vector, boxes: ElementBox[]): Pick<Placement, "x" | "y"> {
-  const positions = centers.map(([x, y]) => clampPosition({ x, y, size }));
+  const positions = centers.map(([x, y]) => clampPosition({ x, y, size: { ...size, y: size.y + 2 * EDGE_MARGIN } }));
   const areas = positions.map((position) =>
     boxes.reduce((area, box) => area + getOverlapArea({ ...position, size }, box), 0),
   );
