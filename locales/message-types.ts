@@ -1,6 +1,9 @@
 import type { ENGLISH_CATALOGUE } from "./en";
 
-export type Catalogue = typeof ENGLISH_CATALOGUE;
+type Catalogue = typeof ENGLISH_CATALOGUE;
+
+/** `catalogues.test.ts` compares a translation's keys with English. At run time, a missing message falls back to it. */
+export type MessageGroup = { readonly [key: string]: string | MessageGroup };
 
 type PlaceholderName<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
   ? (Name extends `${infer BareName},${string}` ? BareName : Name) | PlaceholderName<Rest>
@@ -22,3 +25,5 @@ export type MessageKey = keyof PlaceholderNamesByKey;
 export type MessageArguments<Key extends MessageKey> = [PlaceholderNamesByKey[Key]] extends [never]
   ? []
   : [values: Record<PlaceholderNamesByKey[Key], string | number | undefined>];
+
+export type Translate = <Key extends MessageKey>(key: Key, ...values: MessageArguments<Key>) => string;

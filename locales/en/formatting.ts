@@ -9,15 +9,6 @@ export const FORMATTING_MESSAGES = {
   todayAt: "Today, {{time}}",
   yesterdayAt: "Yesterday, {{time}}",
   dayAt: "{{day}}, {{time}}",
-  datePattern: {
-    medium: "MMM d, yyyy",
-    long: "MMMM d, yyyy",
-    full: "EEEE, MMM d, yyyy",
-    monthAndDay: "MMM d",
-    monthAndYear: "MMMM yyyy",
-    shortMonth: "LLL",
-    weekday: "EEEE",
-    shortWeekday: "EEE",
-  },
+
   justNow: "Just now",
 } as const;

@@ -5,26 +5,25 @@ import {
   getLocalTime,
   HOUR_MS,
   MINUTE_MS,
-  parseCalendarDate,
   type CalendarDate,
   type Instant,
   type LocalTime,
 } from "@lovesprig/core";
-import { t, type Catalogue } from "@lovesprig/locales";
-import { format } from "date-fns/format";
+import { t } from "@lovesprig/locales";
 
-import { getTimeFormatter } from "./time-formatter";
+import { getDateTimeFormatter, type DateTimeStyle } from "./time-formatter";
 
 const WEEK_DAY_COUNT = 7;
 
-type DateStyle = keyof Catalogue["formatting"]["datePattern"];
+type DateStyle = Exclude<DateTimeStyle, "time">;
 
 export function formatCalendarDate(date: CalendarDate, style: DateStyle = "medium"): string {
-  return format(parseCalendarDate(date), t(`formatting.datePattern.${style}`));
+  // `Date.parse` reads a calendar date as midnight UTC.
+  return getDateTimeFormatter(style).format(Date.parse(date));
 }
 
 export function formatTimeOfDay({ hour, minute }: LocalTime): string {
-  return getTimeFormatter().format(Date.UTC(2000, 0, 1, hour, minute));
+  return getDateTimeFormatter("time").format(Date.UTC(2000, 0, 1, hour, minute));
 }
 
 /** Formats a past `instant` as "Just now", "5 min ago", "Today, 9:41 AM", "Yesterday, …", "Monday, …" or a date. */

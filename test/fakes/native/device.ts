@@ -33,6 +33,7 @@ export const secureStore = defineExpoModule("ExpoSecureStore", {
 });
 
 export const localization = defineExpoModule("ExpoLocalization", {
+  getLocales: jest.fn(() => [{ languageTag: "en-US" }]),
   getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
 });
 defineExpoModule("ExpoCrypto", { randomUUID });

@@ -1,0 +1,5 @@
+import type { MessageGroup } from "../message-types";
+
+export function createSpanishCatalogue(): MessageGroup {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MessageGroup } from "../message-types";
+
+export function createPortugueseCatalogue(): MessageGroup {
+  return {};
+}
