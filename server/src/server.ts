@@ -17,6 +17,7 @@ import { createDirectoryStore } from "./lib/media-store/directory-store";
 import { createS3Store } from "./lib/media-store/s3-store";
 import type { MediaStore } from "./lib/media-store/store";
 import { createMetrics } from "./lib/metrics";
+import { startDeliveryLoop } from "./lib/notes/scheduled-delivery";
 import { RealtimeHub } from "./lib/realtime/RealtimeHub";
 import { createRateLimiters } from "./lib/security/rate-limits";
 import { startMetricsServer } from "./metrics-server";
@@ -107,12 +108,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 
   const stopMaintenanceLoop = startMaintenanceLoop(context);
+  const stopDeliveryLoop = startDeliveryLoop(context);
   const { port } = httpServer.address() as AddressInfo;
   const url = getServerUrl(httpServer, config.host);
   context.logger.info({ url, metricsUrl }, "Listening");
 
   async function stopServer(): Promise<void> {
-    await Promise.all([requestTracker.drainRequests(), hub.stop(), stopMaintenanceLoop()]);
+    await Promise.all([requestTracker.drainRequests(), hub.stop(), stopMaintenanceLoop(), stopDeliveryLoop()]);
     metricsServer?.close().closeAllConnections();
     await context.pool.end();
     context.logger.info("Stopped");
