@@ -3,6 +3,7 @@ import { nativeApplicationVersion, nativeBuildVersion } from "expo-application";
 import { randomUUID } from "expo-crypto";
 import { modelName } from "expo-device";
 import { Paths } from "expo-file-system";
+import { getLocales } from "expo-localization";
 
 import { parseServerUrl } from "@/services/api/server-url";
 import type { Platform } from "@/services/platform";
@@ -47,6 +48,7 @@ export function createNativePlatform(): Platform {
     deviceName: modelName,
     deviceLock,
     createUuid: randomUUID,
+    getPreferredLocales: () => getLocales().map(({ languageTag }) => languageTag),
     clock,
     lifecycle,
     connectivity,

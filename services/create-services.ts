@@ -2,6 +2,7 @@ import { AccountService } from "./account/AccountService";
 import { createServiceContext, type ServiceContext } from "./context/service-context";
 import { CoupleService } from "./couple/CoupleService";
 import { InvitationService } from "./invitations/InvitationService";
+import { LanguageService } from "./language/LanguageService";
 import { LinkRouter } from "./links/LinkRouter";
 import { MilestoneService } from "./milestones/MilestoneService";
 import { NoteService } from "./notes/NoteService";
@@ -24,6 +25,7 @@ export type Services = ServiceContext & {
   appLock: AppLock;
   couple: CoupleService;
   invitations: InvitationService;
+  language: LanguageService;
   linkRouter: LinkRouter;
   milestones: MilestoneService;
   notes: NoteService;
@@ -41,8 +43,10 @@ export type Services = ServiceContext & {
  */
 export function createServices(platform: Platform): Services {
   const context = createServiceContext(platform);
+  const language = new LanguageService(context);
   const widgetPublisher = new WidgetPublisher(context);
   const sync: SyncService = new SyncService(context, [
+    async () => language.updateLocale(),
     () => widgetPublisher.updateWidgets(),
     () => widgetPublisher.showLatestNote(),
     () => updateWidgetCredential(context),
@@ -68,6 +72,7 @@ export function createServices(platform: Platform): Services {
     appLock,
     couple,
     invitations,
+    language,
     linkRouter: new LinkRouter(platform.links, invitations, appLock.isLocked),
     milestones,
     notes: new NoteService(context, sync),
@@ -79,6 +84,7 @@ export function createServices(platform: Platform): Services {
       sync.stop();
       schedule.stop();
       appLock.stop();
+      language.stop();
       account.revocationTask.stop();
       context.api.cancelRequests();
       await context.coupleScopes.closeScope();

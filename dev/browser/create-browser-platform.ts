@@ -74,6 +74,7 @@ export function createBrowserPlatform(phone: SimulatedPhone, defaultServerUrl: s
     deviceName: "Browser preview",
     deviceLock: phone.deviceLock,
     createUuid: () => crypto.randomUUID(),
+    getPreferredLocales: () => navigator.languages,
     clock: phone.clock,
     lifecycle: { isForeground: isForeground.getValue, subscribe: isForeground.subscribe },
     connectivity: network.connectivity,

@@ -31,6 +31,7 @@ export type StackRoutes = {
   // Paired
   Settings: undefined;
   DisplayName: undefined;
+  Language: undefined;
   ChangePassword: undefined;
   ReplaceRecoveryKey: undefined;
   Sessions: undefined;

@@ -26,6 +26,8 @@ export interface Platform {
   deviceName: string | null;
   deviceLock: DeviceLock;
   createUuid: () => string;
+  /** The system's current languages as BCP 47 tags, most preferred first. */
+  getPreferredLocales: () => readonly string[];
   clock: Clock;
   lifecycle: Lifecycle;
   connectivity: Connectivity;

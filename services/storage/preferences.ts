@@ -1,4 +1,5 @@
 import { celebratedStreakSchema, instantSchema } from "@lovesprig/core";
+import { LANGUAGES } from "@lovesprig/locales";
 import { z } from "zod";
 
 /** Per-device state of the signed-in user. A missing or unreadable field takes its default. */
@@ -11,6 +12,8 @@ export const preferencesSchema = z.object({
   /** Whether widgets say only that a note is waiting. */
   isWidgetNoteHidden: z.boolean().catch(false),
   isAppLockEnabled: z.boolean().catch(false),
+  /** Null follows the system. */
+  language: z.enum(LANGUAGES).nullable().catch(null),
   /** Whether the user has answered or dismissed the offer of notifications. */
   hasRequestedNotifications: z.boolean().catch(false),
   /** Null until the user has answered. */
@@ -34,7 +37,7 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});
 
-/** The privacy settings stay, so that a revoked session cannot silently turn them off. */
-export function getSignedOutPreferences({ isAppLockEnabled, isWidgetNoteHidden }: Preferences): Preferences {
-  return { ...DEFAULT_PREFERENCES, isAppLockEnabled, isWidgetNoteHidden };
+/** The language and the privacy settings stay, so that a revoked session cannot silently change them. */
+export function getSignedOutPreferences({ isAppLockEnabled, isWidgetNoteHidden, language }: Preferences): Preferences {
+  return { ...DEFAULT_PREFERENCES, isAppLockEnabled, isWidgetNoteHidden, language };
 }
