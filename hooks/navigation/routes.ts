@@ -45,6 +45,7 @@ export type StackRoutes = {
   /** Without `milestoneId`, the form adds a milestone. */
   MilestoneForm: { milestoneId?: string; suggestion?: { kind: MilestoneKind; title: string } } | undefined;
   Scheduled: undefined;
+  SharedCanvas: undefined;
   WidgetGuide: undefined;
   WidgetStyle: undefined;
 };

@@ -17,6 +17,7 @@ export function useAppLinks(): void {
         const link = parseAppLink(url);
         if (link?.target === "note") navigation.navigate("NoteViewer", { noteId: link.noteId });
         else if (link?.target === "canvas") navigation.navigate("Canvas", { cardId: link.cardId }, { pop: true });
+        else if (link?.target === "together") navigation.navigate("SharedCanvas", undefined, { pop: true });
         else if (link)
           navigation.popTo("Tabs", {
             screen: ({ home: "Home", garden: "Garden", dates: "Dates" } as const)[link.target],

@@ -7,7 +7,10 @@ export type LinkedTab = (typeof TAB_NAMES)[number];
 
 /** A null `noteId` means the partner's latest note, for a widget that refreshes without the app. */
 export type AppLink =
-  { target: LinkedTab } | { target: "note"; noteId: string | null } | { target: "canvas"; cardId?: string };
+  | { target: LinkedTab }
+  | { target: "together" }
+  | { target: "note"; noteId: string | null }
+  | { target: "canvas"; cardId?: string };
 
 export function formatAppLink(link: AppLink): string {
   if (link.target === "canvas" && link.cardId) return `${URL_PREFIX}canvas/${link.cardId}`;
@@ -21,6 +24,7 @@ export function parseAppLink(url: string): AppLink | null {
   const target = TAB_NAMES.find((name) => name === section);
   if (target) return { target };
   if (section === "canvas") return { target: "canvas", cardId: id || undefined };
+  if (section === "together") return { target: "together" };
   if (section !== "notes") return null;
   const result = idSchema.safeParse(id);
   return result.success || id === "latest" ? { target: "note", noteId: result.data ?? null } : null;
