@@ -123,7 +123,7 @@ if (Platform.OS === "android")
 
     act(() => void addListener.mock.lastCall[1]());
     await pressButton("Discard");
-    expect(screen.getByRole("button", { name: "Take a photo" })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "Take a photo" })).toBeOnTheScreen();
     expect(await drafts.loadPendingCrop()).toBeNull();
     expect(temporaryFiles.size).toBe(0);
   });
