@@ -13,7 +13,7 @@ const READER_PATTERN = /^(findMessage|(.*\.)?t)$/s;
 function listReadKeys(): Set<string> {
   const filePaths = ts.sys
     .readDirectory(ROOT_DIRECTORY, [".ts", ".tsx"], EXCLUDED_PATHS, ["**/*"])
-    .filter((filePath) => readFileSync(filePath, "utf8").includes("@lovesprig/locales"));
+    .filter((filePath) => /\b(t|findMessage)\(/.test(readFileSync(filePath, "utf8")));
   const { config } = ts.readConfigFile(path.join(ROOT_DIRECTORY, "tsconfig.json"), ts.sys.readFile);
   const program = ts.createProgram(filePaths, ts.parseJsonConfigFileContent(config, ts.sys, ROOT_DIRECTORY).options);
   const checker = program.getTypeChecker();

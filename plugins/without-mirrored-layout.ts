@@ -2,7 +2,7 @@ import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from "expo/conf
 
 /**
  * In a right-to-left layout React Native exchanges `left` and `right`, which would mirror the positions of a note's
- * texts but not its strokes. The interface is English, so it stays left-to-right, as it does on iOS.
+ * texts but not its strokes. Every language of the interface is left-to-right, so it stays so, as it does on iOS.
  */
 const withoutMirroredLayout: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {

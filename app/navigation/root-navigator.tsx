@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,6 +6,7 @@ import { FadeInView } from "@/components/ui/fade-in-view";
 import { COLORS_BY_SCHEME, type ColorScheme } from "@/constants/theme";
 import { CoupleContext, useCoupleContextValue } from "@/hooks/couple/use-couple";
 import { useUnusedInvitationNotice } from "@/hooks/invitations/use-received-invitation";
+import { useActiveLocale } from "@/hooks/language/use-language";
 import { useScheme } from "@/hooks/ui/use-theme";
 
 import { AccountNavigator } from "./account-navigator";
@@ -20,18 +21,33 @@ function createNavigationTheme(scheme: ColorScheme): Theme {
   };
 }
 
-/** The tree is keyed by couple, so that no screen state outlives a pairing. */
-export function RootNavigator(): ReactNode {
+/** `t` is not reactive, so a change of locale mounts the screens again, on the routes that were open. */
+function LocalizedContainer({ children }: { children: ReactNode }): ReactNode {
   const scheme = useScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const { formatTag } = useActiveLocale();
+  const navigation = useNavigationContainerRef();
+  return (
+    <NavigationContainer
+      key={formatTag}
+      ref={navigation}
+      initialState={navigation.isReady() ? navigation.getRootState() : undefined}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}
+
+/** The tree is keyed by couple, so that no screen state outlives a pairing. */
+export function RootNavigator(): ReactNode {
   const coupleContext = useCoupleContextValue();
   useUnusedInvitationNotice();
   return (
     <FadeInView key={coupleContext?.couple.id} style={styles.container}>
       <CoupleContext value={coupleContext}>
-        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-          {coupleContext ? <CoupleNavigator /> : <AccountNavigator />}
-        </NavigationContainer>
+        <LocalizedContainer>{coupleContext ? <CoupleNavigator /> : <AccountNavigator />}</LocalizedContainer>
       </CoupleContext>
     </FadeInView>
   );

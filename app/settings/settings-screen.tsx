@@ -1,5 +1,5 @@
 import { FREE_WIDGET_STYLE } from "@lovesprig/core";
-import { t } from "@lovesprig/locales";
+import { getActiveLocale, LANGUAGE_DEFINITIONS, t } from "@lovesprig/locales";
 import type { ReactNode } from "react";
 
 import { DeletePairedAccountDialog } from "@/components/account/delete-account-dialog";
@@ -37,6 +37,12 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
             title={t("forms.yourName")}
             detail={user.displayName}
             onPress={() => navigation.navigate("DisplayName")}
+          />
+          <ListRow
+            icon="language"
+            title={t("settings.language")}
+            detail={LANGUAGE_DEFINITIONS[getActiveLocale().language].name}
+            onPress={() => navigation.navigate("Language")}
           />
           <SubscriptionRow />
         </RowGroup>

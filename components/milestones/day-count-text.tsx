@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { Text, type TextProps } from "@/components/ui/text";
+import { estimateWidthEm } from "@/constants/text-width";
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from "@/constants/theme";
 import type { DayCount } from "@/services/milestones/day-count";
 
@@ -19,7 +20,7 @@ type DayCountTextProps = Pick<TextProps, "align"> & {
 
 /** One text node that reads as `count.label`, with the value enlarged. */
 export function DayCountText({
-  count: { prefix, value, suffix, label },
+  count: { prefix, value, suffix },
   variant,
   align,
   maxWidth = Infinity,
@@ -28,17 +29,18 @@ export function DayCountText({
   const wordVariant = variant === "display" ? "heading" : "label";
   const wordFontSize = TEXT_VARIANTS[wordVariant].fontSize;
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
-  const valueWidth = maxWidth / fontScale - (label.length - value.length) * LETTER_WIDTH_EM * wordFontSize;
-  const valueFontSize = clamp(Math.floor(valueWidth / (value.length * DIGIT_WIDTH_EM)), wordFontSize, fontSize);
+  const [leadingText, trailingText] = [prefix && `${prefix} `, suffix && ` ${suffix}`];
+  const valueWidth = maxWidth / fontScale - estimateWidthEm(leadingText + trailingText, LETTER_WIDTH_EM) * wordFontSize;
+  const valueFontSize = clamp(Math.floor(valueWidth / estimateWidthEm(value, DIGIT_WIDTH_EM)), wordFontSize, fontSize);
   const sharedProps = { align, maxFontSizeMultiplier: MAX_FONT_SCALE.compact };
   // iOS takes a paragraph's line height from its first span, which would clip the value after a prefix.
   return (
     <Text {...sharedProps} variant={wordVariant} color="textMuted" style={{ lineHeight }}>
-      {prefix && `${prefix} `}
+      {leadingText}
       <Text {...sharedProps} variant={variant} color="primary" style={{ fontSize: valueFontSize, lineHeight }}>
         {value}
       </Text>
-      {suffix && ` ${suffix}`}
+      {trailingText}
     </Text>
   );
 }

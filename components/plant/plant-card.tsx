@@ -48,7 +48,7 @@ export function PlantCard(): ReactNode {
   const plant = usePlant();
   if (!plant) return <SummaryCard />;
   const { color } = STATE_APPEARANCES[plant.state];
-  const labelValues = { description: describePlant(plant), health: plant.health, dayCount: plant.streakDays };
+  const labelValues = { description: describePlant(plant), health: plant.health, count: plant.streakDays };
   return (
     <SummaryCard
       aria-label={

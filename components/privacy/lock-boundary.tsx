@@ -6,6 +6,7 @@ import { AccountLayout } from "@/components/forms/account-layout";
 import { Button } from "@/components/ui/button";
 import { Logo } from "@/components/ui/logo";
 import { useOverlayRegistration } from "@/hooks/device/use-is-screen-visible";
+import { useActiveLocale } from "@/hooks/language/use-language";
 import { AppLockContext } from "@/hooks/privacy/lock-context";
 import { useAppLock } from "@/hooks/privacy/use-app-lock";
 
@@ -13,6 +14,8 @@ type LockScreenProps = { onUnlock: () => unknown };
 
 function LockScreen({ onUnlock }: LockScreenProps): ReactNode {
   useOverlayRegistration();
+  // The system's language can change while this screen is mounted.
+  useActiveLocale();
   useEffect(() => Keyboard.dismiss(), []);
   // Android's back button would otherwise navigate the covered screens.
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { useChosenLanguage } from "@/hooks/language/use-language";
 import { useServices } from "@/hooks/services/use-services";
 import { useResource } from "@/hooks/sync/use-resource";
 import { useShowError } from "@/hooks/ui/use-show-error";
@@ -11,6 +12,7 @@ export function useOpenWebPage(): ((name: "privacy" | "terms" | "support") => vo
   const { account, platform } = useServices();
   const { serverUrl } = useAccountState();
   const showError = useShowError();
+  const [chosenLanguage] = useChosenLanguage();
   const profile = useResource("profile");
   const { data: fetchedLevel } = useQuery({
     queryKey: ["apiLevel", serverUrl],
@@ -19,5 +21,6 @@ export function useOpenWebPage(): ((name: "privacy" | "terms" | "support") => vo
     gcTime: 0,
   });
   if ((profile?.apiLevel ?? fetchedLevel) === 1) return null;
-  return (name) => void platform.links.openWebPage(`${serverUrl}/${name}`).catch(showError);
+  const query = chosenLanguage ? `?lang=${chosenLanguage}` : "";
+  return (name) => void platform.links.openWebPage(`${serverUrl}/${name}${query}`).catch(showError);
 }

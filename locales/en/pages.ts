@@ -1,8 +1,7 @@
 export const PAGES_MESSAGES = {
-  /** The BCP 47 tag of this catalogue. */
-  languageTag: "en",
   documentTitle: "{{title}} · Lovesprig",
   operator: "This server is run by {{operatorName}}",
+  /** Replaces `operatorName` in the sections below, so every one of them must accept this form. */
   unnamedOperator: "the operator of this server",
   join: {
     title: "You’re invited",

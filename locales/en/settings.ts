@@ -1,5 +1,8 @@
 export const SETTINGS_MESSAGES = {
   offlineBanner: "You’re offline. Reconnect to make changes.",
+  language: "Language",
+  systemLanguage: "Same as your phone",
+  languageMessage: "This is just for this phone. {{partnerName}} can use another language.",
   widgets: "Widgets",
   widgetsDetail: "Notes and dates on your home screen",
   account: "Account",

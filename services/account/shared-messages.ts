@@ -1,5 +1,12 @@
-import { foldTypedInput, INVITE_CODE_LENGTH, pairSchema, recoverAccountSchema } from "@lovesprig/core";
-import { t } from "@lovesprig/locales";
+import {
+  canonicalizeCode,
+  foldTypedInput,
+  INVITE_CODE_LENGTH,
+  pairSchema,
+  recoverAccountSchema,
+  RECOVERY_KEY_LENGTH,
+} from "@lovesprig/core";
+import { createTranslator, LANGUAGES, t, type Translate } from "@lovesprig/locales";
 import { z } from "zod";
 
 import { createInvitation, findInvitation, formatWebInvitationLink, type Invitation } from "./invitation-links";
@@ -26,20 +33,42 @@ export function formatRecoveryMessage(recoveryKey: string, username: string | nu
     .join("\n");
 }
 
-/** Reduces a whole pasted message to the first capture group of the pattern, and leaves other input unchanged. */
-function createExtractionSchema(getPattern: () => string): z.ZodString {
-  return z
-    .string()
-    .overwrite(
-      (input) => new RegExp(getPattern().replaceAll(" ", "\\s*"), "i").exec(foldTypedInput(input))?.[1] ?? input,
+const VALUE_MARKER = "%s";
+
+function createSentencePattern(sentence: string, valuePattern: string): RegExp {
+  const escapedSentence = foldTypedInput(sentence).replace(/[$()*+.?[\\\]^{|}]/g, "\\$&");
+  return new RegExp(escapedSentence.replaceAll(" ", "\\s*").replace(VALUE_MARKER, `(${valuePattern})`), "i");
+}
+
+/** Reduces a whole pasted message, in any language, to the value in its sentence. Other input is unchanged. */
+function createExtractionSchema(
+  formatSentence: (t: Translate) => string,
+  valuePattern: string,
+  valueLength: number,
+): z.ZodString {
+  return z.string().overwrite((input) => {
+    // A typed value must not load every catalogue.
+    if (canonicalizeCode(input).length <= valueLength) return input;
+    const foldedInput = foldTypedInput(input);
+    const values = LANGUAGES.map(
+      (language) =>
+        createSentencePattern(formatSentence(createTranslator({ language }).t), valuePattern).exec(foldedInput)?.[1],
     );
+    return values.find(Boolean) ?? input;
+  });
 }
 
 export const joinFormSchema = z.object({
   code: z
     .string()
     .overwrite((input) => findInvitation(input)?.code ?? input)
-    .pipe(createExtractionSchema(() => t("couple.invitationCode", { code: `(\\w{${INVITE_CODE_LENGTH}})` })))
+    .pipe(
+      createExtractionSchema(
+        (t) => t("couple.invitationCode", { code: VALUE_MARKER }),
+        `\\w{${INVITE_CODE_LENGTH}}`,
+        INVITE_CODE_LENGTH,
+      ),
+    )
     .pipe(pairSchema.shape.code),
 });
 
@@ -50,7 +79,9 @@ export function parsePastedInvitation(text: string): Invitation | null {
 }
 
 export const recoveryFormSchema = recoverAccountSchema.extend({
-  recoveryKey: createExtractionSchema(() => t("account.sharedRecoveryKey", { recoveryKey: "(\\S+)" })).pipe(
-    recoverAccountSchema.shape.recoveryKey,
-  ),
+  recoveryKey: createExtractionSchema(
+    (t) => t("account.sharedRecoveryKey", { recoveryKey: VALUE_MARKER }),
+    "\\S+",
+    RECOVERY_KEY_LENGTH,
+  ).pipe(recoverAccountSchema.shape.recoveryKey),
 });

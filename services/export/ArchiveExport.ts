@@ -1,4 +1,5 @@
 import { getCalendarDate } from "@lovesprig/core";
+import { getActiveLocale } from "@lovesprig/locales";
 
 import { Store } from "@/services/async/Store";
 import type { ServiceContext } from "@/services/context/service-context";
@@ -55,7 +56,7 @@ export class ArchiveExport {
 
   private getDataVersion(): string {
     const { profile, feed, plant, milestones } = this.context.cache.getData();
-    return JSON.stringify([profile, feed?.syncCursor, plant?.name, milestones]);
+    return JSON.stringify([profile, feed?.syncCursor, plant?.name, milestones, getActiveLocale().formatTag]);
   }
 
   private async downloadArchive(signal: AbortSignal): Promise<Archive> {
@@ -72,7 +73,9 @@ export class ArchiveExport {
     };
     onProgress(0);
     await this.files.deletePath(EXPORT_DIRECTORY);
-    await this.files.downloadFile(archive.path, { ...api.getRequestTarget("/export"), signal, onProgress });
+    const target = api.getRequestTarget("/export");
+    const headers = { ...target.headers, "Accept-Language": getActiveLocale().formatTag };
+    await this.files.downloadFile(archive.path, { ...target, headers, signal, onProgress });
     return archive;
   }
 }

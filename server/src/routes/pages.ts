@@ -5,12 +5,18 @@ import type { Context } from "../lib/context";
 import { loadPageAssets } from "../lib/pages/page-assets";
 import { DOCUMENT_NAMES, PAGE_SECURITY_POLICY, type PageName } from "../lib/pages/page-layout";
 import { renderPage } from "../lib/pages/pages";
+import { getChosenLanguage, negotiateTranslator } from "../middleware/request-locale";
 
 function createPageRouter({ config }: Context, name: PageName): Router {
   return Router().get("/", async (request, response) => {
     // A trailing slash would break the page's relative URLs.
     if (/^[^?]*\/(\?|$)/.test(request.originalUrl)) return response.redirect(`../${name}`);
-    response.set("Content-Security-Policy", PAGE_SECURITY_POLICY).send(await renderPage(config.pages, name));
+    const options = {
+      ...config.pages,
+      ...negotiateTranslator(request, response),
+      chosenLanguage: getChosenLanguage(request),
+    };
+    response.set("Content-Security-Policy", PAGE_SECURITY_POLICY).send(await renderPage(options, name));
   });
 }
 

@@ -1,4 +1,4 @@
-import { t } from "@lovesprig/locales";
+import type { Language, Translator } from "@lovesprig/locales";
 import { createHash } from "node:crypto";
 
 import { html, Markup } from "./html";
@@ -9,6 +9,9 @@ import type { PagesConfig } from "../../config";
 export const DOCUMENT_NAMES = ["privacy", "terms", "support", "delete-account"] as const;
 export type DocumentName = (typeof DOCUMENT_NAMES)[number];
 export type PageName = DocumentName | "join";
+
+/** The links between the pages keep `chosenLanguage`. */
+export type PageOptions = PagesConfig & Translator & { chosenLanguage?: Language };
 
 const SCRIPT_BY_PAGE: Partial<Record<PageName, string>> = { join: JOIN_SCRIPT, "delete-account": DELETION_SCRIPT };
 
@@ -32,11 +35,15 @@ export function formatContactUrl(contact: string, subject?: string): string {
 }
 
 /** Every URL is relative, so that the server can stand behind a path prefix. */
-export function renderLayout({ operatorName, operatorContact }: PagesConfig, name: PageName, content: Markup): string {
+export function renderLayout(
+  { operatorName, operatorContact, t, language, chosenLanguage }: PageOptions,
+  name: PageName,
+  content: Markup,
+): string {
   const title = t(`pages.${name}.title`);
   const script = SCRIPT_BY_PAGE[name];
   return html`<!doctype html>
-    <html lang="${t("pages.languageTag")}">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -53,7 +60,9 @@ export function renderLayout({ operatorName, operatorContact }: PagesConfig, nam
         </header>
         <main>${content}</main>
         <footer>
-          <nav>${DOCUMENT_NAMES.map((target) => html`<a href="${target}">${t(`pages.${target}.link`)}</a>`)}</nav>
+          <nav>
+            ${DOCUMENT_NAMES.map((target) => html`<a href="${target}${chosenLanguage && `?lang=${chosenLanguage}`}">${t(`pages.${target}.link`)}</a>`)}
+          </nav>
           ${operatorName && html`<p>${t("pages.operator", { operatorName })}</p>`}
           ${operatorContact && html`<a href="${formatContactUrl(operatorContact)}">${operatorContact}</a>`}
         </footer>

@@ -1,12 +1,10 @@
 import { DISSOLVED_RETENTION_DAYS } from "@lovesprig/core";
-import { t } from "@lovesprig/locales";
 import escapeHtml from "escape-html";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import { html, Markup } from "./html";
-import type { DocumentName } from "./page-layout";
-import type { PagesConfig } from "../../config";
+import type { DocumentName, PageOptions } from "./page-layout";
 
 const SECTIONS_BY_DOCUMENT = {
   privacy: ["operator", "readers", "storedData", "tracking", "retention", "phone", "rights"],
@@ -23,7 +21,7 @@ function readReplacement(directory: string, name: DocumentName): Promise<string 
 }
 
 /** Returns the operator's HTML fragment for `name`, or the catalogue's text when there is none. */
-export async function renderDocumentText(config: PagesConfig, name: DocumentName): Promise<Markup> {
+export async function renderDocumentText({ t, ...config }: PageOptions, name: DocumentName): Promise<Markup> {
   const values = {
     operatorName: config.operatorName ?? t("pages.unnamedOperator"),
     operatorContact: config.operatorContact ?? "",

@@ -1,3 +1,4 @@
+import { createTranslator, LANGUAGES } from "@lovesprig/locales";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -41,11 +42,17 @@ it.each(PAGE_NAMES)("serves /%s without a token, with the operator's name as tex
 });
 
 it.each(PAGE_NAMES)("renders /%s completely without any operator setting", async (name) => {
-  expect(await renderPage({}, name)).not.toMatch(/undefined|\{\{|pages\.\w|href=""|mailto:/);
+  for (const language of LANGUAGES)
+    expect(await renderPage(createTranslator({ language }), name)).not.toMatch(
+      /undefined|\{\{|pages\.\w|href=""|mailto:/,
+    );
 });
 
 it("sends reports to a contact page when the contact is a URL", async () => {
-  const page = await renderPage({ operatorContact: "https://notes.example/help?a=1&b=2" }, "support");
+  const page = await renderPage(
+    { ...createTranslator({ language: "en" }), operatorContact: "https://notes.example/help?a=1&b=2" },
+    "support",
+  );
   expect(page).toContain('href="https://notes.example/help?a=1&amp;b=2">Report abuse');
 });
 

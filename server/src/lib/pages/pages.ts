@@ -1,15 +1,12 @@
-import { t } from "@lovesprig/locales";
-
 import { html, type Markup } from "./html";
-import { formatContactUrl, type PageName, renderLayout } from "./page-layout";
+import { formatContactUrl, type PageName, type PageOptions, renderLayout } from "./page-layout";
 import { renderDocumentText } from "./page-texts";
-import type { PagesConfig } from "../../config";
 
 function renderLinkButton(label: string, url: string | undefined): Markup {
   return html`${url && html`<a class="button secondary" href="${url}">${label}</a>`}`;
 }
 
-function renderInvitation({ iosInstallUrl, androidInstallUrl }: PagesConfig): Markup {
+function renderInvitation({ iosInstallUrl, androidInstallUrl, t }: PageOptions): Markup {
   return html`<section id="invitation" class="card centered" hidden>
       <p class="code"><small>${t("couple.partnersCode")}</small> <strong id="code"></strong></p>
       <a id="open" class="button">${t("pages.join.open")}</a>
@@ -24,7 +21,7 @@ function renderInvitation({ iosInstallUrl, androidInstallUrl }: PagesConfig): Ma
     </section>`;
 }
 
-function renderReportLinks({ operatorContact }: PagesConfig): Markup {
+function renderReportLinks({ operatorContact, t }: PageOptions): Markup {
   if (!operatorContact) return html`<p class="card centered">${t("pages.support.noContact")}</p>`;
   const links = (["problem", "abuse"] as const).map((kind) =>
     renderLinkButton(
@@ -35,7 +32,7 @@ function renderReportLinks({ operatorContact }: PagesConfig): Markup {
   return html`<section class="card">${links}</section>`;
 }
 
-function renderDeletionForm(): Markup {
+function renderDeletionForm({ t }: PageOptions): Markup {
   return html`<form
       id="deletion"
       class="card"
@@ -65,11 +62,11 @@ function renderDeletionForm(): Markup {
     </section>`;
 }
 
-export async function renderPage(config: PagesConfig, name: PageName): Promise<string> {
+export async function renderPage(options: PageOptions, name: PageName): Promise<string> {
   const parts = [
-    name === "support" && renderReportLinks(config),
-    name === "join" ? renderInvitation(config) : await renderDocumentText(config, name),
-    name === "delete-account" && renderDeletionForm(),
+    name === "support" && renderReportLinks(options),
+    name === "join" ? renderInvitation(options) : await renderDocumentText(options, name),
+    name === "delete-account" && renderDeletionForm(options),
   ];
-  return renderLayout(config, name, html`${parts}`);
+  return renderLayout(options, name, html`${parts}`);
 }

@@ -1,0 +1,63 @@
+import { LANGUAGE_DEFINITIONS, LANGUAGES, t } from "@lovesprig/locales";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { BackButton, Header } from "@/components/ui/header";
+import { Icon } from "@/components/ui/icon";
+import { RowGroup } from "@/components/ui/list-row";
+import { Screen, ScrollContent } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { SIZES, SPACING } from "@/constants/theme";
+import { useCouple } from "@/hooks/couple/use-couple";
+import { useChosenLanguage } from "@/hooks/language/use-language";
+import { playHaptic } from "@/hooks/ui/haptics";
+
+export function LanguageScreen(): ReactNode {
+  const [chosenLanguage, chooseLanguage] = useChosenLanguage();
+  const partnerName = useCouple().couple.partner.displayName;
+  return (
+    <Screen>
+      <Header title={t("settings.language")} left={<BackButton />} />
+      <ScrollContent>
+        <View role="radiogroup" aria-label={t("settings.language")}>
+          <RowGroup>
+            {[null, ...LANGUAGES].map((language) => (
+              <Touchable
+                key={language ?? "system"}
+                role="radio"
+                aria-checked={language === chosenLanguage}
+                accessibilityLanguage={language ?? undefined}
+                onPress={() => {
+                  playHaptic("selection");
+                  chooseLanguage(language);
+                }}
+                style={styles.row}
+              >
+                <Text variant="bodyBold" color={language === chosenLanguage ? "primary" : "text"} style={styles.name}>
+                  {language ? LANGUAGE_DEFINITIONS[language].name : t("settings.systemLanguage")}
+                </Text>
+                {language === chosenLanguage && <Icon name="checkmark-circle" size={22} color="primary" />}
+              </Touchable>
+            ))}
+          </RowGroup>
+        </View>
+        <Text variant="caption" color="textMuted" align="center">
+          {t("settings.languageMessage", { partnerName })}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget + SPACING.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  name: { flex: 1 },
+});
