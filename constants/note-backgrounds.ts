@@ -48,3 +48,9 @@ export function getPaperRuling(paper: Paper): NoteBackground["ruling"] {
     ? { ...ruling, color: DARK_PAPER_RULING_COLOR }
     : ruling;
 }
+
+/** Exchanges the default inks of two papers in `item`, so that black ink turns white on dark paper, and back. */
+export function swapDefaultInk<T extends { color?: string }>(item: T, colors: (string | undefined)[]): T {
+  const otherColor = colors.includes(item.color) && colors.find((color) => color !== item.color);
+  return otherColor ? { ...item, color: otherColor } : item;
+}

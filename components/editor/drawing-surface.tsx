@@ -27,10 +27,10 @@ function includePendingText(texts: NoteText[], { index, text }: PendingText): No
   return Object.assign([...texts], { [index]: { ...text, text: value, rotationDegrees: 0 } });
 }
 
-type DrawingSurfaceProps = { editor: NoteEditor; width: number; visibleRange: VisibleRange };
+type DrawingSurfaceProps = { editor: NoteEditor; width: number; visibleRange: VisibleRange; partnerInk?: ReactNode };
 
 /** The editable note. */
-export function DrawingSurface({ editor, width, visibleRange }: DrawingSurfaceProps): ReactNode {
+export function DrawingSurface({ editor, width, visibleRange, partnerInk }: DrawingSurfaceProps): ReactNode {
   const { ink, elements, viewport } = editor;
   const styles = useStyles();
   const { draft } = useStore(editor.document.state);
@@ -59,6 +59,7 @@ export function DrawingSurface({ editor, width, visibleRange }: DrawingSurfacePr
                 typedTextIndex={pendingText?.index}
                 onTextLayout={reportTextSize}
               >
+                {partnerInk}
                 <ActiveInk ink={ink} />
                 {isEraser && <EraserCursor ink={ink} noteWidth={width} />}
               </NoteSurface>

@@ -45,11 +45,13 @@ export function EditorHeader({ editor, isSending, onSend, onOpenOptions }: Edito
         />
       </View>
       <View style={styles.group}>
-        <SendLaterButton
-          draft={draft}
-          disabled={!hasRequiredContent(draft) || isVisuallyBlank(draft) || isSending}
-          onSelect={(deliverAt) => onSend({ deliverAt })}
-        />
+        {!editor.isShared && (
+          <SendLaterButton
+            draft={draft}
+            disabled={!hasRequiredContent(draft) || isVisuallyBlank(draft) || isSending}
+            onSelect={(deliverAt) => onSend({ deliverAt })}
+          />
+        )}
         <Button
           isCompact
           label={t("editor.send")}

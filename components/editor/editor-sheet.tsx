@@ -1,3 +1,4 @@
+import { CANVAS_API_LEVEL } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
@@ -9,6 +10,7 @@ import { ErrorMessage } from "@/components/ui/error-message";
 import { ListRow, RowGroup } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { useCouple } from "@/hooks/couple/use-couple";
 import { useApplyCard } from "@/hooks/editor/use-apply-card";
 import { useStore } from "@/hooks/ui/use-store";
 import type { CardId } from "@/services/cards/card-templates";
@@ -26,7 +28,7 @@ export type SheetName = "options" | "paper" | "cards" | "stickers" | "shades" | 
 export type EditorProps = {
   editor: NoteEditor;
   /** Called after the draft is deleted. */
-  onDiscard: () => void;
+  onDiscard?: () => void;
   onChangePhoto?: () => void;
 };
 
@@ -47,11 +49,16 @@ export function EditorSheet({
   onChangePhoto,
 }: EditorSheetProps): ReactNode {
   const navigation = useNavigation();
+  const { couple, apiLevel } = useCouple();
   const applyCard = useApplyCard(editor);
   const { draft } = useStore(editor.document.state);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const [pendingCardId, setPendingCardId] = useState<CardId | null>(null);
-  const discard = useMutation({ mutationFn: () => editor.discardDraft(), onSuccess: onDiscard });
+  const discard = useMutation({
+    mutationFn: () => editor.discardDraft(),
+    onSuccess: onDiscard ?? (() => onChangeSheet(null)),
+  });
+  const discardLabel = t(editor.isShared ? "together.clear" : "editor.startOver");
   const closeSheet = (): void => onChangeSheet(null);
   const openPaywall = (): void => closeAndRun(() => navigation.navigate("Paywall"));
   const selectCard = (cardId: CardId): void => closeAndRun(() => applyCard(cardId));
@@ -94,8 +101,12 @@ export function EditorSheet({
       case "startOver":
         return (
           <Confirmation
-            message={t("editor.startOverMessage")}
-            label={t("editor.startOver")}
+            message={
+              editor.isShared
+                ? t("together.clearMessage", { name: couple.partner.displayName })
+                : t("editor.startOverMessage")
+            }
+            label={discardLabel}
             isPending={discard.isPending}
             error={discard.error}
             onConfirm={discard.mutate}
@@ -105,10 +116,18 @@ export function EditorSheet({
       case "options":
         return (
           <RowGroup>
+            {draft.kind === "drawing" && !editor.isShared && apiLevel >= CANVAS_API_LEVEL && (
+              <ListRow
+                icon="people"
+                title={t("together.title")}
+                detail={t("together.entryDetail")}
+                onPress={() => closeAndRun(() => navigation.navigate("SharedCanvas"))}
+              />
+            )}
             {draft.kind === "drawing" && (
               <ListRow icon="color-palette" title={t("editor.changePaper")} onPress={() => onChangeSheet("paper")} />
             )}
-            {draft.kind === "drawing" && editor.supportsRichContent && (
+            {draft.kind === "drawing" && editor.supportsRichContent && !editor.isShared && (
               <ListRow icon="gift" title={t("editor.startFromCard")} onPress={() => onChangeSheet("cards")} />
             )}
             {draft.replyToId ? (
@@ -127,12 +146,7 @@ export function EditorSheet({
               detail={draft.description ?? t("editor.forScreenReaders")}
               onPress={() => closeAndRun(() => editor.input.openInput("description"))}
             />
-            <ListRow
-              isDestructive
-              icon="trash"
-              title={t("editor.startOver")}
-              onPress={() => onChangeSheet("startOver")}
-            />
+            <ListRow isDestructive icon="trash" title={discardLabel} onPress={() => onChangeSheet("startOver")} />
           </RowGroup>
         );
     }
@@ -171,7 +185,10 @@ export function EditorSheet({
     );
   return (
     sheetName && (
-      <Sheet title={t(`editor.sheet.${sheetName}`)} onClose={closeSheet}>
+      <Sheet
+        title={t(editor.isShared && sheetName === "startOver" ? "together.clearQuestion" : `editor.sheet.${sheetName}`)}
+        onClose={closeSheet}
+      >
         {renderContent(sheetName)}
       </Sheet>
     )

@@ -20,8 +20,17 @@ import { EmptyCanvasHint } from "./empty-canvas-hint";
 import { Toolbar } from "./toolbar";
 import { TypingHeader, TypingToolbar } from "./typing-controls";
 
-/** The editing screen of a drawing or a cropped photo. */
-export function EditorView(props: EditorProps): ReactNode {
+/** What the shared canvas adds to the screen. */
+type SharedParts = {
+  presence: ReactNode;
+  partnerInk: ReactNode;
+  /** Waits while a sheet is open or a text is typed. */
+  dialog: ReactNode;
+  renderOverlay: (noteWidth: number, isEmpty: boolean) => ReactNode;
+};
+
+/** The editing screen of a drawing, a cropped photo or the shared canvas. */
+export function EditorView({ sharedParts, ...props }: EditorProps & { sharedParts?: SharedParts }): ReactNode {
   const { editor } = props;
   const { draft, isLocked, hasSaveFailed } = useStore(editor.document.state);
   const pendingText = usePendingText(editor);
@@ -48,13 +57,22 @@ export function EditorView(props: EditorProps): ReactNode {
         )}
       </View>
       <View style={styles.content}>
+        {!pendingText && sharedParts?.presence}
         <NoteArea
           focusedBand={pendingText && { center: pendingText.text.y, height: pendingText.size.y * NOTE_ASPECT_RATIO }}
         >
           {(width, visibleRange) => (
             <>
-              <DrawingSurface editor={editor} width={width} visibleRange={visibleRange} />
-              {isEmptyCanvas && <EmptyCanvasHint editor={editor} noteWidth={width} onOpenSheet={setSheetName} />}
+              <DrawingSurface
+                editor={editor}
+                width={width}
+                visibleRange={visibleRange}
+                partnerInk={sharedParts?.partnerInk}
+              />
+              {sharedParts?.renderOverlay(width, isEmptyCanvas)}
+              {isEmptyCanvas && !sharedParts && (
+                <EmptyCanvasHint editor={editor} noteWidth={width} onOpenSheet={setSheetName} />
+              )}
               <EditorNotice editor={editor} hasSendFailed={status === "failed"} />
             </>
           )}
@@ -64,9 +82,12 @@ export function EditorView(props: EditorProps): ReactNode {
         ) : (
           <Toolbar editor={editor} onOpenSheet={setSheetName} />
         )}
-        <NightHint canSend={hasRequiredContent(draft) && !pendingText && !hasSaveFailed && status === "idle"} />
+        <NightHint
+          canSend={!sharedParts && hasRequiredContent(draft) && !pendingText && !hasSaveFailed && status === "idle"}
+        />
       </View>
       {isSheetVisible && <EditorSheet {...props} sheetName={sheetName} onChangeSheet={setSheetName} />}
+      {!isSheetVisible && !pendingText && sharedParts?.dialog}
       <DiscardGuard hasUnsavedChanges={hasSaveFailed && !isLocked} />
     </Screen>
   );

@@ -1,5 +1,7 @@
+import { CANVAS_API_LEVEL } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
-import { type ReactNode, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text, type TextProps } from "@/components/ui/text";
@@ -27,7 +29,11 @@ type EmptyCanvasHintProps = {
 
 /** A drawing idea and the ways to start. It disappears at the first touch. */
 export function EmptyCanvasHint({ editor, noteWidth, onOpenSheet }: EmptyCanvasHintProps): ReactNode {
-  const { partner } = useCouple().couple;
+  const navigation = useNavigation();
+  const {
+    couple: { partner },
+    apiLevel,
+  } = useCouple();
   const { draft } = useStore(editor.document.state);
   const { strokeTool } = useStore(editor.ink.tool);
   const [ideaIndex, setIdeaIndex] = useState(() => Math.floor(Math.random() * DRAWING_IDEA_COUNT));
@@ -43,6 +49,11 @@ export function EmptyCanvasHint({ editor, noteWidth, onOpenSheet }: EmptyCanvasH
   const fontSize = IDEA_FONT_SIZE * noteWidth;
   return (
     <View style={styles.container}>
+      {apiLevel >= CANVAS_API_LEVEL && (
+        <View style={styles.actions}>
+          <CanvasChip icon="people" label={t("together.title")} onPress={() => navigation.navigate("SharedCanvas")} />
+        </View>
+      )}
       <View style={[styles.texts, isMuted && { opacity: MUTED_OPACITY }]}>
         <View style={styles.idea}>
           <Text {...textProps} variant="label" numberOfLines={1}>
@@ -78,9 +89,15 @@ export function EmptyCanvasHint({ editor, noteWidth, onOpenSheet }: EmptyCanvasH
 }
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", inset: 0, gap: SPACING.xs, paddingBottom: SPACING.sm, pointerEvents: "box-none" },
+  container: {
+    position: "absolute",
+    inset: 0,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    pointerEvents: "box-none",
+  },
   texts: { flex: 1, paddingHorizontal: SPACING.lg, pointerEvents: "none" },
-  idea: { flex: 1, justifyContent: "center", gap: SPACING.xs, paddingTop: SPACING.xxl, paddingHorizontal: SPACING.sm },
+  idea: { flex: 1, justifyContent: "center", gap: SPACING.xs, paddingHorizontal: SPACING.sm },
   text: { userSelect: "none" },
   actions: { flexDirection: "row", justifyContent: "center", gap: 6, pointerEvents: "box-none" },
 });

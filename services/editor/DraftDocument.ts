@@ -4,9 +4,7 @@ import { Store } from "@/services/async/Store";
 import type { Draft, DraftStore } from "@/services/drafts/DraftStore";
 import { reportUnexpectedError } from "@/services/errors/errors";
 
-import type { EditorDocument, EditorDocumentState } from "./editor-document";
-
-const MAX_UNDO_STEP_COUNT = 50;
+import { MAX_UNDO_STEP_COUNT, type EditorDocument, type EditorDocumentState } from "./editor-document";
 
 /** The fields that undo restores. */
 type Snapshot = VisibleContent;

@@ -75,7 +75,16 @@ export class ElementController {
   ) {}
 
   selectElement({ field, index }: ElementRef, isExplicit = true): void {
-    this.selection.setValue({ field, index, isExplicit });
+    if (this.getElement({ field, index })) this.selection.setValue({ field, index, isExplicit });
+  }
+
+  /** Follows the selected element to `index` after another author's change. Null means that it is gone. */
+  moveSelection(index: number | null): void {
+    const selection = this.selection.getValue();
+    if (index === null) return this.clearSelection();
+    if (!selection || selection.index === index) return;
+    if (this.gesture) this.gesture.ref = { field: selection.field, index };
+    this.selection.setValue({ ...selection, index });
   }
 
   clearSelection(): void {
@@ -108,11 +117,11 @@ export class ElementController {
     const frames = this.listFrames();
     const selectedFrames = frames.filter((frame) => isSameElement(frame, this.selection.getValue()));
     const boxes = [...frames, ...this.listBoxes(), ...selectedFrames].reverse();
-    return boxes.find((box) => containsPosition(box, position)) ?? null;
+    return boxes.find((box) => this.getElement(box) && containsPosition(box, position)) ?? null;
   }
 
   getSize(ref: ElementRef): Vector {
-    if (ref.field === "stickers") return getStickerSize(this.getElement(ref)?.scale ?? 0);
+    if (ref.field === "stickers") return getStickerSize(this.document.getDraft().stickers[ref.index]?.scale ?? 0);
     return this.textSizes.getValue()[ref.index] ?? ZERO_VECTOR;
   }
 
@@ -223,8 +232,10 @@ export class ElementController {
     this.document.finishGesture();
   }
 
+  /** Returns undefined for an element that is missing or read-only. */
   private getElement({ field, index }: ElementRef): Placement | undefined {
-    return this.document.getDraft()[field][index];
+    const element = this.document.getDraft()[field][index];
+    return element && this.document.isReadOnly?.(element) ? undefined : element;
   }
 
   private addElement(field: ElementField, element: NoteText | NoteSticker): void {

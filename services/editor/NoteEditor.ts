@@ -8,7 +8,7 @@ import {
 } from "@lovesprig/core";
 
 import { INK_COLORS } from "@/constants/brush";
-import { getDefaultInkColor, type Paper } from "@/constants/note-backgrounds";
+import { getDefaultInkColor, swapDefaultInk, type Paper } from "@/constants/note-backgrounds";
 import { Store } from "@/services/async/Store";
 import type { Draft, DraftStore, PendingInput } from "@/services/drafts/DraftStore";
 import type { Outbox } from "@/services/outbox/Outbox";
@@ -24,21 +24,17 @@ import { createTouchHandlers, isLineTool } from "./touch-handlers";
 import { TouchRecognizer } from "./TouchRecognizer";
 import { Viewport } from "./Viewport";
 
-type EditorDependencies = {
+export type EditorDependencies = {
   drafts: DraftStore;
   outbox: Pick<Outbox, "enqueueNote">;
   /** The server's. */
   apiLevel?: number;
 };
 
-/** Exchanges the default inks of two papers in `item`, so that black ink turns white on dark paper, and back. */
-function swapDefaultInk<T extends { color: string }>(item: T, colors: string[]): T {
-  const otherColor = colors.includes(item.color) && colors.find((color) => color !== item.color);
-  return otherColor ? { ...item, color: otherColor } : item;
-}
-
 /** The commands of the Canvas and Photo screens, on one draft. */
 export class NoteEditor {
+  /** True on the shared canvas. */
+  readonly isShared: boolean = false;
   readonly ink: InkController;
   readonly elements: ElementController;
   readonly input: InputController;
@@ -196,7 +192,7 @@ export class NoteEditor {
   }
 
   /** Runs a `command` that may replace all content, and keeps the brush legible on the resulting background. */
-  private runCommand(command: () => void): void {
+  protected runCommand(command: () => void): void {
     this.finishInteraction();
     const previousDraft = this.document.getDraft();
     command();

@@ -3,6 +3,8 @@ import type { VisibleContent } from "@lovesprig/core";
 import type { ReadableStore } from "@/services/async/Store";
 import type { Draft } from "@/services/drafts/DraftStore";
 
+export const MAX_UNDO_STEP_COUNT = 50;
+
 export type EditorDocumentState = {
   draft: Draft;
   undoStack: readonly unknown[];
@@ -15,6 +17,8 @@ export type EditorDocumentState = {
 /** What the editor's controllers and views need of the content that they edit. */
 export interface EditorDocument {
   readonly state: ReadableStore<EditorDocumentState>;
+  /** Whether a stroke, text or sticker of the draft belongs to another author. */
+  readonly isReadOnly?: (item: object) => boolean;
   getDraft(): Draft;
   /** Adds an undo step. Consecutive edits of the same `gesture` share one step, and are saved by `finishGesture`. */
   applyEdit(changes: Partial<VisibleContent>, gesture?: object): void;
