@@ -9,6 +9,8 @@ module.exports = {
         "babel.config.js",
         "**/*.{android,ios,test}.{ts,tsx}",
         "plugins/*.ts",
+        "widgets/ios-timeline.ts",
+        "dev/scripts/widget-image-page.tsx",
         "dev/{index.ts,*.config.{js,ts},preview/main.tsx,scripts/generate-*.ts}",
         "bench/**/{*-process.ts,usage-probe.mjs}",
         "test/e2e/{*,support/global-setup,support/stack}.ts",
