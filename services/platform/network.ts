@@ -26,7 +26,10 @@ export type SocketHandlers = {
 
 export type SocketAddress = { url: string; token: string };
 export type Socket = { close(): void };
-export type OpenSocket = (address: SocketAddress, handlers: SocketHandlers) => Socket;
+/** `send` drops its frame unless the socket is open. */
+export type DuplexSocket = Socket & { send(data: string): void };
+
+export type OpenSocket = (address: SocketAddress, handlers: SocketHandlers) => DuplexSocket;
 
 export interface Connectivity {
   /** True while the state is unknown. */

@@ -38,7 +38,7 @@ export class BrowserNetwork {
     const { signal } = this.controller;
     if (signal.aborted) {
       setTimeout(onClose);
-      return { close: () => {} };
+      return { close: () => {}, send: () => {} };
     }
     // A browser cannot set a handshake header, so the dev server reads the token from the subprotocol.
     const socket = new WebSocket(url, token);
@@ -58,7 +58,11 @@ export class BrowserNetwork {
       signal.removeEventListener("abort", closeSocket);
       onClose(code);
     };
-    return { close: closeSocket };
+    const sendFrame = async (data: string): Promise<void> => {
+      if (this.isSlow()) await this.link.uplink.waitForArrival();
+      if (socket.readyState === WebSocket.OPEN) socket.send(data);
+    };
+    return { close: closeSocket, send: (data) => void sendFrame(data) };
   };
 
   /** A response is delayed by its decompressed size, because the browser does not report the other. */
