@@ -9,6 +9,7 @@ import { HomeNote, NOTE_FOOTER_HEIGHT } from "@/components/home/home-note";
 import { HomePrompts } from "@/components/home/home-prompts";
 import { NextNoteButton } from "@/components/home/next-note-button";
 import { OwnNoteStatus, UnsentNotes } from "@/components/home/own-note-status";
+import { ScheduleSummary } from "@/components/home/schedule-summary";
 import { NextDateCard } from "@/components/milestones/next-date-card";
 import { PlantCard } from "@/components/plant/plant-card";
 import { ReplySheet } from "@/components/replies/reply-sheet";
@@ -73,6 +74,7 @@ export function HomeScreen(): ReactNode {
             {/* Gives the first notice, if there is one, its gap from the note. */}
             <View />
             <UnsentNotes />
+            <ScheduleSummary />
             <HomePrompts />
           </View>
         </View>
