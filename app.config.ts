@@ -91,6 +91,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
           dark: { image: resolvePath("assets/images/splash-icon.png"), backgroundColor: dark.background },
         },
       ],
+      resolvePath("plugins/with-languages.ts"),
       resolvePath("plugins/with-widgets.ts"),
     ],
   };

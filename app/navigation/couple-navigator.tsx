@@ -11,6 +11,7 @@ import { NoteViewerScreen } from "@/app/notes/note-viewer-screen";
 import { PhotoScreen } from "@/app/photo/photo-screen";
 import { PaywallScreen } from "@/app/premium/paywall-screen";
 import { ScheduledScreen } from "@/app/schedule/scheduled-screen";
+import { LanguageScreen } from "@/app/settings/language-screen";
 import { LicensesScreen } from "@/app/settings/licenses-screen";
 import { SettingsScreen } from "@/app/settings/settings-screen";
 import { WidgetGuideScreen } from "@/app/widgets/widget-guide-screen";
@@ -45,6 +46,7 @@ export function CoupleNavigator(): ReactNode {
       <Stack.Screen name="WidgetStyle" component={WidgetStyleScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="ReplaceRecoveryKey" component={ReplaceRecoveryKeyScreen} />
       <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
