@@ -11,10 +11,10 @@ import { playHaptic } from "@/hooks/ui/haptics";
 import { useStore } from "@/hooks/ui/use-store";
 import type { InkController } from "@/services/editor/InkController";
 
-const EMPTY_PATH = "M0 0";
+export const EMPTY_PATH = "M0 0";
 const CURSOR_OPACITY = 0.6;
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 type ActiveInkProps = { ink: InkController };
 

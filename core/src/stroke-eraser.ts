@@ -19,7 +19,7 @@ const CUT_MARGIN_PX = 0.25;
 const MIN_FRAGMENT_EXTENT_PX = 2;
 
 /** The area that a round eraser covers on its way from `start` to `end`. */
-export type EraserSweep = { start: Point; end: Point; radiusPx: number };
+export type EraserSweep = { start: Point; end: Point; radiusPx: number; isProtected?: (stroke: Stroke) => boolean };
 
 type Segment = { start: RenderPoint; end: RenderPoint };
 /** A range of the parameter that runs from 0 to 1 along a segment. */
@@ -156,7 +156,7 @@ export function eraseStrokes(strokes: Stroke[], sweep: EraserSweep): Stroke[] {
   for (const stroke of strokes) {
     const marginPx = sweep.radiusPx + stroke.width / 2 + CUT_MARGIN_PX;
     const sweepBounds = (sweepBoundsByWidth[stroke.width] ??= getBounds([sweep.start, sweep.end], marginPx));
-    const fragments = cutStroke(stroke, sweep, sweepBounds);
+    const fragments = sweep.isProtected?.(stroke) ? null : cutStroke(stroke, sweep, sweepBounds);
     if (fragments) remainingStrokes.push(...fragments);
     else remainingStrokes.push(stroke);
     hasHit ||= fragments !== null;

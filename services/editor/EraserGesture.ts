@@ -27,6 +27,7 @@ type EraserGestureOptions = {
   strokes: Stroke[];
   radiusPx: number;
   zoomFactor: number;
+  isProtected: EraserSweep["isProtected"];
   onMove: (position: Point) => void;
   /** Receives the remaining strokes while there is little ink. */
   onStrokesChange: (strokes: Stroke[]) => void;
@@ -47,7 +48,7 @@ export class EraserGesture implements InkGesture {
       this.batches.push({ strokes: strokes.slice(index, index + BATCH_STROKE_COUNT), sweepCount: 0 });
     const createBuilder = (): StrokeBuilder => new StrokeBuilder(MIN_POINT_SPACING_PX / zoomFactor);
     this.trace = new GestureTrace(createBuilder, Infinity, (start, end) => {
-      this.sweeps.push({ start, end, radiusPx });
+      this.sweeps.push({ start, end, radiusPx, isProtected: options.isProtected });
       options.onMove(end);
       if (isLive) options.onStrokesChange(this.editStrokes(strokes));
       else {

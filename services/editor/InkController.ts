@@ -45,6 +45,8 @@ export class InkController {
   readonly activePath = new Store<string | null>(null);
   /** The shape that has replaced the line in progress. */
   readonly activeShapeName = new Store<ShapeName | null>(null);
+  /** The latest sample of the gesture in progress. */
+  readonly activeSample = new Store<Point | null>(null);
   readonly eraserPosition = new Store<Point | null>(null);
   readonly finishedGestureCount = new Store(0);
   /** The strokes to draw in place of the draft's during an eraser gesture. */
@@ -93,7 +95,9 @@ export class InkController {
   }
 
   extendGesture(sample: Point, dynamics: SampleDynamics = {}): void {
-    this.gesture?.addSample(sample, dynamics);
+    if (!this.gesture) return;
+    this.gesture.addSample(sample, dynamics);
+    this.activeSample.setValue(sample);
   }
 
   finishGesture(): void {
@@ -114,6 +118,7 @@ export class InkController {
     this.activeShapeName.setValue(null);
     this.previewStrokes.setValue(null);
     this.eraserPosition.setValue(null);
+    this.activeSample.setValue(null);
     this.finishedGestureCount.setValue(this.finishedGestureCount.getValue() + 1);
   }
 
@@ -130,6 +135,7 @@ export class InkController {
         ...options,
         kind,
         radiusPx: this.getEraserRadiusPx(),
+        isProtected: this.document.isReadOnly,
         onMove: (position) => this.eraserPosition.setValue(position),
         onStrokesChange: (remainingStrokes) => this.previewStrokes.setValue(remainingStrokes),
       });
