@@ -29,6 +29,8 @@ COPY --from=build /app/server/dist server/dist
 RUN install --directory --owner node --group node --mode 700 data/media
 
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=4000
+# glibc otherwise retains freed image buffers for each thread.
+ENV MALLOC_ARENA_MAX=2
 USER node
 VOLUME /app/data/media
 EXPOSE 4000

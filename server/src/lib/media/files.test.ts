@@ -65,6 +65,16 @@ it.each([
   await expectComposition(body);
 });
 
+it.each(["b-w", "cmyk"])("composes over a photo in the colour space %s", async (colorSpace) => {
+  const grayPhoto = sharp({ create: { width: 80, height: 100, channels: 3, background: "#808080" } });
+  const imageKey = await uploadMedia(sender, await grayPhoto.toColourspace(colorSpace).jpeg().toBuffer(), "image/jpeg");
+  const { note } = await callApi(sender, "POST /notes", { ...(await prepareOverlayNote()), imageKey });
+  const render = await callApi(recipient, `GET /media/${note.renderKey}`);
+
+  expect(await readPixel(render, 0.1, 0.1)).toEqual([0, 0, 0]);
+  expect(getColorDistance(await readPixel(render, 0.5, 0.5), [128, 128, 128])).toBeLessThan(16);
+});
+
 it("composes the variants and the export's image, and deletes every file with the note", async () => {
   const previousFiles = await listMediaFiles(server);
   const body = await prepareOverlayNote();

@@ -7,14 +7,7 @@ import {
   type MediaContentType,
   type VariantWidth,
 } from "@lovesprig/core";
-import sharp, {
-  type CreateRaw,
-  type Metadata,
-  type OutputInfo,
-  type ResizeOptions,
-  type Sharp,
-  type WebpOptions,
-} from "sharp";
+import sharp, { type Metadata, type Sharp, type WebpOptions } from "sharp";
 
 import { isJpeg, isPng, stripJpegMetadata, stripPngMetadata } from "./metadata";
 import { ApiError } from "../../errors";
@@ -30,17 +23,19 @@ const FORMAT_BY_CONTENT_TYPE = {
 const THUMBNAIL_WEBP_OPTIONS: WebpOptions = { quality: 65, effort: 4 };
 /** A larger variant is encoded while the recipient waits, so it trades compression for speed. */
 const WEBP_OPTIONS: WebpOptions = { quality: 80, effort: 2 };
-/** Encoding is the costliest step of a note. This saves over a third of it, for a file about a third larger. */
-const FAST_WEBP_OPTIONS: WebpOptions = { effort: 0 };
+/** Encoding is the costliest step of a note. This saves over a third of it, for a file about a quarter larger. */
+const FAST_WEBP_OPTIONS: WebpOptions = { quality: 75, effort: 0 };
 /** The variant of an original below this size, such as a drawing, gains only a few kilobytes from fast encoding. */
 const SMALL_ORIGINAL_BYTES = 128 * 1024;
-const RENDER_RESIZE_OPTIONS: ResizeOptions = { width: RENDER_WIDTH_PX, height: RENDER_HEIGHT_PX, fit: "fill" };
+const RENDER_SIZE = { width: RENDER_WIDTH_PX, height: RENDER_HEIGHT_PX };
 
 /** An upload, or the photo and the transparent overlay of a composed render. */
 export type ImageSource = { base: Buffer; overlay?: Buffer };
 
 // Each image is processed once, so the libvips operation cache would only retain memory.
 sharp.cache(false);
+// Requests already run in parallel. With `MALLOC_ARENA_MAX` set, sharp would also use every core for each image.
+sharp.concurrency(1);
 
 /** An ICC profile starts with its own size, and has the signature "acsp" at offset 36. */
 function hasColorProfile({ icc }: Metadata): boolean {
@@ -97,27 +92,37 @@ export async function sanitizeImage(
   }
 }
 
-/** Stretches both layers of a composed render to the size of a note, as the editor does. */
-async function openSource({ base, overlay }: ImageSource): Promise<Sharp> {
-  const image = openAsSrgb(base, await sharp(base).metadata());
-  if (!overlay) return image;
-  const layer = await openAsSrgb(overlay, await sharp(overlay).metadata())
-    .resize(RENDER_RESIZE_OPTIONS)
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  // sharp resizes before it composites, so a further resize needs a new pipeline.
-  const { data, info } = await image
-    .resize(RENDER_RESIZE_OPTIONS)
-    .composite([{ input: layer.data, raw: getRawFormat(layer.info) }])
-    .removeAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return sharp(data, { raw: getRawFormat(info) });
+async function openUpload(bytes: Buffer): Promise<Sharp> {
+  return openAsSrgb(bytes, await sharp(bytes).metadata());
 }
 
-/** Omits `premultiplied`, which in an `OutputInfo` describes the pipeline and not the pixels. */
-function getRawFormat({ width, height, channels }: OutputInfo): CreateRaw {
-  return { width, height, channels };
+/**
+ * Draws the RGBA pixels of `overlay` onto the RGB pixels of `photo`. Most of an overlay is transparent and is skipped,
+ * whereas sharp's `composite` converts every pixel to floating point, which takes 40 ms.
+ */
+function blendOverlay(photo: Buffer, overlay: Buffer): void {
+  for (let pixelIndex = 0; pixelIndex < overlay.length / 4; pixelIndex += 1) {
+    const opacity = overlay[pixelIndex * 4 + 3]! / 255;
+    if (opacity === 0) continue;
+    for (let channel = 0; channel < 3; channel += 1) {
+      const offset = pixelIndex * 3 + channel;
+      photo[offset] = Math.round(overlay[pixelIndex * 4 + channel]! * opacity + photo[offset]! * (1 - opacity));
+    }
+  }
+}
+
+/** Stretches both layers of a composed render to the size of a note, as the editor does. */
+async function openSource({ base, overlay }: ImageSource): Promise<Sharp> {
+  const image = await openUpload(base);
+  if (!overlay) return image;
+  const decodeLayer = (layer: Sharp): Promise<Buffer> =>
+    layer
+      .resize({ ...RENDER_SIZE, fit: "fill" })
+      .raw()
+      .toBuffer();
+  const pixels = await decodeLayer(image);
+  blendOverlay(pixels, await decodeLayer((await openUpload(overlay)).ensureAlpha()));
+  return sharp(pixels, { raw: { ...RENDER_SIZE, channels: 3 } });
 }
 
 export async function encodeOriginal(source: ImageSource): Promise<Buffer> {
