@@ -2,7 +2,7 @@ import { MINUTE_MS, PUSH_HEARTBEAT_INTERVAL_MS } from "@lovesprig/core";
 
 import type { Unsubscribe } from "@/services/async/Store";
 import { reportUnexpectedError } from "@/services/errors/errors";
-import type { Platform, PushService, Socket, SocketAddress, SocketHandlers } from "@/services/platform";
+import type { DuplexSocket, Platform, PushService, SocketAddress, SocketHandlers } from "@/services/platform";
 import { openPushSocket } from "@/services/realtime/push-socket";
 import type { SocketPlatform } from "@/services/realtime/reconnecting-socket";
 import { createSocketSwitch } from "@/services/realtime/socket-switch";
@@ -47,7 +47,7 @@ export class NativePushService implements PushService {
     }),
   );
 
-  private openObservedSocket(address: SocketAddress, { onMessage, onClose }: SocketHandlers): Socket {
+  private openObservedSocket(address: SocketAddress, { onMessage, onClose }: SocketHandlers): DuplexSocket {
     let isEstablished = false;
     this.lastTrafficTimeMs = Date.now();
     return this.platform.openSocket(address, {

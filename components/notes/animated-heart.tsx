@@ -41,12 +41,12 @@ function Particle({ offsetX, offsetY, scale, size, progress }: ParticleProps): R
   );
 }
 
-type AnimatedHeartProps = { isFilled: boolean; size: number };
+type AnimatedHeartProps = { isFilled: boolean; size: number; pulsesOnMount?: boolean };
 
 /** Pulses and emits small hearts when `isFilled` becomes true. Reanimated skips this under reduced motion. */
-export function AnimatedHeart({ isFilled, size }: AnimatedHeartProps): ReactNode {
+export function AnimatedHeart({ isFilled, size, pulsesOnMount }: AnimatedHeartProps): ReactNode {
   const progress = useSharedValue(1);
-  const wasFilled = useRef(isFilled);
+  const wasFilled = useRef(isFilled && !pulsesOnMount);
   useEffect(() => {
     if (isFilled && !wasFilled.current) {
       progress.set(0);

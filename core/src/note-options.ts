@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { getRequiredVersion, introduceField } from "./field-versions";
 import { idSchema, instantSchema } from "./scalars";
+import { canvasElementIdsSchema } from "./shared-canvas";
 
 /**
  * What the sender chooses for a note apart from its content. The draft, the outbox entry and the request all extend
@@ -12,6 +13,8 @@ export const noteOptionsSchema = z.object({
   replyToId: introduceField(2, idSchema.nullish(), null),
   /** The time until which the server holds the note. */
   deliverAt: introduceField(2, instantSchema.optional()),
+  /** The elements of the shared canvas that the note shows. They leave the canvas, and the note is `isJoint`. */
+  canvasElementIds: introduceField(2, canvasElementIdsSchema.optional()),
 });
 
 export type NoteOptions = z.infer<typeof noteOptionsSchema>;

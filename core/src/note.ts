@@ -57,6 +57,10 @@ export const createNoteSchema = noteContentSchema
   .refine(({ kind, overlayKey }) => kind === "photo" || overlayKey === undefined, {
     path: ["overlayKey"],
     message: "Expected no overlay for a drawing",
+  })
+  .refine(({ canvasElementIds, kind, deliverAt }) => !canvasElementIds || (kind === "drawing" && !deliverAt), {
+    path: ["canvasElementIds"],
+    message: "Expected a drawing without deliverAt",
   });
 
 export const noteReactionSchema = z
@@ -105,6 +109,8 @@ const noteMetadataSchema = z.object({
   /** The time of the latest change to `comment`, including its removal. */
   commentedAt: instantSchema.nullable().default(null),
   replyToId: z.string().nullable().default(null),
+  /** True for a note that was sent from the shared canvas. */
+  isJoint: z.boolean().default(false),
   /** The server's time of receipt; strictly increasing within a couple. */
   createdAt: instantSchema,
   deletedAt: z.null(),

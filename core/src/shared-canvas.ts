@@ -41,6 +41,8 @@ export const canvasOperationSchema = z.object({
 export const canvasElementIdsSchema = z.array(idSchema).min(1).max(MAX_CANVAS_ELEMENT_COUNT);
 
 export const writeCanvasSchema = z.object({
+  /** Keeps what was drawn offline for one partner from reaching a later one. */
+  coupleId: idSchema,
   operations: z
     .array(canvasOperationSchema)
     .min(1)
@@ -79,6 +81,7 @@ export const canvasStatusSchema = z.object({
 
 export type ElementContent = z.infer<typeof elementContentSchema>;
 export type CanvasOperation = z.infer<typeof canvasOperationSchema>;
+export type WriteCanvasRequest = z.infer<typeof writeCanvasSchema>;
 export type CanvasElement = z.infer<typeof canvasElementSchema>;
 export type CanvasChanges = z.infer<typeof canvasChangesSchema>;
 export type CanvasStatus = z.infer<typeof canvasStatusSchema>;

@@ -9,7 +9,7 @@ import { reportUnexpectedError } from "@/services/errors/errors";
 
 export type SendStatus = "idle" | "sending" | "failed";
 
-/** `sendNote` captures the draft, queues it and returns to Home. */
+/** `sendNote` captures the draft, queues it and, except on the shared canvas, returns to Home. */
 export function useSendNote(editor: NoteEditor): {
   status: SendStatus;
   sendNote: (options?: NoteOptions) => Promise<void>;
@@ -34,7 +34,7 @@ export function useSendNote(editor: NoteEditor): {
       const isQueued = await editor.sendNote(captureDraft, options).finally(() => (isSendingRef.current = false));
       if (!isQueued) return setStatus("idle");
       playHaptic("success");
-      navigation.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));
+      if (!editor.isShared) navigation.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));
     } catch (error) {
       reportUnexpectedError(error);
       playHaptic("warning");

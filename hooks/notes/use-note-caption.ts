@@ -6,18 +6,20 @@ import { formatPastInstant } from "@/services/formatting/format-time";
 import { formatNoteLabel } from "@/services/notes/note-labels";
 import type { ListedNote } from "@/services/notes/note-list";
 
-type NoteCaption = { isOwn: boolean; senderName: string; time: string; accessibleName: string };
+type NoteCaption = { isOwn: boolean; senderName: string; authorLabel: string; time: string; accessibleName: string };
 
 /** `clock` is a parameter so that a list needs one timer, not one per note. */
 export function useNoteCaption(note: ListedNote, clock: ClockReading): NoteCaption {
   const { user, couple } = useCouple();
   const isOwn = note.senderId === user.id;
   const partnerName = couple.partner.displayName;
+  const senderName = isOwn ? t("notes.you") : partnerName;
   const time = formatPastInstant(note.createdAt, clock);
   return {
     isOwn,
     time,
-    senderName: isOwn ? t("notes.you") : partnerName,
+    senderName,
+    authorLabel: note.isJoint ? t("together.byYouBoth") : senderName,
     accessibleName: formatNoteLabel(note, isOwn ? null : partnerName, time),
   };
 }

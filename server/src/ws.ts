@@ -1,4 +1,4 @@
-import { PUSH_PATH, REALTIME_PATH } from "@lovesprig/core";
+import { CANVAS_SOCKET_PATH, PUSH_PATH, REALTIME_PATH } from "@lovesprig/core";
 import { type IncomingMessage, STATUS_CODES } from "node:http";
 import type { Duplex } from "node:stream";
 import { type WebSocket, WebSocketServer } from "ws";
@@ -8,12 +8,13 @@ import type { Context } from "./lib/context";
 import type { SocketChannel } from "./lib/realtime/ClientConnection";
 import type { RealtimeHub } from "./lib/realtime/RealtimeHub";
 
-/** Clients send only control frames. */
+/** Clients send only control frames and touch frames. */
 const MAX_INCOMING_PAYLOAD_BYTES = 1024;
 
 const CHANNEL_BY_PATH = new Map<string, SocketChannel>([
   [REALTIME_PATH, "realtime"],
   [PUSH_PATH, "push"],
+  [CANVAS_SOCKET_PATH, "canvas"],
 ]);
 
 export type SocketTokenReader = (request: IncomingMessage) => string | null | undefined;

@@ -1,9 +1,11 @@
 import {
+  canvasStatusSchema,
   getUtf8ByteLength,
   milestoneSchema,
   plantSchema,
   profileSchema,
   scheduleSchema,
+  type CanvasStatus,
   type Profile,
 } from "@lovesprig/core";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
@@ -27,11 +29,23 @@ const deviceDataSchema = z.object({
   plant: plantSchema.nullable().catch(null),
   milestones: z.array(milestoneSchema).nullable().catch(null),
   schedule: scheduleSchema.nullable().catch(null),
+  /** A stored presence is out of date. */
+  canvas: canvasStatusSchema
+    .transform((status): CanvasStatus => ({ ...status, isPartnerPresent: false }))
+    .nullable()
+    .catch(null),
 });
 export type DeviceData = z.infer<typeof deviceDataSchema>;
 export type Resource = keyof DeviceData;
 
-const EMPTY_DEVICE_DATA: DeviceData = { profile: null, feed: null, plant: null, milestones: null, schedule: null };
+const EMPTY_DEVICE_DATA: DeviceData = {
+  profile: null,
+  feed: null,
+  plant: null,
+  milestones: null,
+  schedule: null,
+  canvas: null,
+};
 export const RESOURCES = Object.keys(EMPTY_DEVICE_DATA) as readonly Resource[];
 
 export function getResourceQueryKey(resource: Resource): QueryKey {

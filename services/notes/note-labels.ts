@@ -18,7 +18,7 @@ export function getNoteStatus(note: ListedNote): NoteStatus {
 
 /** The accessible name of a note. Texts are read from top to bottom, then each kind of sticker. `senderName` is null for the user's own. */
 export function formatNoteLabel(
-  { kind, texts, stickers, description }: ListedNote,
+  { kind, texts, stickers, description, isJoint }: ListedNote,
   senderName: string | null,
   time: string,
 ): string {
@@ -28,5 +28,7 @@ export function formatNoteLabel(
   );
   const summary =
     senderName === null ? t(`notes.ownLabel.${kind}`, { time }) : t(`notes.partnerLabel.${kind}`, { senderName, time });
-  return [summary, ...quotedTexts, ...stickerLabels, description].filter(Boolean).join(". ");
+  return [isJoint ? t("together.noteLabel", { time }) : summary, ...quotedTexts, ...stickerLabels, description]
+    .filter(Boolean)
+    .join(". ");
 }

@@ -15,6 +15,7 @@ export function convertOutboxEntry(outboxEntry: OutboxEntry, senderId: string): 
     createdAt: outboxEntry.queuedAt,
     ...INITIAL_REACTION_STATE,
     replyToId: outboxEntry.replyToId ?? null,
+    isJoint: outboxEntry.canvasElementIds !== undefined,
     outboxEntry,
   };
 }

@@ -105,7 +105,8 @@ export class OutboxStore {
         failureReason: null,
         renderKey: null,
         imageKey: null,
-        hasDraft: true,
+        // A note of the shared canvas leaves the private draft as it is.
+        hasDraft: !draft.canvasElementIds,
       };
       await this.writeEntry(entry);
       // The note is now durable. Reporting a failure from here on would make the user send it twice.

@@ -23,6 +23,8 @@ type SignalEvent = Exclude<RealtimeEvent, { note: Note } | { plant: Plant }>;
 const STALE_RESOURCES_BY_EVENT: Record<SignalEvent["type"], readonly Resource[]> = {
   "note.deleted": ["feed"],
   "schedule.updated": ["schedule"],
+  "canvas.updated": ["canvas"],
+  "canvas.invited": ["canvas"],
   "milestones.updated": ["milestones"],
   "couple.created": RESOURCES,
   "couple.updated": ["profile"],

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { REQUEST_TIMEOUT_MS } from "@/services/api/HttpClient";
 import { getBackoffDelayMs } from "@/services/async/backoff";
-import type { Platform, Socket, SocketAddress } from "@/services/platform";
+import type { DuplexSocket, Platform, SocketAddress } from "@/services/platform";
 
 const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 /** A restart closes every client's socket at once, so their first attempts are spread over this time. */
@@ -27,14 +27,16 @@ type ReconnectingSocketOptions = {
   onEvent: (frame: Frame) => void;
   /** The handshake failed or the token was revoked. A socket does not expose the status, so a request must find out. */
   onRefusal: (failureCount: number) => void;
+  /** A connection that was ready has ended. */
+  onDisconnect?: () => void;
 };
 
 /** Holds a connection while the device is online. A missed heartbeat reconnects, because a half-open socket never closes. */
 export function openReconnectingSocket(
   { openSocket, connectivity }: SocketPlatform,
-  { address, heartbeatIntervalMs, onReady, onEvent, onRefusal }: ReconnectingSocketOptions,
-): Socket {
-  let activeSocket: Socket | null = null;
+  { address, heartbeatIntervalMs, onReady, onEvent, onRefusal, onDisconnect }: ReconnectingSocketOptions,
+): DuplexSocket {
+  let activeSocket: DuplexSocket | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isReady = false;
@@ -47,6 +49,7 @@ export function openReconnectingSocket(
   function closeSocket(): void {
     const socket = activeSocket;
     activeSocket = null;
+    if (isReady) onDisconnect?.();
     isReady = false;
     clearTimeout(timer);
     socket?.close();
@@ -80,7 +83,7 @@ export function openReconnectingSocket(
   function connectSocket(): void {
     closeSocket();
     if (!connectivity.isOnline()) return;
-    const socket: Socket = openSocket(address, {
+    const socket: DuplexSocket = openSocket(address, {
       onMessage: (data) => socket === activeSocket && handleMessage(data),
       onClose: (closeCode) => socket === activeSocket && handleFailure(closeCode),
     });
@@ -91,6 +94,7 @@ export function openReconnectingSocket(
   const unsubscribe = connectivity.subscribe(connectSocket);
   connectSocket();
   return {
+    send: (data) => void (isReady && activeSocket?.send(data)),
     close: () => {
       unsubscribe();
       closeSocket();

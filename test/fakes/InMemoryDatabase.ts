@@ -36,6 +36,8 @@ import { randomUUID } from "node:crypto";
 import { ApiError } from "@/services/errors/errors";
 import type { Bytes } from "@/services/platform";
 
+import { InMemoryCanvas } from "./InMemoryCanvas";
+
 export type NoteRecord = { note: Note | Tombstone; senderId: string; strokes: Stroke[]; revision: number };
 
 type NoteFields = Partial<CreateNoteRequest & Pick<Note, "createdAt">>;
@@ -50,6 +52,7 @@ export type CoupleRecord = {
   notes: Map<string, NoteRecord>;
   scheduledNotes: Map<string, { note: ScheduledNote; sender: User; fields: NoteFields }>;
   milestones: Map<string, Milestone>;
+  canvas: InMemoryCanvas;
 };
 
 export function throwApiError(code: ErrorCode, message: string = code): never {
@@ -122,6 +125,7 @@ export class InMemoryDatabase {
       notes: new Map(),
       scheduledNotes: new Map(),
       milestones: new Map(),
+      canvas: new InMemoryCanvas(members, this.publishEvents),
     });
     for (const member of members) {
       member.coupleId = id;
@@ -205,6 +209,7 @@ export class InMemoryDatabase {
       strokes = [{ color: "#E5322D", width: 12, points: [[0.5, 0.5]] }],
       sentAt,
       replyToId = null,
+      canvasElementIds,
       ...overrides
     } = fields;
     const content = { ...createEmptyContent("drawing"), ...overrides, strokes };
@@ -220,6 +225,7 @@ export class InMemoryDatabase {
 
       ...INITIAL_REACTION_STATE,
       replyToId,
+      isJoint: canvasElementIds !== undefined,
       createdAt: new Date(Math.max(Date.now(), new Date(couple.plant.lastNoteAt ?? 0).getTime() + 1)).toISOString(),
       deletedAt: null,
       ...overrides,
@@ -232,6 +238,7 @@ export class InMemoryDatabase {
     const couple = this.getCoupleRecord(sender);
     const { note, strokes, sentAt } = this.buildNote(sender, fields);
     couple.notes.set(note.id, { note, senderId: sender.id, strokes, revision: ++couple.revision });
+    if (fields.canvasElementIds) couple.canvas.closeElements(sender, fields.canvasElementIds, note.id);
     couple.plant = applyNote(
       couple.plant,
       sender,

@@ -1,8 +1,10 @@
 import {
+  CANVAS_SOCKET_PATH,
   PUSH_HEARTBEAT_INTERVAL_MS,
   PUSH_PATH,
   REALTIME_HEARTBEAT_INTERVAL_MS,
   requiresPush,
+  touchFrameSchema,
   type ErrorCode,
   type RealtimeEvent,
   type User,
@@ -44,6 +46,7 @@ export type Fault = {
 type Connection = {
   user: User;
   isPush: boolean;
+  isCanvas: boolean;
   isSilent: boolean;
   sendFrame: (frame: object) => void;
   disconnect: (closeCode?: number) => void;
@@ -116,18 +119,21 @@ export class InMemoryServer {
     const session = isPush
       ? [...sessionsByToken.values()].find(({ pushToken }) => pushToken === token)
       : sessionsByToken.get(token);
-    if (!session) {
+    const isCanvas = url.endsWith(CANVAS_SOCKET_PATH);
+    if (!session || (isCanvas && !session.user.coupleId)) {
       void Promise.resolve(undefined).then(onClose);
-      return { close: () => {} };
+      return { close: () => {}, send: () => {} };
     }
     const connection: Connection = {
       user: session.user,
       isPush,
+      isCanvas,
       isSilent: false,
       sendFrame: (frame) =>
         void (connection.isSilent || Promise.resolve(JSON.stringify(frame, this.jsonReplacer)).then(onMessage)),
       disconnect: (closeCode) => {
         clearInterval(heartbeatTimer);
+        endVisit?.();
         if (this.connections.delete(connection)) void Promise.resolve(closeCode).then(onClose);
       },
     };
@@ -137,12 +143,17 @@ export class InMemoryServer {
     );
     this.connections.add(connection);
     connection.sendFrame({ type: "ready" });
-    return { close: connection.disconnect };
+    const canvas = isCanvas ? this.database.getCoupleRecord(session.user).canvas : null;
+    const endVisit = canvas?.startVisit(session.user, connection.sendFrame);
+    return {
+      close: connection.disconnect,
+      send: (data) => canvas?.relayFrame(session.user, touchFrameSchema.parse(JSON.parse(data))),
+    };
   };
 
   private publishEvents(members: readonly User[], events: RealtimeEvent[]) {
-    for (const { user, isPush, sendFrame } of this.connections) {
-      if (!members.includes(user)) continue;
+    for (const { user, isPush, isCanvas, sendFrame } of this.connections) {
+      if (isCanvas || !members.includes(user)) continue;
       if (!isPush) events.forEach((event) => sendFrame(event));
       else if (events.some((event) => requiresPush(event, user.id))) sendFrame({ type: "push" });
     }

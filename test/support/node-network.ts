@@ -13,7 +13,10 @@ export function createNodeNetwork(url: string): Network {
       socket.on("close", onClose);
       // ws emits `close` after every `error`.
       socket.on("error", () => {});
-      return { close: () => socket.terminate() };
+      return {
+        close: () => socket.terminate(),
+        send: (data) => void (socket.readyState === socket.OPEN && socket.send(data)),
+      };
     },
   };
 }

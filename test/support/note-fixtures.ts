@@ -20,6 +20,7 @@ export function buildNote(overrides: Partial<Note> = {}): Note {
     comment: null,
     commentedAt: null,
     replyToId: null,
+    isJoint: false,
     createdAt: INSTANT,
     deletedAt: null,
     ...overrides,

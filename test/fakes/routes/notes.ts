@@ -93,6 +93,8 @@ function createNote(
       const upload = database.mediaByKey.get(key);
       return upload?.coupleId === couple.id && !upload.isClaimed ? upload : throwApiError("MEDIA_NOT_FOUND");
     });
+  const sentNoteId = fields.canvasElementIds && couple.canvas.findSentNoteId(fields.canvasElementIds);
+  if (sentNoteId) return [200, { note: couple.notes.get(sentNoteId)!.note, plant: database.getPlant(user) }];
   for (const upload of uploads) upload.isClaimed = true;
   // Concatenation stands in for composition.
   const renderKey =
@@ -146,5 +148,6 @@ export const NOTES_ROUTES: SessionRoutes = {
       return void database.cancelledNoteIds.add(id);
     if (database.getNoteRecord(user, id).senderId !== user.id) throwApiError("NOT_SENDER");
     database.deleteNote(user, id);
+    database.getCoupleRecord(user).canvas.releaseElements(user, id, deleteNoteQuerySchema.parse(query).cancel);
   },
 };

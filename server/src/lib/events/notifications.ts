@@ -1,6 +1,6 @@
-import type { RealtimeEvent } from "@lovesprig/core";
+import type { CanvasChanges, CanvasFrame, RealtimeEvent } from "@lovesprig/core";
 
-import { queryRows, type Transaction } from "../../db";
+import { queryRows, type Queryable, type Transaction } from "../../db";
 
 export const NOTIFICATION_CHANNEL = "lovesprig_events";
 /** PostgreSQL refuses a NOTIFY payload of this size or more. */
@@ -16,7 +16,12 @@ export type NoteReference = {
 
 export type Delivery = { userIds: string[]; events: (RealtimeEvent | NoteReference)[] };
 export type Revocation = { userId: string; tokenHash: string };
-export type Notification = ({ kind: "delivery" } & Delivery) | ({ kind: "revocation" } & Revocation);
+/** A frame for the canvas sockets at an address from `formatCanvasAddress`. */
+export type CanvasMessage = [address: string, frame: CanvasFrame];
+export type Notification =
+  | ({ kind: "delivery" } & Delivery)
+  | ({ kind: "revocation" } & Revocation)
+  | { kind: "canvas"; messages: CanvasMessage[] };
 
 type Recipients = { memberIds: string[] };
 
@@ -31,6 +36,52 @@ export function serializeDelivery({ memberIds }: Recipients, events: RealtimeEve
   const payload = JSON.stringify(notification);
   if (Buffer.byteLength(payload) < PAYLOAD_LIMIT_BYTES) return payload;
   return JSON.stringify({ ...notification, events: events.map(replaceNoteWithReference) });
+}
+
+/** Includes the couple, so that a frame of a former partner reaches no later canvas. */
+export function formatCanvasAddress(coupleId: string, userId: string): string {
+  return `${coupleId}/${userId}`;
+}
+
+/** Packs `messages`, in order, into as few NOTIFY payloads as possible. Each must be ASCII, and fit in one. */
+export function serializeCanvasMessages(messages: readonly CanvasMessage[]): string[] {
+  const [prefix, suffix] = ['{"kind":"canvas","messages":[', "]}"];
+  const payloads: string[] = [];
+  for (const message of messages) {
+    const json = JSON.stringify(message);
+    const payload = payloads.at(-1);
+    if (payload && payload.length + json.length + suffix.length + 1 < PAYLOAD_LIMIT_BYTES)
+      payloads[payloads.length - 1] = `${payload},${json}`;
+    else payloads.push(prefix + json);
+  }
+  return payloads.map((payload) => payload + suffix);
+}
+
+/** The partner gets the elements if they fit in the payload. The author, who has them, gets only the revision. */
+export function serializeCanvasChanges(
+  coupleId: string,
+  authorId: string,
+  partnerId: string,
+  changes: CanvasChanges | Pick<CanvasChanges, "revision">,
+): string {
+  const revisionFrame: CanvasFrame = { type: "revision", revision: changes.revision };
+  const serializeFrames = (partnerFrame: CanvasFrame): string =>
+    JSON.stringify({
+      kind: "canvas",
+      messages: [
+        [formatCanvasAddress(coupleId, authorId), revisionFrame],
+        [formatCanvasAddress(coupleId, partnerId), partnerFrame],
+      ],
+    } satisfies Notification);
+  const payload = "elements" in changes && serializeFrames({ type: "changes", ...changes });
+  return payload && Buffer.byteLength(payload) < PAYLOAD_LIMIT_BYTES ? payload : serializeFrames(revisionFrame);
+}
+
+export async function publishPayloads(database: Queryable, payloads: string[]): Promise<void> {
+  await queryRows(database, "SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload", [
+    NOTIFICATION_CHANNEL,
+    payloads,
+  ]);
 }
 
 /** Delivers `events` if and when `transaction` commits. */
@@ -48,8 +99,5 @@ export async function publishRevocations(transaction: Transaction, revocations: 
   const payloads = revocations.map((revocation) =>
     JSON.stringify({ kind: "revocation", ...revocation } satisfies Notification),
   );
-  await queryRows(transaction, "SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload", [
-    NOTIFICATION_CHANNEL,
-    payloads,
-  ]);
+  await publishPayloads(transaction, payloads);
 }

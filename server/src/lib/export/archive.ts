@@ -18,7 +18,7 @@ async function* renderData(source: ExportSource, missingFiles: ReadonlySet<strin
   const { member, exportedAt, plant, milestones } = source;
   const couple = serializeCouple(member, exportedAt);
   const summary = { exportedAt, user: member.user, couple, plant, milestones, missingFiles: [...missingFiles] };
-  yield `${stringifyUnclosed(summary)},"notes":[`;
+  yield `${stringifyUnclosed(summary)},"sharedCanvas":${await source.readCanvasJson()},"notes":[`;
   let separator = "\n";
   for await (const note of source.readNotes()) {
     const strokesJson = await source.readStrokesJson(note.id);

@@ -1,6 +1,7 @@
 import { getCalendarDate, type Milestone, type Note, type Plant } from "@lovesprig/core";
 
 import { queryRow } from "../../db";
+import { readCanvasJson } from "../canvas/canvas-rows";
 import type { Context } from "../context";
 import { assertCoupleActive } from "../couple/couples";
 import { listMilestones } from "../milestones/milestones";
@@ -22,6 +23,7 @@ export type ExportSource = {
   readNotes(): AsyncIterable<ExportedNote>;
   /** Returns unparsed JSON, which takes far less memory than the parsed arrays. Null for a deleted note. */
   readStrokesJson(noteId: string): Promise<string | null>;
+  readCanvasJson(): Promise<string>;
 };
 
 function addFilePaths(note: Note, timeZone: string): ExportedNote {
@@ -55,6 +57,7 @@ export async function openExportSource(context: Context, member: Member): Promis
       } while (batch.length === BATCH_SIZE);
     },
 
+    readCanvasJson: () => readCanvasJson(pool, member),
     async readStrokesJson(noteId) {
       const row = await queryRow<{ strokes: string | null }>(pool, "SELECT strokes::text FROM notes WHERE id = $1", [
         noteId,

@@ -52,8 +52,8 @@ const INSERT_NOTE = `
     WHERE id = $2 AND xmin = $13::xid RETURNING revision, last_note_ordinal
   ), inserted AS (
     INSERT INTO notes (id, couple_id, sender_id, render_key, image_key, kind, strokes, texts, background_style,
-                       description, created_at, byte_size, additional_content, reply_to_id, revision, ordinal)
-    SELECT $1, $2, $3, $17, $5, $6, $7, $8, $9, $10, $11, $15, $16, $18, revision, last_note_ordinal FROM couple
+                       description, created_at, byte_size, additional_content, reply_to_id, is_joint, revision, ordinal)
+    SELECT $1, $2, $3, $17, $5, $6, $7, $8, $9, $10, $11, $15, $16, $18, $19, revision, last_note_ordinal FROM couple
   ), claimed AS (
     UPDATE media SET note_id = $1 WHERE key IN ($4, $5) AND EXISTS (SELECT FROM couple)
   ), composed AS (
@@ -108,7 +108,15 @@ export async function validateNote(
   database: Queryable,
   { clock, config }: Context,
   { user, couple }: Member,
-  { strokes, sentAt: _sentAt, deliverAt: _deliverAt, overlayKey, replyToId = null, ...fields }: CreateNoteRequest,
+  {
+    strokes,
+    sentAt: _sentAt,
+    deliverAt: _deliverAt,
+    overlayKey,
+    replyToId = null,
+    canvasElementIds,
+    ...fields
+  }: CreateNoteRequest,
 ): Promise<Validation> {
   if (fields.coupleId !== couple.id) throw new ApiError("COUPLE_MISMATCH", `coupleId: Expected ${couple.id}`);
   const renderKey = fields.renderKey ?? randomUUID();
@@ -134,6 +142,7 @@ export async function validateNote(
     senderId: user.id,
     ...INITIAL_REACTION_STATE,
     replyToId,
+    isJoint: canvasElementIds !== undefined,
     createdAt: now.toISOString(),
     deletedAt: null,
   };
@@ -179,6 +188,7 @@ export async function insertNote(
     stringifyAdditionalContent(note),
     note.renderKey,
     note.replyToId,
+    note.isJoint,
   ]).catch((error: unknown) => rethrowInsertError(error, note.id));
   return row && { note, plant, isCreated: true };
 }

@@ -16,7 +16,7 @@ function formatInstantSql(column: string): string {
 export const NOTE_COLUMNS = `
   id, couple_id AS "coupleId", sender_id AS "senderId", kind, texts, image_key AS "imageKey",
   render_key AS "renderKey", background_style AS "backgroundStyle", description,
-  additional_content AS "additionalContent", reply_to_id AS "replyToId", comment,
+  additional_content AS "additionalContent", reply_to_id AS "replyToId", is_joint AS "isJoint", comment,
   ${formatInstantSql("commented_at")} AS "commentedAt", ${formatInstantSql("liked_at")} AS "likedAt",
   ${formatInstantSql("seen_at")} AS "seenAt", liked, ${formatInstantSql("created_at")} AS "createdAt",
   ${formatInstantSql("deleted_at")} AS "deletedAt"`;

@@ -4,6 +4,7 @@ import { assertNoteUnlocked, findNoteRow } from "./notes";
 import { deleteScheduledNote } from "./scheduled-rows";
 import { queryRows } from "../../db";
 import { ApiError, createNotFoundError } from "../../errors";
+import { releaseSentElements } from "../canvas/canvas-writes";
 import type { Context } from "../context";
 import { runCoupleTransaction } from "../couple/couples";
 import { publishEvents } from "../events/notifications";
@@ -76,6 +77,7 @@ export async function deleteNote(
     if (note.deletedAt) return [];
 
     await queryRows(transaction, REPLACE_WITH_TOMBSTONE, [couple.id, noteId, context.clock.getNow()]);
+    await releaseSentElements(transaction, member, noteId, cancel);
     await publishEvents(transaction, couple, [{ type: "note.deleted", noteId }]);
     return queueFileRemoval(transaction, "note_id = $1", [noteId]);
   });

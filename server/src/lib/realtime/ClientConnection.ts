@@ -1,4 +1,5 @@
 import {
+  type CanvasFrame,
   type ControlFrame,
   PUSH_HEARTBEAT_INTERVAL_MS,
   type PushEvent,
@@ -13,7 +14,11 @@ import type { WebSocket } from "ws";
 export const MAX_BUFFERED_BYTES = 1024 * 1024;
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 
-const HEARTBEAT_INTERVAL_MS_BY_CHANNEL = { realtime: REALTIME_HEARTBEAT_INTERVAL_MS, push: PUSH_HEARTBEAT_INTERVAL_MS };
+const HEARTBEAT_INTERVAL_MS_BY_CHANNEL = {
+  realtime: REALTIME_HEARTBEAT_INTERVAL_MS,
+  push: PUSH_HEARTBEAT_INTERVAL_MS,
+  canvas: REALTIME_HEARTBEAT_INTERVAL_MS,
+};
 
 export type SocketChannel = keyof typeof HEARTBEAT_INTERVAL_MS_BY_CHANNEL;
 export type CloseReason = keyof typeof SOCKET_CLOSE_CODES;
@@ -37,7 +42,7 @@ export class ClientConnection {
     socket.on("close", () => clearInterval(timer));
   }
 
-  sendFrame(frame: ControlFrame | RealtimeEvent | PushEvent): void {
+  sendFrame(frame: ControlFrame | RealtimeEvent | PushEvent | CanvasFrame): void {
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
     else this.socket.send(JSON.stringify(frame));
   }

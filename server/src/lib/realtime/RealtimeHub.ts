@@ -3,12 +3,14 @@ import type { WebSocket } from "ws";
 
 import { ApiError, createUnauthorizedError, describeError } from "../../errors";
 import type { Context } from "../context";
+import { CanvasRelay } from "./CanvasRelay";
 import { ClientConnection, type CloseReason, type SocketChannel } from "./ClientConnection";
 import { NotificationListener } from "./NotificationListener";
 import type { Delivery, Revocation } from "../events/notifications";
 import { findNoteRow } from "../notes/notes";
 import { hashSecret } from "../security/secrets";
 import { authenticateToken } from "../users/sessions";
+import { assertPaired, isPaired, type Account } from "../users/users";
 
 const MAX_SOCKETS_PER_USER = 10;
 
@@ -26,11 +28,16 @@ export class RealtimeHub {
   private readonly lastDeliveryByUserId = new Map<string, Promise<void>>();
   private readonly pendingHandshakes = new Set<PendingHandshake>();
   private readonly listener: NotificationListener;
+  private readonly canvasRelay: CanvasRelay;
 
   constructor(private readonly context: Context) {
+    this.canvasRelay = new CanvasRelay(context);
     this.listener = new NotificationListener(context.config.databaseUrl, context.logger, {
-      onNotification: (notification) =>
-        notification.kind === "delivery" ? this.enqueueDelivery(notification) : this.revokeToken(notification),
+      onNotification: (notification) => {
+        if (notification.kind === "delivery") this.enqueueDelivery(notification);
+        else if (notification.kind === "canvas") this.canvasRelay.deliverMessages(notification.messages);
+        else this.revokeToken(notification);
+      },
       // Notifications are lost while disconnected. Closing the sockets makes clients reconnect and catch up.
       onDisconnect: () => this.closeAllSockets("unavailable"),
     });
@@ -43,6 +50,7 @@ export class RealtimeHub {
   async stop(): Promise<void> {
     await this.listener.stop();
     this.closeAllSockets("shutdown");
+    await this.canvasRelay.stop();
   }
 
   assertListening(): void {
@@ -61,7 +69,8 @@ export class RealtimeHub {
     try {
       const session = await authenticateToken(this.context, channel === "push" ? "push" : "session", token);
       if (handshake.rejection) throw handshake.rejection;
-      upgrade((socket) => this.addSocket(socket, channel, session.user.id, session.tokenHash));
+      if (channel === "canvas") assertPaired(session);
+      upgrade((socket) => this.addSocket(socket, channel, session, session.tokenHash));
     } finally {
       this.pendingHandshakes.delete(handshake);
     }
@@ -71,12 +80,14 @@ export class RealtimeHub {
     return this.connectionsByUserId.get(userId) ?? [];
   }
 
-  private addSocket(socket: WebSocket, channel: SocketChannel, userId: string, tokenHash: string): void {
+  private addSocket(socket: WebSocket, channel: SocketChannel, account: Account, tokenHash: string): void {
+    const userId = account.user.id;
     const connection = new ClientConnection(socket, channel, tokenHash);
     const connections = [...this.getConnections(userId), connection];
     this.connectionsByUserId.set(userId, connections);
     socket.on("close", () => this.removeConnection(userId, connection));
     this.closeConnections(userId, "replaced", connections.slice(0, -MAX_SOCKETS_PER_USER));
+    if (channel === "canvas" && isPaired(account)) this.canvasRelay.addSocket(socket, connection, account);
     connection.sendFrame({ type: "ready" });
   }
 
@@ -141,9 +152,11 @@ export class RealtimeHub {
 
   private sendEvents(userId: string, events: RealtimeEvent[]): void {
     const shouldPush = events.some((event) => requiresPush(event, userId));
+    const isDissolved = events.some(({ type }) => type === "couple.dissolved");
     for (const connection of this.getConnections(userId)) {
       if (connection.channel === "realtime") for (const event of events) connection.sendFrame(event);
-      else if (shouldPush) connection.sendFrame({ type: "push" });
+      else if (connection.channel === "push" && shouldPush) connection.sendFrame({ type: "push" });
+      else if (connection.channel === "canvas" && isDissolved) this.closeConnections(userId, "revoked", [connection]);
     }
   }
 }

@@ -15,6 +15,7 @@ const RATE_LIMITS = {
   credentialFailuresByAddress: { maxCount: 100, windowMs: FAILURE_WINDOW_MS },
   accountsByAddress: { maxCount: 20, windowMs: HOUR_MS },
   uploadsByUser: { maxCount: 600, windowMs: HOUR_MS },
+  canvasWritesByUser: { maxCount: 600, windowMs: MINUTE_MS },
   exportsByUser: { maxCount: 5, windowMs: HOUR_MS },
 };
 
