@@ -17,12 +17,16 @@ import { startSyncTriggers } from "./realtime/sync-triggers";
 import { ScheduleService } from "./schedule/ScheduleService";
 import { createNotePrefetcher } from "./sync/prefetch-notes";
 import { SyncService } from "./sync/SyncService";
+import { CanvasInvitations } from "./together/CanvasInvitations";
+import { CanvasService } from "./together/CanvasService";
 import { updateWidgetCredential } from "./widgets/widget-credential";
 import { WidgetPublisher } from "./widgets/WidgetPublisher";
 
 export type Services = ServiceContext & {
   account: AccountService;
   appLock: AppLock;
+  canvas: CanvasService;
+  canvasInvitations: CanvasInvitations;
   couple: CoupleService;
   invitations: InvitationService;
   language: LanguageService;
@@ -57,10 +61,15 @@ export function createServices(platform: Platform): Services {
     createNotePrefetcher(context, () => sync.loadOlderNotes()),
     async () => void account.revocationTask.requestRun(),
     async () => schedule.updateRefreshTimer(),
+    () => canvas.uploadChanges(),
+    async () => canvas.updatePresenceTimer(),
+    () => canvasInvitations.announceInvitation(),
   ]);
   const account: AccountService = new AccountService(context, sync);
   const milestones: MilestoneService = new MilestoneService(context.api, context.preferences, sync);
   const schedule: ScheduleService = new ScheduleService(context, sync);
+  const canvas: CanvasService = new CanvasService(context, sync);
+  const canvasInvitations = new CanvasInvitations(context);
   const couple = new CoupleService(context, sync);
   const invitations = new InvitationService(context, account, couple);
   const appLock = new AppLock(context);
@@ -70,6 +79,8 @@ export function createServices(platform: Platform): Services {
     sync,
     account,
     appLock,
+    canvas,
+    canvasInvitations,
     couple,
     invitations,
     language,
@@ -83,6 +94,7 @@ export function createServices(platform: Platform): Services {
       stopSyncTriggers();
       sync.stop();
       schedule.stop();
+      canvas.stop();
       appLock.stop();
       language.stop();
       account.revocationTask.stop();

@@ -1,6 +1,7 @@
 import { healthSchema } from "@lovesprig/core";
 
 import { AccountApi } from "./AccountApi";
+import { CanvasApi } from "./CanvasApi";
 import { CoupleApi } from "./CoupleApi";
 import { HttpClient } from "./HttpClient";
 import { MediaApi } from "./MediaApi";
@@ -17,6 +18,7 @@ export class ApiClient extends HttpClient {
   readonly media = new MediaApi(this);
   readonly notes = new NotesApi(this);
   readonly schedule = new ScheduleApi(this);
+  readonly canvas = new CanvasApi(this);
   readonly plant = new PlantApi(this);
   readonly milestones = new MilestonesApi(this);
   readonly premium = new PremiumApi(this);

@@ -25,6 +25,11 @@ const PRIVATE_TEXT = "only for the two of us";
 const [owner, partner] = await createCouple(server, { displayName: PRIVATE_TEXT });
 const noteBody = await prepareNote(owner, { texts: [createNoteText(PRIVATE_TEXT)] });
 const milestoneBody = createMilestoneBody({ title: PRIVATE_TEXT });
+const canvasBody = {
+  coupleId: owner.coupleId,
+  operations: [{ id: noteBody.id, version: 1, content: { texts: noteBody.texts } }],
+};
+await callApi(owner, "POST /canvas/operations", canvasBody);
 await callApi(owner, "POST /notes", noteBody);
 await callApi(owner, "POST /milestones", milestoneBody);
 await callApi(owner, "PUT /plant", { name: PRIVATE_TEXT });
@@ -70,6 +75,11 @@ const PRIVATE_ROUTES = [
       body: { ...noteBody, deliverAt: new Date().toISOString() },
     },
     { route: "GET /notes/scheduled", outcome: "200" },
+    { route: "GET /canvas", outcome: "200" },
+    { route: "GET /canvas/status", outcome: "200" },
+    { route: "POST /canvas/operations", outcome: "409 COUPLE_MISMATCH", body: canvasBody },
+    { route: "POST /canvas/clear", outcome: "204", body: { elementIds: [noteBody.id] } },
+    { route: "POST /canvas/invitation", outcome: "204" },
     { route: "GET /notes/latest", outcome: "200" },
     { route: "GET /notes/:id", outcome: "404 NOT_FOUND" },
     { route: "PATCH /notes/:id", outcome: "404 NOT_FOUND", body: { liked: true } },

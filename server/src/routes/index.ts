@@ -2,6 +2,7 @@ import type { RequestHandler, Router } from "express";
 
 import { createAuthRouter } from "./auth";
 import { createBillingRouter } from "./billing";
+import { createCanvasRouter } from "./canvas";
 import { createCoupleRouter, createInvitesRouter, createPairRouter, createUnpairRouter } from "./couple";
 import { createExportRouter } from "./export";
 import { createHealthRouter } from "./health";
@@ -15,10 +16,10 @@ import { createWidgetRouter } from "./widget";
 import type { Context } from "../lib/context";
 import type { RealtimeHub } from "../lib/realtime/RealtimeHub";
 import {
-  type AdmissionRule,
   createAdmissionGuard,
   createDatabaseGuard,
   createPermitGuard,
+  type AdmissionRule,
 } from "../middleware/admission";
 import { createAuthenticator, requireCouple } from "../middleware/authentication";
 
@@ -30,6 +31,11 @@ const ADMISSION_RULES: Record<string, AdmissionRule[]> = {
     ["post", "/", "note"],
     ["post", "/scheduled", "note"],
     ["get", "/:id", "download"],
+  ],
+  "/canvas": [
+    ["get", "/", "download"],
+    ["post", "/operations", "note"],
+    ["post", "/clear", "note"],
   ],
   "/media": [
     ["post", "/", "upload"],
@@ -63,6 +69,7 @@ export function createMounts(context: Context, hub: RealtimeHub): Mount[] {
   const memberGuards = [...userGuards, requireCouple];
   const mounts: Mount[] = [
     { path: "/notes", guards: memberGuards, router: createNotesRouter(context) },
+    { path: "/canvas", guards: memberGuards, router: createCanvasRouter(context) },
     { path: "/media", guards: memberGuards, router: createMediaRouter(context) },
     { path: "/plant", guards: memberGuards, router: createPlantRouter(context) },
     { path: "/milestones", guards: memberGuards, router: createMilestonesRouter(context) },

@@ -9,6 +9,7 @@ import {
 import { Router } from "express";
 
 import type { Context } from "../lib/context";
+import { createJointNote } from "../lib/notes/joint-notes";
 import { createNote } from "../lib/notes/note-creation";
 import { listNoteChanges, listNotePage } from "../lib/notes/note-lists";
 import { rescheduleNote, scheduleNote } from "../lib/notes/note-scheduling";
@@ -23,7 +24,9 @@ export function createNotesRouter(context: Context): Router {
   return Router()
     .post("/", parseJsonBody, async (request, response) => {
       const fields = parseInput(createNoteSchema, request.body);
-      const { note, plant, isCreated } = await createNote(context, getMember(response), fields);
+      const { note, plant, isCreated } = await (fields.canvasElementIds
+        ? createJointNote(context, getMember(response), fields, fields.canvasElementIds)
+        : createNote(context, getMember(response), fields));
       response.status(isCreated ? 201 : 200).json({ note, plant });
     })
     .get("/", async (request, response) => {

@@ -1,4 +1,5 @@
 import { ACCOUNT_ROUTES } from "./account";
+import { CANVAS_ROUTES } from "./canvas";
 import { COUPLE_ROUTES } from "./couple";
 import { MEDIA_ROUTES } from "./media";
 import { MILESTONES_ROUTES } from "./milestones";
@@ -11,6 +12,7 @@ export const SESSION_ROUTES = {
   ...COUPLE_ROUTES,
   ...MEDIA_ROUTES,
   ...NOTES_ROUTES,
+  ...CANVAS_ROUTES,
   ...PLANT_ROUTES,
   ...MILESTONES_ROUTES,
   ...PREMIUM_ROUTES,

@@ -94,6 +94,15 @@ export const REQUEST_FACTORY_BY_ROUTE: Record<string, RequestFactory> = {
     isSingleUse: true,
   }),
   "GET /notes/scheduled": () => ({}),
+  "GET /canvas": () => ({ queryNames: ["since"] }),
+  "GET /canvas/status": () => ({}),
+  "POST /canvas/operations": async (member) => {
+    const { coupleId, strokes, texts } = await prepareNote(member);
+    const operations = [{ strokes }, { texts }].map((content) => ({ id: randomUUID(), version: 1, content }));
+    return { body: { coupleId, operations }, isSingleUse: true };
+  },
+  "POST /canvas/clear": () => ({ body: { elementIds: [randomUUID()] } }),
+  "POST /canvas/invitation": () => ({}),
   "GET /notes/latest": () => ({}),
   "GET /notes/:id": async (member) => ({ parameter: (await sendNote(member)).id }),
   "PATCH /notes/:id": async (_, partner) => ({
