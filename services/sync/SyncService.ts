@@ -1,4 +1,5 @@
 import {
+  CANVAS_API_LEVEL,
   isTombstone,
   SCHEDULE_API_LEVEL,
   type Couple,
@@ -232,6 +233,9 @@ export class SyncService {
       isStale("milestones") &&
         api.milestones.listMilestones().then(({ milestones }) => cache.publishData({ milestones })),
       profile.apiLevel >= SCHEDULE_API_LEVEL && this.refreshSchedule(scope, isStale("schedule")),
+      profile.apiLevel >= CANVAS_API_LEVEL &&
+        isStale("canvas") &&
+        api.canvas.getStatus().then((canvas) => cache.publishData({ canvas })),
     ];
     // No refresh may outlive this run, even when another has failed.
     await Promise.allSettled(refreshes);
