@@ -1,3 +1,4 @@
+import { getActiveLocale } from "@lovesprig/locales";
 import DateTimePicker from "@react-native-community/datetimepicker";
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
@@ -16,6 +17,8 @@ export function DatePicker({ mode = "date", value, onChange }: DatePickerProps):
     <DateTimePicker
       {...options}
       display="spinner"
+      // Without a locale, the time wheels follow the system's 24-hour switch.
+      locale={mode === "date" ? getActiveLocale().formatTag : undefined}
       value={parseValue(value)}
       onValueChange={(_event, pickerDate) => onChange(formatValue(pickerDate))}
       style={{ alignSelf: "center", maxWidth }}
