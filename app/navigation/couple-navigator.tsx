@@ -14,6 +14,7 @@ import { ScheduledScreen } from "@/app/schedule/scheduled-screen";
 import { LanguageScreen } from "@/app/settings/language-screen";
 import { LicensesScreen } from "@/app/settings/licenses-screen";
 import { SettingsScreen } from "@/app/settings/settings-screen";
+import { SharedCanvasScreen } from "@/app/together/shared-canvas-screen";
 import { WidgetGuideScreen } from "@/app/widgets/widget-guide-screen";
 import { WidgetStyleScreen } from "@/app/widgets/widget-style-screen";
 import { CaptureHost } from "@/components/drawing/capture-host";
@@ -37,6 +38,7 @@ export function CoupleNavigator(): ReactNode {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Canvas" component={CanvasScreen} options={SLIDE_UP_OPTIONS} />
+      <Stack.Screen name="SharedCanvas" component={SharedCanvasScreen} options={SLIDE_UP_OPTIONS} />
       <Stack.Screen name="Photo" component={PhotoScreen} options={SLIDE_UP_OPTIONS} />
       {/* From iOS 26 a swipe anywhere goes back, which would compete with the pager. */}
       <Stack.Screen name="NoteViewer" component={NoteViewerScreen} options={{ fullScreenGestureEnabled: false }} />
