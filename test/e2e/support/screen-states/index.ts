@@ -8,6 +8,7 @@ import { GARDEN_STATES } from "./garden-states";
 import { HISTORY_STATES } from "./history-states";
 import { DELIVERY_STATES, FIRST_SYNC_STATES, NOTES_STATES } from "./note-states";
 import { REPLY_STATES } from "./reply-states";
+import { SCHEDULE_STATES } from "./schedule-states";
 import { PAYWALL_STATES, SETTINGS_STATES } from "./settings-states";
 import type { StateGroup } from "./state-group";
 import { TYPICAL_TEXTS, type SampleTexts } from "./texts";
@@ -23,6 +24,7 @@ export const STATE_GROUPS = [
   REPLY_STATES,
   CANVAS_STATES,
   PHOTO_STATES,
+  SCHEDULE_STATES,
   GARDEN_STATES,
   DATES_STATES,
   HISTORY_STATES,
