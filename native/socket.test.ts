@@ -42,3 +42,14 @@ it("closes again when a handshake completes after close", () => {
   expect(webSocketModule.close).toHaveBeenCalledTimes(2);
   expect(onMessage).not.toHaveBeenCalled();
 });
+
+it("sends a frame only while the socket is open", () => {
+  const { socket, emitEvent } = openTestSocket();
+  socket.send("early");
+  emitEvent("websocketOpen");
+  socket.send("open");
+  socket.close();
+  socket.send("late");
+
+  expect(webSocketModule.send.mock.calls).toEqual([["open", expect.any(Number)]]);
+});

@@ -81,7 +81,7 @@ function renderNote(
   return `<li id="note-${note.id}"><figure>
 ${renderPicture(note, senderName, missingFiles)}
 <figcaption>${note.liked ? `<span class="heart" role="img" aria-label="${t("export.album.hearted")}">♥</span>` : ""}
-<strong dir="auto">${escapeHtml(senderName)}</strong><time datetime="${note.createdAt}">${timeLabel}</time>
+<strong dir="auto">${escapeHtml(note.isJoint ? t("together.byYouBoth") : senderName)}</strong><time datetime="${note.createdAt}">${timeLabel}</time>
 ${note.texts.map(({ text }) => `<p dir="auto">${escapeHtml(text)}</p>`).join("")}
 ${note.imageFile ? renderPhotoLink(note.imageFile, missingFiles) : ""}
 ${note.replyToId ? renderOriginalLink(note.replyToId, renderedNoteIds) : ""}
