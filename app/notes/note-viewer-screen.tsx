@@ -30,10 +30,10 @@ type NoteHeaderProps = { note: ListedNote };
 
 /** Announces `note` on mount, because the screen reader's focus stays on the button that selected it. */
 function NoteHeader({ note }: NoteHeaderProps): ReactNode {
-  const { senderName, time, accessibleName } = useNoteCaption(note, useClock());
+  const { authorLabel, time, accessibleName } = useNoteCaption(note, useClock());
   const [initialName] = useState(accessibleName);
   useAnnouncement(initialName);
-  return <Header title={senderName} subtitle={time} left={<BackButton />} />;
+  return <Header title={authorLabel} subtitle={time} left={<BackButton />} />;
 }
 
 type NoteViewerProps = {

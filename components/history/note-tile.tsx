@@ -30,7 +30,7 @@ type NoteTileProps = { note: ListedNote; width: number; clock: ClockReading; onP
 
 export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: NoteTileProps): ReactNode {
   const styles = useStyles();
-  const { isOwn, senderName, accessibleName } = useNoteCaption(note, clock);
+  const { isOwn, authorLabel, accessibleName } = useNoteCaption(note, clock);
   const { isSeen, isLiked, comment } = useNoteReaction(note);
   const status = getNoteStatus(note);
   const isNew = !isOwn && !isSeen;
@@ -74,7 +74,7 @@ export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: 
       ) : (
         <View style={[styles.footer, !isOwn && styles.partnerFooter]}>
           <Text variant="label" color={isOwn ? "text" : "primary"} {...TEXT_PROPS} style={styles.senderName}>
-            {senderName}
+            {authorLabel}
           </Text>
           {isOwn && (
             <Text variant="caption" color={STATUS_APPEARANCES[status].color} {...TEXT_PROPS}>

@@ -53,7 +53,7 @@ type NoteLayerProps = {
 function NoteLayer({ note, phase, isVisible, onEntered, onReply }: NoteLayerProps): ReactNode {
   const navigation = useNavigation();
   const canReply = useCanReply(note);
-  const { isOwn, senderName, time } = useNoteCaption(note, useClock());
+  const { isOwn, senderName, authorLabel, time } = useNoteCaption(note, useClock());
   const [isLoaded, setIsLoaded] = useState(false);
   const isReady = isLoaded || phase !== "entering";
   const opacity = useSharedValue(isReady ? 1 : 0);
@@ -83,7 +83,7 @@ function NoteLayer({ note, phase, isVisible, onEntered, onReply }: NoteLayerProp
           <View style={styles.footer}>
             <View aria-hidden style={styles.labels}>
               <Text variant="bodyBold" color="primary" {...FOOTER_TEXT_PROPS} style={styles.senderName}>
-                {senderName}
+                {authorLabel}
               </Text>
               <Text variant="caption" color="textMuted" {...FOOTER_TEXT_PROPS} style={styles.time}>
                 {time}

@@ -1,3 +1,4 @@
+import { t } from "@lovesprig/locales";
 import { getFocusedRouteNameFromRoute, useNavigation, type NavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -8,9 +9,11 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from "@/constants/theme";
+import { useCouple } from "@/hooks/couple/use-couple";
 import { useIsAppUncovered } from "@/hooks/device/use-is-screen-visible";
 import type { StackRoutes } from "@/hooks/navigation/routes";
-import { useArrival, type Arrival } from "@/hooks/notes/use-arrival";
+import { useArrival } from "@/hooks/notes/use-arrival";
+import { useCanvasInvitation } from "@/hooks/together/use-shared-canvas";
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
 import { createStylesHook } from "@/hooks/ui/use-theme";
 import { useTimeout } from "@/hooks/ui/use-timeout";
@@ -21,26 +24,29 @@ const DURATION_MS = 5000;
 const THUMBNAIL_SIZE = 34;
 const HEADER_BUTTON_WIDTH = SIZES.touchTarget + SPACING.sm;
 /** On these screens every touch passes through the banner. */
-const DRAWING_ROUTE_NAMES: readonly string[] = ["Canvas", "Photo"] satisfies (keyof StackRoutes)[];
+const DRAWING_ROUTE_NAMES: readonly string[] = ["Canvas", "SharedCanvas", "Photo"] satisfies (keyof StackRoutes)[];
 
-type BannerPillProps = { arrival: Arrival; isInteractive: boolean; isOnHome: boolean };
+type BannerPillProps = {
+  message: string;
+  picture: ReactNode;
+  onPress: () => void;
+  onTimeout: () => void;
+  isInteractive: boolean;
+  isOnHome: boolean;
+};
 
-function BannerPill({
-  arrival: { note, message, dismissArrival },
-  isInteractive,
-  isOnHome,
-}: BannerPillProps): ReactNode {
+function BannerPill({ message, picture, onPress, onTimeout, isInteractive, isOnHome }: BannerPillProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
+
   // An editor's header is full of buttons, so there the banner is below it. Elsewhere it covers only the title.
   const top = useSafeAreaInsets().top + (isInteractive ? 0 : SIZES.header);
   useAnnouncement(message);
-  useTimeout(dismissArrival, DURATION_MS);
+  useTimeout(onTimeout, DURATION_MS);
 
   const content = (
     <>
       <View aria-hidden style={styles.thumbnail}>
-        <NoteImage note={note} variant="thumbnail" />
+        {picture}
       </View>
       <Text
         variant="label"
@@ -65,7 +71,7 @@ function BannerPill({
       ]}
     >
       {isInteractive ? (
-        <Touchable onPress={() => navigation.navigate("NoteViewer", { noteId: note.id })} style={styles.pill}>
+        <Touchable onPress={onPress} style={styles.pill}>
           {content}
           <Icon name="chevron-forward" size={16} color="toastText" />
         </Touchable>
@@ -78,7 +84,7 @@ function BannerPill({
 
 type ArrivalBannerProps = { state: Pick<NavigationState, "routes" | "index"> };
 
-/** Announces a note, a heart or a comment above the stack's screens. It waits while the user could not see it. */
+/** Announces a note, a reaction or an invitation above the stack's screens. It waits while the user could not see it. */
 export function ArrivalBanner({ state }: ArrivalBannerProps): ReactNode {
   const route = state.routes[state.index]!;
   const isVisible = useIsAppUncovered();
@@ -87,14 +93,33 @@ export function ArrivalBanner({ state }: ArrivalBannerProps): ReactNode {
     isHomeFocused,
     viewedNoteId: route.name === "NoteViewer" ? (route.params as StackRoutes["NoteViewer"]).noteId : undefined,
   });
-  return (
-    arrival &&
-    isVisible && (
+  const invitation = useCanvasInvitation();
+  const navigation = useNavigation();
+  const name = useCouple().couple.partner.displayName;
+  const placement = { isOnHome: isHomeFocused, isInteractive: !DRAWING_ROUTE_NAMES.includes(route.name) };
+  if (!isVisible) return null;
+  if (arrival)
+    return (
       <BannerPill
         key={arrival.occurredAt}
-        arrival={arrival}
-        isOnHome={isHomeFocused}
-        isInteractive={!DRAWING_ROUTE_NAMES.includes(route.name)}
+        {...placement}
+        message={arrival.message}
+        picture={<NoteImage note={arrival.note} variant="thumbnail" />}
+        onPress={() => navigation.navigate("NoteViewer", { noteId: arrival.note.id })}
+        onTimeout={arrival.dismissArrival}
+      />
+    );
+  return (
+    invitation.isDue && (
+      <BannerPill
+        {...placement}
+        message={t("together.invitation", { name })}
+        picture={<Icon name="people" size={20} color="toastText" />}
+        onPress={() => {
+          invitation.dismissInvitation();
+          navigation.navigate("SharedCanvas");
+        }}
+        onTimeout={invitation.dismissInvitation}
       />
     )
   );
@@ -115,6 +140,13 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.dialog,
     backgroundColor: colors.toast,
   },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.pill, overflow: "hidden" },
+  thumbnail: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADII.pill,
+    overflow: "hidden",
+  },
   message: { flexGrow: 1, flexShrink: 1 },
 }));
