@@ -62,6 +62,7 @@ test("the Swift provider agrees with the app on files, with the script on fields
     "height",
     "nowMs",
     "timeZone",
+    "preferredLocales",
     "noteDirectoryUri",
     "resourceDirectoryUri",
     "snapshotJson",
@@ -70,6 +71,13 @@ test("the Swift provider agrees with the app on files, with the script on fields
   ] satisfies (keyof TimelineRequest)[]);
   expect(readFileSync(path.join(LIBRARY_DIRECTORY, "ios/WidgetObject.swift"), "utf8")).toContain(
     source.match(/"__expo_widgets.+?"/)![0],
+  );
+});
+
+test("translates the iOS picker entries, keyed by the English literals", () => {
+  runIosPlugin(SWIFT_SOURCE);
+  expect(readSource("ExpoWidgetsTarget/Resources/de.lproj/Localizable.strings")).toContain(
+    '"Your plant" = "Eure Pflanze";\n',
   );
 });
 

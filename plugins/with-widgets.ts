@@ -3,6 +3,7 @@ import { withFinalizedMod, withPlugins, withXcodeProject, type ConfigPlugin } fr
 import { cpSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
+import { getAndroidStringName, writeIosPickerStrings } from "./widget-picker-strings";
 import { FONTS } from "../constants/theme";
 import { getWidgetDefinition, MIN_ANDROID_SIDE, WIDGET_KINDS } from "../widgets/widget-definitions";
 
@@ -54,6 +55,7 @@ export function installIosSources(iosDirectory: string): void {
 
   const resourceDirectory = path.join(targetDirectory, "Resources");
   cpSync(PLANT_DIRECTORY, resourceDirectory, { recursive: true });
+  writeIosPickerStrings(resourceDirectory);
   writeFileSync(path.join(resourceDirectory, "widget-timeline.js"), buildTimelineScript());
   writeFileSync(path.join(resourceDirectory, "PrivacyInfo.xcprivacy"), readNativeSource("PrivacyInfo.xcprivacy"));
 }
@@ -79,10 +81,10 @@ function createIosDefinition(kind: WidgetKind): object {
 }
 
 function createAndroidDefinition(kind: WidgetKind): object {
-  const { name, label, description } = getWidgetDefinition(kind);
+  const { name, description } = getWidgetDefinition(kind);
   return {
     name,
-    label,
+    label: `@string/${getAndroidStringName({ kind, field: "label" })}`,
     description,
     minWidth: `${MIN_ANDROID_SIDE}dp`,
     minHeight: `${MIN_ANDROID_SIDE}dp`,

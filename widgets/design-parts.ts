@@ -1,15 +1,16 @@
 import type { CalendarDate } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 
+import { estimateWidthEm } from "@/constants/text-width";
 import type { WidgetColors } from "@/constants/widget-styles";
-import { type AppLink, formatAppLink } from "@/services/navigation/app-links";
+import { formatAppLink, type AppLink } from "@/services/navigation/app-links";
 import type { WidgetSnapshot } from "@/services/platform";
 
 import type { LockScreenFamily } from "./widget-definitions";
 import {
+  LINE_HEIGHT_EM,
   type Frame,
   type LabelElement,
-  LINE_HEIGHT_EM,
   type Size,
   type Span,
   type TextSpan,
@@ -50,12 +51,12 @@ export function getLineHeight(fontSize: number): number {
 }
 
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return Math.ceil(text.length * fontSize * LETTER_ADVANCE_EM);
+  return Math.ceil(estimateWidthEm(text, LETTER_ADVANCE_EM) * fontSize);
 }
 
 /** Returns the largest font size at which one line of `numeral` fits. */
 export function fitNumeral(numeral: string, { width, height }: Size): number {
-  return Math.floor(Math.min(width / (numeral.length * NUMERAL_ADVANCE_EM), height / LINE_HEIGHT_EM));
+  return Math.floor(Math.min(width / estimateWidthEm(numeral, NUMERAL_ADVANCE_EM), height / LINE_HEIGHT_EM));
 }
 
 /** Returns a frame that spans the width of `size`, less `inset` on each side. */

@@ -64,6 +64,7 @@ function createTimeline(name: string, overrides: Partial<TimelineRequest> = {}):
     snapshotJson: JSON.stringify(createSnapshot()),
     responseJson: "",
     entityTag: `"${NOTE_ID}"`,
+    preferredLocales: ["en-US"],
     ...overrides,
   });
 }

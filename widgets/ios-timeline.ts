@@ -16,6 +16,7 @@ import {
   widgetStateResponseSchema,
   type Plant,
 } from "@lovesprig/core";
+import { resolveLocale, setActiveLocale } from "@lovesprig/locales";
 import type { z } from "zod";
 
 import type { ColorScheme } from "@/constants/theme";
@@ -39,6 +40,7 @@ export type TimelineRequest = Size & {
   family: WidgetFamily;
   nowMs: number;
   timeZone: string;
+  preferredLocales: string[];
   /** Directory URIs, with a trailing slash. */
   noteDirectoryUri: string;
   resourceDirectoryUri: string;
@@ -129,6 +131,7 @@ export function createTimeline(request: TimelineRequest): Timeline {
   const kind = findWidgetKind(name);
   if (!kind) throw new Error(`name: Unknown widget "${name}"`);
   const sharedSnapshot = parseJson(widgetSnapshotSchema, request.snapshotJson);
+  setActiveLocale(resolveLocale(request.preferredLocales, sharedSnapshot?.chosenLanguage));
   const snapshot = applyResponse(sharedSnapshot ?? SIGNED_OUT_SNAPSHOT, request);
   const hasImage = snapshot.noteId !== null && snapshot.noteId === getImageNoteId(request.entityTag);
   const image = kind === "note" && hasImage && !snapshot.isNoteHidden ? getImageCopy(request) : undefined;

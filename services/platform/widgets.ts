@@ -1,4 +1,5 @@
 import type { CalendarDate, Instant, Plant, WidgetStyle } from "@lovesprig/core";
+import type { Language } from "@lovesprig/locales";
 
 export type WidgetKind = "note" | "plant" | "date";
 
@@ -21,6 +22,8 @@ export type WidgetSnapshot = {
   furtherNoteCount: number;
   /** Whether widgets say only that a note is waiting. */
   isNoteHidden: boolean;
+  /** Absent while the app follows the system. */
+  chosenLanguage?: Language;
   /** As the server last sent it; widgets continue its decay. */
   plant: Plant | null;
   nextMilestoneTitle: string | null;

@@ -1,4 +1,5 @@
 import { FREE_WIDGET_STYLE, instantSchema, plantSchema, widgetStyleSchema } from "@lovesprig/core";
+import { LANGUAGES } from "@lovesprig/locales";
 import { z } from "zod";
 
 import type { WidgetSnapshot } from "@/services/platform";
@@ -19,6 +20,7 @@ export const widgetSnapshotSchema: z.ZodType<WidgetSnapshot> = z.object({
   isNoteSeen: z.boolean().default(false),
   furtherNoteCount: z.number().default(0),
   isNoteHidden: z.boolean().default(false),
+  chosenLanguage: z.enum(LANGUAGES).optional().catch(undefined),
   plant: plantSchema.nullable().default(null),
   nextMilestoneTitle: z.string().nullable(),
   milestoneDate: z.iso.date().nullable(),

@@ -2,9 +2,10 @@ import {
   getCalendarDate,
   getFreeHistoryStart,
   isPremiumActive,
-  type Note,
   selectWidgetMilestone,
+  type Note,
 } from "@lovesprig/core";
+import { getActiveLocale } from "@lovesprig/locales";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
 import type { ServiceContext } from "@/services/context/service-context";
@@ -31,7 +32,7 @@ function countFurtherNotes(notes: readonly Note[], shownNote: Note, now: Date): 
 export class WidgetPublisher {
   private readonly queue = new SerialQueue();
   private publishedSnapshot: WidgetSnapshot | null = null;
-  private publishedTimeZone: string | null = null;
+  private publishedSettings: string | null = null;
 
   constructor(
     private readonly context: Pick<
@@ -67,17 +68,20 @@ export class WidgetPublisher {
 
   /** `noteId` is a note whose image is stored. It is left out if the cache no longer holds it. */
   private async publishSnapshot(noteId: string | null): Promise<void> {
-    const { platform, cache, widgetSnapshot } = this.context;
+    const { platform, cache, preferences, widgetSnapshot } = this.context;
     const { feed } = cache.getData();
     const note = feed?.latestNote?.id === noteId ? feed.latestNote : feed?.notes.find(({ id }) => id === noteId);
-    await widgetSnapshot.updateValue(() => this.createSnapshot(note));
+    await widgetSnapshot.updateValue(() => ({
+      ...this.createSnapshot(note),
+      chosenLanguage: preferences.getValue().language ?? undefined,
+    }));
     const snapshot = widgetSnapshot.getValue();
-    const timeZone = platform.clock.getTimeZone();
-    // iOS budgets widget reloads, so an unchanged snapshot is published again only when local midnight has moved.
-    if (snapshot !== this.publishedSnapshot || timeZone !== this.publishedTimeZone)
+    const settings = `${platform.clock.getTimeZone()} ${getActiveLocale().formatTag}`;
+    // iOS budgets widget reloads, so an unchanged snapshot is published again only in another zone or locale.
+    if (snapshot !== this.publishedSnapshot || settings !== this.publishedSettings)
       await platform.widgets.updateWidgets(snapshot);
     this.publishedSnapshot = snapshot;
-    this.publishedTimeZone = timeZone;
+    this.publishedSettings = settings;
     for (const fileName of await platform.documentFiles.listDirectory(IMAGE_DIRECTORY)) {
       const path = `${IMAGE_DIRECTORY}/${fileName}`;
       if (path !== snapshot.latestImagePath) await platform.documentFiles.deletePath(path);

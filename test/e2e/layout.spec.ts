@@ -9,10 +9,11 @@ import { createLongestTexts } from "./support/screen-states/texts";
 const PHONE_OPTIONS = { viewport: VIEWPORTS.small, fontScale: 2 };
 /** The keyboard of a 320×568 iPhone, with its suggestion bar. */
 const KEYBOARD_HEIGHT = 253;
+/** Each case is the language of the interface, then a description and a sample of what users typed. */
 const TEXT_CASES = [
-  ["Japanese", "初めて二人で京都へ旅行した記念日", STATE_GROUPS],
-  ["Arabic", "عبد الرحمن بن عبد العزيز الهاشمي ", STATE_GROUPS],
-  ["one-word", "Wolfeschlegelsteinhausen", [DATES_STATES, SETTINGS_STATES]],
+  ["ja", "Japanese", "初めて二人で京都へ旅行した記念日", STATE_GROUPS],
+  ["de", "Arabic", "عبد الرحمن بن عبد العزيز الهاشمي ", STATE_GROUPS],
+  ["en", "one-word", "Wolfeschlegelsteinhausen", [DATES_STATES, SETTINGS_STATES]],
 ] as const;
 
 async function checkWithKeyboard({ name, page, root, mainAction }: ScreenState) {
@@ -54,9 +55,12 @@ test("the simulated font scale enlarges each text up to its limit, and reaches l
   await expect(page.getByRole("button", { name: "Unpair" }).locator("> *")).toHaveCount(2);
 });
 
-for (const [language, phrase, groups] of TEXT_CASES)
+for (const [language, description, phrase, groups] of TEXT_CASES)
   for (const group of groups)
-    test(`${group.name}: fits 320×568 with the longest ${language} texts at 200%`, ({ server, openPhone }) => {
+    test(`${group.name}: fits 320×568 in ${language} with the longest ${description} texts at 200%`, ({
+      server,
+      openPhone,
+    }) => {
       const texts = createLongestTexts(phrase);
-      return visitStateGroup(group, { server, openPhone, phoneOptions: PHONE_OPTIONS, texts, checkState });
+      return visitStateGroup(group, { server, openPhone, phoneOptions: PHONE_OPTIONS, language, texts, checkState });
     });

@@ -8,7 +8,15 @@ const BILLING_STATUS_PATTERN = /\/billing\/status$/;
 
 export const SETTINGS_STATES: StateGroup = {
   name: "settings",
-  routeNames: ["Settings", "DisplayName", "ChangePassword", "ReplaceRecoveryKey", "WidgetGuide", "WidgetStyle"],
+  routeNames: [
+    "Settings",
+    "DisplayName",
+    "Language",
+    "ChangePassword",
+    "ReplaceRecoveryKey",
+    "WidgetGuide",
+    "WidgetStyle",
+  ],
   async visitStates({ server, user, partner, texts, openPhone, inspectState }) {
     await server.sendNote(partner);
     await createMilestone(server, user, { title: texts.milestoneTitle, date: "2031-06-09" });
@@ -26,6 +34,9 @@ export const SETTINGS_STATES: StateGroup = {
       await inspectState(rowTitle, mainAction);
       await getButton(page, "Back").click();
     }
+    await pressRow(page, "Language");
+    await inspectState("language", page.getByRole("radio", { name: "Português (Brasil)" }));
+    await getButton(page, "Back").click();
     await pressRow(page, "Change password");
     await submitForm(page, {}, "Save password");
     await inspectState("Change password, invalid", "Save password", page.getByRole("alert"));
