@@ -1,4 +1,5 @@
 // Visits every screen, dialog and state of the app, and lets a spec check each one.
+import type { Language } from "@lovesprig/locales";
 import { expect, test, type Locator, type Page } from "@playwright/test";
 
 import { PAIRING_STATES, PRIVACY_STATES, SIGNED_OUT_STATES } from "./account-states";
@@ -14,6 +15,7 @@ import type { StateGroup } from "./state-group";
 import { TYPICAL_TEXTS, type SampleTexts } from "./texts";
 import { WIDGET_STATES } from "./widget-states";
 import type { Phone, PhoneOptions, Stack } from "../fixtures";
+import { translateQueries } from "../translate-queries";
 
 export const STATE_GROUPS = [
   SIGNED_OUT_STATES,
@@ -41,6 +43,8 @@ type VisitOptions = {
   server: Stack;
   openPhone(options?: PhoneOptions): Promise<Phone>;
   phoneOptions?: PhoneOptions;
+  /** The phone's language. The groups name every control in English. */
+  language?: Language;
   texts?: SampleTexts;
   checkState(state: ScreenState): Promise<void>;
 };
@@ -62,7 +66,7 @@ async function waitForTransitions(): Promise<void> {
 }
 
 export async function visitStateGroup(group: StateGroup, options: VisitOptions): Promise<void> {
-  const { server, openPhone, phoneOptions, texts = TYPICAL_TEXTS, checkState } = options;
+  const { server, openPhone, phoneOptions, language = "en", texts = TYPICAL_TEXTS, checkState } = options;
   await server.setClock("2031-09-17T10:30:00Z");
   const [user, partner] = await server.createCouple([
     { username: texts.username, displayName: texts.userName, timeZone: "UTC" },
@@ -79,8 +83,9 @@ export async function visitStateGroup(group: StateGroup, options: VisitOptions):
     user,
     partner,
     async openPhone(groupOptions) {
-      const phone = await openPhone({ ...phoneOptions, ...groupOptions });
+      const phone = await openPhone({ locale: language, ...phoneOptions, ...groupOptions });
       page = phone.page;
+      if (language !== "en") translateQueries(page, language);
       return phone;
     },
     inspectState: (name, action, expectedContent) =>
