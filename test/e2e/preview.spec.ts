@@ -10,7 +10,8 @@ import { DEV_ROUTES } from "../../dev/dev-routes";
 import { createPreviewPageRouter } from "../../dev/server/preview-page";
 import type { SeededServer } from "../../dev/server/seeded-server";
 import { TEST_LOGIN_PASSWORD, UNPAIRED_LOGINS } from "../../dev/test-logins";
-import { callApi } from "../support/api-requests";
+import { callApi, createNoteText } from "../support/api-requests";
+import { postScheduledNote } from "../support/scheduled-notes";
 import { createScratchDatabase } from "../support/scratch-database";
 
 const OFFLINE_BANNER = "Offline — will send later";
@@ -55,8 +56,8 @@ function getPhone(page: Page, name: "Left phone" | "Right phone") {
 }
 
 async function signInOverApi({ url }: SeededServer, username: string) {
-  const { token } = await callApi({ url }, "POST /auth/session", { username, password: TEST_LOGIN_PASSWORD });
-  return { url, token };
+  const session = await callApi({ url }, "POST /auth/session", { username, password: TEST_LOGIN_PASSWORD });
+  return { ...session, url, coupleId: session.user.coupleId };
 }
 
 async function countRows({ context }: SeededServer, table: "users" | "notes") {
@@ -86,9 +87,14 @@ test("each phone of the preview has its own session, storage and airplane mode",
 
   await right.controls.getByRole("button", { name: "Close app" }).click();
   await expect(right.screen.getByRole("img", { name: /100 days since/ })).toBeVisible();
+  const maya = await signInOverApi(server, "test-maya");
+  const deliverAt = new Date(Date.now() + DAY_MS / 2).toISOString();
+  await postScheduledNote(maya, deliverAt, { texts: [createNoteText("Good morning")] });
   await page.getByRole("button", { name: "+1 day" }).click();
   await expect(right.screen.getByRole("img", { name: /101 days since/ })).toBeVisible();
   expect(server.clock.offsetMs).toBe(DAY_MS);
+  await right.controls.getByRole("button", { name: "Open app" }).click();
+  await expectImageLoaded(getPartnerNote(right.screen, "Good morning"));
 });
 
 test("one phone of the preview opens the other's invitation", async ({ page, startPreview }) => {
