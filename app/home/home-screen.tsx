@@ -31,7 +31,7 @@ import { findNote } from "@/services/cache/note-feed";
 import { formatPartnerTime } from "@/services/formatting/format-partner-time";
 
 /** The note yields height to keep its footer and the notices in view. Below this, the screen scrolls instead. */
-const MIN_NOTE_HEIGHT = 270;
+const MIN_NOTE_HEIGHT = 240;
 const SCROLL_THROTTLE_MS = 100;
 
 export function HomeScreen(): ReactNode {

@@ -5,7 +5,7 @@ import sharp from "sharp";
 import { getColorDistance, type Rgb } from "../support/images";
 import { getButton, sendPhoto } from "./support/editor";
 import { expect, type Phone, type Stack, test, type TestMember } from "./support/fixtures";
-import { getPartnerNote, getViewedNote } from "./support/notes";
+import { expectImageLoaded, getPartnerNote, getViewedNote } from "./support/notes";
 
 function addMilestone(server: Stack, member: TestMember, date: string) {
   return server.callApi(member, "POST", "/milestones", {
@@ -66,25 +66,25 @@ test("a photo note reaches a closed app as a push and on the widget, with its ov
   await expect(getViewedNote(receiver.page)).toHaveAccessibleName(/^Photo from Alex.*Wish you were here/);
 });
 
-test("each new note gets one notification, and a tap opens that note after a cold start", async ({
+test("new notes share one notification, and a tap leads to each of them after a cold start", async ({
   server,
   openPhone,
 }) => {
   const [alex, sam] = await server.createCouple();
-  await server.sendNote(alex, { text: "before sign-in" });
+  const { id } = await server.sendNote(alex, { text: "before sign-in" });
+  await server.callApi(sam, "PATCH", `/notes/${id}`, { seen: true });
   const phone = await openPhone({ account: sam, isAppOpen: false });
-  const firstNote = await server.sendNote(alex, { text: "first" });
+  await server.sendNote(alex, { text: "first" });
   await expectWidgetNote(phone, sam, await server.sendNote(alex, { text: "second" }));
   await phone.emitPush();
   await phone.page.reload();
   await phone.emitPush();
-  await expect(phone.notificationBanners).toHaveCount(2);
+  await expect(phone.notificationBanners).toHaveText([/Alex sent you 2 notes/]);
 
-  const { presentedNotifications } = await phone.getDeviceState();
-  await phone.notificationBanners
-    .nth(presentedNotifications.findIndex(({ url }) => url.endsWith(firstNote.id)))
-    .click();
-  await expect(getViewedNote(phone.page)).toHaveAccessibleName(/“first”/);
+  await phone.notificationBanners.click();
+  await expectImageLoaded(getPartnerNote(phone.page, "second"));
+  await phone.page.getByRole("button", { name: "1 more new" }).click();
+  await expectImageLoaded(getPartnerNote(phone.page, "first"));
 });
 
 test("the date widget shows 100 days since, then 101 after midnight offline, and opens Dates", async ({

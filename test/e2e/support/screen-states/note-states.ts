@@ -38,6 +38,7 @@ export const FIRST_SYNC_STATES: StateGroup = {
     await inspectState("History, empty", "Draw a note");
     await openTab(page, "Home");
     await inspectState("Home, empty", "Draw", "No notes yet");
+    await page.getByRole("button", { name: /^Turn on notifications/ }).click();
 
     await phone.closeApp();
     const { id } = await server.sendNote(partner);
