@@ -1,3 +1,4 @@
+import { LANGUAGES } from "@lovesprig/locales";
 import { AndroidConfig } from "expo/config-plugins";
 import assert from "node:assert/strict";
 import { existsSync, readFileSync } from "node:fs";
@@ -71,6 +72,12 @@ export async function checkAndroidProject(androidDirectory: string): Promise<voi
     ),
   );
   assert.equal(widgetReceivers?.length, 3, "Expected 3 Android widgets");
+  const labelNames = widgetReceivers.map(({ $ }) => Reflect.get($, "android:label").replace("@string/", ""));
+  for (const qualifier of ["", ...LANGUAGES.map((language) => `-b+${language.replace("-", "+")}`)]) {
+    const strings = readFileSync(path.join(sourceDirectory, `res/values${qualifier}/strings.xml`), "utf8");
+    for (const name of labelNames.flatMap((name) => [name, name.replace("_label", "_description")]))
+      assert(strings.includes(`<string name="${name}">`), `values${qualifier} lacks the translatable string ${name}`);
+  }
   assert.match(
     readFileSync(path.join(sourceDirectory, "java/app/lovesprig/MainActivity.kt"), "utf8"),
     /intent\.data = null/,

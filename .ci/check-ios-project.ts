@@ -1,3 +1,4 @@
+import { LANGUAGES } from "@lovesprig/locales";
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import path from "node:path";
@@ -81,6 +82,15 @@ export function checkIosProject(iosDirectory: string): void {
     findMatches([path.join(appDirectory, "Info.plist")], /<key>(\w+UsageDescription)</g),
     EXPECTED_PURPOSE_KEYS,
   );
+
+  for (const language of LANGUAGES) {
+    // Only a development build asks for the local network.
+    assert.deepEqual(
+      findMatches(findFiles(appDirectory, `${language}.lproj/InfoPlist.strings`), /^"?(\w+)"? =/gm),
+      EXPECTED_PURPOSE_KEYS.filter((key) => key !== "NSLocalNetworkUsageDescription"),
+    );
+    assert.equal(findFiles(extensionDirectory, `${language}.lproj/Localizable.strings`).length, 1);
+  }
 
   checkLaunch(appDirectory);
 

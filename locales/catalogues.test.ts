@@ -34,6 +34,10 @@ describe.each(LANGUAGES)("catalogue %s", (language) => {
     expect([...messages.keys()].filter((key) => !expectedKeys.includes(key))).toEqual([]);
   });
 
+  it("has no character that the album or a native strings file would need to escape", () => {
+    expect([...messages.values()].filter((text) => /["<>\\]/.test(text))).toEqual([]);
+  });
+
   it("keeps the placeholders of English", () => {
     const mismatches = [...messages].flatMap(([key, text]) => {
       const englishText =

@@ -1,7 +1,7 @@
 import { FIXED_ERROR_MESSAGES } from "@lovesprig/core";
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 
-import { findMessage, t } from "./index";
+import { createTranslator, findMessage, LANGUAGE_DEFINITIONS, LANGUAGES, resolveLocale, t } from "./index";
 
 it("selects the plural form by count", () => {
   expect([0, 1, 2].map((count) => t("plant.streakDays", { count }))).toEqual(["0 days", "1 day", "2 days"]);
@@ -21,4 +21,22 @@ it("isolates a right-to-left value", () => {
 
 it.each(Object.entries(FIXED_ERROR_MESSAGES))("words %s as the API does", (code, message) => {
   expect(findMessage(`errors.code.${code}`)).toBe(message);
+});
+
+it("evaluates only the catalogue in use, once, and falls back to English for a missing message", () => {
+  const spies = LANGUAGES.map((language) => vi.spyOn(LANGUAGE_DEFINITIONS[language], "createCatalogue"));
+  spies[LANGUAGES.indexOf("ko")]!.mockReturnValue({ common: { back: "뒤로" } });
+  expect(createTranslator({ language: "ko" }).t("common.back")).toBe("뒤로");
+  expect(createTranslator({ language: "ko" }).t("plant.streakDays", { count: 1 })).toBe("1 day");
+  expect(spies.flatMap(({ mock }) => mock.calls)).toHaveLength(1);
+  vi.restoreAllMocks();
+});
+
+it.each([
+  ["de-DE", 1, "1 Tag"],
+  ["de-DE", 12_000, "12.000 Tage"],
+  ["en-IN", 120_000, "1,20,000 days"],
+  ["ja-JP", 1, "1日"],
+])("formats a count for %s", (tag, count, expectedText) => {
+  expect(createTranslator(resolveLocale([tag])).t("plant.streakDays", { count })).toBe(expectedText);
 });

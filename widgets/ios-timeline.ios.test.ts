@@ -232,3 +232,11 @@ test.each([
     expectedDate,
   ]);
 });
+
+test("follows the system's language unless one is chosen, also after its own refresh", () => {
+  const preferredLocales = ["it-IT", "de-IT"];
+  expect(describeWidgets({ preferredLocales })[0]).toBe("Neuestes Briefchen von Noah");
+  expect(describeWidgets({ preferredLocales, snapshotJson: "" })[0]).toMatch(/^Öffne Lovesprig/);
+  const snapshotJson = JSON.stringify(createSnapshot({ chosenLanguage: "ja" }));
+  expect(describeWidgets({ ...REFRESHED_FILES, preferredLocales, snapshotJson })[0]).toContain("からの最新の手紙");
+});

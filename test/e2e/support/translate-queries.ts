@@ -51,8 +51,8 @@ function translateQuery(query: Query, isExact: boolean, pairs: MessagePair[], la
   const wholePatterns = isText ? translateWholeText(query, pairs, language) : [];
   if (isText && isExact) return new RegExp(`^(${[source, ...wholePatterns].join("|")})$`);
   const text = isText ? query : source;
-  // A query can end inside a value, as "Renews on Dec" does, or begin with a count.
-  const values = ["…", ...(text.match(/^\d+|(?<= )\w+$/g) ?? [])];
+  // A query can end inside a value, as "Renews on Dec" does, or contain a count.
+  const values = [/\d+/, /(?<= )\w+$/].map((valuePattern) => valuePattern.exec(text)?.[0] ?? "…");
   const patterns = wholePatterns.length > 0 ? wholePatterns : translatePartialText(new RegExp(source), values, pairs);
   const anchor = source.startsWith("^") ? "^" : "";
   return new RegExp([source, ...patterns.map((pattern) => anchor + pattern)].join("|"));

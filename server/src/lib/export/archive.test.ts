@@ -1,3 +1,4 @@
+import { createTranslator } from "@lovesprig/locales";
 import { PassThrough } from "node:stream";
 import { afterAll, afterEach, expect, it, vi } from "vitest";
 
@@ -145,7 +146,12 @@ it("waits for a stalled client without holding a connection, and stops when it d
   const readFile = vi.spyOn(mediaStore, "readFile").mockResolvedValue(Buffer.alloc(1024 * 1024));
   const destination = new PassThrough();
 
-  const completion = writeArchive(server.context, await getAccount(pool, recipient.user.id), destination);
+  const completion = writeArchive(
+    server.context,
+    await getAccount(pool, recipient.user.id),
+    createTranslator({ language: "en" }),
+    destination,
+  );
 
   await vi.waitUntil(() => destination.writableNeedDrain, WAIT_OPTIONS);
   await callApi(recipient, "GET /notes");
@@ -153,4 +159,19 @@ it("waits for a stalled client without holding a connection, and stops when it d
   destination.destroy();
   await completion;
   expect(readFile.mock.calls.length).toBeLessThanOrEqual(2);
+});
+
+it("writes simultaneous albums each in the language of its request", async () => {
+  server.clock.setNow("2027-05-03T12:00:00Z");
+  const { sender, recipient } = await createHistory(1);
+  const downloadAlbum = async (member, language) => {
+    const { body } = await sendRequest(member, "GET /export", undefined, { "Accept-Language": language });
+    return String((await readZip(body))["index.html"]);
+  };
+  const [germanAlbum, japaneseAlbum] = await Promise.all([
+    downloadAlbum(sender, "de-DE"),
+    downloadAlbum(recipient, "ja"),
+  ]);
+  expect(germanAlbum).toMatch(/<html lang="de">.*Unsere Briefchen seit dem 3\. Mai 2027/s);
+  expect(japaneseAlbum).toMatch(/<html lang="ja">.*2027年5月3日からのふたりの手紙/s);
 });

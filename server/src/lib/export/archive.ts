@@ -1,3 +1,4 @@
+import type { Translator } from "@lovesprig/locales";
 import type { Writable } from "node:stream";
 
 import { hasErrorCode } from "../../errors";
@@ -54,7 +55,12 @@ async function writeNoteImages(context: Context, writer: ZipWriter, note: Export
 }
 
 /** Streams the couple's archive to `destination`. On a failure it rejects without ending `destination`. */
-export async function writeArchive(context: Context, member: Member, destination: Writable): Promise<void> {
+export async function writeArchive(
+  context: Context,
+  member: Member,
+  translator: Translator,
+  destination: Writable,
+): Promise<void> {
   const source = await openExportSource(context, member);
   const writer = new ZipWriter(destination);
   const missingFiles = new Set<string>();
@@ -64,7 +70,7 @@ export async function writeArchive(context: Context, member: Member, destination
       for (const fileName of await writeNoteImages(context, writer, note)) missingFiles.add(fileName);
     }
     await writer.writeEntry("data.json", renderData(source, missingFiles), source.exportedAt);
-    await writer.writeEntry("index.html", renderAlbum(source, missingFiles), source.exportedAt);
+    await writer.writeEntry("index.html", renderAlbum(source, { ...translator, missingFiles }), source.exportedAt);
     writer.end();
   } catch (error) {
     const isClientAbort = destination.destroyed;

@@ -102,3 +102,14 @@ describe("POST /auth/account-deletion", () => {
     expect(await getOutcome(account, "GET /me")).toBe("200");
   });
 });
+
+it.each([
+  ["", "it-IT, ja;q=0.5, de;q=0.8", "de", "Datenschutz", 'href="terms"'],
+  ["?lang=ja", "de", "ja", "プライバシーポリシー", 'href="terms?lang=ja"'],
+  ["?lang=%22%3E", '"><b>, *', "en", "Privacy policy", 'href="terms"'],
+])("serves /privacy%s with Accept-Language %j in %s", async (query, header, language, title, link) => {
+  const { headers, body } = await sendRequest(server, `GET /privacy${query}`, undefined, { "Accept-Language": header });
+  expect(headers.get("content-language")).toBe(language);
+  expect(headers.get("vary")).toContain("Accept-Language");
+  for (const text of [`<html lang="${language}">`, `<h1>${title}</h1>`, link]) expect(String(body)).toContain(text);
+});
