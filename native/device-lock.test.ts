@@ -24,6 +24,15 @@ it.each([
   });
 });
 
+it("replaces an Android prompt that never reported a result", async () => {
+  let isAuthenticating = !IS_IOS;
+  localAuthentication.cancelAuthenticate?.mockImplementation(async () => (isAuthenticating = false));
+  localAuthentication.authenticateAsync.mockImplementation(async () =>
+    isAuthenticating ? { success: false, error: "app_cancel" } : { success: true },
+  );
+  expect(await deviceLock.authenticateOwner("Unlock")).toBe("granted");
+});
+
 it("protects the app switcher once, also for a recreated window, and removes the protection", async () => {
   await deviceLock.setSwitcherProtection(true);
   appWindow.isSecure = false;

@@ -1,5 +1,5 @@
 import { t } from "@lovesprig/locales";
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
+import { authenticateAsync, cancelAuthenticate, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
 import {
   allowScreenCaptureAsync,
   disableAppSwitcherProtectionAsync,
@@ -16,6 +16,8 @@ export const deviceLock: DeviceLock = {
   hasExternalSystemScreens: Platform.OS === "android",
 
   async authenticateOwner(promptMessage) {
+    // A prompt whose activity has stopped can end without a callback, and the library then refuses every later one.
+    if (Platform.OS === "android") await cancelAuthenticate();
     const result = await authenticateAsync({
       promptMessage,
       cancelLabel: t("common.cancel"),

@@ -18,7 +18,8 @@ const BUILD_TOOL_PATTERN = new RegExp(
 );
 
 type LockedPackage = { license?: string; dependencies?: Record<string, string>; link?: boolean; resolved?: string };
-type LicenseNotice = { name: string; license: string; text: string };
+type LicensedPackage = { name: string; license: string; location: string };
+type LicenseNotice = { name: string; license: string; readText: () => string };
 type LicenseList = { entries: { name: string; license: string; textIndex: number }[]; texts: string[] };
 
 /** Removes horizontal rules and joins the lines of each paragraph, so that the text wraps at the screen's width. */
@@ -30,11 +31,12 @@ function readLicenseText(filePath: string): string {
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, " ").trim()).join("\n\n");
 }
 
-function listPackageNotices(): LicenseNotice[] {
+/** Reads only the lock file and follows no optional dependency, so the result is the same on every platform. */
+function listPackages(): LicensedPackage[] {
   const packages: Record<string, LockedPackage> = JSON.parse(
     readFileSync(path.join(REPOSITORY_DIRECTORY, "package-lock.json"), "utf8"),
   ).packages;
-  const noticesByName = new Map<string, LicenseNotice>();
+  const packagesByName = new Map<string, LicensedPackage>();
 
   function resolvePackage(directory: string, name: string): string {
     const location = path.posix.join(directory, "node_modules", name);
@@ -49,27 +51,37 @@ function listPackageNotices(): LicenseNotice[] {
       const location = resolvePackage(parentLocation, name);
       const { link, resolved = "", license = "" } = packages[location] ?? {};
       locations.add(link ? resolved : location);
-      if (link || noticesByName.has(name)) continue;
-      const directory = path.join(REPOSITORY_DIRECTORY, location);
-      const fileName = readdirSync(directory).find((candidate) => /^licen[cs]e/i.test(candidate));
-      const text = fileName
-        ? readLicenseText(path.join(directory, fileName))
-        : `${license}: https://www.npmjs.com/package/${name}`;
-      noticesByName.set(name, { name, license, text });
+      if (!link && !packagesByName.has(name)) packagesByName.set(name, { name, license, location });
     }
-  return [...noticesByName.values()];
+  return [...packagesByName.values()].sort((a, b) => (a.name < b.name ? -1 : 1));
 }
 
-/** Lists the fonts and the npm packages that the app can contain. Identical texts are stored once. */
-export function collectLicenses(): LicenseList {
+function readPackageText({ name, license, location }: LicensedPackage): string {
+  const directory = path.join(REPOSITORY_DIRECTORY, location);
+  const fileName = readdirSync(directory)
+    .sort()
+    .find((candidate) => /^licen[cs]e/i.test(candidate));
+  return fileName
+    ? readLicenseText(path.join(directory, fileName))
+    : `${license}: https://www.npmjs.com/package/${name}`;
+}
+
+/** Lists the fonts and the npm packages that the app can contain. */
+export function listLicenseNotices(): LicenseNotice[] {
   const fontNotices = readdirSync(FONTS_DIRECTORY)
     .filter((fileName) => fileName.endsWith("-OFL.txt"))
+    .sort()
     .map((fileName) => ({
       name: fileName.replace("-OFL.txt", ""),
       license: "OFL-1.1",
-      text: readLicenseText(path.join(FONTS_DIRECTORY, fileName)),
+      readText: () => readLicenseText(path.join(FONTS_DIRECTORY, fileName)),
     }));
-  const notices = [...fontNotices, ...listPackageNotices().sort((a, b) => (a.name < b.name ? -1 : 1))];
+  return [...fontNotices, ...listPackages().map((entry) => ({ ...entry, readText: () => readPackageText(entry) }))];
+}
+
+/** Identical texts are stored once. */
+export function collectLicenses(): LicenseList {
+  const notices = listLicenseNotices().map(({ name, license, readText }) => ({ name, license, text: readText() }));
   const texts = [...new Set(notices.map(({ text }) => text))];
   return { entries: notices.map(({ text, ...fields }) => ({ ...fields, textIndex: texts.indexOf(text) })), texts };
 }

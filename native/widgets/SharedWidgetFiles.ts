@@ -18,7 +18,7 @@ export const SHARED_FILE_PATHS = {
 type SharedFile = keyof typeof SHARED_FILE_PATHS;
 
 /** The fields that change without news from the server. */
-const LOCAL_FIELDS: string[] = ["isNoteHidden", "daysCount"] satisfies (keyof WidgetSnapshot)[];
+const LOCAL_FIELDS: string[] = ["isNoteHidden", "chosenLanguage", "daysCount"] satisfies (keyof WidgetSnapshot)[];
 
 function deleteEntry(entry: File | Directory): void {
   if (entry.exists) entry.delete();

@@ -95,13 +95,13 @@ test.each([
   ["download", simulateExtensionDownload, "downloaded"],
   ["deletion", () => imageFile.parentDirectory.delete(), null],
 ])(
-  "neither an offline start nor hiding notes undoes the extension's %s",
+  "neither an offline start nor a local setting undoes the extension's %s",
   async (_, simulateRefresh, expectedContent) => {
     const { device, runSync } = await createFixture();
     device.platform.state.isOnline.setValue(false);
     simulateRefresh();
     await device.restartApp();
-    await device.services.preferences.updateFields({ isWidgetNoteHidden: true });
+    await device.services.preferences.updateFields({ isWidgetNoteHidden: true, language: "en" });
     await runSync();
     expect([imageFile, responseFile].map(readFile)).toEqual([expectedContent, expectedContent]);
     expect(JSON.parse(snapshotFile.textSync()).isNoteHidden).toBe(true);

@@ -103,3 +103,17 @@ it("stays on after a refusal, and opens and turns off once the device has no pas
   await appLock.setEnabled(true);
   expect(isEnabled()).toBe(false);
 });
+
+it("can be unlocked on the next visit after a prompt that never reports a result", async () => {
+  const { device, appLock } = await createLockableDevice();
+  simulateBackground(device);
+  const authenticateOwner = jest
+    .spyOn(device.platform.deviceLock, "authenticateOwner")
+    .mockReturnValueOnce(new Promise(() => {}));
+  void appLock.promptIfDue();
+  simulateBackground(device);
+  const unlock = appLock.unlockApp();
+  expect(authenticateOwner).toHaveBeenCalledTimes(2);
+  await unlock;
+  expect(appLock.isLocked.getValue()).toBe(false);
+});

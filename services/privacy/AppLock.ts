@@ -65,7 +65,8 @@ export class AppLock {
   private authenticateOwner(promptMessage: string): Promise<AuthenticationResult> {
     const { deviceLock, lifecycle } = this.context.platform;
     this.isPromptDue = false;
-    this.pendingAuthentication ??= deviceLock
+    if (this.pendingAuthentication) return this.pendingAuthentication;
+    const authentication = deviceLock
       .authenticateOwner(promptMessage)
       .then((result) => {
         // Removing the device passcode needs that passcode, so `unavailable` also proves the owner's consent.
@@ -74,8 +75,11 @@ export class AppLock {
         else this.startGracePeriod(RESULT_GRACE_MS);
         return result;
       })
-      .finally(() => (this.pendingAuthentication = null));
-    return this.pendingAuthentication;
+      .finally(() => {
+        if (this.pendingAuthentication === authentication) this.pendingAuthentication = null;
+      });
+    this.pendingAuthentication = authentication;
+    return authentication;
   }
 
   private handleBackground(): void {
@@ -90,6 +94,8 @@ export class AppLock {
     const { gracePeriod } = this;
     const nowMs = this.context.platform.clock.getNow().getTime();
     this.gracePeriod = null;
+    // The prompt of an earlier visit may never settle, and must not block the next one.
+    this.pendingAuthentication = null;
     if (gracePeriod && nowMs >= gracePeriod.startMs && nowMs <= gracePeriod.endMs) this.setOwnerPresent(true);
   }
 

@@ -5,6 +5,7 @@ import { defineExpoModule } from "./module-registry";
 export const localAuthentication = defineExpoModule("ExpoLocalAuthentication", {
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
+  ...(Platform.OS === "android" && { cancelAuthenticate: jest.fn() }),
 });
 
 /** Android's `FLAG_SECURE`, and the blur intensity of each observer that iOS has registered. */

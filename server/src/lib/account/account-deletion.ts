@@ -20,7 +20,7 @@ async function lockAccountData(transaction: Transaction, userId: string): Promis
   return (await queryRows(transaction, SELECT_USER_COUPLES, [userId])).length === lockedCouples.length;
 }
 
-/** Deletes the user with their sessions, invites, notes, milestones and media, in past couples too. */
+/** Deletes the user with their sessions, invites, notes, comments, milestones and media, in past couples too. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   let mediaKeys: string[] | null = null;
   while (!mediaKeys) {
@@ -36,6 +36,12 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
         transaction,
         `UPDATE couples SET plant = plant #- ARRAY['activityByMemberId', $1::uuid::text]
          WHERE ${IS_USER_COUPLE}`,
+        [userId],
+      );
+      await queryBulkRows(
+        transaction,
+        `UPDATE notes SET comment = NULL, commented_at = NULL
+         WHERE couple_id = ANY(ARRAY(${SELECT_USER_COUPLES})) AND sender_id <> $1 AND comment IS NOT NULL`,
         [userId],
       );
       await queryBulkRows(transaction, "DELETE FROM users WHERE id = $1", [userId]);

@@ -75,6 +75,29 @@ it("finds a note sent after a search, and keeps no text of a deleted one", async
   expect(await listTexts(member, { searchText: "zebra" })).toEqual([]);
 });
 
+it.each([
+  ["removes it", "quokka", (member, note) => callApi(member, `PATCH /notes/${note.id}`, { comment: null })],
+  ["replaces it", "wombat", (member, note) => callApi(member, `PATCH /notes/${note.id}`, { comment: "Hi" })],
+  ["deletes their account", "numbat", (member) => callApi(member, "DELETE /account")],
+])("keeps no text of a comment after its author %s", async (_, comment, removeComment) => {
+  const [member, partner] = await createCouple(server);
+  const note = await sendText(partner, "hello");
+  await callApi(member, `PATCH /notes/${note.id}`, { comment });
+  expect(await listTexts(member, { searchText: comment })).toEqual(["hello"]);
+
+  await removeComment(member, note);
+  expect(await findTablesContaining(server, comment)).toEqual([]);
+});
+
+it("finds a note by its text and its new comment after the comment changes", async () => {
+  const [member, partner] = await createCouple(server);
+  const note = await sendText(partner, "hello");
+  for (const comment of ["first", "second"]) {
+    await callApi(member, `PATCH /notes/${note.id}`, { comment });
+    for (const searchText of ["hello", comment]) expect(await listTexts(member, { searchText })).toEqual(["hello"]);
+  }
+});
+
 it("indexes more than one batch while both partners search", async () => {
   const members = await createCouple(server);
   const note = await sendText(members[0], "copy");
