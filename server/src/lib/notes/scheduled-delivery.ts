@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS, type Note } from "@lovesprig/core";
+import { MINUTE_MS, noteSchema, SECOND_MS, type Note } from "@lovesprig/core";
 
 import { insertNote, type CoupleVersion, type CreationResult, type ValidatedNote } from "./note-creation";
 import { publishScheduleUpdate } from "./scheduled-rows";
@@ -44,7 +44,9 @@ export async function deliverScheduledNote(
   noteId: string,
 ): Promise<CreationResult & { note: Note }> {
   const row = await queryRequiredRow<RemovedRow>(transaction, REMOVE_SCHEDULED_NOTE, [noteId]);
-  const result = await insertNote(transaction, context, sender, row, row);
+  // A note can wait across upgrades: a field that it lacks takes its default, and an unknown one survives.
+  const note = { ...noteSchema.parse(row.note), ...row.note };
+  const result = await insertNote(transaction, context, sender, row, { ...row, note });
   if (!result) throw new Error(`The row of couple ${sender.couple.id} changed although it is locked`);
   await queryRows(transaction, "UPDATE media SET note_id = $1, created_at = $2 WHERE key = ANY($3)", [
     noteId,

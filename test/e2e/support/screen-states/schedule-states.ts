@@ -4,7 +4,7 @@ import { createMilestoneBody, uploadMedia } from "../../../support/api-requests"
 import { postScheduledNote } from "../../../support/scheduled-notes";
 import { getDialogButton } from "../account";
 import { drawStroke, getButton, openCanvas } from "../editor";
-import { expectImageLoaded } from "../notes";
+import { expectTileLoaded } from "../notes";
 import type { StateGroup } from "./state-group";
 
 export const SCHEDULE_STATES: StateGroup = {
@@ -44,7 +44,7 @@ export const SCHEDULE_STATES: StateGroup = {
     const getAction = (name: string | RegExp) => card.getByRole("button", { name });
     await inspectState("scheduled, offline", "Back", /Still on this phone/);
     await phone.updateSettings({ isAirplaneMode: false });
-    await expectImageLoaded(page.getByTestId("waiting-note").last());
+    await expectTileLoaded(page.getByTestId("waiting-note").last());
     await inspectState("scheduled", "Back", card.getByText(/phone is off/));
     await getButton(page, "Back").click();
     await inspectState("Home, scheduled", "Draw", /^Next:/);
