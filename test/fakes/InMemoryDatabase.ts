@@ -256,7 +256,10 @@ export class InMemoryDatabase {
 
   /** Stores a waiting note, or changes its time. A `deliverAt` that has passed delivers it. No timer delivers it later. */
   scheduleNote(sender: User, deliverAt: string, fields: NoteFields = {}): Note {
-    const note = { ...this.buildNote(sender, fields).note, deliverAt };
+    const note = {
+      ...(this.findScheduledRecord(sender, fields.id ?? "") ?? this.buildNote(sender, fields)).note,
+      deliverAt,
+    };
     const { id, renderKey } = note;
     this.getCoupleRecord(sender).scheduledNotes.set(id, { note, sender, fields: { ...fields, id, renderKey } });
     if (isDeliveryDue(deliverAt, new Date())) return this.deliverScheduledNote(sender, id);
