@@ -5,7 +5,7 @@ import { SIZES } from "@/constants/theme";
 import { formatAppLink } from "@/services/navigation/app-links";
 
 import { designDate, layOutCompactCount } from "./date-design";
-import { createLabel, createText, type DesignContext, GAP, TITLE_FONT_SIZE } from "./design-parts";
+import { createLabel, createText, type DesignContext, estimateTextWidth, GAP, TITLE_FONT_SIZE } from "./design-parts";
 import { designNote } from "./note-design";
 import { designPlant, layOutArtwork } from "./plant-design";
 import { type Frame, ICONS, type Size, type WidgetArea, type WidgetContent, type WidgetLayout } from "./widget-layout";
@@ -13,7 +13,7 @@ import { type Frame, ICONS, type Size, type WidgetArea, type WidgetContent, type
 const MIN_SIZE = { width: 280, height: 128 };
 const MIN_ASPECT_RATIO = 1.45;
 const INSET = 12;
-const BUTTON_WIDTH = 80;
+const BUTTON_PADDING = 10;
 const MAX_COUNT_HEIGHT = 72;
 
 export function fitsOverview({ width, height }: Size): boolean {
@@ -30,7 +30,7 @@ function designDrawButton(size: Size, { colors }: DesignContext): WidgetContent 
   return {
     url: formatAppLink({ target: "canvas" }),
     accessibilityLabel: t("widgets.drawANote"),
-    elements: [createLabel(frame, spans, { align: "end", capsule: { color: colors.accent, padding: 10 } })],
+    elements: [createLabel(frame, spans, { align: "end", capsule: { color: colors.accent, padding: BUTTON_PADDING } })],
   };
 }
 
@@ -46,10 +46,13 @@ export function designOverview({ width, height }: Size, context: DesignContext):
     width: width - noteWidth - 2 * INSET,
     height: Math.min(MAX_COUNT_HEIGHT, Math.round(height * 0.38)),
   };
+  // The second gap allows for a label that is wider than its estimate.
+  const labelWidth = TITLE_FONT_SIZE + 2 * GAP + estimateTextWidth(t("widgets.draw"), TITLE_FONT_SIZE);
+  const buttonWidth = Math.min(labelWidth + 2 * BUTTON_PADDING, width - noteWidth - INSET - GAP - SIZES.touchTarget);
   const buttonFrame = {
-    x: width - INSET - BUTTON_WIDTH,
+    x: width - INSET - buttonWidth,
     y: height - INSET - SIZES.touchTarget,
-    width: BUTTON_WIDTH,
+    width: buttonWidth,
     height: SIZES.touchTarget,
   };
   const plantBottom = height - INSET + GAP / 2;

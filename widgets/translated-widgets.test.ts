@@ -17,9 +17,9 @@ test.each(LANGUAGES)("the estimated width of every text in %s fits its label", (
         Object.values(STATES).flatMap((state) => listElements(createLayout(kind, state, { family }), "label")),
       ),
   );
-  const truncatedTexts = labels.flatMap(({ spans, gap, frame, maxLines }) => {
+  const truncatedTexts = labels.flatMap(({ spans, gap, frame, maxLines, capsule }) => {
     const widths = spans.map((span) => ("text" in span ? estimateTextWidth(span.text, span.size) : span.size));
-    const width = widths.reduce((sum, spanWidth) => sum + gap + spanWidth, -gap);
+    const width = widths.reduce((sum, spanWidth) => sum + gap + spanWidth, 2 * (capsule?.padding ?? 0) - gap);
     return width > frame.width * maxLines ? spans.flatMap((span) => ("text" in span ? span.text : [])) : [];
   });
   expect(truncatedTexts).toEqual([]);

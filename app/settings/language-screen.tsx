@@ -34,10 +34,16 @@ export function LanguageScreen(): ReactNode {
                 }}
                 style={styles.row}
               >
-                <Text variant="bodyBold" color={language === chosenLanguage ? "primary" : "text"} style={styles.name}>
+                <View style={styles.mark}>
+                  <Icon
+                    name={language === chosenLanguage ? "checkmark-circle" : "ellipse-outline"}
+                    size={24}
+                    color={language === chosenLanguage ? "primary" : "outline"}
+                  />
+                </View>
+                <Text variant="bodyBold" style={styles.name}>
                   {language ? LANGUAGE_DEFINITIONS[language].name : t("settings.systemLanguage")}
                 </Text>
-                {language === chosenLanguage && <Icon name="checkmark-circle" size={22} color="primary" />}
               </Touchable>
             ))}
           </RowGroup>
@@ -59,5 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  mark: { paddingHorizontal: SPACING.xs + 1 },
   name: { flex: 1 },
 });
