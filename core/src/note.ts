@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { API_LEVEL } from "./api-level";
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, RENDER_WIDTH_PX, THUMBNAIL_WIDTH_PX, WIDGET_IMAGE_WIDTH_PX } from "./limits";
+import { commentSchema } from "./note-comment";
 import {
   contentSummarySchema,
   createEmptyContent,
@@ -11,7 +12,6 @@ import {
   type ContentSummary,
   type NoteContent,
 } from "./note-content";
-import { commentSchema } from "./note-comment";
 import { noteOptionsSchema } from "./note-options";
 import { isFilterEmpty, noteFilterSchema } from "./note-filter";
 import { plantSchema } from "./plant";
