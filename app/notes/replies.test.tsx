@@ -107,6 +107,16 @@ describe("Draw on it", () => {
     expect(await drafts.loadDraft("drawing")).toMatchObject({ texts });
   });
 
+  it("does not take the copy of another note for a draft to resume", async () => {
+    const { drafts } = await openReplySheet();
+    const texts = [{ ...buildTexts("other").texts[0]!, isInherited: true }];
+    await drafts.saveDraft(createDraft({ texts, replyToId: randomUUID() }));
+    await pressButton("New drawing");
+    await expectText("Replying to Noah");
+    for (const name of ["Close", "Reply", "Draw on it"]) await pressButton(name);
+    await expectText("Replace your draft?");
+  });
+
   it("leaves no draft when the user adds nothing", async () => {
     const { drafts } = await openReplySheet();
     await pressButton("Draw on it");
@@ -202,16 +212,21 @@ describe("new notes", () => {
   });
 
   it("are announced on another screen, unless they arrived on Home", async () => {
-    const { device, database, partner } = await createPairedDevice();
+    const { device, database, partner, server } = await createPairedDevice();
     await renderApp(device);
-    database.createNote(partner, buildTexts("early"));
-    await screen.findByLabelText(/“early”/);
+    database.createNote(partner);
+    await screen.findByTestId("note-image");
+    server.addFault({ route: "GET /media/:id", delayMs: 300 });
     await pressButton("Settings");
     expect(screen.queryByTestId("arrival-banner")).toBeNull();
 
     database.createNote(partner, { kind: "photo" });
+    await within(await screen.findByTestId("arrival-banner")).findByTestId("note-image", {
+      includeHiddenElements: true,
+    });
     await pressButton("New photo from Noah");
     expect(await screen.findByTestId("note-pager")).toBeOnTheScreen();
+    expect(server.countRequests("GET /media/:id")).toBe(2);
     expect(screen.queryByTestId("arrival-banner")).toBeNull();
   });
 });

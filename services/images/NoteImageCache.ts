@@ -61,6 +61,8 @@ export class NoteImageCache {
 
   /** For lists: downloads are queued, and one is skipped if `signal` aborts first, as when its note was scrolled past. */
   async getThumbnailUri(note: NoteReference, signal?: AbortSignal): Promise<string> {
+    // A full image that is downloading substitutes as well, which saves a request for a note that has just arrived.
+    await Promise.allSettled([this.imageLoadByPath.get(getImagePath(note.id, "full"))]);
     const cachedUri = await this.getCachedImageUri(note.id, "thumbnail");
     if (cachedUri) return cachedUri;
     return this.limitThumbnailDownload(() => {

@@ -6,18 +6,19 @@ import type { NoteEditor } from "@/services/editor/NoteEditor";
 /** With `content`, the reply continues the original's drawing. */
 export type ReplyRequest = { replyToId: string; content?: NoteContent };
 
-function markInherited<Element>(elements: readonly Element[]): Element[] {
-  return elements.map((element) => ({ ...element, isInherited: true }));
+type NoteElements = Pick<NoteContent, "strokes" | "texts" | "stickers">;
+
+function markElements({ strokes, texts, stickers }: NoteElements, isInherited: true | undefined): NoteElements {
+  const markElement = <Element>(element: Element): Element => ({ ...element, isInherited });
+  return { strokes: strokes.map(markElement), texts: texts.map(markElement), stickers: stickers.map(markElement) };
 }
 
 /** Returns a copy of a drawing to draw on, or null if it leaves no room for more ink. */
-export function createContinuation(original: ContentSummary, strokes: readonly Stroke[]): NoteContent | null {
+export function createContinuation(original: ContentSummary, strokes: Stroke[]): NoteContent | null {
   const content = {
     ...pickContentSummary(original),
     description: null,
-    strokes: markInherited(strokes),
-    texts: markInherited(original.texts),
-    stickers: markInherited(original.stickers),
+    ...markElements({ ...original, strokes }, true),
   };
   return getRemainingPointCount(content.strokes) > 0 ? content : null;
 }
@@ -36,7 +37,10 @@ export function wouldReplaceDraft(editor: NoteEditor, request: ReplyRequest): bo
 
 export function startReply(editor: NoteEditor, request: ReplyRequest): void {
   const content = getReplacementContent(editor, request);
+  const draft = editor.document.getDraft();
   if (content) editor.replaceContent(content);
+  // A copy of another note must not pass for a copy of the new original.
+  else if (draft.replyToId !== request.replyToId) editor.document.amendDraft(markElements(draft, undefined));
   editor.document.amendDraft({ replyToId: request.replyToId });
 }
 
