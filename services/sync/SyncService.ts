@@ -286,13 +286,13 @@ export class SyncService {
   /** Also runs for a scheduled note that the outbox has posted, which completes its entry. */
   private async refreshSchedule(scope: CoupleScope, isStale: boolean): Promise<void> {
     const { api, cache } = this.context;
-    const sentEntries = scope.outbox.entries
+    const sentNoteIds = scope.outbox.entries
       .getValue()
-      .filter(({ deliveryState, deliverAt }) => deliveryState === "sent" && deliverAt);
-    if (!isStale && sentEntries.length === 0) return;
+      .flatMap(({ id, deliveryState, deliverAt }) => (deliveryState === "sent" && deliverAt ? id : []));
+    if (!isStale && sentNoteIds.length === 0) return;
     const schedule = await api.schedule.getSchedule();
-    if (sentEntries.length === 0) return cache.publishData({ schedule });
-    await this.completeEntries(scope, sentEntries, () => ({ schedule }));
+    if (sentNoteIds.length === 0) return cache.publishData({ schedule });
+    await this.completeEntries(scope, sentNoteIds, () => ({ schedule }));
   }
 
   /** `notes` must be newer than the latest catch-up. */
@@ -309,20 +309,18 @@ export class SyncService {
 
   /** Stores `feed`, and removes the outbox entries of `deliveredNoteIds`. */
   private commitFeed(scope: CoupleScope, feed: NoteFeed, deliveredNoteIds: string[]): Promise<void> {
-    const { entries, cancelledNoteIds } = scope.outbox;
-    return this.completeEntries(
-      scope,
-      entries.getValue().filter(({ id }) => deliveredNoteIds.includes(id)),
-      () => ({ feed: cancelledNoteIds.getValue().reduce(removeNote, feed) }),
-    );
+    return this.completeEntries(scope, deliveredNoteIds, () => ({
+      feed: scope.outbox.cancelledNoteIds.getValue().reduce(removeNote, feed),
+    }));
   }
 
-  /** Stores the changes that hold the notes of `entries`, and then removes those from the outbox. */
+  /** Stores the changes that hold the notes of `noteIds`, and then removes those from the outbox. */
   private async completeEntries(
     { outbox, images }: CoupleScope,
-    entries: readonly { id: string }[],
+    noteIds: string[],
     getChanges: () => Partial<DeviceData>,
   ): Promise<void> {
+    const entries = outbox.entries.getValue().filter(({ id }) => noteIds.includes(id));
     // A render is cached before its note is in the feed, or a screen would download it.
     for (const { id } of entries)
       await outbox
