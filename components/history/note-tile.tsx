@@ -1,7 +1,7 @@
 import { NOTE_ASPECT_RATIO } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { NoteImage } from "@/components/notes/note-image";
 import { STATUS_APPEARANCES, StatusLabel } from "@/components/notes/status-label";
@@ -9,7 +9,8 @@ import { CommentMark } from "@/components/replies/comment-bubble";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { estimateWidthEm } from "@/constants/text-width";
+import { MAX_FONT_SCALE, RADII, SPACING, TEXT_VARIANTS } from "@/constants/theme";
 import type { ClockReading } from "@/hooks/device/use-clock";
 import { useNoteCaption } from "@/hooks/notes/use-note-caption";
 import { useNoteReaction } from "@/hooks/notes/use-note-reaction";
@@ -19,6 +20,8 @@ import type { ListedNote } from "@/services/notes/note-list";
 
 const FOOTER_HEIGHT = 28;
 const BADGE_SIZE = 24;
+/** The mean advance in Nunito. */
+const LETTER_WIDTH_EM = 0.56;
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
 
@@ -34,6 +37,9 @@ export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: 
   const { isSeen, isLiked, comment } = useNoteReaction(note);
   const status = getNoteStatus(note);
   const isNew = !isOwn && !isSeen;
+  const fontSize = TEXT_VARIANTS.label.fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.compact);
+  const fitsStatusText =
+    estimateWidthEm(`${authorLabel} ${getStatusLabel(status)}`, LETTER_WIDTH_EM) * fontSize <= width - 2 * SPACING.sm;
   const labelParts = [
     accessibleName,
     isOwn && getStatusLabel(status),
@@ -76,7 +82,10 @@ export const NoteTile = memo(function NoteTile({ note, width, clock, onPress }: 
           <Text variant="label" color={isOwn ? "text" : "primary"} {...TEXT_PROPS} style={styles.senderName}>
             {authorLabel}
           </Text>
-          {isOwn && (
+          {isOwn && !fitsStatusText && (
+            <Icon name={STATUS_APPEARANCES[status].icon} size={16} color={STATUS_APPEARANCES[status].color} />
+          )}
+          {isOwn && fitsStatusText && (
             <Text variant="caption" color={STATUS_APPEARANCES[status].color} {...TEXT_PROPS}>
               {getStatusLabel(status)}
             </Text>
