@@ -196,7 +196,7 @@ if (Platform.OS === "android") {
       await services.sync.runBackgroundSync();
 
       const pushedNoteId = await sendPartnerNote();
-      await waitFor(() => expect(presentedRequests.has(`note:${pushedNoteId}`)).toBe(true));
+      await waitFor(() => expect(presentedRequests.has(`note:${pushedNoteId}:2`)).toBe(true));
     });
   });
 }

@@ -16,7 +16,7 @@ describe("History", () => {
     oldNote.createdAt = new Date(Date.now() - 31 * DAY_MS).toISOString();
     await renderApp(device);
 
-    fireEvent.press(screen.getByLabelText("History"));
+    fireEvent.press(screen.getByLabelText(/^History/));
     fireEvent(await screen.findByTestId("history-grid"), "endReached");
     expect(await screen.findByText("1 older note is kept safe")).toBeOnTheScreen();
   });
@@ -42,7 +42,7 @@ describe("History's filters", () => {
     database.setSubscription(user, "2030-01-01T00:00:00.000Z");
     await device.services.sync.reloadFeed();
     await renderApp(device);
-    fireEvent.press(screen.getByLabelText("History"));
+    fireEvent.press(screen.getByLabelText(/^History/));
     return { ...context, oldestNote };
   }
 
