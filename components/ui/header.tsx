@@ -1,7 +1,7 @@
 import { t } from "@lovesprig/locales";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 
@@ -10,16 +10,21 @@ import { Text } from "./text";
 
 type HeaderProps = { title: string; subtitle?: string; left?: ReactNode; right?: ReactNode };
 
-/** The title is centred, unless a wide `left` displaces it. */
+/** The title is centred, unless a wide `left` or `right` displaces it. */
 export function Header({ title, subtitle, left, right }: HeaderProps): ReactNode {
   const [leftWidth, setLeftWidth] = useState(0);
+  const [rightWidth, setRightWidth] = useState(0);
   const [titleWidth, setTitleWidth] = useState(0);
   // Unlike a browser, Yoga adds free space on top of `minWidth`, so unequal minimums would always displace the title.
-  const isDisplaced = leftWidth > (useWindowDimensions().width - titleWidth) / 2 - SPACING.sm - SPACING.xs;
+  const maxSideWidth = (useWindowDimensions().width - titleWidth) / 2 - SPACING.sm - SPACING.xs;
+  const getSideStyle = (width: number): StyleProp<ViewStyle> => [
+    styles.side,
+    width > maxSideWidth && { flexGrow: 0, minWidth: width },
+  ];
   const textProps = { align: "center", numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
   return (
     <View style={styles.header}>
-      <View style={[styles.side, isDisplaced && { flexGrow: 0, minWidth: leftWidth }]}>
+      <View style={getSideStyle(leftWidth)}>
         <View onLayout={({ nativeEvent }) => setLeftWidth(nativeEvent.layout.width)}>{left}</View>
       </View>
       <View onLayout={({ nativeEvent }) => setTitleWidth(nativeEvent.layout.width)} style={styles.titles}>
@@ -32,7 +37,11 @@ export function Header({ title, subtitle, left, right }: HeaderProps): ReactNode
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.rightSide]}>{right}</View>
+      <View style={[getSideStyle(rightWidth), styles.rightSide]}>
+        <View onLayout={({ nativeEvent }) => setRightWidth(nativeEvent.layout.width)} style={styles.row}>
+          {right}
+        </View>
+      </View>
     </View>
   );
 }
@@ -57,5 +66,6 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: 0, minWidth: SIZES.touchTarget, flexDirection: "row", alignItems: "center" },
   rightSide: { justifyContent: "flex-end" },
+  row: { flexDirection: "row", alignItems: "center" },
   titles: { flexShrink: 1 },
 });
