@@ -45,6 +45,7 @@ it("closes again when a handshake completes after close", () => {
 
 it("sends a frame only while the socket is open", () => {
   const { socket, emitEvent } = openTestSocket();
+  webSocketModule.send = jest.fn();
   socket.send("early");
   emitEvent("websocketOpen");
   socket.send("open");

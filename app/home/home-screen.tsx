@@ -10,7 +10,6 @@ import { HomePrompts } from "@/components/home/home-prompts";
 import { NextNoteButton } from "@/components/home/next-note-button";
 import { OwnNoteStatus, UnsentNotes } from "@/components/home/own-note-status";
 import { ScheduleSummary } from "@/components/home/schedule-summary";
-import { SharedCanvasRow } from "@/components/home/shared-canvas-row";
 import { NextDateCard } from "@/components/milestones/next-date-card";
 import { PlantCard } from "@/components/plant/plant-card";
 import { ReplySheet } from "@/components/replies/reply-sheet";
@@ -75,7 +74,6 @@ export function HomeScreen(): ReactNode {
             {/* Gives the first notice, if there is one, its gap from the note. */}
             <View />
             <UnsentNotes />
-            <SharedCanvasRow />
             <ScheduleSummary />
             <HomePrompts />
           </View>

@@ -7,6 +7,7 @@ import { useWidgetOffer } from "@/hooks/widgets/use-widget-setup";
 import { useCelebrationPrompt } from "./celebration-prompt";
 import { PromptRow } from "./prompt-row";
 import { useInstantDeliveryPrompt, useNotificationPrompt, useRecoveryKeyPrompt } from "./setup-prompts";
+import { useSharedCanvasPrompt } from "./shared-canvas-prompt";
 
 function useWidgetPrompt(): ReactNode {
   const navigation = useNavigation();
@@ -25,6 +26,7 @@ function useWidgetPrompt(): ReactNode {
 /** Shows the first prompt that is due. Each hook returns its prompt, or null. */
 export function HomePrompts(): ReactNode {
   const prompts = [
+    useSharedCanvasPrompt(),
     useCelebrationPrompt(),
     useNotificationPrompt(),
     useRecoveryKeyPrompt(),

@@ -1,5 +1,6 @@
-import { PUSH_PATH, REALTIME_PATH } from "@lovesprig/core";
+import { CANVAS_SOCKET_PATH, PUSH_PATH, REALTIME_PATH, SOCKET_CLOSE_CODES, touchFrameSchema } from "@lovesprig/core";
 import fc from "fast-check";
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import http from "node:http";
 import { afterAll, afterEach, beforeEach, describe, expect, it } from "vitest";
@@ -47,6 +48,7 @@ afterAll(cluster.stop);
 describe.each([
   { path: REALTIME_PATH, frameType: "note.created", createCaller: async (member) => member },
   { path: PUSH_PATH, frameType: "push", createCaller: registerPushToken },
+  { path: CANVAS_SOCKET_PATH, frameType: "revision", createCaller: async (member) => member },
 ])("$path", TEST_OPTIONS, ({ path, frameType, createCaller }) => {
   let member, caller, partnerSocket;
 
@@ -66,7 +68,7 @@ describe.each([
 
   afterEach(async () => {
     expect(partnerSocket.frames).toEqual([{ type: "ready" }]);
-    await sendNote(member);
+    await sendNote(member, { canvasElementIds: [randomUUID()] });
     await partnerSocket.waitForFrame(frameType);
     expect(cluster.listDefects()).toEqual([]);
   });
@@ -95,4 +97,34 @@ describe.each([
     });
     await fc.assert(property);
   });
+});
+
+it("closes the canvas socket on a generated invalid touch frame, and relays nothing", TEST_OPTIONS, async () => {
+  const [member, partner] = await createCouple(cluster.instances[0]);
+  const partnerSocket = await openSocket(partner, CANVAS_SOCKET_PATH);
+  const valueArbitrary = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.array(fc.integer(), { maxLength: 3 }));
+  const invalidFrameArbitrary = fc
+    .record(
+      {
+        type: fc.constantFrom("down", "move", "up", "heart", "revision", "ready"),
+        point: valueArbitrary,
+        points: fc.array(valueArbitrary, { maxLength: 2 }),
+        style: valueArbitrary,
+        elementId: valueArbitrary,
+        revision: fc.nat(),
+      },
+      { requiredKeys: [] },
+    )
+    .filter((frame) => !touchFrameSchema.safeParse(frame).success && JSON.stringify(frame).length < 500);
+  const property = fc.asyncProperty(invalidFrameArbitrary, async (frame) => {
+    const socket = await openSocket(member, CANVAS_SOCKET_PATH);
+    socket.webSocket.send(JSON.stringify(frame));
+    expect(await socket.closed).toBe(SOCKET_CLOSE_CODES.invalidFrame);
+  });
+  await fc.assert(property);
+
+  (await openSocket(member, CANVAS_SOCKET_PATH)).webSocket.send('{"type":"up"}');
+  await partnerSocket.waitForFrame("up");
+  expect(partnerSocket.frames).toEqual([{ type: "ready" }, { type: "up" }]);
+  expect(cluster.listDefects()).toEqual([]);
 });

@@ -40,6 +40,7 @@ it.each(["drawing", "photo"])("gives one form of a %s note in the response, the 
     comment: null,
     commentedAt: null,
     replyToId: null,
+    isJoint: false,
     createdAt: "2027-03-01T10:00:00.000Z",
     deletedAt: null,
   };

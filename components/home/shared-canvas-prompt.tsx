@@ -8,7 +8,7 @@ import { useCanvasStatus } from "@/hooks/together/use-shared-canvas";
 import { PromptRow } from "./prompt-row";
 
 /** Home's link to the shared canvas, while the partner is there, has added something, or has sent an invitation. */
-export function SharedCanvasRow(): ReactNode {
+export function useSharedCanvasPrompt(): ReactNode {
   const navigation = useNavigation();
   const name = useCouple().couple.partner.displayName;
   const { isPartnerPresent, hasUnseenElements, invitedAt } = useCanvasStatus();
