@@ -37,11 +37,14 @@ function translateWholeText(text: string, pairs: MessagePair[], language: Langua
 
 /** Returns the patterns of the messages that `pattern` finds, trying each of `values` for their placeholders. */
 function translatePartialText(pattern: RegExp, values: string[], pairs: MessagePair[]): string[] {
-  const matchesByValue = values.map((value) =>
-    pairs.filter(({ english }) => pattern.test(english.replace(PLACEHOLDER_PATTERN, value))),
+  const patternsByValue = values.map((value) =>
+    pairs
+      .filter(({ english }) => pattern.test(english.replace(PLACEHOLDER_PATTERN, value)))
+      .map(({ translation }) =>
+        createMessagePattern(translation, (name) => (/count$/i.test(name) && /^\d+$/.test(value) ? value : ".+")),
+      ),
   );
-  const matches = matchesByValue.find(({ length }) => length > 0) ?? [];
-  return matches.map(({ translation }) => createMessagePattern(translation, () => ".+"));
+  return patternsByValue.find(({ length }) => length > 0) ?? [];
 }
 
 /** The result also matches what `query` matched, such as a user's own text. */
@@ -53,7 +56,7 @@ function translateQuery(query: Query, isExact: boolean, pairs: MessagePair[], la
   const text = isText ? query : source;
   // A query can end inside a value, as "Renews on Dec" does, or contain a count.
   const values = [/\d+/, /(?<= )\w+$/].map((valuePattern) => valuePattern.exec(text)?.[0] ?? "…");
-  const patterns = wholePatterns.length > 0 ? wholePatterns : translatePartialText(new RegExp(source), values, pairs);
+  const patterns = [...wholePatterns, ...translatePartialText(new RegExp(source), values, pairs)];
   const anchor = source.startsWith("^") ? "^" : "";
   return new RegExp([source, ...patterns.map((pattern) => anchor + pattern)].join("|"));
 }
