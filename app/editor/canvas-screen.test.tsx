@@ -1,4 +1,5 @@
 import { API_LEVEL, getContentVersion } from "@lovesprig/core";
+import { t } from "@lovesprig/locales";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Modal, PixelRatio, Platform } from "react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -156,10 +157,13 @@ it("types on the note in the chosen font and colour", async () => {
   expect((await loadDraft()).texts).toMatchObject([{ text: "hello", fontId: "script", color: INK_COLORS.Purple }]);
 });
 
-it("asks before sending white ink on white paper", async () => {
+it("warns before sending or scheduling white ink on white paper", async () => {
   const { device } = await openCanvas();
   fireEvent.press(screen.getByRole("radio", { name: "White" }));
   traceGesture([0.1, 0.5], [0.9, 0.5]);
+  await pressButton("Send later");
+  expect(screen.getByText(t("editor.blankNoteMessage"))).toBeOnTheScreen();
+  await pressButton("Close");
   await pressButton("Send");
   expect(screen.getByText("Send a blank note?")).toBeOnTheScreen();
   expect(device.listNoteIds()).toEqual([]);
@@ -195,6 +199,13 @@ it("opens a linked card at once on an empty canvas, and after a question on a dr
   expect(await loadDraft()).toMatchObject(createCardContent("anniversary"));
   await pressButton("Undo");
   expect(await loadDraft()).toMatchObject(draft);
+});
+
+it("removes the reply link of a draft that a linked card replaces", async () => {
+  const { device, loadDraft } = await openCanvas(createDraft({ replyToId: "0b9f1c52-6d0e-4c57-9a43-2f6f3f1d8e7a" }));
+  await act(async () => device.platform.emitLink("lovesprig://canvas/birthday"));
+  await pressButton("Use the card");
+  expect(await loadDraft()).toMatchObject({ ...createCardContent("birthday"), replyToId: null });
 });
 
 it("hides what a level 1 server cannot store", async () => {

@@ -18,7 +18,11 @@ export function CardRequest({ editor, cardId, onFinish }: CardRequestProps): Rea
   const [needsConfirmation] = useState(() => isAvailable && editor.hasOwnContent());
 
   function acceptRequest(): void {
-    if (isAvailable) applyCard(card.id);
+    if (isAvailable) {
+      applyCard(card.id);
+      // The card starts a new note, whichever one the replaced draft answered.
+      editor.document.amendDraft({ replyToId: null });
+    }
     onFinish();
   }
 

@@ -48,7 +48,7 @@ export function EditorHeader({ editor, isSending, onSend, onOpenOptions }: Edito
         {!editor.isShared && (
           <SendLaterButton
             draft={draft}
-            disabled={!hasRequiredContent(draft) || isVisuallyBlank(draft) || isSending}
+            disabled={!hasRequiredContent(draft) || isSending}
             onSelect={(deliverAt) => onSend({ deliverAt })}
           />
         )}

@@ -24,6 +24,9 @@ import { z } from "zod";
 
 import { DOWNLOAD_OPTIONS, type HttpClient } from "./HttpClient";
 
+/** A lower level reads a cancellation as a deletion, which misses a scheduled note and restores no shared canvas. */
+const CANCELLATION_API_LEVEL = 2;
+
 const fullNoteResponseSchema = z.object({ note: noteWithStrokesSchema });
 const noteResponseSchema = z.object({ note: noteSchema });
 
@@ -75,7 +78,8 @@ export class NotesApi {
   }
 
   /** Deletes the note, also if it arrives later. */
-  cancelNote(noteId: string): Promise<void> {
-    return this.http.sendRequest("DELETE", `/notes/${noteId}?cancel=true`);
+  cancelNote(noteId: string, serverApiLevel = CANCELLATION_API_LEVEL): Promise<void> {
+    const apiLevel = Math.min(serverApiLevel, CANCELLATION_API_LEVEL);
+    return this.http.sendRequest("DELETE", `/notes/${noteId}?cancel=true`, { apiLevel });
   }
 }

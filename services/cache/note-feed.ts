@@ -82,8 +82,10 @@ export function listLatestNotes({ latestNote, ownLatestNote }: NoteFeed): Note[]
 export function putNote(feed: NoteFeed, note: Note, userId: string): NoteFeed {
   const latestField = note.senderId === userId ? "ownLatestNote" : "latestNote";
   const isLatest = note.createdAt >= (feed[latestField]?.createdAt ?? "");
+  // A latest note stays readable after it is locked, and `lockedNoteCount` already includes it.
+  const isOutsideWindow = note.id === feed[latestField]?.id && !feed.notes.some(({ id }) => id === note.id);
   return {
-    ...applyChanges(feed, { notes: [note], syncCursor: feed.syncCursor, hasMore: false }),
+    ...applyChanges(feed, { notes: isOutsideWindow ? [] : [note], syncCursor: feed.syncCursor, hasMore: false }),
     ...(isLatest && { [latestField]: note }),
   };
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@lovesprig/core";
 
-import { createDraft, createPairedDevice, RENDER_BYTES } from "@/test/support/test-device";
+import { createDraft, createPairedDevice, RENDER_BYTES, TestDevice } from "@/test/support/test-device";
 
 const PHOTO_BYTES = Uint8Array.of(9, 8, 7);
 
@@ -177,6 +177,54 @@ describe("order", () => {
     setOnline(true);
     await advanceTime();
     expect(device.getData().plant.streakDays).toBe(2);
+  });
+});
+
+describe("a scheduled note", () => {
+  const NEXT_WEEK = "2027-06-08T08:00:00.000Z";
+
+  it("is rescheduled without sending an earlier note that failed", async () => {
+    setOnline(false);
+    await device.sendNote();
+    await advanceTime(DAY_MS);
+    const noteId = await device.sendNote({ deliverAt: "2027-06-03T08:00:00.000Z" });
+    await device.services.schedule.rescheduleNote(noteId, NEXT_WEEK);
+    expect(getStates()).toEqual(["failed", "queued"]);
+  });
+
+  it("does not stay failed when only its response was lost", async () => {
+    server.addFault({ route: "POST /notes/scheduled", count: 1, dropsResponse: true });
+    const noteId = await device.sendNote({ deliverAt: NEXT_WEEK });
+    await advanceTime();
+    setOnline(false);
+    await advanceTime(DAY_MS);
+    expect(getStates()).toEqual(["failed"]);
+
+    setOnline(true);
+    await advanceTime();
+    expect(getEntries()).toEqual([]);
+    expect(device.getData().schedule.notes).toMatchObject([{ id: noteId }]);
+  });
+
+  it("keeps its cancellation queued while an instance of API level 1 answers", async () => {
+    let isLevel1 = false;
+    const fetch = async (url, request) => {
+      if (!isLevel1 || request.method !== "DELETE") return server.fetch(url, request);
+      const body = { code: "NOT_FOUND", message: url.includes("/v2/") ? "Route not found" : "Note not found" };
+      return { status: 404, headers: new Headers(), text: async () => JSON.stringify(body) };
+    };
+    device = await new TestDevice({ ...server, fetch }).signIn(user.username);
+    server.addFault({ route: "POST /notes/scheduled", dropsResponse: true });
+    const noteId = await device.sendNote({ deliverAt: NEXT_WEEK });
+    await advanceTime();
+
+    isLevel1 = true;
+    await device.services.schedule.cancelNote(noteId);
+    await advanceTime();
+    expect(database.listScheduledNotes(user)).toHaveLength(1);
+    isLevel1 = false;
+    await advanceTime(MINUTE_MS);
+    expect(database.listScheduledNotes(user)).toEqual([]);
   });
 });
 

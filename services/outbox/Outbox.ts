@@ -89,7 +89,8 @@ export class Outbox {
     if (!isUnsent()) return false;
     await this.dependencies.store.updateEntry(entryId, { deliverAt });
     if (!isUnsent()) return false;
-    await this.retryEntry(entryId);
+    if (this.findEntry(entryId)?.deliveryState === "failed") await this.retryEntry(entryId);
+    else this.retryNow();
     return true;
   }
 
@@ -162,11 +163,11 @@ export class Outbox {
   }
 
   private async sendCancellations(): Promise<void> {
-    const { api, store } = this.dependencies;
+    const { api, store, getApiLevel } = this.dependencies;
     for (const noteId of this.cancelledNoteIds.getValue()) {
       if (!this.canSend()) return;
       try {
-        await api.notes.cancelNote(noteId);
+        await api.notes.cancelNote(noteId, getApiLevel());
       } catch (error) {
         if (!isPermanentError(error)) return void this.startBackoff(noteId, error);
       }

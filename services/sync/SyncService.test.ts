@@ -41,6 +41,16 @@ it("counts the notes that became locked while the device was offline, and finds 
   expect(device.getData().feed).toMatchObject({ notes: [], lockedNoteCount: 3, latestNote: notes[1] });
 });
 
+it("keeps a locked latest note out of the window after a reaction", async () => {
+  const { id } = database.createNote(partner);
+  await advanceTime();
+  jest.setSystemTime(Date.now() + 31 * DAY_MS);
+  await device.services.sync.syncDevice();
+  await device.services.sync.addReaction(id, { liked: true });
+  await advanceTime();
+  expect(device.getData().feed).toMatchObject({ notes: [], lockedNoteCount: 1, latestNote: { id, liked: true } });
+});
+
 describe("realtime", () => {
   it("keeps every resource current where WebSockets are blocked", async () => {
     const openSocket = (address, handlers) => server.openSocket({ ...address, token: "refused" }, handlers);

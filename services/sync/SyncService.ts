@@ -291,8 +291,14 @@ export class SyncService {
       .flatMap(({ id, deliveryState, deliverAt }) => (deliveryState === "sent" && deliverAt ? id : []));
     if (!isStale && sentNoteIds.length === 0) return;
     const schedule = await api.schedule.getSchedule();
-    if (sentNoteIds.length === 0) return cache.publishData({ schedule });
-    await this.completeEntries(scope, sentNoteIds, () => ({ schedule }));
+    // An entry also fails when only its response was lost.
+    const failedEntries = scope.outbox.entries.getValue().filter(({ deliveryState }) => deliveryState === "failed");
+    const storedNoteIds = failedEntries
+      .filter(({ id, deliverAt }) => schedule.notes.some((note) => note.id === id && note.deliverAt === deliverAt))
+      .map(({ id }) => id)
+      .concat(sentNoteIds);
+    if (storedNoteIds.length === 0) return cache.publishData({ schedule });
+    await this.completeEntries(scope, storedNoteIds, () => ({ schedule }));
   }
 
   /** `notes` must be newer than the latest catch-up. */
