@@ -22,6 +22,8 @@ test("a photo on a slow network shows its progress, takes 7 requests and arrives
   server,
   openPhone,
 }) => {
+  // At night, the hint to send later would cover part of the editor.
+  await server.setClock("2031-09-17T12:00:00Z");
   const [alex, sam] = await server.createCouple();
   const sender = await openPhone({ account: alex, deviceScaleFactor: 2.625 });
   const recipient = await openPhone({ account: sam });

@@ -50,7 +50,7 @@ export const SCHEDULE_STATES: StateGroup = {
     await inspectState("Home, scheduled", "Draw", /^Next:/);
 
     await getRow(/^2 notes scheduled/).click();
-    await getAction(/^Your drawing/).click();
+    await getAction(/^Drawing from you/).click();
     await inspectState("scheduled, preview", "Close");
     await getDialogButton(page, "Close").click();
     await getAction("Send now").click();
