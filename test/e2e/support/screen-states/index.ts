@@ -13,6 +13,7 @@ import { SCHEDULE_STATES } from "./schedule-states";
 import { PAYWALL_STATES, SETTINGS_STATES } from "./settings-states";
 import type { StateGroup } from "./state-group";
 import { TYPICAL_TEXTS, type SampleTexts } from "./texts";
+import { TOGETHER_STATES } from "./together-states";
 import { WIDGET_STATES } from "./widget-states";
 import type { Phone, PhoneOptions, Stack } from "../fixtures";
 import { translateQueries } from "../translate-queries";
@@ -27,6 +28,7 @@ export const STATE_GROUPS = [
   CANVAS_STATES,
   PHOTO_STATES,
   SCHEDULE_STATES,
+  TOGETHER_STATES,
   GARDEN_STATES,
   DATES_STATES,
   HISTORY_STATES,
