@@ -61,7 +61,8 @@ export function useDraftCapture(editor: NoteEditor): (content: NoteContent) => P
   const earlyCaptureRef = useRef<EarlyCapture | null>(null);
 
   useEffect(() => {
-    if (!isVisible || isTyping) return;
+    // On the shared canvas, a capture would stall the partner's line.
+    if (!isVisible || isTyping || editor.isShared) return;
     const controller = new AbortController();
     const timer = setTimeout(() => {
       const { draft: content, isLocked } = editor.document.state.getValue();

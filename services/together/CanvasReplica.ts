@@ -188,6 +188,8 @@ export class CanvasReplica {
   }
 
   private async exchangeChanges(): Promise<void> {
+    // Without unsent changes, it was an edit that did not fit, and the canvas has changed since.
+    if (this.problem.getValue() === "full" && !this.hasUnsentChanges()) this.problem.setValue(null);
     try {
       // The API client may hold another user's token after `stop`.
       while (this.hasUnsentChanges() && !this.isStopped) {
