@@ -37,6 +37,7 @@ it("sends the partner's line as a joint note, and stays for another", async () =
   await expectText("You sent it to Noah");
   await pressButton("Draw another");
   expect(screen.getByLabelText("Drawing area, 0 lines")).toBeOnTheScreen();
+  expect(queryButton("Send")).not.toBeBusy();
   expect(device.getData().feed?.notes).toMatchObject([{ isJoint: true }]);
 });
 
@@ -46,7 +47,7 @@ it("shows the piece that the partner sends", async () => {
   await expectText("Noah sent it to you");
   await pressButton("Done");
   await expectText("Noah is on your shared canvas");
-  await expectText("By you both");
+  expect(screen.getByRole("button", { name: /^Drawing by you both/ })).toBeOnTheScreen();
 });
 
 it("clears only after a confirmation", async () => {

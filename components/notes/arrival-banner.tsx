@@ -23,23 +23,24 @@ import { NoteImage } from "./note-image";
 const DURATION_MS = 5000;
 const THUMBNAIL_SIZE = 34;
 const HEADER_BUTTON_WIDTH = SIZES.touchTarget + SPACING.sm;
-/** On these screens every touch passes through the banner. */
+/** On these screens only an invitation can be tapped. */
 const DRAWING_ROUTE_NAMES: readonly string[] = ["Canvas", "SharedCanvas", "Photo"] satisfies (keyof StackRoutes)[];
 
 type BannerPillProps = {
   message: string;
   picture: ReactNode;
-  onPress: () => void;
+  /** Without it, every touch passes through the banner. */
+  onPress?: () => void;
   onTimeout: () => void;
-  isInteractive: boolean;
+  isOnEditor: boolean;
   isOnHome: boolean;
 };
 
-function BannerPill({ message, picture, onPress, onTimeout, isInteractive, isOnHome }: BannerPillProps): ReactNode {
+function BannerPill({ message, picture, onPress, onTimeout, isOnEditor, isOnHome }: BannerPillProps): ReactNode {
   const styles = useStyles();
 
   // An editor's header is full of buttons, so there the banner is below it. Elsewhere it covers only the title.
-  const top = useSafeAreaInsets().top + (isInteractive ? 0 : SIZES.header);
+  const top = useSafeAreaInsets().top + (isOnEditor ? SIZES.header : 0);
   useAnnouncement(message);
   useTimeout(onTimeout, DURATION_MS);
 
@@ -66,11 +67,12 @@ function BannerPill({ message, picture, onPress, onTimeout, isInteractive, isOnH
       style={[
         styles.banner,
         { top },
-        isInteractive ? styles.headerBanner : styles.passiveBanner,
+        isOnEditor ? styles.editorBanner : styles.headerBanner,
+        !onPress && styles.passiveBanner,
         isOnHome && styles.homeBanner,
       ]}
     >
-      {isInteractive ? (
+      {onPress ? (
         <Touchable onPress={onPress} style={styles.pill}>
           {content}
           <Icon name="chevron-forward" size={16} color="toastText" />
@@ -96,7 +98,7 @@ export function ArrivalBanner({ state }: ArrivalBannerProps): ReactNode {
   const invitation = useCanvasInvitation();
   const navigation = useNavigation();
   const name = useCouple().couple.partner.displayName;
-  const placement = { isOnHome: isHomeFocused, isInteractive: !DRAWING_ROUTE_NAMES.includes(route.name) };
+  const placement = { isOnHome: isHomeFocused, isOnEditor: DRAWING_ROUTE_NAMES.includes(route.name) };
   if (!isVisible) return null;
   if (arrival)
     return (
@@ -105,7 +107,9 @@ export function ArrivalBanner({ state }: ArrivalBannerProps): ReactNode {
         {...placement}
         message={arrival.message}
         picture={<NoteImage note={arrival.note} variant="thumbnail" />}
-        onPress={() => navigation.navigate("NoteViewer", { noteId: arrival.note.id })}
+        onPress={
+          placement.isOnEditor ? undefined : () => navigation.navigate("NoteViewer", { noteId: arrival.note.id })
+        }
         onTimeout={arrival.dismissArrival}
       />
     );
@@ -129,7 +133,8 @@ const useStyles = createStylesHook((colors) => ({
   banner: { position: "absolute", height: SIZES.header, justifyContent: "center" },
   headerBanner: { left: HEADER_BUTTON_WIDTH, right: HEADER_BUTTON_WIDTH },
   homeBanner: { left: SPACING.md },
-  passiveBanner: { alignSelf: "center", maxWidth: "80%", pointerEvents: "none" },
+  editorBanner: { alignSelf: "center", maxWidth: "80%" },
+  passiveBanner: { pointerEvents: "none" },
   pill: {
     minHeight: SIZES.touchTarget,
     flexDirection: "row",

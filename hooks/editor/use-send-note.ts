@@ -34,7 +34,8 @@ export function useSendNote(editor: NoteEditor): {
       const isQueued = await editor.sendNote(captureDraft, options).finally(() => (isSendingRef.current = false));
       if (!isQueued) return setStatus("idle");
       playHaptic("success");
-      if (!editor.isShared) navigation.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));
+      if (editor.isShared) setStatus("idle");
+      else navigation.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));
     } catch (error) {
       reportUnexpectedError(error);
       playHaptic("warning");

@@ -22,6 +22,7 @@ export const TOGETHER_STATES: StateGroup = {
     await server.callApi(partner, "POST", "/canvas/invitation");
     await inspectState("invitation", "Draw", page.getByTestId("arrival-banner"));
     await openCanvas(page);
+    await page.getByTestId("arrival-banner").waitFor({ state: "hidden" });
     await inspectState("private canvas", "Draw together");
     await getButton(page, "Draw together").click();
     await inspectState("alone", "Send", /will see what you draw/);
