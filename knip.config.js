@@ -22,6 +22,9 @@ module.exports = {
         ...Object.keys({ ...serverPackage.dependencies, ...serverPackage.devDependencies }),
         "babel-preset-expo",
         "expo-updates",
+        // test/support/hermes.ts resolves these by path.
+        "@react-native/babel-preset",
+        "hermes-engine-cli",
       ],
     },
     core: { includeEntryExports: true, entry: ["src/**/*.test.ts"] },

@@ -35,6 +35,7 @@ export function buildTimelineScript(): string {
     entryPoints: [path.join(__dirname, "../widgets/ios-timeline.ts")],
     bundle: true,
     minify: true,
+    charset: "utf8",
     globalName: "widgetTimeline",
     target: "ios16.4",
     write: false,

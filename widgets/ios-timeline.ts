@@ -17,7 +17,7 @@ import {
   type Plant,
 } from "@lovesprig/core";
 import { resolveLocale, setActiveLocale } from "@lovesprig/locales";
-import type { z } from "zod";
+import type * as z from "zod";
 
 import type { ColorScheme } from "@/constants/theme";
 import type { WidgetSnapshot } from "@/services/platform";

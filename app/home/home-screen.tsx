@@ -23,10 +23,10 @@ import { useCouple } from "@/hooks/couple/use-couple";
 import { useClock } from "@/hooks/device/use-clock";
 import { useIsScreenVisible } from "@/hooks/device/use-is-screen-visible";
 import { useHomeNote } from "@/hooks/notes/use-home-note";
+import { useCachedNote } from "@/hooks/notes/use-notes";
 import { useManualRefresh } from "@/hooks/sync/use-manual-refresh";
 import { useResource } from "@/hooks/sync/use-resource";
 import { useContentWidth } from "@/hooks/ui/use-content-width";
-import { findNote } from "@/services/cache/note-feed";
 import { formatPartnerTime } from "@/services/formatting/format-partner-time";
 
 /** The note yields height to keep its footer and the notices in view. Below this, the screen scrolls instead. */
@@ -45,7 +45,7 @@ export function HomeScreen(): ReactNode {
   const [noticesHeight, setNoticesHeight] = useState(0);
   const [repliedNoteId, setRepliedNoteId] = useState<string | null>(null);
   const { note, remainingCount, showNextNote } = useHomeNote();
-  const repliedNote = feed && repliedNoteId !== null && findNote(feed, repliedNoteId);
+  const repliedNote = useCachedNote(repliedNoteId);
   const noteHeight = Math.min(
     width / NOTE_ASPECT_RATIO + NOTE_FOOTER_HEIGHT,
     Math.max(MIN_NOTE_HEIGHT, viewportHeight - noticesHeight),

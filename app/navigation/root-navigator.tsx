@@ -1,5 +1,5 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from "@react-navigation/native";
-import { useMemo, type ReactNode } from "react";
+import { DefaultTheme, NavigationContainer, type NavigationState, type Theme } from "@react-navigation/native";
+import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { FadeInView } from "@/components/ui/fade-in-view";
@@ -8,6 +8,7 @@ import { CoupleContext, useCoupleContextValue } from "@/hooks/couple/use-couple"
 import { useUnusedInvitationNotice } from "@/hooks/invitations/use-received-invitation";
 import { useActiveLocale } from "@/hooks/language/use-language";
 import { useScheme } from "@/hooks/ui/use-theme";
+import { Store } from "@/services/async/Store";
 
 import { AccountNavigator } from "./account-navigator";
 import { CoupleNavigator } from "./couple-navigator";
@@ -26,12 +27,12 @@ function LocalizedContainer({ children }: { children: ReactNode }): ReactNode {
   const scheme = useScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   const { formatTag } = useActiveLocale();
-  const navigation = useNavigationContainerRef();
+  const [navigationState] = useState(() => new Store<NavigationState | undefined>(undefined));
   return (
     <NavigationContainer
       key={formatTag}
-      ref={navigation}
-      initialState={navigation.isReady() ? navigation.getRootState() : undefined}
+      initialState={navigationState.getValue()}
+      onStateChange={(state) => navigationState.setValue(state)}
       theme={theme}
       documentTitle={{ enabled: false }}
     >

@@ -3,7 +3,7 @@ import { createContext, type ReactNode, useContext } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { FULL_REGION } from "@/services/editor/Viewport";
+import { FULL_REGION } from "@/services/editor/visible-region";
 
 export const VisibleRegionContext = createContext(FULL_REGION);
 

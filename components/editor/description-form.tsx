@@ -2,7 +2,7 @@ import { descriptionSchema, MAX_DESCRIPTION_LENGTH } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import { type ReactNode, useEffect } from "react";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
+import * as z from "zod";
 
 import { ButtonPair } from "@/components/ui/button-pair";
 import { FormField } from "@/components/ui/text-field";

@@ -3,7 +3,7 @@ import { t } from "@lovesprig/locales";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { z } from "zod";
+import * as z from "zod";
 
 import { Button } from "@/components/ui/button";
 import { ButtonPair } from "@/components/ui/button-pair";

@@ -17,10 +17,12 @@ import type { ListedNote } from "@/services/notes/note-list";
 /** Of the window's height. */
 const IMAGE_HEIGHT_FRACTION = 0.4;
 
-function getStatusKey({ outboxEntry }: ListedNote, isOwn: boolean) {
-  if (outboxEntry?.deliveryState === "failed") return "notSent" as const;
-  if (outboxEntry && outboxEntry.deliveryState !== "sent") return "onItsWay" as const;
-  return isOwn ? ("sentByYou" as const) : ("sentByPartner" as const);
+type StatusKey = "notSent" | "onItsWay" | "sentByYou" | "sentByPartner";
+
+function getStatusKey({ outboxEntry }: ListedNote, isOwn: boolean): StatusKey {
+  if (outboxEntry?.deliveryState === "failed") return "notSent";
+  if (outboxEntry && outboxEntry.deliveryState !== "sent") return "onItsWay";
+  return isOwn ? "sentByYou" : "sentByPartner";
 }
 
 type FinishedNoteDialogProps = { note: ListedNote; onClose: () => void };

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { strokeSchema } from "./note-content";
 import { canvasChangesSchema } from "./shared-canvas";

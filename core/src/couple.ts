@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { canonicalizeCode } from "./codes";
 import { createRuleCheck } from "./input-rules";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { noteSchema } from "./note";
 import { plantSchema } from "./plant";

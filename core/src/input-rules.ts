@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** The constraints that typed input can violate. The catalogue words each of them for users. */
 export type InputRule =

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { addCalendarDays, addCalendarYears, countDaysBetween, getCalendarYear } from "./calendar";
 import { createRuleCheck } from "./input-rules";

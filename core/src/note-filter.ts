@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { MAX_NOTE_TEXT_LENGTH } from "./limits";
 import { noteContentSchema, type ContentSummary } from "./note-content";

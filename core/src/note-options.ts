@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { getRequiredVersion, introduceField } from "./field-versions";
 import { idSchema, instantSchema } from "./scalars";

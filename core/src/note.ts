@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { API_LEVEL } from "./api-level";
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, RENDER_WIDTH_PX, THUMBNAIL_WIDTH_PX, WIDGET_IMAGE_WIDTH_PX } from "./limits";
@@ -12,8 +12,8 @@ import {
   type ContentSummary,
   type NoteContent,
 } from "./note-content";
-import { noteOptionsSchema } from "./note-options";
 import { isFilterEmpty, noteFilterSchema } from "./note-filter";
+import { noteOptionsSchema } from "./note-options";
 import { plantSchema } from "./plant";
 import { idSchema, instantSchema } from "./scalars";
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { getCalendarDate } from "./calendar";
 import { HOUR_MS, MAX_PLANT_NAME_LENGTH } from "./limits";

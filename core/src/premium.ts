@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { DAY_MS, FREE_HISTORY_DAYS } from "./limits";
 import { idSchema, type Instant, instantSchema } from "./scalars";

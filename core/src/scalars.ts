@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** ISO 8601 instant in UTC with milliseconds, so that string order is time order. */
 export type Instant = string;

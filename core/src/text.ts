@@ -1,5 +1,5 @@
 import { countGraphemes } from "unicode-segmenter/grapheme";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createRuleCheck, type InputRule } from "./input-rules";
 import { MAX_CODE_UNITS_PER_GRAPHEME } from "./limits";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { widgetStyleSchema } from "./couple";
 import { milestoneSchema } from "./milestone";

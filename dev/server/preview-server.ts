@@ -1,6 +1,6 @@
 import { DAY_MS } from "@lovesprig/core";
 import { json, Router } from "express";
-import { z } from "zod";
+import * as z from "zod";
 
 import { loadDevState, updateDevState } from "./dev-schema";
 import { LOOPBACK_HOST, startPortForwarder } from "./port-forwarder";

@@ -2,7 +2,7 @@ import { createAccountSchema } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import { useEffect, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
-import type { z } from "zod";
+import type * as z from "zod";
 
 import { type RequestForm, useRequestForm } from "@/hooks/ui/use-request-form";
 import { createUsernameSuffix, suggestUsername } from "@/services/account/username-suggestions";

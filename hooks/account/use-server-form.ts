@@ -1,6 +1,6 @@
 import { createRuleCheck } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
-import { z } from "zod";
+import * as z from "zod";
 
 import { useServices } from "@/hooks/services/use-services";
 import { useRequestForm, type RequestForm } from "@/hooks/ui/use-request-form";

@@ -6,6 +6,7 @@ import { useCoupleScope } from "@/hooks/couple/use-couple-scope";
 import { useClock } from "@/hooks/device/use-clock";
 import { useResource } from "@/hooks/sync/use-resource";
 import { useStore } from "@/hooks/ui/use-store";
+import { findNote } from "@/services/cache/note-feed";
 import { countExpiredNotes, listOutboxNotes, type ListedNote } from "@/services/notes/note-list";
 
 const NO_NOTES: readonly Note[] = [];
@@ -38,4 +39,9 @@ export function useNotes(): NoteList {
     [outboxNotes, feedNotes, expiredNoteCount],
   );
   return { notes, lockedNoteCount: hasPremium ? 0 : (feed?.lockedNoteCount ?? 0) + expiredNoteCount };
+}
+
+export function useCachedNote(noteId: string | null): Note | undefined {
+  const feed = useResource("feed");
+  return feed && noteId !== null ? findNote(feed, noteId) : undefined;
 }

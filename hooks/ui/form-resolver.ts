@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { getRuleViolation } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import type { FieldValues, Resolver } from "react-hook-form";
-import type { z } from "zod";
+import type * as z from "zod";
 
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   const { rule = "invalid", minimum, maximum } = getRuleViolation(issue) ?? {};

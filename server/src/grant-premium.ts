@@ -1,5 +1,5 @@
 import { usernameSchema } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import { parseConfig } from "./config";
 import { createPool } from "./db";

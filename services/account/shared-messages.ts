@@ -7,7 +7,7 @@ import {
   RECOVERY_KEY_LENGTH,
 } from "@lovesprig/core";
 import { createTranslator, LANGUAGES, t, type Translate } from "@lovesprig/locales";
-import { z } from "zod";
+import * as z from "zod";
 
 import { createInvitation, findInvitation, formatWebInvitationLink, type Invitation } from "./invitation-links";
 

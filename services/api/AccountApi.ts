@@ -16,7 +16,7 @@ import {
   type UpdateUserRequest,
   type User,
 } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { HttpClient } from "./HttpClient";
 

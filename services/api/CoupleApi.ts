@@ -7,7 +7,7 @@ import {
   type PairResponse,
   type WidgetStyle,
 } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { HttpClient } from "./HttpClient";
 

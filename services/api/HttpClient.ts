@@ -7,7 +7,7 @@ import {
   SECOND_MS,
   type MediaContentType,
 } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import { ApiError, CancellationError, hasErrorCode, NetworkError } from "@/services/errors/errors";
 import type { Bytes, Fetch, HttpRequest, HttpResponse } from "@/services/platform";

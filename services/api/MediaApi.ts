@@ -1,5 +1,5 @@
 import type { MediaContentType, VariantWidth } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Bytes, HttpResponse } from "@/services/platform";
 

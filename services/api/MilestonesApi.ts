@@ -5,7 +5,7 @@ import {
   type Milestone,
   type MilestoneFields,
 } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { HttpClient } from "./HttpClient";
 

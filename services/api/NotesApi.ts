@@ -20,7 +20,7 @@ import {
   type NoteReaction,
   type NoteWithStrokes,
 } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import { DOWNLOAD_OPTIONS, type HttpClient } from "./HttpClient";
 

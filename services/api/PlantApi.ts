@@ -1,5 +1,5 @@
 import { plantSchema, type Plant, type PotDesign } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { HttpClient } from "./HttpClient";
 

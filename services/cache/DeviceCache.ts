@@ -9,7 +9,7 @@ import {
   type Profile,
 } from "@lovesprig/core";
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { KeyValueStorage } from "@/services/platform";
 import { readJsonItem, writeJsonItem } from "@/services/storage/json-storage";

@@ -7,7 +7,7 @@ import {
   type NotePage,
   type Tombstone,
 } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 /** A gapless window of the couple's newest notes, stored together with the cursor that it is current to. */
 export const noteFeedSchema = z.object({

@@ -1,6 +1,6 @@
 import { SESSION_END_REASONS, type SessionEndReason } from "@lovesprig/core";
 import { QueryClient } from "@tanstack/react-query";
-import { z } from "zod";
+import * as z from "zod";
 
 import { ApiClient } from "@/services/api/ApiClient";
 import type { Endpoint } from "@/services/api/HttpClient";

@@ -8,7 +8,7 @@ import {
   STROKE_TOOLS,
   type NoteKind,
 } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
 import type { Bytes, FileStorage } from "@/services/platform";

@@ -4,15 +4,11 @@ import { Store } from "@/services/async/Store";
 
 import type { PinchHandler } from "./TouchRecognizer";
 import { addVectors, scaleVector, subtractVectors, toPoint, toVector, type Vector } from "./vector";
+import { FULL_REGION } from "./visible-region";
 
 const MAX_ZOOM_FACTOR = 4;
 /** A pinch that ends with more of the note in view returns to the whole note. */
 const SNAP_SIZE = 0.94;
-
-/** The part of the note that is on screen, as fractions of the note's width and height. */
-export type VisibleRegion = { left: number; top: number; size: number };
-
-export const FULL_REGION: VisibleRegion = { left: 0, top: 0, size: 1 };
 
 /** The zoom and pan of the editor. */
 export class Viewport {

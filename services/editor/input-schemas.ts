@@ -1,5 +1,5 @@
 import { createRuleCheck, descriptionSchema, noteTextValueSchema } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { PendingInput } from "@/services/drafts/DraftStore";
 

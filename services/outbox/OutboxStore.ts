@@ -6,7 +6,7 @@ import {
   type Instant,
   type Stroke,
 } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
 import { Store } from "@/services/async/Store";

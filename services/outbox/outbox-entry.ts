@@ -1,6 +1,6 @@
 import { contentSummarySchema, DAY_MS, instantSchema, noteOptionsSchema, type NoteOptions } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
-import { z } from "zod";
+import * as z from "zod";
 
 import { getErrorMessage } from "@/services/errors/error-messages";
 import { ApiError, hasErrorCode, isPermanentError, UnreadableRecordError } from "@/services/errors/errors";

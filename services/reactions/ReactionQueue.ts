@@ -1,5 +1,5 @@
 import { noteReactionSchema, type Note, type NoteReaction } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { ApiClient } from "@/services/api/ApiClient";
 import { isPermanentError } from "@/services/errors/errors";

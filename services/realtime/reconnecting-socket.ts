@@ -1,5 +1,5 @@
 import { SECOND_MS, SOCKET_CLOSE_CODES } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import { REQUEST_TIMEOUT_MS } from "@/services/api/HttpClient";
 import { getBackoffDelayMs } from "@/services/async/backoff";

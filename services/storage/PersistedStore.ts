@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type * as z from "zod";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
 import { Store, type ReadableStore, type Unsubscribe } from "@/services/async/Store";

@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type * as z from "zod";
 
 import { reportUnexpectedError, UnreadableRecordError } from "@/services/errors/errors";
 import type { FileStorage, KeyValueStorage } from "@/services/platform";

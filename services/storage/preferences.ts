@@ -1,6 +1,6 @@
 import { celebratedStreakSchema, instantSchema } from "@lovesprig/core";
 import { LANGUAGES } from "@lovesprig/locales";
-import { z } from "zod";
+import * as z from "zod";
 
 /** Per-device state of the signed-in user. A missing or unreadable field takes its default. */
 export const preferencesSchema = z.object({

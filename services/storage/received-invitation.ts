@@ -1,5 +1,5 @@
 import { instantSchema } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 /** An invitation that was opened on this device, kept through account creation and restarts. */
 export const receivedInvitationSchema = z.object({

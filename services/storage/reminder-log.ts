@@ -1,5 +1,5 @@
 import { DAY_MS, instantSchema, type Instant } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { KeyValueStorage } from "@/services/platform";
 

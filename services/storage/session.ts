@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** Kept in secure storage. It names its server, so that the tokens are never sent to another. */
 export const sessionSchema = z.object({

@@ -1,6 +1,6 @@
 import { FREE_WIDGET_STYLE, instantSchema, plantSchema, widgetStyleSchema } from "@lovesprig/core";
 import { LANGUAGES } from "@lovesprig/locales";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { WidgetSnapshot } from "@/services/platform";
 

@@ -1,5 +1,5 @@
 import { canvasElementSchema, canvasOperationSchema } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import { SerialQueue } from "@/services/async/SerialQueue";
 import { reportUnexpectedError } from "@/services/errors/errors";

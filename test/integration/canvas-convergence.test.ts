@@ -4,8 +4,8 @@ import { afterAll, expect, it, vi } from "vitest";
 
 import { joinCanvas, traceLine } from "@/test/support/canvas-actions";
 import { createNodeNetwork } from "@/test/support/node-network";
-import { stopAllDevices, TestDevice } from "@/test/support/TestDevice";
 import { callApi, createCouple, startSecondInstance, startTestServer, TEST_PASSWORD } from "@/test/support/test-server";
+import { stopAllDevices, TestDevice } from "@/test/support/TestDevice";
 
 import { TEST_OPTIONS } from "./support/cluster";
 import { RENDER_PNG } from "./support/ConnectedDevice";

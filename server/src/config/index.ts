@@ -1,7 +1,7 @@
 import type { Offer } from "@lovesprig/core";
 import { statSync } from "node:fs";
 import path from "node:path";
-import { z } from "zod";
+import * as z from "zod";
 
 const DEFAULT_COUPLE_QUOTA_BYTES = 20 * 1024 ** 3;
 

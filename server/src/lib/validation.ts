@@ -1,5 +1,5 @@
 import { getRuleViolation } from "@lovesprig/core";
-import { z } from "zod";
+import * as z from "zod";
 
 import { ApiError } from "../errors";
 

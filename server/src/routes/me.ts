@@ -6,7 +6,7 @@ import {
   updateUserSchema,
 } from "@lovesprig/core";
 import { Router } from "express";
-import { z } from "zod";
+import * as z from "zod";
 
 import { deleteAccount } from "../lib/account/account-deletion";
 import { changePassword, replaceRecoveryKey } from "../lib/account/credentials";

@@ -38,6 +38,7 @@ describeContract(() => {
       comment: null,
       commentedAt: null,
       replyToId: null,
+      isJoint: false,
       createdAt: INSTANT,
       deletedAt: null,
     });

@@ -23,7 +23,7 @@ import {
   type Stroke,
   usernameSchema,
 } from "@lovesprig/core";
-import type { z } from "zod";
+import type * as z from "zod";
 
 const TEXTS = [
   "",

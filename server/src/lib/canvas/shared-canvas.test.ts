@@ -8,9 +8,6 @@ import {
 import { randomUUID } from "node:crypto";
 import { afterAll, describe, expect, it, onTestFinished, vi } from "vitest";
 
-import { readZip } from "@/test/support/zip";
-
-import { RETAINED_REVISION_COUNT } from "./canvas-rows";
 import {
   callApi,
   createAccount,
@@ -26,6 +23,9 @@ import {
   startTestServer,
   type TestMember,
 } from "@/test/support/test-server";
+import { readZip } from "@/test/support/zip";
+
+import { RETAINED_REVISION_COUNT } from "./canvas-rows";
 import { MAX_FRAMES_PER_SECOND } from "../realtime/CanvasRelay";
 
 const server = await startTestServer();

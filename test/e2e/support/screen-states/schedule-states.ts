@@ -1,5 +1,5 @@
-import { getSampleDrawing } from "../../../../dev/seed/sample-drawings";
 import { renderNote } from "../../../../dev/seed/render-note";
+import { getSampleDrawing } from "../../../../dev/seed/sample-drawings";
 import { createMilestoneBody, uploadMedia } from "../../../support/api-requests";
 import { postScheduledNote } from "../../../support/scheduled-notes";
 import { getDialogButton } from "../account";
