@@ -79,7 +79,7 @@ describe("Draw on it", () => {
     await layOutCapture();
     await waitFor(() =>
       expect(database.listNotes(partner)).toMatchObject([
-        { replyToId: note.id, texts: [{ text: "original", isInherited: true }] },
+        { replyToId: note.id, texts: [{ text: "original", copyDepth: 1 }] },
       ]),
     );
   });
@@ -100,7 +100,7 @@ describe("Draw on it", () => {
 
   it("resumes a draft that continues the same note", async () => {
     const { drafts, note } = await openReplySheet();
-    const texts = [{ ...note.texts[0]!, isInherited: true }, ...buildTexts("mine").texts];
+    const texts = [{ ...note.texts[0]!, copyDepth: 1 }, ...buildTexts("mine").texts];
     await drafts.saveDraft(createDraft({ texts, replyToId: note.id }));
     await pressButton("Draw on it");
     await expectText("Replying to Noah");
@@ -109,7 +109,7 @@ describe("Draw on it", () => {
 
   it("does not take the copy of another note for a draft to resume", async () => {
     const { drafts } = await openReplySheet();
-    const texts = [{ ...buildTexts("other").texts[0]!, isInherited: true }];
+    const texts = [{ ...buildTexts("other").texts[0]!, copyDepth: 1 }];
     await drafts.saveDraft(createDraft({ texts, replyToId: randomUUID() }));
     await pressButton("New drawing");
     await expectText("Replying to Noah");

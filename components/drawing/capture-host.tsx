@@ -10,7 +10,6 @@ import { CancellationError } from "@/services/errors/errors";
 import type { Bytes } from "@/services/platform";
 
 import { NoteSurface } from "./note-surface";
-import { MergedStrokeLayer } from "./stroke-layer";
 
 const CAPTURE_TIMEOUT_MS = 30_000;
 
@@ -76,15 +75,14 @@ function CaptureStage({ job }: CaptureStageProps): ReactNode {
     <View testID="capture-stage" style={useStyles().stage}>
       <NoteSurface
         {...(job.isOverlay ? { overlayRef: viewRef } : { ref: viewRef })}
-        content={{ ...job.content, strokes: [] }}
+        isStatic
+        content={job.content}
         photoUri={job.photoUri}
         width={getCaptureWidth(job.widthPx)}
         onLayout={() => setIsLaidOut(true)}
         onPhotoDisplay={() => setIsPhotoPending(false)}
         onPhotoError={({ error }) => job.reject(new Error(`The photo to capture failed to load: ${error}`))}
-      >
-        <MergedStrokeLayer strokes={job.content.strokes} />
-      </NoteSurface>
+      />
     </View>
   );
 }

@@ -1,23 +1,25 @@
-import { NOTE_ASPECT_RATIO, type VisibleContent } from "@lovesprig/core";
+import { NOTE_ASPECT_RATIO, splitNoteLayers, type VisibleContent } from "@lovesprig/core";
 import { Image, type ImageProps } from "expo-image";
-import type { ReactNode, Ref } from "react";
+import { Fragment, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getPaperColor, getPaperRuling } from "@/constants/note-backgrounds";
 
 import { PaperRuling } from "./paper-ruling";
 import { StickerLayer } from "./sticker-layer";
-import { StrokeLayer } from "./stroke-layer";
+import { MergedStrokeLayer, StrokeLayer } from "./stroke-layer";
 import { TextLayer, type TextLayerProps } from "./text-layer";
 
 type NoteSurfaceProps = {
   content: VisibleContent;
   width: number;
   photoUri?: string | null;
-  /** Also applies to the stickers. */
+  /** For strokes that never change, which then mount faster. */
+  isStatic?: boolean;
+  /** Applies to the texts and stickers that are not copied. */
   textOpacity?: number;
   typedTextIndex?: number;
-  /** Layers above the strokes and below the ruling, the stickers and the texts. */
+  /** Layers directly above the strokes. */
   children?: ReactNode;
   ref?: Ref<View>;
   /** The transparent view that holds everything above the paper and the photo. */
@@ -33,6 +35,7 @@ export function NoteSurface({
   content,
   width,
   photoUri,
+  isStatic,
   textOpacity,
   typedTextIndex,
   children,
@@ -62,18 +65,24 @@ export function NoteSurface({
         />
       ) : null}
       <View ref={overlayRef} collapsable={false} style={StyleSheet.absoluteFill}>
-        <StrokeLayer strokes={content.strokes} />
-        {children}
-        {ruling && <PaperRuling {...ruling} />}
-        <StickerLayer stickers={content.stickers} width={width} opacity={textOpacity} />
-        <TextLayer
-          texts={content.texts}
-          width={width}
-          hasTextBackgrounds={content.kind === "photo"}
-          opacity={textOpacity}
-          typedTextIndex={typedTextIndex}
-          onTextLayout={onTextLayout}
-        />
+        {splitNoteLayers(content).map(({ copyDepth, strokes }, index) => {
+          const layerProps = { copyDepth, width, opacity: copyDepth === 0 ? textOpacity : 1 };
+          return (
+            <Fragment key={copyDepth}>
+              {isStatic ? <MergedStrokeLayer strokes={strokes} /> : <StrokeLayer strokes={strokes} />}
+              {copyDepth === 0 && children}
+              {index === 0 && ruling && <PaperRuling {...ruling} />}
+              <StickerLayer {...layerProps} stickers={content.stickers} />
+              <TextLayer
+                {...layerProps}
+                texts={content.texts}
+                hasTextBackgrounds={content.kind === "photo"}
+                typedTextIndex={typedTextIndex}
+                onTextLayout={onTextLayout}
+              />
+            </Fragment>
+          );
+        })}
       </View>
     </View>
   );

@@ -39,7 +39,7 @@ export const StrokeLayer = memo(function StrokeLayer({ strokes }: StrokeLayerPro
       <StrokeGroup strokes={lines.slice(batchedCount)} />
     </>
   );
-});
+}, hasSameStrokes);
 
 /** Within one path, markers would not darken where they cross, and filled outlines could cancel. */
 function canMergeStrokes(first: Stroke, second: Stroke): boolean {
@@ -63,4 +63,4 @@ export const MergedStrokeLayer = memo(function MergedStrokeLayer({ strokes }: St
       ))}
     </SvgLayer>
   );
-});
+}, hasSameStrokes);

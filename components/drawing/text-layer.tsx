@@ -1,4 +1,4 @@
-import { NOTE_ASPECT_RATIO, type NoteText } from "@lovesprig/core";
+import { getCopyDepth, NOTE_ASPECT_RATIO, type NoteText } from "@lovesprig/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
@@ -15,6 +15,8 @@ const BACKGROUND_RADIUS = 14;
 
 export type TextLayerProps = {
   texts: readonly NoteText[];
+  /** Only the texts of this depth are drawn. */
+  copyDepth: number;
   width: number;
   hasTextBackgrounds: boolean;
   opacity?: number;
@@ -25,6 +27,7 @@ export type TextLayerProps = {
 
 export const TextLayer = memo(function TextLayer({
   texts,
+  copyDepth,
   width,
   hasTextBackgrounds,
   opacity,
@@ -33,9 +36,10 @@ export const TextLayer = memo(function TextLayer({
 }: TextLayerProps): ReactNode {
   const left = (width - LAYOUT_WIDTH) / 2;
   const transform = [{ scale: width / LAYOUT_WIDTH }];
+  const entries = [...texts.entries()].filter(([, text]) => getCopyDepth(text) === copyDepth);
   return (
     <View style={[styles.layer, { left, top: left / NOTE_ASPECT_RATIO, transform }]}>
-      {texts.map((text, index) => (
+      {entries.map(([index, text]) => (
         <View
           key={index}
           style={[
@@ -51,7 +55,7 @@ export const TextLayer = memo(function TextLayer({
             }
             style={[
               getBoxStyle(text, hasTextBackgrounds),
-              { opacity: text.isInherited ? 1 : opacity, transform: [{ rotate: `${text.rotationDegrees ?? 0}deg` }] },
+              { opacity, transform: [{ rotate: `${text.rotationDegrees ?? 0}deg` }] },
               hasTextBackgrounds && {
                 borderRadius: BACKGROUND_RADIUS * text.scale,
                 backgroundColor: getTextBackgroundColor(text.color),

@@ -13,6 +13,7 @@ export * from "./note";
 export * from "./note-comment";
 export * from "./note-content";
 export * from "./note-filter";
+export * from "./note-layers";
 export * from "./note-options";
 export * from "./note-schedule";
 export * from "./plant";

@@ -28,14 +28,16 @@ export type FontId = (typeof FONT_IDS)[number];
 export const DEFAULT_FONT_ID: FontId = "handwriting";
 
 export const MAX_NOTE_STICKER_COUNT = 50;
+/** Bounds the bitmaps that a phone needs to draw one note. */
+export const MAX_COPY_DEPTH = 8;
 
 const coordinateSchema = z.number().min(0).max(1);
 
 const scaleSchema = z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE);
 /** Clockwise. */
 const rotationDegreesSchema = z.number().min(-360).max(360);
-/** True for an element that a reply copied from its original. Replay shows it from the start. */
-const isInheritedSchema = introduceField(2, z.boolean().optional(), false);
+/** Set on an element that a reply copied from its original. A greater depth is drawn lower; see `splitNoteLayers`. */
+const copyDepthSchema = introduceField(2, z.int().min(1).max(MAX_COPY_DEPTH).optional());
 
 /** `z.tuple` would copy every point, which takes 24 MB for a drawing of 2 MB. */
 const pointSchema = z.custom<Point>(
@@ -58,7 +60,7 @@ export const strokeSchema = z
     pointWidths: introduceField(2, z.array(z.number().positive().max(MAX_STROKE_WIDTH_PX)).optional()),
     /** The holes and detached parts of a fill, which the even-odd rule combines with `points`. */
     extraRings: introduceField(2, z.array(z.array(pointSchema).min(3)).optional()),
-    isInherited: isInheritedSchema,
+    copyDepth: copyDepthSchema,
   })
   .refine(
     ({ tool, width, points, pointWidths }) =>
@@ -83,7 +85,7 @@ export const noteTextSchema = z.object({
   color: colorSchema,
   rotationDegrees: introduceField(2, rotationDegreesSchema.optional(), 0),
   fontId: introduceField(2, z.enum(FONT_IDS).optional(), DEFAULT_FONT_ID),
-  isInherited: isInheritedSchema,
+  copyDepth: copyDepthSchema,
 });
 
 export const noteStickerSchema = z.object({
@@ -93,7 +95,7 @@ export const noteStickerSchema = z.object({
   y: coordinateSchema,
   scale: scaleSchema,
   rotationDegrees: rotationDegreesSchema.default(0),
-  isInherited: isInheritedSchema,
+  copyDepth: copyDepthSchema,
 });
 
 export const descriptionSchema = createTextSchema(MAX_DESCRIPTION_LENGTH, z.string().trim());

@@ -5,11 +5,11 @@ import { clipFill, createCapsuleRing } from "./stroke-rings";
 const FILL_STEP_COUNT = 40;
 
 function getStepCount(stroke: Stroke): number {
-  if (stroke.isInherited) return 0;
+  if (stroke.copyDepth) return 0;
   return isFill(stroke) ? FILL_STEP_COUNT : stroke.points.length;
 }
 
-/** A line takes one step per point, a fill a fixed number, and an inherited stroke none. */
+/** A line takes one step per point, a fill a fixed number, and a copied stroke none. */
 export function countReplaySteps(strokes: readonly Stroke[]): number {
   return strokes.reduce((stepCount, stroke) => stepCount + getStepCount(stroke), 0);
 }
@@ -33,7 +33,7 @@ export function sliceStrokes(strokes: readonly Stroke[], fraction: number): Stro
   const slice: Stroke[] = [];
   let remainingCount = countReplaySteps(strokes) * fraction;
   for (const stroke of strokes) {
-    if (remainingCount < 1 && !stroke.isInherited) continue;
+    if (remainingCount < 1 && !stroke.copyDepth) continue;
     const visiblePart = sliceStroke(stroke, Math.max(0, remainingCount));
     if (visiblePart) slice.push(visiblePart);
     remainingCount -= getStepCount(stroke);

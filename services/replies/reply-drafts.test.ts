@@ -30,8 +30,8 @@ it("copies the picture, and neither the description nor the note's metadata", ()
   expect(content).toEqual({
     ...createEmptyContent("drawing"),
     backgroundStyle: "pink",
-    strokes: [{ ...LINE, isInherited: true }],
-    texts: [{ ...buildTexts("hi").texts[0], isInherited: true }],
+    strokes: [{ ...LINE, copyDepth: 1 }],
+    texts: [{ ...buildTexts("hi").texts[0], copyDepth: 1 }],
   });
   expect(noteContentSchema.parse(content)).toEqual(content);
 });

@@ -1,4 +1,11 @@
-import { pickContentSummary, type ContentSummary, type NoteContent, type Stroke } from "@lovesprig/core";
+import {
+  lowerLayers,
+  mapCopyDepths,
+  pickContentSummary,
+  type ContentSummary,
+  type NoteContent,
+  type Stroke,
+} from "@lovesprig/core";
 
 import { getRemainingPointCount } from "@/services/editor/drawing-capacity";
 import type { NoteEditor } from "@/services/editor/NoteEditor";
@@ -6,19 +13,12 @@ import type { NoteEditor } from "@/services/editor/NoteEditor";
 /** With `content`, the reply continues the original's drawing. */
 export type ReplyRequest = { replyToId: string; content?: NoteContent };
 
-type NoteElements = Pick<NoteContent, "strokes" | "texts" | "stickers">;
-
-function markElements({ strokes, texts, stickers }: NoteElements, isInherited: true | undefined): NoteElements {
-  const markElement = <Element>(element: Element): Element => ({ ...element, isInherited });
-  return { strokes: strokes.map(markElement), texts: texts.map(markElement), stickers: stickers.map(markElement) };
-}
-
 /** Returns a copy of a drawing to draw on, or null if it leaves no room for more ink. */
 export function createContinuation(original: ContentSummary, strokes: Stroke[]): NoteContent | null {
   const content = {
     ...pickContentSummary(original),
     description: null,
-    ...markElements({ ...original, strokes }, true),
+    ...lowerLayers({ ...original, strokes }),
   };
   return getRemainingPointCount(content.strokes) > 0 ? content : null;
 }
@@ -26,7 +26,7 @@ export function createContinuation(original: ContentSummary, strokes: Stroke[]):
 /** A draft that already continues the original is resumed instead. */
 function getReplacementContent(editor: NoteEditor, { replyToId, content }: ReplyRequest): NoteContent | undefined {
   const draft = editor.document.getDraft();
-  const hasCopy = [...draft.strokes, ...draft.texts, ...draft.stickers].some(({ isInherited }) => isInherited);
+  const hasCopy = [...draft.strokes, ...draft.texts, ...draft.stickers].some(({ copyDepth }) => copyDepth);
   return hasCopy && draft.replyToId === replyToId ? undefined : content;
 }
 
@@ -40,7 +40,7 @@ export function startReply(editor: NoteEditor, request: ReplyRequest): void {
   const draft = editor.document.getDraft();
   if (content) editor.replaceContent(content);
   // A copy of another note must not pass for a copy of the new original.
-  else if (draft.replyToId !== request.replyToId) editor.document.amendDraft(markElements(draft, undefined));
+  else if (draft.replyToId !== request.replyToId) editor.document.amendDraft(mapCopyDepths(draft, () => 0));
   editor.document.amendDraft({ replyToId: request.replyToId });
 }
 

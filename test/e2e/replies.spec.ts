@@ -34,10 +34,8 @@ test("an emoji and a continued drawing reach the sender, who is on another scree
     "SELECT strokes FROM notes WHERE $1 IN (id, reply_to_id) ORDER BY created_at",
     [id],
   );
-  expect(reply.strokes.slice(0, -1)).toEqual(
-    original.strokes.map((stroke: object) => ({ ...stroke, isInherited: true })),
-  );
-  expect(reply.strokes.at(-1)).not.toHaveProperty("isInherited");
+  expect(reply.strokes.slice(0, -1)).toEqual(original.strokes.map((stroke: object) => ({ ...stroke, copyDepth: 1 })));
+  expect(reply.strokes.at(-1)).not.toHaveProperty("copyDepth");
 });
 
 test("a stroke passes through the banner of a note that arrives meanwhile", async ({ server, openPhone }) => {
