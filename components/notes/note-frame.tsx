@@ -47,7 +47,8 @@ export function NoteFrame({
   const addReaction = useAddReaction(note.id);
   const firstReplay = useFirstReplay(note, isUnseen, isVisible);
   const [isImageLoaded, setIsImageLoaded] = useState(false);
-  const [height, setHeight] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const noteWidth = height * NOTE_ASPECT_RATIO;
 
   const replayStrokes = requestedReplay ?? firstReplay.strokes;
   const isImageHidden = firstReplay.isPending || replayStrokes !== null;
@@ -72,7 +73,12 @@ export function NoteFrame({
     style: StyleSheet.absoluteFill,
     children: (
       <View collapsable={false} style={[StyleSheet.absoluteFill, isImageHidden && styles.hidden]}>
-        <NoteImage note={note} variant="full" onLoad={() => setIsImageLoaded(true)} />
+        <NoteImage
+          note={note}
+          variant="full"
+          isParentWider={width > noteWidth + 1}
+          onLoad={() => setIsImageLoaded(true)}
+        />
       </View>
     ),
   };
@@ -80,7 +86,7 @@ export function NoteFrame({
     <View style={styles.frame}>
       <View
         testID="note-frame"
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         style={[styles.paper, !isPhoto && { backgroundColor: getPaperColor(note) }]}
       >
         {onPress ? <Touchable {...imageProps} onPress={onPress} /> : <View {...imageProps} accessible role="img" />}
@@ -88,11 +94,7 @@ export function NoteFrame({
           <Pressable role="button" aria-label={t("notes.skipReplay")} onPress={endReplay} style={styles.replayLayer}>
             {replayStrokes && height > 0 && (
               <View testID="note-replay">
-                <NoteReplay
-                  note={{ ...note, strokes: replayStrokes }}
-                  width={height * NOTE_ASPECT_RATIO}
-                  onFinish={endReplay}
-                />
+                <NoteReplay note={{ ...note, strokes: replayStrokes }} width={noteWidth} onFinish={endReplay} />
               </View>
             )}
           </Pressable>

@@ -1,7 +1,7 @@
 import { clamp } from "@lovesprig/core";
 import { t } from "@lovesprig/locales";
 import { Image, type ImageProps } from "expo-image";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
@@ -15,6 +15,7 @@ import type { ListedNote } from "@/services/notes/note-list";
 
 /** expo-image's own caches are disabled, because they would outlive sign-out and deletion. */
 const IMAGE_PROPS = { cachePolicy: "none", loading: "eager", draggable: false, accessibilityLabel: "" } as const;
+const EDGE_STRETCH_FACTOR = 200;
 
 type PlaceholderProps = { variant: DisplayVariant; hasFailed: boolean };
 
@@ -46,27 +47,40 @@ function getFraming(
   return { contentFit: "cover", contentPosition: { left: "50%", top: `${offsetPercent}%` } };
 }
 
+/** Fills each half of its parent with the image's outermost column on that side, so that a background continues. */
+function ExtendedEdges({ uri }: { uri: string }): ReactNode {
+  const styles = useStyles();
+  return (["left", "right"] as const).map((side) => (
+    <View key={side} style={[styles.edge, { [side]: 0 }]}>
+      <Image {...IMAGE_PROPS} source={uri} contentFit="fill" style={[styles.edgeImage, { transformOrigin: side }]} />
+    </View>
+  ));
+}
+
 type NoteImageProps = {
   note: ListedNote;
   variant: DisplayVariant;
+  isParentWider?: boolean;
   onLoad?: () => void;
 };
 
 /** Fills its parent, which carries the accessible name and must be keyed by the note's id. */
-export function NoteImage({ note, variant, onLoad }: NoteImageProps): ReactNode {
+export function NoteImage({ note, variant, isParentWider, onLoad }: NoteImageProps): ReactNode {
   const { uri, hasFailed, reloadCount, reloadImage } = useNoteImage(note, variant);
   if (uri === null) return <Placeholder variant={variant} hasFailed={hasFailed} />;
   return (
-    <Image
-      key={reloadCount}
-      {...IMAGE_PROPS}
-      testID="note-image"
-      source={uri}
-      {...getFraming(note, variant)}
-      style={StyleSheet.absoluteFill}
-      onLoad={onLoad}
-      onError={() => void reloadImage()}
-    />
+    <Fragment key={reloadCount}>
+      {isParentWider && note.kind === "drawing" && <ExtendedEdges uri={uri} />}
+      <Image
+        {...IMAGE_PROPS}
+        testID="note-image"
+        source={uri}
+        {...getFraming(note, variant)}
+        style={StyleSheet.absoluteFill}
+        onLoad={onLoad}
+        onError={() => void reloadImage()}
+      />
+    </Fragment>
   );
 }
 
@@ -79,4 +93,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceTint,
   },
   message: { paddingHorizontal: SPACING.xxl },
+  edge: { position: "absolute", width: "50%", height: "100%", overflow: "hidden" },
+  edgeImage: { flex: 1, transform: [{ scaleX: EDGE_STRETCH_FACTOR }] },
 }));
