@@ -20,11 +20,8 @@ import { OnThisDay } from "./on-this-day";
 const HEADING_HEIGHT = 40;
 const TILE_GAP = SPACING.sm;
 const RENDER_BATCH_ROW_COUNT = 5;
-// In viewport heights.
+/** In viewport heights. The next page loads once the last row is within it. */
 const RENDER_WINDOW_SIZE = 5;
-const PAGING_THRESHOLD = 2;
-/** Fewer matches page without `onEndReached`, which does not fire again for a list of unchanged height. */
-const MIN_MATCH_COUNT = 45;
 
 type RowLayout = { index: number; offset: number; length: number };
 
@@ -36,6 +33,12 @@ function computeRowLayouts(rows: readonly HistoryRow[], tileWidth: number, heade
     endOffset += length;
     return { index, offset: endOffset - length, length };
   });
+}
+
+/** `onEndReached` misses a jump to the end, and a page that adds no row. */
+function EndMarker({ noteId, onMount }: { noteId: string; onMount: (noteId: string) => void }): null {
+  useEffect(() => onMount(noteId), [noteId, onMount]);
+  return null;
 }
 
 type HistoryGridProps = { filter: NoteFilter; onClearFilter: () => void };
@@ -54,7 +57,7 @@ export function HistoryGrid({ filter, onClearFilter }: HistoryGridProps): ReactN
   // Paging is requested while the oldest note is the one at which the user reached the end.
   const oldestNoteId = notes.at(-1)?.id;
   const [endNoteId, setEndNoteId] = useState<string>();
-  const olderNotes = useOlderNotes(endNoteId === oldestNoteId || (isFiltered && notes.length < MIN_MATCH_COUNT), pages);
+  const olderNotes = useOlderNotes(!oldestNoteId || endNoteId === oldestNoteId, pages);
 
   const width = useContentWidth();
   const tileWidth = (width - (HISTORY_COLUMN_COUNT - 1) * TILE_GAP) / HISTORY_COLUMN_COUNT;
@@ -75,7 +78,7 @@ export function HistoryGrid({ filter, onClearFilter }: HistoryGridProps): ReactN
     );
   }
 
-  function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
+  function renderRow({ item: row, index }: { item: HistoryRow; index: number }): ReactElement {
     return row.type === "heading" ? (
       <View style={styles.heading}>
         <Text variant="heading" role="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
@@ -87,6 +90,7 @@ export function HistoryGrid({ filter, onClearFilter }: HistoryGridProps): ReactN
         {row.notes.map((note) => (
           <NoteTile key={note.id} note={note} width={tileWidth} clock={clock} onPress={openNote} />
         ))}
+        {index === rows.length - 1 && oldestNoteId && <EndMarker noteId={oldestNoteId} onMount={setEndNoteId} />}
       </View>
     );
   }
