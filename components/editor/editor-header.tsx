@@ -55,7 +55,7 @@ export function EditorHeader({ editor, isSending, onSend, onOpenOptions }: Edito
         <Button
           isCompact
           label={t("editor.send")}
-          icon={isNarrow ? undefined : "paper-plane"}
+          {...(isNarrow ? { maxFontScale: 1 } : { icon: "paper-plane" })}
           disabled={!hasRequiredContent(draft)}
           isLoading={isSending}
           onPress={() => (isVisuallyBlank(draft) ? setIsConfirmingSend(true) : onSend())}

@@ -100,7 +100,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
   },
   content: {

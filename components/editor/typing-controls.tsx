@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { CollapsibleButton } from "@/components/ui/collapsible-button";
 import { ConfirmDialog } from "@/components/ui/dialog";
 import { Text } from "@/components/ui/text";
 import { NOTE_FONTS } from "@/constants/note-fonts";
@@ -39,9 +40,8 @@ export function TypingHeader({ editor: { input, supportsRichContent }, text }: T
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   return (
     <>
-      <Button
-        isCompact
-        variant="text"
+      <CollapsibleButton
+        collapsedIcon="close"
         label={t("common.cancel")}
         onPress={() => (input.isDirty() ? setIsConfirmingCancel(true) : input.closeInput())}
       />

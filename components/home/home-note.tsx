@@ -1,13 +1,13 @@
 import { t } from "@lovesprig/locales";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { HeartButton } from "@/components/notes/heart-button";
 import { NoteFrame } from "@/components/notes/note-frame";
 import { CommentBubble } from "@/components/replies/comment-bubble";
-import { Button, IconButton } from "@/components/ui/button";
+import { CollapsibleButton } from "@/components/ui/collapsible-button";
 import { Text } from "@/components/ui/text";
 import { MAX_FONT_SCALE, SIZES, SPACING } from "@/constants/theme";
 import { useClock } from "@/hooks/device/use-clock";
@@ -26,21 +26,6 @@ const FADE_DURATION_MS = 260;
 const LOAD_TIMEOUT_MS = 2000;
 
 const FOOTER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact } as const;
-
-/** Below this window width per unit of font scale, the sender's name needs the room of the Reply button's label. */
-const MIN_WIDE_SCALED_WIDTH = 360;
-
-type ReplyButtonProps = { onPress: () => void };
-
-function ReplyButton({ onPress }: ReplyButtonProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const props = { icon: "chatbubble", label: t("replies.reply"), onPress } as const;
-  return width / fontScale < MIN_WIDE_SCALED_WIDTH ? (
-    <IconButton {...props} color="primary" />
-  ) : (
-    <Button {...props} isCompact variant="text" style={styles.replyButton} />
-  );
-}
 
 type NoteLayerProps = {
   note: ListedNote;
@@ -89,7 +74,15 @@ function NoteLayer({ note, phase, isVisible, onEntered, onReply }: NoteLayerProp
                 {time}
               </Text>
             </View>
-            {isReady && canReply && <ReplyButton onPress={() => onReply(note.id)} />}
+            {isReady && canReply && (
+              <CollapsibleButton
+                icon="chatbubble"
+                collapsedIcon="chatbubble"
+                label={t("replies.reply")}
+                onPress={() => onReply(note.id)}
+                style={styles.replyButton}
+              />
+            )}
             {isReady && !isOwn && <HeartButton note={note} isCompact />}
             {isOwn && !isExiting && <OwnNoteStatus isPlain />}
           </View>

@@ -75,7 +75,9 @@ export function SharedCanvasHint({ session, noteWidth }: SessionProps & { noteWi
         >
           {t("together.emptyTitle")}
         </Text>
-        <Text {...textProps}>{t("together.emptyMessage", { name })}</Text>
+        <Text {...textProps} numberOfLines={5}>
+          {t("together.emptyMessage", { name })}
+        </Text>
       </View>
       {isPartnerPresent && (
         <Text {...textProps} variant="caption">

@@ -25,6 +25,7 @@ export type ButtonProps = {
   icon?: IconName;
   /** For headers and rows: 44 high, with smaller text. */
   isCompact?: boolean;
+  maxFontScale?: number;
   isLoading?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -36,6 +37,7 @@ export function Button({
   variant = "primary",
   icon,
   isCompact,
+  maxFontScale = isCompact ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.content,
   isLoading,
   disabled,
   style,
@@ -68,7 +70,7 @@ export function Button({
         variant={isCompact || !fill ? "bodyBold" : "heading"}
         color={content}
         align="center"
-        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.content}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}
