@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
 
 import { getLaunchOptions } from "./test/e2e/support/chromium";
 
@@ -10,6 +11,8 @@ export default defineConfig({
     { name: "screenshots", testMatch: "*.capture.ts" },
   ],
   fullyParallel: true,
+  // Each worker runs a server with a pool of its own, and PostgreSQL admits 100 connections by default.
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 180_000,

@@ -1,8 +1,7 @@
 import { DAY_MS, MAX_PAGE_SIZE } from "@lovesprig/core";
 import type { Locator, Page } from "@playwright/test";
 
-import { seedPremiumCouple } from "../../dev/seed/premium-couple";
-import { TEST_PASSWORD, createNoteText, sendNote } from "../support/api-requests";
+import { createNoteText, sendNote } from "../support/api-requests";
 import { getButton } from "./support/editor";
 import { expect, test } from "./support/fixtures";
 import {
@@ -82,7 +81,7 @@ test("the premium sample couple celebrates a round day, and finds and saves a ph
 }) => {
   test.slow();
   await server.setClock("2031-09-17T10:30:00Z");
-  const [account] = await seedPremiumCouple(server, TEST_PASSWORD);
+  const [account] = await server.seedPremiumCouple();
   const phone = await openPhone({ account });
   const { page } = phone;
   await expect(page.getByText("The day we met: 1,000 days today!")).toBeVisible();

@@ -93,6 +93,9 @@ test("a new couple goes from an empty database to account deletion, through the 
   });
 
   await test.step("a new date reaches the widget of the closed app", async () => {
+    await openTab(noah, "Home");
+    await noah.getByRole("button", { name: /^Turn on notifications/ }).click();
+    await expect.poll(() => server.runSql("SELECT FROM sessions WHERE push_token_hash IS NOT NULL")).toHaveLength(1);
     await noahsPhone.closeApp();
     await openTab(mia, "Dates");
     await getButton(mia, "Add a date").click();

@@ -86,12 +86,12 @@ test("each phone of the preview has its own session, storage and airplane mode",
   await expect(right.screen.getByText(OFFLINE_BANNER)).toBeHidden();
 
   await right.controls.getByRole("button", { name: "Close app" }).click();
-  await expect(right.screen.getByRole("img", { name: /100 days since/ })).toBeVisible();
+  await expect(right.screen.getByTestId("date-widget")).toHaveAccessibleName(/100 days since/);
   const maya = await signInOverApi(server, "test-maya");
   const deliverAt = new Date(Date.now() + DAY_MS / 2).toISOString();
   await postScheduledNote(maya, deliverAt, { texts: [createNoteText("Good morning")] });
   await page.getByRole("button", { name: "+1 day" }).click();
-  await expect(right.screen.getByRole("img", { name: /101 days since/ })).toBeVisible();
+  await expect(right.screen.getByTestId("date-widget")).toHaveAccessibleName(/101 days since/);
   expect(server.clock.offsetMs).toBe(DAY_MS);
   await right.controls.getByRole("button", { name: "Open app" }).click();
   await expectImageLoaded(getPartnerNote(right.screen, "Good morning"));

@@ -30,7 +30,8 @@ export function getTextBox(page: Page, text: string): Locator {
 }
 
 export async function expectStrokeCount(page: Page, strokeCount: number): Promise<void> {
-  await expect(getDrawingArea(page)).toHaveAccessibleName(new RegExp(`, ${strokeCount} lines?$`));
+  const name = `Drawing area, ${strokeCount} ${strokeCount === 1 ? "line" : "lines"}`;
+  await expect(page.getByRole("img", { name, exact: true })).toBeVisible();
 }
 
 /** Starts on Home. */

@@ -6,11 +6,19 @@ import path from "node:path";
 
 import { serveWebExport } from "./web-export";
 import { DEV_ROUTES } from "../../../dev/dev-routes";
+import { seedPremiumCouple } from "../../../dev/seed/premium-couple";
 import { getSampleDrawing } from "../../../dev/seed/sample-drawings";
 import { sendDrawing } from "../../../dev/seed/send-drawing";
 import { startDevServer } from "../../../dev/server/dev-server";
 import { OffsetClock } from "../../../dev/server/OffsetClock";
-import { callApi, type Caller, createAccount, createCouple, type TestMember } from "../../support/api-requests";
+import {
+  callApi,
+  type Caller,
+  createAccount,
+  createCouple,
+  TEST_PASSWORD,
+  type TestMember,
+} from "../../support/api-requests";
 import { createScratchDatabase } from "../../support/scratch-database";
 
 type AccountOverrides = Partial<CreateAccountRequest>;
@@ -77,6 +85,7 @@ export async function startStack(environment: Record<string, string | undefined>
       const content = { ...sample, texts, description: null, ...overrides };
       return sendDrawing(server.context, sender, content, instant === undefined ? undefined : new Date(instant));
     },
+    seedPremiumCouple: () => seedPremiumCouple(server, TEST_PASSWORD),
     /** Starts a renewing subscription in the billing sandbox. */
     async purchasePremium(account: Caller, dayCount = 30) {
       const premiumUntil = new Date(clock.getNow().getTime() + dayCount * DAY_MS);

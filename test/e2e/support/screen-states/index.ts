@@ -61,7 +61,7 @@ function listEnclosingRouteNames(element: Element): string[] {
 }
 
 /** Runs in the page. Spinners never finish, so they are not awaited. */
-async function waitForTransitions(): Promise<void> {
+export async function waitForTransitions(): Promise<void> {
   await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   const transitions = document.getAnimations().filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
   await Promise.allSettled(transitions.map(({ finished }) => finished));

@@ -25,7 +25,7 @@ export const TOGETHER_STATES: StateGroup = {
     await page.getByTestId("arrival-banner").waitFor({ state: "hidden" });
     await inspectState("private canvas", "Draw together");
     await getButton(page, "Draw together").click();
-    await inspectState("alone", "Send", /will see what you draw/);
+    await inspectState("alone", "Close", /will see what you draw/);
 
     const { webSocket } = await openSocket(partner, CANVAS_SOCKET_PATH);
     await addElement({ strokes: [{ color: "#E5322D", width: 12, points: HEART_STROKE }] });
