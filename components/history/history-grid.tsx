@@ -105,8 +105,6 @@ export function HistoryGrid({ filter, onClearFilter }: HistoryGridProps): ReactN
       initialNumToRender={RENDER_BATCH_ROW_COUNT}
       maxToRenderPerBatch={RENDER_BATCH_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
-      onEndReachedThreshold={PAGING_THRESHOLD}
-      onEndReached={() => setEndNoteId(oldestNoteId)}
       refreshControl={<RefreshControl {...refreshProps} />}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
