@@ -17,7 +17,9 @@ describe("History", () => {
     await renderApp(device);
 
     fireEvent.press(screen.getByLabelText(/^History/));
-    fireEvent(await screen.findByTestId("history-grid"), "endReached");
+    const grid = await screen.findByTestId("history-grid");
+    fireEvent(grid, "layout", { nativeEvent: { layout: { width: 390, height: 20_000 } } });
+    fireEvent(grid, "contentSizeChange", 390, 20_000);
     expect(await screen.findByText("1 older note is kept safe")).toBeOnTheScreen();
   });
 });

@@ -97,6 +97,10 @@ export const REQUEST_FACTORY_BY_ROUTE: Record<string, RequestFactory> = {
   "GET /canvas": () => ({ queryNames: ["since"] }),
   "GET /canvas/status": () => ({}),
   "POST /canvas/operations": async (member) => {
+    // The texts of earlier requests would fill the canvas.
+    const { elements } = await callApi(member, "GET /canvas?since=0");
+    const elementIds = elements.map(({ id }: { id: string }) => id);
+    await callApi(member, "POST /canvas/clear", { elementIds: [randomUUID(), ...elementIds] });
     const { coupleId, strokes, texts } = await prepareNote(member);
     const operations = [{ strokes }, { texts }].map((content) => ({ id: randomUUID(), version: 1, content }));
     return { body: { coupleId, operations }, isSingleUse: true };
