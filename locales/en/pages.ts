@@ -52,7 +52,7 @@ export const PAGES_MESSAGES = {
     },
     readers: {
       title: "Who can read your notes",
-      text: "You and your current partner. There is no feed and no public link. Notes are not end-to-end encrypted, so anyone with access to this server or its backups could read them too. Your partner also sees your name, your time zone, when you saw a note and whether you pay for Premium, and can save copies of your notes.",
+      text: "You and your current partner. There is no feed and no public link. Notes are not end-to-end encrypted, so anyone with access to this server or its backups could read them too. Your partner also sees your name, your time zone, when you saw a note and whether you pay for Premium, and can save copies of your notes. When you draw together, your partner sees that you are there, and each stroke is stored and shared before you send it.",
     },
     storedData: {
       title: "What is stored",

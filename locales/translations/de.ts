@@ -710,7 +710,7 @@ export function createGermanCatalogue(): MessageGroup {
         },
         readers: {
           title: "Wer deine Briefchen lesen kann",
-          text: "Du und die Person, mit der du gerade verbunden bist. Es gibt keinen Feed und keinen öffentlichen Link. Briefchen sind nicht Ende-zu-Ende-verschlüsselt: Wer Zugriff auf diesen Server oder seine Sicherungen hat, könnte sie auch lesen. Die verbundene Person sieht außerdem deinen Namen, deine Zeitzone, wann du ein Briefchen gesehen hast und ob du für Premium zahlst, und kann Kopien deiner Briefchen speichern.",
+          text: "Du und die Person, mit der du gerade verbunden bist. Es gibt keinen Feed und keinen öffentlichen Link. Briefchen sind nicht Ende-zu-Ende-verschlüsselt: Wer Zugriff auf diesen Server oder seine Sicherungen hat, könnte sie auch lesen. Die verbundene Person sieht außerdem deinen Namen, deine Zeitzone, wann du ein Briefchen gesehen hast und ob du für Premium zahlst, und kann Kopien deiner Briefchen speichern. Beim gemeinsamen Malen sieht sie, dass du da bist, und jeder Strich wird schon vor dem Senden gespeichert und geteilt.",
         },
         storedData: {
           title: "Was gespeichert wird",

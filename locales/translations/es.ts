@@ -816,7 +816,7 @@ export function createSpanishCatalogue(): MessageGroup {
         },
         readers: {
           title: "Quién puede leer tus notas",
-          text: "Tú y tu pareja actual. No hay muro ni enlaces públicos. Las notas no están cifradas de extremo a extremo, así que cualquiera con acceso a este servidor o a sus copias de seguridad también podría leerlas. Tu pareja ve además tu nombre, tu zona horaria, cuándo viste una nota y si pagas Premium, y puede guardar copias de tus notas.",
+          text: "Tú y tu pareja actual. No hay muro ni enlaces públicos. Las notas no están cifradas de extremo a extremo, así que cualquiera con acceso a este servidor o a sus copias de seguridad también podría leerlas. Tu pareja ve además tu nombre, tu zona horaria, cuándo viste una nota y si pagas Premium, y puede guardar copias de tus notas. En el lienzo compartido, tu pareja ve que estás ahí, y cada trazo se guarda y se comparte antes de enviarlo.",
         },
         storedData: {
           title: "Qué se guarda",

@@ -822,7 +822,7 @@ export function createFrenchCatalogue(): MessageGroup {
         },
         readers: {
           title: "Qui peut lire tes petits mots",
-          text: "Toi et la personne avec qui tu es actuellement en duo. Il n’y a ni fil d’actualité ni lien public. Les mots ne sont pas chiffrés de bout en bout : quiconque a accès à ce serveur ou à ses sauvegardes pourrait donc aussi les lire. Ta moitié voit également ton nom, ton fuseau horaire, quand tu as vu un mot et si tu paies Premium, et peut enregistrer des copies de tes mots.",
+          text: "Toi et la personne avec qui tu es actuellement en duo. Il n’y a ni fil d’actualité ni lien public. Les mots ne sont pas chiffrés de bout en bout : quiconque a accès à ce serveur ou à ses sauvegardes pourrait donc aussi les lire. Ta moitié voit également ton nom, ton fuseau horaire, quand tu as vu un mot et si tu paies Premium, et peut enregistrer des copies de tes mots. Sur votre toile, ta moitié voit que tu es là, et chaque trait est enregistré et partagé avant l’envoi.",
         },
         storedData: {
           title: "Ce qui est conservé",

@@ -816,7 +816,7 @@ export function createPortugueseCatalogue(): MessageGroup {
         },
         readers: {
           title: "Quem pode ler seus bilhetes",
-          text: "Você e seu par atual. Não há feed nem link público. Os bilhetes não têm criptografia de ponta a ponta, então qualquer pessoa com acesso a este servidor ou aos backups dele também poderia lê-los. Seu par também vê seu nome, seu fuso horário, quando você viu um bilhete e se você paga o Premium, e pode salvar cópias dos seus bilhetes.",
+          text: "Você e seu par atual. Não há feed nem link público. Os bilhetes não têm criptografia de ponta a ponta, então qualquer pessoa com acesso a este servidor ou aos backups dele também poderia lê-los. Seu par também vê seu nome, seu fuso horário, quando você viu um bilhete e se você paga o Premium, e pode salvar cópias dos seus bilhetes. Na tela de vocês, seu par vê que você está lá, e cada traço é guardado e compartilhado antes do envio.",
         },
         storedData: {
           title: "O que é guardado",
