@@ -7,7 +7,9 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: "react-native-worklets/jest/resolver",
   testMatch: [
-    "<rootDir>/{app,components,constants,hooks,native,plugins,services,widgets}/**/*.test.{ts,tsx}",
+    "<rootDir>/{app,components,constants,hooks,native,plugins,services/photo,widgets}/**/*.test.{ts,tsx}",
+    // The other services import no platform module, so one preset covers them.
+    ...(platform === "ios" ? ["<rootDir>/services/**/*.test.ts"] : []),
     "<rootDir>/*.test.ts",
   ],
   // A file named *.ios.test.ts or *.android.test.ts runs only under that platform's preset.

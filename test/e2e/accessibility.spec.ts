@@ -1,8 +1,8 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 
+import { findViolations } from "./support/axe";
 import { expect, test } from "./support/fixtures";
 import { findSmallTargets } from "./support/layout";
 import { visitStateGroup, type ScreenState, STATE_GROUPS, waitForTransitions } from "./support/screen-states";
@@ -16,9 +16,8 @@ async function listNavigatorRouteNames() {
   return [...sources.join().matchAll(/<\w+\.Screen\s[^]*?\bname="(\w+)"/g)].map(([, routeName]) => routeName);
 }
 
-async function findViolations(builder: AxeBuilder) {
-  // The app has no frames, and the default mode opens a blank page for each analysis.
-  return (await builder.setLegacyMode().analyze()).violations
+async function findSeriousViolations(page: Page, ruleIds?: string[]) {
+  return (await findViolations(page, ruleIds))
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
 }
@@ -29,12 +28,11 @@ async function setColorScheme(page: Page, colorScheme: "light" | "dark") {
 }
 
 async function checkState({ name, page, root }: ScreenState) {
-  const createBuilder = () => new AxeBuilder({ page }).options({ resultTypes: ["violations"] });
   expect.soft(await root.evaluate(findSmallTargets, SIZES.touchTarget), `small targets in "${name}"`).toEqual([]);
-  expect.soft(await findViolations(createBuilder()), `axe violations in "${name}"`).toEqual([]);
+  expect.soft(await findSeriousViolations(page), `axe violations in "${name}"`).toEqual([]);
   // The schemes differ only in their colours.
   await setColorScheme(page, "dark");
-  expect.soft(await findViolations(createBuilder().withRules("color-contrast")), `dark "${name}"`).toEqual([]);
+  expect.soft(await findSeriousViolations(page, ["color-contrast"]), `dark "${name}"`).toEqual([]);
   await setColorScheme(page, "light");
 }
 

@@ -1,5 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
+import { findViolations } from "./support/axe";
 import { collectConsoleProblems } from "./support/console-problems";
 import { expect, test, TEST_PASSWORD, VIEWPORTS } from "./support/fixtures";
 
@@ -30,7 +29,7 @@ test("each page fits a small phone, passes axe in both schemes, and uses only it
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(VIEWPORTS.small.width);
     for (const colorScheme of ["light", "dark"] as const) {
       await page.emulateMedia({ colorScheme });
-      expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations, path).toEqual([]);
+      expect(await findViolations(page), path).toEqual([]);
     }
   }
   await expect(page.getByText("KOI7AB")).toBeVisible();
