@@ -17,19 +17,34 @@ const coordinateSchema = z
   .max(2 * TOUCH_STEP_COUNT);
 const pointSchema = z.tuple([coordinateSchema, coordinateSchema]);
 
+/**
+ * The x and y of a sample, then the difference to each next one. Nearly all frames are moves, and field names would
+ * double their size.
+ */
+const moveFrameSchema = z
+  .array(
+    z
+      .int()
+      .min(-3 * TOUCH_STEP_COUNT)
+      .max(3 * TOUCH_STEP_COUNT),
+  )
+  .min(2)
+  .max(2 * MAX_FRAME_POINT_COUNT)
+  .refine(({ length }) => length % 2 === 0, "Expected pairs of coordinates");
+
 /** What a phone sends about an unfinished gesture. The server relays it to the partner, and stores nothing. */
-export const touchFrameSchema = z.discriminatedUnion("type", [
+export const touchFrameSchema = z.union([
+  moveFrameSchema,
   /** `style` is absent for a tool that draws no line. */
   z.object({ type: z.literal("down"), point: pointSchema, style: z.object({ color, width, tool }).optional() }),
-  z.object({ type: z.literal("move"), points: z.array(pointSchema).min(1).max(MAX_FRAME_POINT_COUNT) }),
   /** `elementId` names the element that replaces the line; a cancelled gesture has none. */
   z.object({ type: z.literal("up"), elementId: z.uuid().optional() }),
   z.object({ type: z.literal("heart"), point: pointSchema }),
 ]);
 
 /** What the server sends. `revision` announces changes that the phone must fetch. */
-export const canvasFrameSchema = z.discriminatedUnion("type", [
-  ...touchFrameSchema.options,
+export const canvasFrameSchema = z.union([
+  touchFrameSchema,
   canvasChangesSchema.extend({ type: z.literal("changes") }),
   z.object({ type: z.literal("revision"), revision: z.int() }),
 ]);

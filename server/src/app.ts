@@ -31,6 +31,13 @@ export function createApp(context: Context, hub: RealtimeHub, middleware: Reques
     createRequestMetrics(context.metrics, mountPaths),
     helmet({
       contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } },
+      // The policy above replaces these or no current browser needs them, and every response would carry their bytes.
+      originAgentCluster: false,
+      xDnsPrefetchControl: false,
+      xDownloadOptions: false,
+      xFrameOptions: false,
+      xPermittedCrossDomainPolicies: false,
+      xXssProtection: false,
     }),
     compressResponse,
     disableCaching,

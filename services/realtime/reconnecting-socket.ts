@@ -15,8 +15,9 @@ const HEARTBEAT_TOLERANCE_MS = 20 * SECOND_MS;
 
 export type SocketPlatform = Pick<Platform, "openSocket" | "connectivity">;
 
-const frameSchema = z.looseObject({ type: z.string() });
-type Frame = z.infer<typeof frameSchema>;
+const frameSchema = z.union([z.looseObject({ type: z.string() }), z.array(z.number())]);
+/** Only the canvas socket sends arrays. */
+type Frame = z.infer<typeof frameSchema> & { type?: string };
 
 type ReconnectingSocketOptions = {
   address: SocketAddress;

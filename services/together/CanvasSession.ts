@@ -86,7 +86,8 @@ export class CanvasSession {
   private handleFrame(data: unknown): void {
     const frame = canvasFrameSchema.safeParse(data).data;
     if (!frame) return;
-    if (frame.type === "changes" || frame.type === "revision") this.replica.receiveChanges(frame);
+    if (Array.isArray(frame)) this.partnerInk.receiveFrame(frame);
+    else if (frame.type === "changes" || frame.type === "revision") this.replica.receiveChanges(frame);
     else if (frame.type === "heart") this.sharedTouch.showHeart(decodePoint(frame.point));
     else this.partnerInk.receiveFrame(frame);
   }

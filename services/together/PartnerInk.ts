@@ -3,7 +3,7 @@ import type { Point, StrokeStyle, TouchFrame } from "@lovesprig/core";
 import { Store } from "@/services/async/Store";
 import { LineGesture } from "@/services/editor/LineGesture";
 
-import { decodePoint, TOUCH_FRAME_INTERVAL_MS } from "./touch-frames";
+import { decodeMove, decodePoint, TOUCH_FRAME_INTERVAL_MS } from "./touch-frames";
 
 /** Removes a line whose element never arrives, and a finger whose last frames were dropped. */
 const SILENCE_TIMEOUT_MS = 10_000;
@@ -33,11 +33,11 @@ export class PartnerInk {
   receiveFrame(frame: Exclude<TouchFrame, { type: "heart" }>): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.clearLines(), SILENCE_TIMEOUT_MS);
-    if (frame.type === "move") return this.addPoints(frame.points);
+    if (Array.isArray(frame)) return this.addPoints(decodeMove(frame));
     this.finishLine(frame.type === "up" ? frame.elementId : undefined);
     if (frame.type === "up") return;
     if (frame.style) this.beginLine(frame.style);
-    this.addPoints([frame.point]);
+    this.addPoints([decodePoint(frame.point)]);
   }
 
   removeArrivedLines(): void {
@@ -64,9 +64,8 @@ export class PartnerInk {
     this.lines.setValue([...this.lines.getValue(), line]);
   }
 
-  private addPoints(encodedPoints: Point[]): void {
+  private addPoints(points: Point[]): void {
     const { active } = this;
-    const points = encodedPoints.map(decodePoint);
     if (active) {
       for (const point of points)
         active.gesture.addSample(point, { timeMs: (active.timeMs += TOUCH_FRAME_INTERVAL_MS / points.length) });

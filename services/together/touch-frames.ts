@@ -5,7 +5,7 @@ import type { InkController } from "@/services/editor/InkController";
 import { isLineTool } from "@/services/editor/touch-handlers";
 
 /** Samples are sent in one frame per interval, which saves most of the frames' overhead. */
-export const TOUCH_FRAME_INTERVAL_MS = 40;
+export const TOUCH_FRAME_INTERVAL_MS = 50;
 
 export function encodePoint(point: Point): Point {
   return point.map((coordinate) => Math.round(clamp(coordinate, -1, 2) * TOUCH_STEP_COUNT)) as Point;
@@ -13,6 +13,18 @@ export function encodePoint(point: Point): Point {
 
 export function decodePoint([x, y]: Point): Point {
   return [x / TOUCH_STEP_COUNT, y / TOUCH_STEP_COUNT];
+}
+
+/** `points` are results of `encodePoint`. */
+export function encodeMove(points: Point[]): number[] {
+  return points.flat().map((coordinate, index, coordinates) => coordinate - (coordinates[index - 2] ?? 0));
+}
+
+export function decodeMove(frame: number[]): Point[] {
+  const points: Point[] = [];
+  for (let index = 0, x = 0, y = 0; index < frame.length; index += 2)
+    points.push(decodePoint([(x += frame[index]!), (y += frame[index + 1]!)]));
+  return points;
 }
 
 /** Turns the gestures of `ink` into touch frames. */
@@ -28,7 +40,7 @@ export function sendTouches(
   function flushPoints(): void {
     clearTimeout(timer);
     timer = queuedPoints.length > 0 ? setTimeout(flushPoints, TOUCH_FRAME_INTERVAL_MS) : undefined;
-    while (queuedPoints.length > 0) sendFrame({ type: "move", points: queuedPoints.splice(0, MAX_FRAME_POINT_COUNT) });
+    while (queuedPoints.length > 0) sendFrame(encodeMove(queuedPoints.splice(0, MAX_FRAME_POINT_COUNT)));
   }
 
   const unsubscribe = ink.activeSample.subscribe(() => {

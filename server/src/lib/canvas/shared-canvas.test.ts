@@ -65,7 +65,7 @@ describe("the canvas socket", () => {
     const partnerSocket = await openSocket(await connectToNewInstance(partner), CANVAS_SOCKET_PATH);
     const strangerSocket = await openSocket(stranger, CANVAS_SOCKET_PATH);
     const socket = await openSocket(member, CANVAS_SOCKET_PATH);
-    const frames = [DOWN_FRAME, { type: "move", points: [[510, 520]] }, { type: "up" }];
+    const frames = [DOWN_FRAME, [510, 520], { type: "up" }];
     for (const frame of frames) socket.webSocket.send(JSON.stringify(frame));
     await partnerSocket.waitForFrame("up");
 

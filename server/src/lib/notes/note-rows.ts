@@ -53,8 +53,9 @@ export function stringifyAdditionalContent(note: Note): string | null {
     : JSON.stringify({ ...omitColumnFields(pickContentSummary(note)), contentVersion });
 }
 
-export function mapNoteRow<Row extends NoteRow>({ additionalContent, ...row }: RawRow<Row>): Row {
-  return Object.assign(row, DEFAULT_ADDITIONAL_CONTENT, additionalContent) as unknown as Row;
+/** Modifies `row`, because a copy or a `delete` would slow down a list. */
+export function mapNoteRow<Row extends NoteRow>(row: RawRow<Row>): Row {
+  return Object.assign(row, DEFAULT_ADDITIONAL_CONTENT, row.additionalContent, { additionalContent: undefined });
 }
 
 /** `text` selects `NOTE_COLUMNS`. */

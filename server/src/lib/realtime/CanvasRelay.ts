@@ -15,7 +15,7 @@ import {
 } from "../events/notifications";
 import type { Member } from "../users/users";
 
-/** Four times what a phone sends. Further frames in the same second are dropped. */
+/** Five times what a phone sends. Further frames in the same second are dropped. */
 export const MAX_FRAMES_PER_SECOND = 100;
 /** One statement carries the frames of every socket, so the load on the database does not grow with their number. */
 const PUBLISH_INTERVAL_MS = 10;
