@@ -81,7 +81,7 @@ export class TestDevice {
     return this.getData().feed?.notes.map(({ id }) => id);
   }
 
-  sendNote(overrides?: Partial<Draft>, renderBytes = RENDER_BYTES) {
-    return this.getScope().outbox.enqueueNote(createDraft(overrides), { render: renderBytes, overlay: null });
+  sendNote(overrides?: Partial<Draft>, renderBytes = RENDER_BYTES, overlay: typeof RENDER_BYTES | null = null) {
+    return this.getScope().outbox.enqueueNote(createDraft(overrides), { render: renderBytes, overlay });
   }
 }
