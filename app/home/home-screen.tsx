@@ -10,8 +10,7 @@ import { HomePrompts } from "@/components/home/home-prompts";
 import { NextNoteButton } from "@/components/home/next-note-button";
 import { OwnNoteStatus, UnsentNotes } from "@/components/home/own-note-status";
 import { ScheduleSummary } from "@/components/home/schedule-summary";
-import { NextDateCard } from "@/components/milestones/next-date-card";
-import { PlantCard } from "@/components/plant/plant-card";
+import { SummaryCards } from "@/components/home/summary-cards";
 import { ReplySheet } from "@/components/replies/reply-sheet";
 import { ConnectionBanner } from "@/components/sync/connection-banner";
 import { SyncPlaceholder } from "@/components/sync/sync-placeholder";
@@ -78,10 +77,7 @@ export function HomeScreen(): ReactNode {
             <HomePrompts />
           </View>
         </View>
-        <View style={[styles.row, styles.summaries]}>
-          <PlantCard />
-          <NextDateCard />
-        </View>
+        <SummaryCards />
       </>
     );
   }
@@ -111,7 +107,7 @@ export function HomeScreen(): ReactNode {
       >
         <View style={[styles.column, { width }]}>{renderContent()}</View>
       </ScrollView>
-      <View style={[styles.row, styles.actions, { width }]}>
+      <View style={[styles.actions, { width }]}>
         <Button
           label={t("home.draw")}
           icon="brush"
@@ -136,8 +132,6 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: SPACING.md },
   emptyNote: { flexGrow: 1 },
   notices: { gap: SPACING.md },
-  row: { flexDirection: "row", gap: SPACING.md },
-  summaries: { flexWrap: "wrap" },
   action: { flex: 1, paddingHorizontal: SPACING.xs },
-  actions: { alignSelf: "center", paddingVertical: SPACING.sm },
+  actions: { flexDirection: "row", gap: SPACING.md, alignSelf: "center", paddingVertical: SPACING.sm },
 });
