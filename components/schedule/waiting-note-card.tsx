@@ -71,16 +71,18 @@ export function WaitingNoteCard({ note, clock, onAction }: WaitingNoteCardProps)
         <FailedNoteActions note={note} />
       ) : (
         <View style={styles.actions}>
-          {(["reschedule", "sendNow"] as const).map((action) => (
-            <Button
-              key={action}
-              isCompact
-              variant="secondary"
-              label={t(`schedule.${action}`)}
-              onPress={() => onAction(action)}
-              style={styles.action}
-            />
-          ))}
+          <View style={styles.buttons}>
+            {(["reschedule", "sendNow"] as const).map((action) => (
+              <Button
+                key={action}
+                isCompact
+                variant="secondary"
+                label={t(`schedule.${action}`)}
+                onPress={() => onAction(action)}
+                style={styles.action}
+              />
+            ))}
+          </View>
           <IconButton icon="trash" color="danger" label={t("schedule.cancelNote")} onPress={() => onAction("cancel")} />
         </View>
       )}
@@ -101,6 +103,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   labels: { flex: 1 },
   status: { flexDirection: "row", gap: SPACING.xs, marginTop: SPACING.sm },
-  actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-  action: { flexGrow: 1 },
+  actions: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  buttons: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
 }));

@@ -37,7 +37,7 @@ export const TOGETHER_STATES: StateGroup = {
     ]);
     for (const frame of [
       { type: "down", point: [350, 400], style: { color: "#2F6FDE", width: 12 } },
-      [420, 520, 580, 520, 650, 400],
+      [420, 520, 160, 0, 70, -120],
     ])
       webSocket.send(JSON.stringify(frame));
     await inspectState("partner drawing", "Send", page.getByTestId("partner-line"));
