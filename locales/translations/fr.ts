@@ -383,7 +383,7 @@ export function createFrenchCatalogue(): MessageGroup {
       textLimit: "Un mot peut contenir jusqu’à {{maximum}} textes",
       colour: "Couleur",
       tool: "Outil",
-      addText: "Ajouter du texte",
+      addText: "Texte",
       width: "Épaisseur",
       font: "Police",
       fontSample: "Aa",
