@@ -83,6 +83,7 @@ export function EditorView({ sharedParts, ...props }: EditorProps & { sharedPart
           <Toolbar editor={editor} onOpenSheet={setSheetName} />
         )}
         <NightHint
+          isReply={Boolean(draft.replyToId)}
           canSend={!sharedParts && hasRequiredContent(draft) && !pendingText && !hasSaveFailed && status === "idle"}
         />
       </View>

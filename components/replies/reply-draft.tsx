@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/banner";
 import { ConfirmDialog } from "@/components/ui/dialog";
+import { REPLY_NOTICE_DURATION_MS } from "@/constants/notices";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useCouple } from "@/hooks/couple/use-couple";
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
@@ -15,8 +16,6 @@ import type { NoteEditor } from "@/services/editor/NoteEditor";
 import { reportUnexpectedError } from "@/services/errors/errors";
 import { discardUnusedReply, startReply, wouldReplaceDraft, type ReplyRequest } from "@/services/replies/reply-drafts";
 
-const NOTICE_DURATION_MS = 3000;
-
 type ReplyNoticeProps = { message: string };
 
 /** Floats below the header for a moment. Touches pass through it. */
@@ -24,7 +23,7 @@ function ReplyNotice({ message }: ReplyNoticeProps): ReactNode {
   const top = useSafeAreaInsets().top + SIZES.header + SPACING.sm;
   const [isVisible, setIsVisible] = useState(true);
   useAnnouncement(message);
-  useTimeout(() => setIsVisible(false), NOTICE_DURATION_MS);
+  useTimeout(() => setIsVisible(false), REPLY_NOTICE_DURATION_MS);
   return isVisible && <Banner icon="chatbubble" color="primary" message={message} style={[styles.notice, { top }]} />;
 }
 

@@ -21,7 +21,7 @@ export function ToastHost({ children }: ToastHostProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string } | null>(null);
-  const showToast = useCallback((message: string) => setToast({ message }), []);
+  const showToast = useCallback((message: string | null) => setToast(message === null ? null : { message }), []);
   useAnnouncement(toast?.message ?? null);
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
