@@ -24,6 +24,8 @@ const VISIBLE_TILE_COUNT = 12;
 
 async function openHome(browser: Browser, stack: Stack, options: PhoneOptions): Promise<Page> {
   const { page } = await openPhone(browser, stack, { ...options, deviceScaleFactor: 2 });
+  // The sample couple's 100th day comes before the widget tip.
+  await page.getByRole("button", { name: /^Dismiss/ }).click();
   await getButton(page, "Dismiss widget tip").click();
   await page.getByRole("switch", { name: "Heart" }).click();
   await expectImageLoaded(getPartnerNote(page));
