@@ -1,5 +1,6 @@
 import {
   clamp,
+  getCopyDepth,
   MAX_NOTE_STICKER_COUNT,
   MAX_NOTE_TEXT_COUNT,
   type NoteSticker,
@@ -25,7 +26,7 @@ import {
 import type { PinchChange } from "./TouchRecognizer";
 import { addVectors, getAngleDegrees, rotateVector, scaleVector, toPoint, type Vector } from "./vector";
 
-/** In stacking order, from the bottom. */
+/** In the stacking order within one copy depth, from the bottom. */
 const ELEMENT_FIELDS = ["stickers", "texts"] as const;
 
 /** `containedFraction` is how much of an element's size must stay on the note. */
@@ -95,6 +96,7 @@ export class ElementController {
   /** In stacking order, from the bottom. */
   listBoxes(): (ElementRef & ElementBox)[] {
     const draft = this.document.getDraft();
+    const getDepth = ({ field, index }: ElementRef): number => getCopyDepth(draft[field][index]!);
     return ELEMENT_FIELDS.flatMap((field) =>
       draft[field].map(({ x, y, rotationDegrees }, index) => ({
         field,
@@ -104,7 +106,7 @@ export class ElementController {
         rotationDegrees,
         size: this.getSize({ field, index }),
       })),
-    );
+    ).sort((first, second) => getDepth(second) - getDepth(first));
   }
 
   /** Returns the touch targets of `listBoxes`. */

@@ -319,6 +319,18 @@ describe("touches", () => {
     editor.undoEdit();
     expect(getDraft().stickers).toMatchObject([{ scale: 1, rotationDegrees: 0 }]);
   });
+
+  it.each([
+    [undefined, FIRST_TEXT],
+    [1, FIRST_STICKER],
+  ])("selects the upper of a sticker and a text with copyDepth %s", async (copyDepth, expectedElement) => {
+    const placement = { x: 0.5, y: 0.5, scale: 1, rotationDegrees: 0 };
+    const texts = [{ ...placement, text: "hi", color: INK_COLORS.Black, copyDepth }];
+    const { editor } = await openEditor(createDraft({ texts, stickers: [{ ...placement, stickerId: "heart" }] }));
+    editor.elements.reportTextSize(0, { x: 0.3, y: 0.2 });
+    traceGesture(editor, [0.5, 0.5]);
+    expect(editor.elements.selection.getValue()).toMatchObject(expectedElement);
+  });
 });
 
 it("reopens a draft with its last tool, unless the server cannot store that", async () => {
