@@ -27,18 +27,22 @@ export function useOutboxNotes(): readonly ListedNote[] {
   return useMemo(() => listOutboxNotes(entries, feedNotes, user.id), [entries, feedNotes, user.id]);
 }
 
-export function useNotes(): NoteList {
+/** The feed without the notes that have become locked since it was fetched. */
+export function useUnlockedNotes(): { notes: readonly Note[]; lockedNoteCount: number } {
   const { hasPremium } = useCouple();
   const { now } = useClock();
-  const outboxNotes = useOutboxNotes();
   const feed = useResource("feed");
   const feedNotes = feed?.notes ?? NO_NOTES;
   const expiredNoteCount = hasPremium ? 0 : countExpiredNotes(feedNotes, now);
-  const notes = useMemo(
-    () => [...outboxNotes, ...feedNotes.slice(0, feedNotes.length - expiredNoteCount)],
-    [outboxNotes, feedNotes, expiredNoteCount],
-  );
+  const notes = useMemo(() => feedNotes.slice(0, feedNotes.length - expiredNoteCount), [feedNotes, expiredNoteCount]);
   return { notes, lockedNoteCount: hasPremium ? 0 : (feed?.lockedNoteCount ?? 0) + expiredNoteCount };
+}
+
+export function useNotes(): NoteList {
+  const outboxNotes = useOutboxNotes();
+  const { notes: unlockedNotes, lockedNoteCount } = useUnlockedNotes();
+  const notes = useMemo(() => [...outboxNotes, ...unlockedNotes], [outboxNotes, unlockedNotes]);
+  return { notes, lockedNoteCount };
 }
 
 export function useCachedNote(noteId: string | null): Note | undefined {

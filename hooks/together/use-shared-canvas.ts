@@ -6,6 +6,7 @@ import { useIsOnline } from "@/hooks/device/use-device-state";
 import { useIsScreenActive } from "@/hooks/device/use-is-screen-visible";
 import { useIsAppLocked } from "@/hooks/privacy/lock-context";
 import { useServices } from "@/hooks/services/use-services";
+import { useHasSyncFailed } from "@/hooks/sync/use-has-sync-failed";
 import { useResource } from "@/hooks/sync/use-resource";
 import { useStore } from "@/hooks/ui/use-store";
 import { reportUnexpectedError } from "@/services/errors/errors";
@@ -16,7 +17,7 @@ const UNKNOWN_STATUS: CanvasStatus = { isPartnerPresent: false, hasUnseenElement
 /** Presence counts only while the sync is current. */
 export function useCanvasStatus(): CanvasStatus {
   const status = useResource("canvas") ?? UNKNOWN_STATUS;
-  const [isOnline, hasSyncFailed] = [useIsOnline(), useStore(useServices().sync.hasFailed)];
+  const [isOnline, hasSyncFailed] = [useIsOnline(), useHasSyncFailed()];
   return { ...status, isPartnerPresent: status.isPartnerPresent && isOnline && !hasSyncFailed };
 }
 

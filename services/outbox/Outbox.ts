@@ -83,12 +83,15 @@ export class Outbox {
     this.retryNow();
   }
 
+  hasUnsentEntry(entryId: string): boolean {
+    return (this.findEntry(entryId)?.deliveryState ?? "sent") !== "sent";
+  }
+
   /** Resolves to false if the server already has the note, and so must be given the time. */
   async rescheduleEntry(entryId: string, deliverAt: Instant): Promise<boolean> {
-    const isUnsent = (): boolean => (this.findEntry(entryId)?.deliveryState ?? "sent") !== "sent";
-    if (!isUnsent()) return false;
+    if (!this.hasUnsentEntry(entryId)) return false;
     await this.dependencies.store.updateEntry(entryId, { deliverAt });
-    if (!isUnsent()) return false;
+    if (!this.hasUnsentEntry(entryId)) return false;
     if (this.findEntry(entryId)?.deliveryState === "failed") await this.retryEntry(entryId);
     else this.retryNow();
     return true;

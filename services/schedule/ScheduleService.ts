@@ -42,10 +42,7 @@ export class ScheduleService {
   async cancelNote(noteId: string): Promise<void> {
     const { api, coupleScopes } = this.context;
     const scope = coupleScopes.getValue();
-    const isUnsent = scope?.outbox.entries
-      .getValue()
-      .some(({ id, deliveryState }) => id === noteId && deliveryState !== "sent");
-    if (isUnsent) return scope?.outbox.cancelEntry(noteId);
+    if (scope?.outbox.hasUnsentEntry(noteId)) return scope.outbox.cancelEntry(noteId);
     await this.commitNote(noteId, api.notes.cancelNote(noteId));
     await scope?.images.deleteImages(noteId).catch(reportUnexpectedError);
   }
