@@ -32,8 +32,8 @@ export type TouchHandlers = {
 /** `distance` is the farthest that the pointer has been from `origin`. */
 type Pointer = { origin: Vector; position: Vector; distance: number; downTimeMs: number };
 type Span = { focus: Vector; direction: Vector };
-/** `rival` landed shortly before `pointer`, so either can still turn out to be the resting one. */
-type Drag = { pointer: Pointer; handler: DragHandler; rival?: Pointer };
+/** `earlierPointer` landed shortly before `pointer`, so either can still turn out to be the resting one. */
+type Drag = { pointer: Pointer; handler: DragHandler; earlierPointer?: Pointer };
 type Pinch = { pointers: [Pointer, Pointer]; initialSpan: Span; handler: PinchHandler };
 
 function getSpan([first, second]: [Pointer, Pointer]): Span {
@@ -80,7 +80,11 @@ export class TouchRecognizer {
     if (!pointer || (position.x === pointer.position.x && position.y === pointer.position.y)) return;
     pointer.position = position;
     pointer.distance = Math.max(pointer.distance, getLength(subtractVectors(position, pointer.origin)));
-    if (this.drag?.rival === pointer && pointer.distance >= LATE_PINCH_DISTANCE && !hasMoved(this.drag.pointer)) {
+    if (
+      this.drag?.earlierPointer === pointer &&
+      pointer.distance >= LATE_PINCH_DISTANCE &&
+      !hasMoved(this.drag.pointer)
+    ) {
       this.cancelGesture();
       this.beginDrag(pointer);
     }
@@ -116,8 +120,8 @@ export class TouchRecognizer {
     pinch?.handler.finish();
   }
 
-  private beginDrag(pointer: Pointer, rival?: Pointer): void {
-    this.drag = { pointer, rival, handler: this.handlers.beginDrag(pointer.origin) };
+  private beginDrag(pointer: Pointer, earlierPointer?: Pointer): void {
+    this.drag = { pointer, earlierPointer, handler: this.handlers.beginDrag(pointer.origin) };
   }
 
   private beginPinch(pointers: [Pointer, Pointer]): void {

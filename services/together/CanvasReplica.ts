@@ -96,7 +96,7 @@ export class CanvasReplica {
   }
 
   /** Removes the elements of a delivered note, without waiting for the server to report that. */
-  forgetElements(elementIds: readonly string[]): void {
+  removeSentElements(elementIds: readonly string[]): void {
     this.closeElements(elementIds);
     this.shouldReload = true;
     this.commitChanges();

@@ -82,7 +82,7 @@ export class CanvasService {
       const entries = outbox.entries.getValue().filter(({ canvasElementIds }) => canvasElementIds);
       const undeliveredIds = [...entries.map(({ id }) => id), ...outbox.cancelledNoteIds.getValue()];
       for (const { id, canvasElementIds = [] } of previousEntries)
-        if (!undeliveredIds.includes(id)) replica.forgetElements(canvasElementIds);
+        if (!undeliveredIds.includes(id)) replica.removeSentElements(canvasElementIds);
       previousEntries = entries;
       replica.setSendingIds(
         entries.flatMap(({ deliveryState, canvasElementIds = [] }) =>
